@@ -1,0 +1,29 @@
+import * as z from 'zod';
+import { idSchema, instantSchema, optionalText, requiredText } from '../fields';
+
+/** A session as delegates receive it: the door code is never part of it. */
+export const sessionSchema = z.object({
+  id: idSchema,
+  title: requiredText(500),
+  description: optionalText(20_000),
+  start: instantSchema,
+  end: instantSchema,
+  trackId: idSchema.nullable(),
+  stageId: idSchema.nullable(),
+  speakerNames: z.array(requiredText(200)).max(100),
+  isWorkshop: z.boolean(),
+  cmeHours: z.number().min(0).max(8).multipleOf(0.25),
+  capacity: z.int().positive().max(1_000_000).nullable(),
+  checkInWindowMin: z.int(),
+  series: requiredText(200).nullable(),
+  /** A cancelled session shows only to those who starred it. */
+  cancelled: z.boolean(),
+});
+export type Session = z.infer<typeof sessionSchema>;
+
+export const agendaItemSchema = z.object({
+  delegateId: idSchema,
+  sessionId: idSchema,
+  addedAt: instantSchema,
+});
+export type AgendaItem = z.infer<typeof agendaItemSchema>;

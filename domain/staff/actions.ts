@@ -1,0 +1,27 @@
+/** What the staff log can record. */
+export const STAFF_ACTIONS = [
+  'congressSetUp',
+  'textsEdited',
+  'imported',
+  'sessionEdited',
+  'sessionCancelled',
+  'registrantAdded',
+  'registrantEdited',
+  'emailChanged',
+  'registrationWithdrawn',
+  'rightsGiven',
+  'rightsTaken',
+  'exhibitorEdited',
+  'logoUploaded',
+  'venuePublished',
+  'venueConfirmed',
+  'placeLinked',
+  'doorCodeReplaced',
+  'attendanceAdded',
+  'attendanceRejected',
+  'attendanceRestored',
+  'overlapAllowed',
+  'announced',
+  'reportHandled',
+] as const;
+export type StaffAction = (typeof STAFF_ACTIONS)[number];

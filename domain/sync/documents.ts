@@ -1,0 +1,20 @@
+/** What `GET /<document>/changes?since=<ETag>` answers. */
+export interface RecordChanges<Row> {
+  changed: Row[];
+  removedIds: string[];
+}
+
+export interface Frame {
+  type: string;
+}
+
+/** Tells a phone which of its saved documents are out of date. */
+export interface ChangedFrame extends Frame {
+  type: 'changed';
+  documents: string[];
+  /** Phones spread their requests over this many milliseconds, so that a crowd does not ask at once. */
+  spreadMs: number;
+}
+
+/** The socket's close code for a token that is not, or no longer, valid. */
+export const CLOSE_SIGNED_OUT = 4401;
