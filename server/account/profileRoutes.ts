@@ -1,0 +1,48 @@
+import {
+  delegateSchema,
+  preferencesSchema,
+  profileSchema,
+  profileSchemaFor,
+} from '@brassard/domain/account/schemas';
+import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+import { afterProfileSaved } from '../network/profileSaved';
+import { tellChanged } from '../sync/events';
+import { readDelegate } from './queries';
+
+export const profileRoutes: FastifyPluginAsyncZod = async (server) => {
+  const { db } = server;
+  const config = { access: 'delegate' } as const;
+  const response = { 200: delegateSchema };
+
+  server.get('/me', { config, schema: { response } }, ({ caller }) => readDelegate(db, caller.id));
+
+  server.put('/me', { config, schema: { body: profileSchema, response } }, async ({ caller, body }) => {
+    const trackIds = new Set(await db('tracks').pluck<string[]>('id'));
+    // A profile saved offline may name a track that has gone since.
+    const interests = [...new Set(body.interests)].filter((id) => trackIds.has(id));
+    const profile = profileSchemaFor(trackIds.size).parse({
+      ...body,
+      interests,
+      goals: [...new Set(body.goals)],
+    });
+
+    return db.transaction(async (trx) => {
+      await trx('delegates')
+        .where({ id: caller.id })
+        .update({ ...profile, profileComplete: true });
+      await afterProfileSaved(trx, caller.id);
+      await tellChanged(trx, [caller.id], 'me');
+      return readDelegate(trx, caller.id);
+    });
+  });
+
+  server.put(
+    '/me/preferences',
+    { config, schema: { body: preferencesSchema, response } },
+    async ({ caller, body }) => {
+      await db('delegates').where({ id: caller.id }).update(body);
+      await tellChanged(db, [caller.id], 'me');
+      return readDelegate(db, caller.id);
+    },
+  );
+};

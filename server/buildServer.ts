@@ -1,0 +1,56 @@
+import Fastify, { LogController } from 'fastify';
+import { account } from './account';
+import { agenda } from './agenda';
+import { auth } from './auth';
+import { badge } from './badge';
+import { cme } from './cme';
+import { congress } from './congress';
+import { exhibitors } from './exhibitors';
+import { imports } from './imports';
+import { inbox } from './inbox';
+import { network } from './network';
+import { access } from './plugins/access';
+import { bus } from './plugins/bus';
+import { database } from './plugins/database';
+import { errors } from './plugins/errors';
+import { health } from './plugins/health';
+import { http } from './plugins/http';
+import { jobs } from './plugins/jobs';
+import { schemas } from './plugins/schemas';
+import { services, type ServerServices } from './plugins/services';
+import { sockets } from './plugins/sockets';
+import { webApp } from './plugins/webApp';
+import { staff } from './staff';
+import { venue } from './venue';
+
+const PLUGINS = [database, errors, http, schemas, access, bus, jobs, sockets, health, webApp];
+const AREAS = [
+  auth,
+  account,
+  congress,
+  agenda,
+  inbox,
+  exhibitors,
+  venue,
+  network,
+  badge,
+  cme,
+  imports,
+  staff,
+];
+
+/** Migrates the database and returns a server that is ready to listen. */
+export async function buildServer(given: ServerServices) {
+  const server = Fastify({
+    logger: { level: given.settings.LOG_LEVEL },
+    // Addresses can hold a pass's token or a searched name, so requests are not logged.
+    logController: new LogController({ disableRequestLogging: true }),
+    trustProxy: (_address, hop) => hop < given.settings.PROXY_HOPS,
+    // A process may wait here for another one's migration.
+    pluginTimeout: 120_000,
+  });
+  server.register(services, given);
+  for (const plugin of [...PLUGINS, ...AREAS]) server.register(plugin);
+  await server.ready();
+  return server;
+}

@@ -1,0 +1,33 @@
+import { userInfo } from 'node:os';
+import knex, { type Knex } from 'knex';
+import pg from 'pg';
+
+/** A connection pool or a transaction. */
+export type Db = Knex;
+
+const { builtins, getTypeParser } = pg.types;
+const parseTimestamp: (text: string) => Date = getTypeParser(builtins.TIMESTAMPTZ);
+
+/** Rows arrive in the shape that the API sends: ISO instants, plain days and numbers. */
+const parsers: Record<number, (text: string) => unknown> = {
+  [builtins.TIMESTAMPTZ]: (text) => parseTimestamp(text).toISOString(),
+  [builtins.DATE]: String,
+  [builtins.NUMERIC]: Number,
+  [builtins.INT8]: Number,
+};
+const types = { getTypeParser: (oid: number) => parsers[oid] ?? getTypeParser(oid) };
+
+// An address without a user means the system's user, as it does for psql. pg looks only at $USER.
+pg.defaults.user ??= userInfo().username;
+
+export const CONNECT_TIMEOUT_MS = 3000;
+
+export const connect = (connectionString: string): Db =>
+  knex({
+    client: 'pg',
+    connection: { connectionString, types, connectionTimeoutMillis: CONNECT_TIMEOUT_MS, keepAlive: true },
+    pool: { min: 0, max: 10 },
+    acquireConnectionTimeout: 20_000,
+    // Values can be private text, so they stay out of error messages.
+    compileSqlOnError: false,
+  });

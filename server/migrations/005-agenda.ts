@@ -1,0 +1,11 @@
+import type { Knex } from 'knex';
+import { ownerColumn } from './columns';
+
+export async function createAgenda(db: Knex): Promise<void> {
+  await db.schema.createTable('agendaItems', (table) => {
+    ownerColumn(table, 'delegateId', 'delegates');
+    ownerColumn(table, 'sessionId', 'sessions').index();
+    table.timestamp('addedAt').notNullable();
+    table.primary(['delegateId', 'sessionId']);
+  });
+}

@@ -1,0 +1,21 @@
+import fastifyPlugin from 'fastify-plugin';
+import { connect, type Db } from '../database/connect';
+import { migrate } from '../database/migrate';
+
+declare module 'fastify' {
+  interface FastifyInstance {
+    db: Db;
+  }
+}
+
+export const database = fastifyPlugin(async (server) => {
+  const db = connect(server.settings.DATABASE_URL);
+  // Knex is a function, which Fastify would take for a method to bind.
+  server.decorate('db', { getter: () => db });
+  server.addHook('onClose', () => db.destroy());
+
+  await db.raw('select 1').catch((cause: NodeJS.ErrnoException) => {
+    throw new Error(`DATABASE_URL: PostgreSQL does not answer (${cause.message || cause.code})`, { cause });
+  });
+  await migrate(db);
+});

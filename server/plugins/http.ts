@@ -1,0 +1,33 @@
+import compress from '@fastify/compress';
+import cors from '@fastify/cors';
+import etag from '@fastify/etag';
+import helmet from '@fastify/helmet';
+import fastifyPlugin from 'fastify-plugin';
+
+export const http = fastifyPlugin(async (server) => {
+  // Any origin may call: the bearer token is the only credential, and no browser sends it unasked.
+  await server.register(cors, {
+    methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+    exposedHeaders: ['etag', 'content-disposition'],
+    maxAge: 7200,
+  });
+  await server.register(helmet, {
+    // The web app sets a policy of its own.
+    contentSecurityPolicy: { useDefaults: false, directives: { defaultSrc: ["'none'"] } },
+    strictTransportSecurity: server.settings.PUBLIC_URL.startsWith('https:'),
+  });
+  await server.register(etag, { weak: true });
+  await server.register(compress, { encodings: ['gzip'], globalDecompression: false });
+
+  // The app keeps its own copies and clears them at sign-out, which a browser's cache would outlive.
+  server.addHook('onRequest', (_request, reply, done) => {
+    reply.header('cache-control', 'no-store');
+    done();
+  });
+
+  // Scripts often name JSON on a request that has no body, such as a star.
+  const parseJson = server.getDefaultJsonParser('error', 'error');
+  server.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) =>
+    body ? parseJson(request, body, done) : done(null, undefined),
+  );
+});

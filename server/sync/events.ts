@@ -1,0 +1,39 @@
+import type { ChangedFrame, Frame } from '@brassard/domain/sync/documents';
+import type { Db } from '../database/connect';
+
+export const CHANNEL = 'brassard';
+
+/** What server processes tell each other, by topic. An area adds its own topics by merging into this. */
+export interface BusEvents {
+  /** A document that everyone holds has changed. */
+  documentChanged: string;
+  /** Carries the token's hash. */
+  tokenEnded: string;
+  frame: { delegateIds: string[]; frame: Frame };
+}
+
+/** Reaches every process, this one too, once the transaction commits. Each event must stay under 8,000 bytes. */
+export async function publish<Topic extends keyof BusEvents>(
+  db: Db,
+  topic: Topic,
+  ...events: BusEvents[Topic][]
+): Promise<void> {
+  if (events.length === 0) return;
+  const payloads = events.map((event) => JSON.stringify([topic, event]));
+  await db.raw('select pg_notify(?, payload) from unnest(?::text[]) as payload', [CHANNEL, payloads]);
+}
+
+const IDS_IN_AN_EVENT = 150;
+
+/** Sends a short frame to every open phone of these delegates. */
+export function sendFrame<Sent extends Frame>(db: Db, delegateIds: string[], frame: Sent): Promise<void> {
+  const events = [];
+  for (let start = 0; start < delegateIds.length; start += IDS_IN_AN_EVENT) {
+    events.push({ delegateIds: delegateIds.slice(start, start + IDS_IN_AN_EVENT), frame });
+  }
+  return publish(db, 'frame', ...events);
+}
+
+/** Makes these delegates' open phones fetch the named documents again. */
+export const tellChanged = (db: Db, delegateIds: string[], ...documents: string[]): Promise<void> =>
+  sendFrame<ChangedFrame>(db, delegateIds, { type: 'changed', documents, spreadMs: 0 });
