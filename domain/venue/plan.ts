@@ -50,6 +50,8 @@ export interface WalkEdge {
   from: number;
   to: number;
   kind: 'walk' | 'stairs' | 'lift';
+  /** The name of the stairs or lift, on an edge between two levels. */
+  via?: string;
 }
 
 export interface WalkGraph {
@@ -71,13 +73,18 @@ export const SURFACES = [
   'floor',
   'exhibitionFloor',
   'roomFloor',
+  'labFloor',
+  'areaFloor',
   'serviceFloor',
   'foodFloor',
+  'deck',
   'wall',
+  'wallTop',
   'glass',
   'booth',
   'seating',
   'stage',
+  'screen',
   'stairs',
   'furniture',
   'plant',
@@ -88,7 +95,7 @@ export interface BuiltVenue {
   plan: VenuePlan;
   /**
    * A binary glTF in base64 for each of `plan.levels`, with its floor at y = 0 and one mesh for each
-   * surface, named after it.
+   * surface, named after it. Meshes carry no normals, which in glTF means flat shading.
    */
   models: string[];
 }
@@ -97,4 +104,27 @@ export interface BuiltVenue {
 export interface RouteLeg {
   level: number;
   points: Point[];
+}
+
+export type Turn = 'start' | 'straight' | 'left' | 'right';
+
+/** One written step of a route, for the app to word. */
+export type RouteStep = { level: number } & (
+  | { kind: 'walk'; turn: Turn; metres: number; into: Place | null; past: Place | null }
+  | { kind: 'stairs' | 'lift'; name: string; toLevel: number }
+  | { kind: 'arrive'; place: Place; side: 'left' | 'right' | 'ahead' }
+);
+
+export interface Route {
+  from: Place;
+  to: Place;
+  metres: number;
+  minutes: number;
+  legs: RouteLeg[];
+  steps: RouteStep[];
+}
+
+/** A route through several stops: `to` is the last, and each has an `arrive` step. */
+export interface Tour extends Route {
+  stops: Place[];
 }
