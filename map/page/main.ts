@@ -1,0 +1,3 @@
+import { tellApp } from './bridge';
+
+tellApp({ type: 'ready' });
