@@ -1,4 +1,4 @@
-import { optionalText } from '../fields';
+import * as z from 'zod';
 
 /** No user name before the host: it would let one site pass for another. */
 const HOST_AND_PATH = /^[\p{L}\p{N}_-]+(\.[\p{L}\p{N}_-]+)+(:\d{1,5})?([/?#]\S*)?$/u;
@@ -16,8 +16,11 @@ const withScheme = (address: string): string =>
 
 const MAX_WEBSITE_LENGTH = 500;
 
-export const websiteSchema = optionalText(MAX_WEBSITE_LENGTH)
+export const websiteSchema = z
+  .string()
+  .trim()
   .overwrite(withScheme)
+  .max(MAX_WEBSITE_LENGTH)
   .refine((address) => address === '' || isWebsite(address), { params: { rule: 'website' } });
 
 /** An address as it would be printed on a stand. */

@@ -1,0 +1,27 @@
+import type { Exhibitor, Visit, VisitChange } from './schemas';
+
+type Firm = Pick<Exhibitor, 'id' | 'name'>;
+
+/** A delegate's visits after one change. A visit with no mark left is dropped. */
+export function withVisitChange(visits: readonly Visit[], firm: Firm, change: VisitChange): Visit[] {
+  const changed: Visit = {
+    exhibitorId: firm.id,
+    exhibitorName: firm.name,
+    saved: false,
+    visited: false,
+    note: '',
+    ...visits.find(({ exhibitorId }) => exhibitorId === firm.id),
+    ...change,
+  };
+  const others = visits.filter(({ exhibitorId }) => exhibitorId !== firm.id);
+  return changed.saved || changed.visited || changed.note ? [...others, changed] : others;
+}
+
+/** The parts of the Saved list, in order. A firm with only a note is kept there too, or the note would be lost to view. */
+export const VISIT_STAGES = ['toVisit', 'visited', 'noted'] as const;
+export type VisitStage = (typeof VISIT_STAGES)[number];
+
+export function stageOf({ saved, visited }: Visit): VisitStage {
+  if (visited) return 'visited';
+  return saved ? 'toVisit' : 'noted';
+}
