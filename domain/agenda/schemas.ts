@@ -21,9 +21,29 @@ export const sessionSchema = z.object({
 });
 export type Session = z.infer<typeof sessionSchema>;
 
+export const MAX_KEPT_CLASHES = 100;
+
+/** Overlaps that the delegate has seen and chosen to live with. One that grows is raised again. */
+export const keptClashesSchema = z
+  .array(z.object({ withId: idSchema, minutes: z.int().positive() }))
+  .max(MAX_KEPT_CLASHES);
+export type KeptClashes = z.infer<typeof keptClashesSchema>;
+
 export const agendaItemSchema = z.object({
   delegateId: idSchema,
   sessionId: idSchema,
   addedAt: instantSchema,
+  keptClashes: keptClashesSchema,
 });
 export type AgendaItem = z.infer<typeof agendaItemSchema>;
+
+export const MAX_SESSION_NOTE_LENGTH = 10_000;
+
+/** Not trimmed, because a note is saved while it is being typed. A blank one is removed. */
+export const sessionNoteInputSchema = z.object({ text: z.string().max(MAX_SESSION_NOTE_LENGTH) });
+
+export const sessionNoteSchema = sessionNoteInputSchema.extend({
+  sessionId: idSchema,
+  updatedAt: instantSchema,
+});
+export type SessionNote = z.infer<typeof sessionNoteSchema>;

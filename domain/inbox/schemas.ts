@@ -49,3 +49,7 @@ export const inboxItemSchema = z.object({
   seenAt: instantSchema.nullable(),
 });
 export type InboxItem = z.infer<typeof inboxItemSchema>;
+
+/** A phone holds this many of the newest items. */
+export const INBOX_LENGTH = 200;
+export const seenItemsSchema = z.object({ ids: z.array(idSchema).max(INBOX_LENGTH) });

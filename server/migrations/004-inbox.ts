@@ -11,5 +11,11 @@ export async function createInbox(db: Knex): Promise<void> {
     table.timestamp('createdAt').notNullable();
     table.timestamp('seenAt');
     table.timestamp('mailedAt');
+    table.timestamp('nextMailTryAt');
+    // Orders the notices of one instant.
+    table.bigIncrements('arrival', { primaryKey: false });
+    table.index('createdAt', 'inbox_items_to_mail', {
+      predicate: db.whereNull('seenAt').whereNull('mailedAt'),
+    });
   });
 }
