@@ -1,0 +1,36 @@
+import * as z from 'zod';
+import { idSchema, instantSchema } from '../fields';
+import { STAFF_ACTIONS } from './actions';
+
+export const LOG_ENTRIES_IN_A_PAGE = 50;
+
+const loggedValueSchema = z.union([z.string(), z.number(), z.boolean(), z.null(), z.array(z.string())]);
+export type LoggedValue = z.infer<typeof loggedValueSchema>;
+
+/** Holds names in place of ids, so that it still reads well after what it names has gone. */
+export const fieldChangeSchema = z.object({
+  field: z.string(),
+  from: loggedValueSchema,
+  to: loggedValueSchema,
+});
+export type FieldChange = z.infer<typeof fieldChangeSchema>;
+
+export const logEntrySchema = z.object({
+  id: z.int(),
+  staffName: z.string(),
+  action: z.enum(STAFF_ACTIONS),
+  subject: z.string(),
+  details: z.looseObject({ changes: z.array(fieldChangeSchema).optional() }),
+  at: instantSchema,
+});
+export type LogEntry = z.infer<typeof logEntrySchema>;
+
+export const logQuerySchema = z.object({
+  staffId: idSchema.optional(),
+  /** The id of the last entry already seen. */
+  before: z.coerce.number<number>().int().positive().optional(),
+});
+export type LogQuery = z.infer<typeof logQuerySchema>;
+
+export const logAuthorSchema = z.object({ id: idSchema, name: z.string() });
+export type LogAuthor = z.infer<typeof logAuthorSchema>;
