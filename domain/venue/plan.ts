@@ -50,7 +50,7 @@ export interface WalkEdge {
   from: number;
   to: number;
   kind: 'walk' | 'stairs' | 'lift';
-  /** The name of the stairs or lift, on an edge between two levels. */
+  /** The name of the stairs or lift that it lies in. */
   via?: string;
 }
 

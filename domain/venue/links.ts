@@ -1,0 +1,61 @@
+import type { Hall, Stage } from '../congress/schemas';
+import type { Booth } from '../exhibitors/schemas';
+import { indexByName, nameKey, type NameIndex } from './names';
+import type { Place, VenuePlan } from './plan';
+import { hallsAround, placesById } from './places';
+import type { BoothLink } from './schemas';
+
+export interface Linkable {
+  halls: Hall[];
+  stages: Stage[];
+  boothLinks: BoothLink[];
+}
+
+/** Where the congress's halls, stages and booths are drawn. Null means that one is not on the floor plan. */
+export interface PlaceLinks {
+  place(placeId: string | null): Place | null;
+  /** Unlike `stage`, this never falls back on the hall that a stage is in. */
+  ownShape(hallOrStage: Hall | Stage): Place | null;
+  hall(hallId: string | null): Place | null;
+  stage(stageId: string | null): Place | null;
+  booth(booth: Booth): Place | null;
+}
+
+export const boothKey = ({ hallId, code }: Booth): string => `${hallId}/${nameKey(code)}`;
+
+/** A saved link stands while its shape is on the plan. Without one, the name decides. */
+export function linkPlaces(plan: VenuePlan, { halls, stages, boothLinks }: Linkable): PlaceLinks {
+  const byId = placesById(plan);
+  const place = (placeId?: string | null) => byId.get(placeId ?? '') ?? null;
+  const ofKind = (kind: Place['kind']) => plan.places.filter((candidate) => candidate.kind === kind);
+
+  const hallNamed = indexByName(ofKind('hall'));
+  const serviceNamed = indexByName(ofKind('service'));
+  const ownShape = ({ name, floorPlanNodeId }: Hall | Stage) =>
+    place(floorPlanNodeId) ?? hallNamed(name) ?? serviceNamed(name);
+
+  const hallPlaces = new Map(halls.map((hall) => [hall.id, ownShape(hall)]));
+  const hall = (hallId: string | null) => hallPlaces.get(hallId ?? '') ?? null;
+  const stagePlaces = new Map(stages.map((stage) => [stage.id, ownShape(stage) ?? hall(stage.hallId)]));
+
+  const booths = ofKind('booth');
+  const linkedBooths = new Map(boothLinks.map((link) => [boothKey(link), link.placeId]));
+  const boothIndexes = new Map<string | null, NameIndex<Place>>();
+
+  // A code is unique only within its hall, so it is never looked for in another one.
+  function boothsIn(hallId: string | null): NameIndex<Place> {
+    const drawn = hall(hallId);
+    const standsInIt = (booth: Place) => drawn !== null && hallsAround(booth, byId).includes(drawn);
+    const index = boothIndexes.get(hallId) ?? indexByName(hallId ? booths.filter(standsInIt) : booths);
+    boothIndexes.set(hallId, index);
+    return index;
+  }
+
+  return {
+    place,
+    ownShape,
+    hall,
+    stage: (stageId) => stagePlaces.get(stageId ?? '') ?? null,
+    booth: (booth) => place(linkedBooths.get(boothKey(booth))) ?? boothsIn(booth.hallId)(booth.code),
+  };
+}
