@@ -1,0 +1,97 @@
+import type { Drawing } from '@brassard/domain/venue/schemas';
+import { DOMParser, type Element } from '@xmldom/xmldom';
+import { DrawingError, LIMITS, type ProblemCode } from '../problems';
+import { layerNamed, type Layer } from './layers';
+import { lengthOf, pathOf } from './paths';
+
+/** A shape of the SVG that lies in one of our layers. */
+export interface DrawnElement {
+  layer: Layer;
+  name: string;
+  id: string;
+  path: string;
+  /** Its own and all its ancestors' transforms. */
+  transform: string;
+}
+
+interface Context {
+  layer?: Layer;
+  transform: string;
+  depth: number;
+}
+
+const GROUPS = ['svg', 'g', 'a', 'switch'];
+/** The ids that drawing programs make up, which are nobody's choice of a name. */
+const AUTOMATIC_ID = /^(rect|path|circle|ellipse|polygon|polyline|line|use|g|layer)[\d_-]*$/;
+
+const childrenOf = (parent: Element): Element[] =>
+  [...parent.childNodes].filter((node): node is Element => node.nodeType === node.ELEMENT_NODE);
+
+function nameOf(element: Element): string {
+  const id = element.getAttribute('id') ?? '';
+  const title = childrenOf(element).find(({ localName }) => localName === 'title')?.textContent;
+  const name = element.getAttribute('inkscape:label') || title || (AUTOMATIC_ID.test(id) ? '' : id);
+  return name.replace(/[\s\p{Cc}\p{Cs}]+/gu, ' ').trim();
+}
+
+function parse(svg: string): Element | null {
+  try {
+    // The parser throws on what it cannot read, and would print its lesser complaints.
+    const parser = new DOMParser({ onError: () => undefined });
+    return parser.parseFromString(svg.trim(), 'image/svg+xml').documentElement;
+  } catch {
+    return null;
+  }
+}
+
+export function readElements({ name: file, svg }: Drawing): DrawnElement[] {
+  const refusal = (code: ProblemCode, limit?: number) => new DrawingError([{ file, code, limit }]);
+  const tags = svg.split(/<[^/]/, LIMITS.elements + 2).length - 1;
+  if (tags > LIMITS.elements) throw refusal('tooManyElements', LIMITS.elements);
+  const root = parse(svg);
+  if (root?.localName !== 'svg') throw refusal('notSvg');
+
+  const originals = new Map(
+    [...root.getElementsByTagName('*')].map((each) => [`#${each.getAttribute('id')}`, each]),
+  );
+  let visited = 0;
+
+  function visitClone(clone: Element, context: Context): DrawnElement[] {
+    const original = originals.get(clone.getAttribute('href') ?? clone.getAttribute('xlink:href') ?? '');
+    if (!original) return [];
+    const transform = `${context.transform} translate(${lengthOf(clone, 'x')} ${lengthOf(clone, 'y')})`;
+    const parts = original.localName === 'symbol' ? childrenOf(original) : [original];
+    return parts.flatMap((part) => visit(part, { ...context, transform }));
+  }
+
+  function visit(element: Element, outer: Context): DrawnElement[] {
+    // Clones of clones can multiply a small file without end.
+    if (++visited > LIMITS.elements) throw refusal('tooManyElements', LIMITS.elements);
+    if (outer.depth > LIMITS.nesting) throw refusal('tooDeep', LIMITS.nesting);
+    const tag = element.localName ?? '';
+    const own = { name: nameOf(element), id: element.getAttribute('id') ?? `${tag}:${element.lineNumber}` };
+    const transform = `${outer.transform} ${element.getAttribute('transform') ?? ''}`;
+    const context = { ...outer, transform, depth: outer.depth + 1 };
+
+    if (tag === 'use') {
+      const found = visitClone(element, context);
+      return found.length === 1 ? found.map((only) => ({ ...only, ...own })) : found;
+    }
+    if (GROUPS.includes(tag)) {
+      const layer = layerNamed(own.name);
+      if (layer === 'Background') return [];
+      const inner = { ...context, layer: layer ?? outer.layer };
+      const found = childrenOf(element).flatMap((child) => visit(child, inner));
+      // A shape is often grouped with its caption, and the group is given the name.
+      return found.length === 1 && !layer
+        ? found.map((only) => ({ ...only, name: only.name || own.name }))
+        : found;
+    }
+    const path = pathOf(element);
+    return outer.layer && path ? [{ ...own, layer: outer.layer, path, transform }] : [];
+  }
+
+  const elements = visit(root, { transform: '', depth: 0 });
+  if (elements.length > LIMITS.shapes) throw refusal('tooManyShapes', LIMITS.shapes);
+  return elements;
+}
