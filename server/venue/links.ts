@@ -1,0 +1,33 @@
+import { linkPlaces } from '@brassard/domain/venue/links';
+import { findUnlinked, type Placeable, type Unlinked } from '@brassard/domain/venue/unlinked';
+import { readCongress } from '../congress/queries';
+import type { Db } from '../database/connect';
+import { readPlan } from './plans';
+import { readVenueState } from './queries';
+
+export async function readLinks(db: Db) {
+  const { version, boothLinks } = await readVenueState(db);
+  const { halls, stages } = await readCongress(db);
+  return { halls, stages, links: linkPlaces(await readPlan(db, version), { halls, stages, boothLinks }) };
+}
+
+/** Saves the shape that each hall and stage has by its name, so that the link outlives the name. */
+export async function saveLinksByName(db: Db): Promise<void> {
+  const { halls, stages, links } = await readLinks(db);
+  for (const hall of halls) {
+    const shape = links.ownShape(hall);
+    if (!shape || (shape.id === hall.floorPlanNodeId && shape.level === hall.level)) continue;
+    await db('halls').where({ id: hall.id }).update({ floorPlanNodeId: shape.id, level: shape.level });
+  }
+  for (const stage of stages) {
+    const shape = links.ownShape(stage);
+    if (!shape || shape.id === stage.floorPlanNodeId) continue;
+    await db('stages').where({ id: stage.id }).update({ floorPlanNodeId: shape.id });
+  }
+}
+
+export async function readUnlinked(db: Db): Promise<Unlinked> {
+  const { halls, stages, links } = await readLinks(db);
+  const exhibitors = await db('exhibitors').select<Placeable['exhibitors']>('name', 'booths').orderBy('name');
+  return findUnlinked(links, { halls, stages, exhibitors });
+}
