@@ -61,6 +61,7 @@ export type Connection = z.infer<typeof connectionSchema>;
 
 export const MAX_MESSAGE_LENGTH = 2000;
 export const MESSAGES_IN_A_PAGE = 50;
+export const MAX_MESSAGES_IN_A_PAGE = 500;
 
 export const messageDraftSchema = z.object({
   id: idSchema,
@@ -72,6 +73,11 @@ export type MessageDraft = z.infer<typeof messageDraftSchema>;
 
 /** A message's place in its thread: 1, 2, 3 and so on, with no gaps. */
 export const positionSchema = z.int32().positive();
+
+export const historyQuerySchema = z.object({
+  before: z.coerce.number().pipe(positionSchema).optional(),
+  limit: z.coerce.number().int().min(1).max(MAX_MESSAGES_IN_A_PAGE).default(MESSAGES_IN_A_PAGE),
+});
 
 export const messageSchema = messageDraftSchema.extend({
   senderId: idSchema,
@@ -154,6 +160,8 @@ const registeredPersonSchema = z.object({ name: z.string(), email: z.string() })
 export const reportSchema = reportDraftSchema.pick({ id: true, reason: true, note: true }).extend({
   reporter: registeredPersonSchema,
   reported: registeredPersonSchema.extend({
+    /** The name in their profile, which need not be the registered one. */
+    shownName: z.string(),
     /** Empty unless the profile is discoverable. */
     bio: z.string(),
     reportCount: z.int(),

@@ -1,0 +1,52 @@
+import { idSchema } from '@brassard/domain/fields';
+import type { ChatFrame } from '@brassard/domain/network/frames';
+import { messageDraftSchema, type Message } from '@brassard/domain/network/schemas';
+import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+import * as z from 'zod';
+import type { BusEvents } from '../../sync/events';
+import type { Phone } from '../../sync/phones';
+import { whenReceived } from './whenReceived';
+import { markDelivered, selectMessages } from './messages';
+import { storeMessage } from './storeMessage';
+
+const namedSchema = z.object({ id: idSchema });
+
+export const chatSocket: FastifyPluginAsyncZod = async ({ db, clock, sockets, bus, log }) => {
+  const logFailure = ({ stack }: Error) => log.error({ stack }, 'a message could not be passed on');
+
+  sockets.onFrame('message.send', async (frame, { caller, send }) => {
+    const { id } = namedSchema.parse(frame);
+    const draft = messageDraftSchema.safeParse(frame).data;
+    const outcome = draft
+      ? await storeMessage(db, caller.id, draft, clock.now(), caller.tokenHash)
+      : 'invalid_message';
+    send<ChatFrame>(
+      typeof outcome === 'string'
+        ? { type: 'message.refused', id, code: outcome }
+        : { type: 'message.ack', id, message: outcome },
+    );
+  });
+
+  function handOver(message: Message, phone: Phone): void {
+    phone.send<ChatFrame>({ type: 'message.new', message });
+    const { threadId, position, senderId } = message;
+    if (phone.caller.id === senderId) return;
+    const receipt = { recipientId: phone.caller.id, threadId, position };
+    whenReceived(phone.socket, threadId, () => markDelivered(db, receipt, clock.now()).catch(logFailure));
+  }
+
+  async function relay({ memberIds, position, message, origin }: BusEvents['messageStored']): Promise<void> {
+    const phones = memberIds.flatMap(sockets.of).filter(({ caller }) => caller.tokenHash !== origin);
+    if (phones.length === 0) return;
+    const [whole] = message.body
+      ? [{ ...message, position }]
+      : await selectMessages(db).where({ id: message.id });
+    if (whole) for (const phone of phones) handOver(whole, phone);
+  }
+
+  // A long message has to be read first, and the short one after it must not overtake it.
+  let relayed = Promise.resolve();
+  bus.on('messageStored', (event) => {
+    relayed = relayed.then(() => relay(event)).catch(logFailure);
+  });
+};

@@ -1,0 +1,56 @@
+import { mayChat } from '@brassard/domain/network/privacy';
+import type { Thread } from '@brassard/domain/network/schemas';
+import type { Db } from '../../database/connect';
+import { notFound } from '../../refusal';
+import { tellChanged } from '../../sync/events';
+import { readCounterpart, withPeople } from '../people/queries';
+import { selectMessages } from './messages';
+
+type ThreadRow = Omit<Thread, 'person' | 'lastMessage'>;
+
+export const ownThreads = (db: Db, delegateId: string) =>
+  db('threads').whereRaw('? in ("firstId", "secondId")', [delegateId]);
+
+export async function checkMember(db: Db, delegateId: string, threadId: string): Promise<void> {
+  if (!(await ownThreads(db, delegateId).where({ id: threadId }).first('id'))) throw notFound();
+}
+
+export async function readThreads(db: Db, viewerId: string): Promise<Thread[]> {
+  const rows = await ownThreads(db, viewerId)
+    .select<ThreadRow[]>(
+      'id',
+      'open',
+      'revision',
+      'lastMessageAt',
+      db.raw('array["firstId", "secondId"] as "memberIds"'),
+      db('messages')
+        .where({ threadId: db.ref('threads.id'), readAt: null, deleted: false })
+        .whereNot({ senderId: viewerId })
+        .count()
+        .as('unreadCount'),
+    )
+    .orderByRaw('"lastMessageAt" desc nulls last, id');
+  const latest = await selectMessages(db).whereIn(
+    ['threadId', 'position'],
+    ownThreads(db, viewerId).select('id', 'lastPosition'),
+  );
+  const latestByThread = new Map(latest.map((message) => [message.threadId, message]));
+  return withPeople(
+    db,
+    viewerId,
+    rows.map((row) => ({ ...row, lastMessage: latestByThread.get(row.id) ?? null })),
+    ({ memberIds }) => memberIds.find((id) => id !== viewerId) ?? viewerId,
+  );
+}
+
+/** Opens or closes the pair's thread. Call it, under the pair's lock, after any change between the two. */
+export async function settleThread(trx: Db, oneId: string, otherId: string): Promise<void> {
+  const [firstId, secondId] = [oneId, otherId].sort();
+  const open = mayChat(await readCounterpart(trx, oneId, otherId));
+  const thread = await trx('threads')
+    .where({ firstId, secondId })
+    .first<{ open: boolean } | undefined>('open');
+  if (open === (thread?.open ?? false)) return;
+  await trx('threads').insert({ firstId, secondId, open }).onConflict(['firstId', 'secondId']).merge();
+  await tellChanged(trx, [oneId, otherId], 'threads');
+}

@@ -1,0 +1,29 @@
+import { venueTime } from '@brassard/domain/time/venueTime';
+import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+import { readCongressSummary } from '../../congress/queries';
+import { matchEveryone, matchProfile } from './recompute';
+
+declare global {
+  namespace GraphileWorker {
+    interface Tasks {
+      matchProfile: { delegateId: string };
+      matchNightly: object;
+    }
+  }
+}
+
+const NIGHTLY_HOUR = '04';
+
+export const matchJobs: FastifyPluginAsyncZod = async ({ db, clock, jobs }) => {
+  jobs.define('matchProfile', ({ delegateId }) => matchProfile(db, delegateId));
+
+  // The schedule is in UTC, so the job comes every hour and works only in the venue's night.
+  jobs.define(
+    'matchNightly',
+    async () => {
+      const { timeZone } = await readCongressSummary(db);
+      if (venueTime(timeZone).clock(clock.now()).startsWith(NIGHTLY_HOUR)) await matchEveryone(db);
+    },
+    '5 * * * *',
+  );
+};

@@ -1,0 +1,48 @@
+import { otherAttendee, type MeetingRecord } from '@brassard/domain/network/meetings';
+import { meetingRequestSchema, type Meeting } from '@brassard/domain/network/schemas';
+import type { Span } from '@brassard/domain/time/spans';
+import type { Db } from '../../database/connect';
+import { notFound } from '../../refusal';
+import { withPeople } from '../people/queries';
+
+const COLUMNS = [...Object.keys(meetingRequestSchema.shape), 'organiserId', 'status'];
+
+export const selectMeetings = (db: Db) =>
+  db('meetings')
+    .join('delegates', 'delegates.id', 'inviteeId')
+    .join('registrants', 'registrants.id', 'registrantId')
+    .leftJoin('exhibitors', 'exhibitors.id', 'exhibitorId')
+    .select<MeetingRecord[]>(
+      ...COLUMNS.map((column) => `meetings.${column}`),
+      'exhibitors.name as exhibitorName',
+    );
+
+const selectOwn = (db: Db, delegateId: string) =>
+  selectMeetings(db).whereRaw('? in ("organiserId", "inviteeId")', [delegateId]);
+
+export const findOwnMeeting = (db: Db, delegateId: string, id: string) =>
+  selectOwn(db, delegateId).where('meetings.id', id).first<MeetingRecord | undefined>();
+
+export async function showMeeting(db: Db, viewerId: string, record: MeetingRecord): Promise<Meeting> {
+  const [meeting] = await withPeople(db, viewerId, [record], otherAttendee);
+  if (!meeting) throw notFound();
+  return meeting;
+}
+
+export async function readMeetings(db: Db, viewerId: string): Promise<Meeting[]> {
+  const records = await selectOwn(db, viewerId).where({ deleted: false }).orderBy(['start', 'meetings.id']);
+  return withPeople(db, viewerId, records, otherAttendee);
+}
+
+/** When any of these people has an accepted meeting or a starred session. It never leaves the server. */
+export const readBusyTimes = (db: Db, delegateIds: string[]): Promise<Span[]> =>
+  db('bookings')
+    .whereIn('delegateId', delegateIds)
+    .select('start', 'end')
+    .union(
+      db('agendaItems')
+        .join('sessions', 'sessions.id', 'sessionId')
+        .whereIn('delegateId', delegateIds)
+        .where({ cancelled: false })
+        .select('start', 'end'),
+    );

@@ -1,0 +1,61 @@
+import { isLive, isOver } from '@brassard/domain/network/meetings';
+import type { Avoidance } from '@brassard/domain/network/schemas';
+import type { Db } from '../../database/connect';
+import { tellChanged } from '../../sync/events';
+import { settleThread } from '../chat/threads';
+import { changeConnection } from '../connections/changes';
+import { readStandingRequest } from '../connections/queries';
+import { PEOPLE_DOCUMENTS } from '../documents';
+import { changeMeeting } from '../meetings/changes';
+import { selectMeetings } from '../meetings/queries';
+import { eitherWay, lockPair } from '../pairs';
+import { withPeople } from './queries';
+
+interface AvoidanceRow {
+  delegateId: string;
+  otherId: string;
+  kind: Avoidance['kind'];
+}
+
+/** Someone blocked stays listed even without a name, so that the block can always be lifted. */
+export async function readAvoidances(db: Db, delegateId: string): Promise<Avoidance[]> {
+  const rows = await db<AvoidanceRow>('avoidances').where({ delegateId }).orderBy('otherId');
+  return (await withPeople(db, delegateId, rows, ({ otherId }) => otherId))
+    .filter(({ kind, person }) => kind === 'blocked' || person.name)
+    .map(({ kind, person }) => ({ kind, person }));
+}
+
+/** The other one sees nothing that could not have happened without a block. */
+async function endEverything(trx: Db, { delegateId, otherId }: AvoidanceRow, now: number): Promise<void> {
+  const connection = await readStandingRequest(trx, delegateId, otherId);
+  if (connection) {
+    const wasAsked = connection.toId === delegateId && connection.status !== 'accepted';
+    await changeConnection(trx, connection, wasAsked ? 'declined' : 'cancelled', now);
+  }
+  const meetings = await selectMeetings(trx).whereIn(
+    ['organiserId', 'inviteeId'],
+    eitherWay(delegateId, otherId),
+  );
+  for (const meeting of meetings.filter((meeting) => isLive(meeting) && !isOver(meeting, now))) {
+    const wasAsked = meeting.inviteeId === delegateId && meeting.status === 'requested';
+    await changeMeeting(trx, meeting, delegateId, wasAsked ? 'declined' : 'cancelled', now);
+  }
+}
+
+async function announce(trx: Db, { delegateId, otherId, kind }: AvoidanceRow): Promise<void> {
+  if (kind === 'hidden') return tellChanged(trx, [delegateId], 'avoided', 'matches');
+  await settleThread(trx, delegateId, otherId);
+  await tellChanged(trx, [delegateId], ...PEOPLE_DOCUMENTS);
+}
+
+export async function avoid(trx: Db, row: AvoidanceRow, now: number): Promise<void> {
+  await lockPair(trx, row.delegateId, row.otherId);
+  await trx('avoidances').insert(row).onConflict().ignore();
+  if (row.kind === 'blocked') await endEverything(trx, row, now);
+  await announce(trx, row);
+}
+
+export async function stopAvoiding(trx: Db, row: AvoidanceRow): Promise<void> {
+  await lockPair(trx, row.delegateId, row.otherId);
+  if (await trx('avoidances').where(row).delete()) await announce(trx, row);
+}

@@ -1,0 +1,98 @@
+import { profileSchema, type Profile } from '@brassard/domain/account/schemas';
+import { personAsSeen, type Standing, type Ties } from '@brassard/domain/network/privacy';
+import type { Person } from '@brassard/domain/network/schemas';
+import { toIso, toMillis } from '@brassard/domain/time/clock';
+import { SECOND } from '@brassard/domain/time/durations';
+import type { Db } from '../../database/connect';
+import { notFound } from '../../refusal';
+
+type Other = Profile & Standing & { id: string };
+export type Counterpart = Other & Ties & { registrantId: string };
+
+/** A profile is stamped a moment before its transaction commits, so "since" reaches back this far. */
+const COMMIT_MARGIN = 10 * SECOND;
+
+export const sinceMargin = (instant: string): string => toIso(toMillis(instant) - COMMIT_MARGIN);
+
+/** Profiles are stamped by the database's clock, which all processes share. */
+export const databaseNow = async (db: Db): Promise<string> =>
+  (await db.first<{ now: string }>(db.raw('now()'))).now;
+
+export const selectAttending = (db: Db) =>
+  db('delegates')
+    .where({ profileComplete: true })
+    .whereNotIn('registrantId', db('registrants').whereNotNull('withdrawnAt').select('id'));
+
+export const selectDiscoverable = (db: Db) => selectAttending(db).where({ discoverable: true });
+
+const blocks = (blocker: string, blocked: string) =>
+  `exists (select from avoidances where ("delegateId", "otherId", kind) = (${blocker}, ${blocked}, 'blocked'))`;
+
+const accepted = (table: string, columns: string) =>
+  `exists (select from ${table} where status = 'accepted'
+           and (${columns}) in ((:viewerId, other.id), (other.id, :viewerId)))`;
+
+const selectOthers = (db: Db, viewerId: string) =>
+  db('delegates as other')
+    .join('registrants', 'registrants.id', 'other.registrantId')
+    .select<Other[]>(
+      ...['id', ...Object.keys(profileSchema.shape)].map((column) => `other.${column}`),
+      db.raw(
+        `exists (select from introductions where ("delegateId", "toId") = (other.id, :viewerId)) as introduced,
+         "withdrawnAt" is not null or ${blocks('other.id', ':viewerId')} as "outOfReach"`,
+        { viewerId },
+      ),
+    );
+
+/** These people, as far as the viewer may see them. */
+export async function readPeople(db: Db, viewerId: string, ids: string[]): Promise<Person[]> {
+  if (ids.length === 0) return [];
+  return (await selectOthers(db, viewerId).whereRaw('other.id = any(?)', [ids])).map(personAsSeen);
+}
+
+/** Adds to each record the person whom it is about. */
+export async function withPeople<Row>(
+  db: Db,
+  viewerId: string,
+  rows: Row[],
+  personIdOf: (row: Row, viewerId: string) => string,
+): Promise<(Row & { person: Person })[]> {
+  const ids = rows.map((row) => personIdOf(row, viewerId));
+  const people = new Map((await readPeople(db, viewerId, ids)).map((person) => [person.id, person]));
+  return rows.flatMap((row) => {
+    const person = people.get(personIdOf(row, viewerId));
+    return person ? { ...row, person } : [];
+  });
+}
+
+/** Someone's whole profile and their ties to the viewer. It is for decisions, never for a reply. */
+export async function readCounterpart(db: Db, viewerId: string, otherId: string): Promise<Counterpart> {
+  const counterpart = await selectOthers(db, viewerId)
+    .where('other.id', otherId)
+    .first<Counterpart | undefined>(
+      'other.registrantId',
+      db.raw(
+        `"exhibitorId" is not null as "isRep",
+         exists (select from delegates join registrants on registrants.id = "registrantId"
+                 where delegates.id = :viewerId and "exhibitorId" is not null) as "viewerIsRep",
+         ${blocks(':viewerId', 'other.id')} as "blockedByViewer",
+         ${accepted('connections', '"fromId", "toId"')} as connected,
+         ${accepted('meetings', '"organiserId", "inviteeId"')} as "meetingAccepted"`,
+        { viewerId },
+      ),
+    );
+  if (!counterpart) throw notFound();
+  return counterpart;
+}
+
+/** From now on the other one may see this delegate's name and organisation. */
+export async function introduce(trx: Db, delegateId: string, toId: string): Promise<void> {
+  await trx('introductions').insert({ delegateId, toId }).onConflict().ignore();
+}
+
+/** Someone whom the viewer can have come across, and so may hide, block or report, even if blocked by them first. */
+export async function readAcquaintance(db: Db, viewerId: string, otherId: string): Promise<Counterpart> {
+  const other = await readCounterpart(db, viewerId, otherId);
+  if (otherId === viewerId || !(other.discoverable || other.introduced || other.isRep)) throw notFound();
+  return other;
+}

@@ -1,0 +1,34 @@
+import type { Caller } from '../auth/tokens';
+import type { Db } from '../database/connect';
+import { selectMessages } from './chat/messages';
+import { readThreads } from './chat/threads';
+import { readConnections } from './connections/queries';
+import { tellViewersOf } from './documents';
+import { readMeetings } from './meetings/queries';
+import { readAvoidances } from './people/avoidances';
+
+/** Other people appear in it exactly as they do in the app. */
+export async function exportNetworkData(db: Db, caller: Caller, now: number) {
+  const threads = await readThreads(db, caller.id);
+  const messages = await selectMessages(db)
+    .whereIn(
+      'threadId',
+      threads.map(({ id }) => id),
+    )
+    .orderBy('position');
+  return {
+    connections: await readConnections(db, caller.id, now),
+    chats: threads.map(({ id, person }) => ({
+      person,
+      messages: messages.filter(({ threadId }) => threadId === id),
+    })),
+    meetings: await readMeetings(db, caller.id),
+    hiddenAndBlocked: await readAvoidances(db, caller.id),
+    reports: await db('reports')
+      .where({ reporterId: caller.registrantId })
+      .select('reason', 'note', 'createdAt'),
+  };
+}
+
+/** The rows go with the account. This makes the other phones drop their copies. */
+export const beforeAccountDeleted = tellViewersOf;

@@ -1,0 +1,87 @@
+import type { ReportDraft, ReportOutcome } from '@brassard/domain/network/schemas';
+import { toIso } from '@brassard/domain/time/clock';
+import type { Caller } from '../../auth/tokens';
+import type { Db } from '../../database/connect';
+import { notFound, Refusal } from '../../refusal';
+import { logStaffAction } from '../../staff/log';
+import { tellChanged } from '../../sync/events';
+import { eraseMessage } from '../chat/messages';
+import { ownThreads } from '../chat/threads';
+import { readAcquaintance } from '../people/queries';
+import { afterProfileSaved } from '../profileSaved';
+
+interface ReportCase {
+  reportedId: string;
+  messageId: string | null;
+  outcome: ReportOutcome | null;
+  name: string;
+  organisation: string;
+  isStaff: boolean;
+  /** Null once they have deleted their account. */
+  delegateId: string | null;
+}
+
+async function tellStaff(trx: Db): Promise<void> {
+  const staff = trx('registrants').where({ isStaff: true }).select('id');
+  await tellChanged(trx, await trx('delegates').whereIn('registrantId', staff).pluck('id'), 'reports');
+}
+
+export async function fileReport(trx: Db, reporter: Caller, draft: ReportDraft, now: number): Promise<void> {
+  const { personId, ...report } = draft;
+  const { registrantId: reportedId } = await readAcquaintance(trx, reporter.id, personId);
+  if (report.messageId) {
+    const received = await trx('messages')
+      .where({ id: report.messageId, senderId: personId })
+      .whereIn('threadId', ownThreads(trx, reporter.id).select('id'))
+      .first('id');
+    if (!received) throw notFound();
+  }
+  await trx('reports')
+    .insert({ ...report, reporterId: reporter.registrantId, reportedId, createdAt: toIso(now) })
+    .onConflict('id')
+    .ignore();
+  await tellStaff(trx);
+}
+
+async function sanction(trx: Db, report: ReportCase, outcome: ReportOutcome, now: number): Promise<void> {
+  const { reportedId, messageId, delegateId, name, organisation } = report;
+  if (outcome === 'dismissed') return;
+  if (outcome === 'messageRemoved') {
+    if (!messageId) throw notFound();
+    return eraseMessage(trx, messageId, now);
+  }
+  if (outcome === 'withdrawn') {
+    if (report.isStaff) throw new Refusal(409, 'network.errors.holds_console_rights');
+    await trx('registrants').where({ id: reportedId, withdrawnAt: null }).update('withdrawnAt', toIso(now));
+  } else {
+    await trx('delegates')
+      .where({ id: delegateId })
+      .update({ name, organisation, bio: '', discoverable: false });
+  }
+  if (!delegateId) return;
+  await afterProfileSaved(trx, delegateId);
+  await tellChanged(trx, [delegateId], 'me');
+}
+
+export async function handleReport(trx: Db, staff: Caller, id: string, outcome: ReportOutcome, now: number) {
+  const report = await trx('reports')
+    .join('registrants', 'registrants.id', 'reportedId')
+    .leftJoin('delegates', 'registrantId', 'reportedId')
+    .where('reports.id', id)
+    .forUpdate('reports')
+    .first<ReportCase | undefined>(
+      'reports.*',
+      'registrants.name',
+      'registrants.organisation',
+      'isStaff',
+      'delegates.id as delegateId',
+    );
+  if (!report) throw notFound();
+  if (report.outcome === outcome) return;
+  if (report.outcome) throw new Refusal(409, 'network.errors.already_handled');
+
+  await sanction(trx, report, outcome, now);
+  await trx('reports').where({ id }).update({ outcome, handledBy: staff.name });
+  await logStaffAction(trx, staff, 'reportHandled', report.name, { outcome });
+  await tellStaff(trx);
+}
