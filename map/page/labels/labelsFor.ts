@@ -1,0 +1,144 @@
+import { area } from '@brassard/domain/venue/geometry';
+import type { Place } from '@brassard/domain/venue/plan';
+import type { MapScene, Mark } from '../../messages';
+import type { Layout, Storey } from '../layout';
+import { standingHeight } from '../scene/highlights';
+import type { Face, Label } from './layer';
+
+/** How many pixels across a booth must be to carry its code, and its firm too. */
+const BOOTH_PIXELS = { code: 25, firm: 52 };
+const LARGE_HALL_PIXELS = 80;
+/** Pixels a metre from which these show. */
+const SCALES = { serviceName: 5.5, hallCaption: 4.5, boothsOnly: 8 };
+
+const widthOf = (place: Place) => Math.sqrt(area(place.outline));
+
+function facesOf(
+  place: Place,
+  mark: Mark | undefined,
+  caption: string | undefined,
+  hasBooths: boolean,
+): Face[] {
+  const title = place.name;
+  const style = `${place.service ? 'service' : place.kind} ${mark ?? ''}`;
+  const icon = mark === 'found' ? undefined : mark;
+  if (place.service) {
+    return [
+      {
+        style,
+        icon: place.service,
+        title,
+        hangs: 'byIcon',
+        from: Math.min(SCALES.serviceName, 44 / widthOf(place)),
+      },
+      { style, icon: place.service },
+    ];
+  }
+  if (place.kind === 'booth') {
+    return [
+      { style, icon, title, caption, from: BOOTH_PIXELS.firm / widthOf(place) },
+      { style, icon, title, from: BOOTH_PIXELS.code / widthOf(place) },
+    ];
+  }
+  const until = hasBooths ? SCALES.boothsOnly : undefined;
+  return [
+    ...(caption ? [{ style, icon, title, caption, from: SCALES.hallCaption, until }] : []),
+    { style, icon, title, from: LARGE_HALL_PIXELS / widthOf(place), until },
+    { style: `${style} small`, icon, title, until },
+  ];
+}
+
+function placeLabels({ marks, wording, pin, level }: MapScene, layout: Layout, { places }: Storey): Label[] {
+  const withBooths = new Set(places.filter(({ kind }) => kind === 'booth').map(({ parentId }) => parentId));
+  const rank = (place: Place) =>
+    place.id === pin?.placeId
+      ? 0
+      : (marks[place.id] ? 1 : 4) + ['hall', 'service', 'booth'].indexOf(place.kind);
+
+  return places
+    .filter((place) => level !== 'all' || place.kind === 'hall' || marks[place.id])
+    .sort((a, b) => rank(a) - rank(b) || widthOf(b) - widthOf(a))
+    .map((place) => {
+      const selected = place.id === pin?.placeId;
+      const isBooth = place.kind === 'booth';
+      const spot = layout.spot(place.level, place.centre, isBooth ? standingHeight(place, selected) : 1.5);
+      if (selected)
+        return {
+          spot,
+          faces: isBooth
+            ? [{ style: 'booth selected', title: place.name, from: BOOTH_PIXELS.code / widthOf(place) }]
+            : [],
+        };
+      return {
+        spot,
+        faces: facesOf(place, marks[place.id], wording.captions[place.id], withBooths.has(place.id)),
+        // A booth is tapped by its block, which its neighbour's label may overhang.
+        tapped: isBooth ? undefined : { type: 'placeTapped', placeId: place.id },
+      };
+    });
+}
+
+function pinLabels({ pin }: MapScene, layout: Layout, storey: Storey): Label[] {
+  const place = pin && layout.place(pin.placeId);
+  if (!pin || place?.level !== storey.number) return [];
+  return [
+    {
+      spot: layout.spot(place.level, place.centre, standingHeight(place, true)),
+      faces: [{ style: 'pin', title: pin.text, hangs: 'byFoot' }],
+      tapped: { type: 'placeTapped', placeId: place.id },
+    },
+  ];
+}
+
+function routeLabels({ route, wording, level }: MapScene, layout: Layout, storey: Storey): Label[] {
+  if (!route) return [];
+  const labels: Label[] = [];
+  route.legs.forEach((leg, index) => {
+    const [first, last, next] = [leg.points[0], leg.points.at(-1), route.legs[index + 1]];
+    if (leg.level !== storey.number || !first || !last) return;
+    if (next && next.level !== leg.level && level !== 'all') {
+      labels.push({
+        spot: layout.spot(leg.level, last),
+        faces: [
+          {
+            style: 'badge',
+            icon: next.level > leg.level ? 'up' : 'down',
+            title: wording.levelNames[next.level],
+          },
+        ],
+        tapped: { type: 'levelTapped', level: next.level },
+      });
+    }
+    if (index === 0 || (route.legs[index - 1]?.level !== leg.level && level !== 'all')) {
+      labels.push({ spot: layout.spot(leg.level, first), faces: [{ style: 'badge', icon: 'start' }] });
+    }
+  });
+  route.stopIds.forEach((placeId, index) => {
+    const place = layout.place(placeId);
+    if (place?.level !== storey.number) return;
+    labels.push({
+      spot: layout.spot(place.level, place.centre, place.height),
+      faces: [{ style: 'badge', title: String(index + 1) }],
+      tapped: { type: 'placeTapped', placeId },
+    });
+  });
+  return labels;
+}
+
+function levelLabels({ level, wording }: MapScene, layout: Layout, { number, outlines }: Storey): Label[] {
+  const [farLeft] = outlines.flat().sort(([ax, ay], [bx, by]) => ax + ay - bx - by);
+  if (level !== 'all' || !farLeft) return [];
+  return [
+    {
+      spot: layout.spot(number, farLeft),
+      faces: [{ style: 'pin level', title: wording.levelNames[number], hangs: 'byFoot' }],
+      tapped: { type: 'levelTapped', level: number },
+    },
+  ];
+}
+
+/** Every label of the levels in view, the most wanted first. */
+export const labelsFor = (scene: MapScene, layout: Layout): Label[] =>
+  [pinLabels, routeLabels, levelLabels, placeLabels].flatMap((labelsOf) =>
+    layout.storeysOf(scene.level).flatMap((storey) => labelsOf(scene, layout, storey)),
+  );

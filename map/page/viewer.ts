@@ -1,0 +1,115 @@
+import { LinearSRGBColorSpace, Scene, Vector2, WebGLRenderer } from 'three';
+import type { MapScene } from '../messages';
+import { tellApp } from './bridge';
+import { framing, overview } from './camera/framing';
+import { listenForGestures } from './camera/gestures';
+import { listenForKeys } from './camera/keys';
+import { Lens } from './camera/lens';
+import { Rig } from './camera/rig';
+import { labelsFor } from './labels/labelsFor';
+import { createLabelLayer } from './labels/layer';
+import { layOut, type Layout } from './layout';
+import { createMotion } from './motion';
+import { pick } from './picking';
+import { createBuilding, type Building } from './scene/building';
+import { createOverlays } from './scene/overlays';
+import { setTheme } from './scene/palette';
+
+/** A third pixel a point is more than twice the work, and nobody sees it. */
+const MOST_PIXELS_A_POINT = 2;
+
+function dress(canvas: HTMLCanvasElement, { look, wording }: MapScene) {
+  setTheme(look.theme);
+  document.documentElement.lang = wording.language;
+  document.body.className = look.theme;
+  document.body.style.setProperty('--text-scale', String(look.textScale));
+  canvas.ariaLabel = wording.description;
+}
+
+/** Throws where there is no WebGL. */
+export function createViewer(canvas: HTMLCanvasElement) {
+  const renderer = new WebGLRenderer({ canvas, antialias: true, alpha: true });
+  renderer.outputColorSpace = LinearSRGBColorSpace;
+  const lens = new Lens(new Vector2(1, 1));
+  const motion = createMotion(draw);
+  const rig = new Rig(lens, motion);
+  const labels = createLabelLayer(lens);
+  const overlays = createOverlays(motion);
+  const world = new Scene().add(overlays.group);
+  let shown: { scene: MapScene; layout: Layout; building: Building } | undefined;
+  let everDrawn = false;
+
+  function draw(moving: boolean) {
+    if (!shown) return;
+    overlays.setScale(lens.scaleAt(rig.pose.target));
+    renderer.render(world, lens.camera);
+    labels.arrange();
+    canvas.ariaBusy = String(moving);
+    if (!everDrawn) tellApp({ type: 'drawn' });
+    everDrawn = true;
+  }
+
+  function aim(fly: boolean, focus = shown?.scene.focus) {
+    if (!shown || !focus) return;
+    const { scene, layout } = shown;
+    const whole = overview(scene, layout, lens.screen);
+    rig.limits = {
+      outlines: layout.storeysOf(scene.level).flatMap((storey) => storey.outlines),
+      elevation: whole.target.y,
+      farthest: whole.distance * 1.5,
+    };
+    if (fly)
+      rig.flyTo(framing({ ...scene, focus }, layout, lens.screen, everDrawn ? rig.pose.bearing : undefined));
+  }
+
+  function resize() {
+    const screen = new Vector2(innerWidth, innerHeight);
+    // A frame in a hidden tab has no size, and comes back as it was.
+    if (!screen.x || !screen.y) return;
+    motion.redraw();
+    if (screen.equals(lens.screen)) return;
+    rig.pose.anchor.multiply(screen).divide(lens.screen);
+    lens.screen.copy(screen);
+    lens.aim(rig.pose);
+    renderer.setDrawingBufferSize(screen.x, screen.y, Math.min(devicePixelRatio, MOST_PIXELS_A_POINT));
+    aim(!rig.movedByHand);
+  }
+
+  resize();
+  window.addEventListener('resize', resize);
+  listenForKeys(canvas, rig, () => aim(true, { on: 'level' }));
+  listenForGestures(canvas, rig, (pixel) => {
+    if (!shown) return;
+    const { building, layout, scene } = shown;
+    tellApp(labels.at(pixel)?.tapped ?? pick(lens.rayThrough(pixel), building.group, layout, scene.level));
+  });
+
+  return {
+    zoom: (zoom: number) => rig.glide({ zoom }),
+
+    /** What has not changed since the last scene is the same object, and is left as it is. */
+    async show(scene: MapScene) {
+      const kept = shown?.scene.venue === scene.venue ? shown : undefined;
+      const changed = (...parts: (keyof MapScene)[]) =>
+        parts.some((part) => scene[part] !== kept?.scene[part]);
+      const layout = kept?.layout ?? layOut(scene.venue);
+      const building = kept?.building ?? createBuilding(renderer, motion, layout, scene.venue.models);
+      await building.load(scene.level);
+      if (!kept) {
+        shown?.building.dispose();
+        world.add(building.group);
+      }
+      shown = { scene, layout, building };
+
+      dress(canvas, scene);
+      // The first picture of a venue is already the finished one.
+      motion.instant = scene.look.reduceMotion || !kept;
+      if (changed('level')) building.show(scene.level);
+      if (changed('level', 'marks', 'pin', 'route')) overlays.show(scene, kept?.scene, layout);
+      if (changed('level', 'marks', 'pin', 'route', 'wording', 'look')) labels.show(labelsFor(scene, layout));
+      if (changed('level', 'focus', 'insets')) aim(changed('level', 'focus') || !rig.movedByHand);
+      motion.instant = scene.look.reduceMotion;
+      motion.redraw();
+    },
+  };
+}
