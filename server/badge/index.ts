@@ -1,3 +1,76 @@
+import {
+  APPLE_PASS_TYPE,
+  passLinkSchema,
+  walletStatesSchema,
+  walletStatusSchema,
+} from '@brassard/domain/badge/schemas';
+import { languageSchema, type Language } from '@brassard/domain/fields';
+import { MINUTE } from '@brassard/domain/time/durations';
+import type { FastifyReply } from 'fastify';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+import * as z from 'zod';
+import { sendAttachment } from '../attachment';
+import { spend, type RateLimit } from '../database/rateLimit';
+import { languageOf } from '../locales';
+import { signApplePass } from './applePass';
+import { googleSaveLink } from './googlePass';
+import { issuePass } from './pass';
+import { issueTicket, redeemTicket } from './passTickets';
+import { inspectAppleKeys, inspectGoogleKeys, requireKeys, walletStatus } from './walletKeys';
 
-export const badge: FastifyPluginAsyncZod = async () => {};
+/** Signing an Apple pass holds up the whole process for a moment. */
+const SIGNING_LIMIT: RateLimit = { name: 'apple-pass', max: 10, windowMs: MINUTE };
+
+export const badge: FastifyPluginAsyncZod = async (server) => {
+  const { settings, clock } = server;
+  const config = { access: 'delegate' } as const;
+  const link = { config, schema: { response: { 200: passLinkSchema } } };
+  const status = async () => walletStatus(settings, clock.now());
+  const appleKeys = () => requireKeys(inspectAppleKeys(settings, clock.now()));
+
+  async function sendApplePass(reply: FastifyReply, delegateId: string, language: Language) {
+    const keys = appleKeys();
+    await spend(server, SIGNING_LIMIT, delegateId);
+    const file = await signApplePass(await issuePass(server, delegateId, language), keys);
+    return sendAttachment(reply, 'badge.pkpass', APPLE_PASS_TYPE, file);
+  }
+
+  server.get('/wallets', { config, schema: { response: { 200: walletStatesSchema } } }, status);
+
+  server.get(
+    '/staff/wallets',
+    { config: { access: 'staff' }, schema: { response: { 200: walletStatusSchema } } },
+    status,
+  );
+
+  server.get('/wallets/apple/pass', { config }, (request, reply) =>
+    sendApplePass(reply, request.caller.id, languageOf(request)),
+  );
+
+  server.post('/wallets/apple/link', link, async (request) => {
+    appleKeys();
+    const query = new URLSearchParams({
+      ticket: await issueTicket(server, request.caller),
+      language: languageOf(request),
+    });
+    return { url: `${settings.PUBLIC_URL}/wallets/apple/badge.pkpass?${query}` };
+  });
+
+  server.get(
+    '/wallets/apple/badge.pkpass',
+    {
+      config: { access: 'anyone' },
+      schema: {
+        querystring: z.object({ ticket: z.string().default(''), language: languageSchema.default('en') }),
+      },
+    },
+    async ({ query }, reply) =>
+      sendApplePass(reply, await redeemTicket(server, query.ticket), query.language),
+  );
+
+  server.post('/wallets/google/link', link, async (request) => {
+    const keys = requireKeys(inspectGoogleKeys(settings));
+    const pass = await issuePass(server, request.caller.id, languageOf(request));
+    return { url: await googleSaveLink(pass, keys, settings.PUBLIC_URL, clock.now()) };
+  });
+};

@@ -1,0 +1,29 @@
+import * as z from 'zod';
+import { instantSchema } from '../fields';
+
+export const WALLETS = ['apple', 'google'] as const;
+export type Wallet = (typeof WALLETS)[number];
+
+const keyStateSchema = z.enum(['ready', 'missing', 'expired', 'invalid']);
+export type KeyState = z.infer<typeof keyStateSchema>;
+
+const keyStatusSchema = z.object({
+  state: keyStateSchema,
+  /** The server settings to mend. */
+  settings: z.array(z.string()),
+  expiresAt: instantSchema.nullable(),
+});
+export type KeyStatus = z.infer<typeof keyStatusSchema>;
+
+/** What staff see of each wallet's signing keys. */
+export const walletStatusSchema = z.record(z.enum(WALLETS), keyStatusSchema);
+export type WalletStatus = z.infer<typeof walletStatusSchema>;
+
+/** What delegates see of them. */
+export const walletStatesSchema = z.record(z.enum(WALLETS), keyStatusSchema.pick({ state: true }));
+export type WalletStates = z.infer<typeof walletStatesSchema>;
+
+export const passLinkSchema = z.object({ url: z.string() });
+export type PassLink = z.infer<typeof passLinkSchema>;
+
+export const APPLE_PASS_TYPE = 'application/vnd.apple.pkpass';
