@@ -1,0 +1,86 @@
+import { setImmediate } from 'node:timers/promises';
+import { checkInWindow } from '@brassard/domain/cme/checkIn';
+import type { Workshop } from '@brassard/domain/cme/staffSchemas';
+import type { CongressSummary } from '@brassard/domain/congress/schemas';
+import type { Language } from '@brassard/domain/fields';
+import { venueTime } from '@brassard/domain/time/venueTime';
+import QRCode from 'qrcode';
+import { PLUM } from '../../badge/mark';
+import { formatDay } from '../../congress/dates';
+import { translator } from '../../locales';
+import { letterhead } from './letterhead';
+import { COLUMN, joined, MUTED, PAGE, writePdf } from './page';
+import { typeset, type TextStyle } from './typeset';
+
+const QR = { top: 318, side: 290 };
+const CODE_BOX = { top: 668, width: 52, height: 64, gap: 8 };
+
+function drawQr(pdf: PDFKit.PDFDocument, text: string): void {
+  const { modules } = QRCode.create(text);
+  pdf
+    .save()
+    .translate((PAGE.width - QR.side) / 2, QR.top)
+    .scale(QR.side / modules.size);
+  modules.data.forEach((isDark, index) => {
+    if (isDark) pdf.rect(index % modules.size, Math.floor(index / modules.size), 1, 1);
+  });
+  pdf.fill('black').restore();
+}
+
+function drawCode(pdf: PDFKit.PDFDocument, code: string): void {
+  const { top, width, height, gap } = CODE_BOX;
+  let left = (PAGE.width - code.length * (width + gap) + gap) / 2;
+  for (const character of code) {
+    pdf.lineWidth(1.5).roundedRect(left, top, width, height, 8).stroke(PLUM);
+    const block = typeset(pdf, character, width, { size: 38, weight: 'bold', align: 'centre' });
+    block.draw(left, top + (height - block.height) / 2);
+    left += width + gap;
+  }
+}
+
+/** One page for each workshop's door. */
+export function writePosters(
+  congress: CongressSummary,
+  workshops: Workshop[],
+  language: Language,
+): Promise<Buffer> {
+  const t = translator(language);
+  const { calendarDay, clock } = venueTime(congress.timeZone);
+
+  return writePdf(t('cme.poster.title'), language, async (pdf) => {
+    const startPage = letterhead(pdf, congress, language);
+    const centreAt = (middle: number, text: string, style: TextStyle) => {
+      const block = typeset(pdf, text, COLUMN, { align: 'centre', ...style });
+      block.draw(PAGE.margin, middle - block.height / 2);
+    };
+
+    for (const workshop of workshops) {
+      const { title, start, end, stageName, cmeHours } = workshop;
+      const { opensAt, closesAt } = checkInWindow(workshop);
+      const heading = joined(
+        t('cme.poster.title'),
+        cmeHours > 0 && t('cme.poster.hours', { count: cmeHours }),
+      );
+      const slot = joined(
+        formatDay(calendarDay(start), language),
+        `${clock(start)}–${clock(end)}`,
+        stageName,
+      );
+
+      startPage();
+      centreAt(140, heading, { size: 14, weight: 'bold', colour: PLUM });
+      centreAt(202, title, { size: 30, weight: 'bold', maxHeight: 90 });
+      centreAt(268, slot, { size: 15, maxHeight: 36 });
+      drawQr(pdf, workshop.doorLink);
+      centreAt(648, t('cme.poster.instruction'), { size: 13, colour: MUTED });
+      drawCode(pdf, workshop.checkInCode);
+      centreAt(764, t('cme.poster.window', { opens: clock(opensAt), closes: clock(closesAt) }), {
+        size: 15,
+        weight: 'bold',
+      });
+      centreAt(788, t('cme.poster.offline'), { size: 11, colour: MUTED });
+      // Other requests get their turn between pages.
+      await setImmediate();
+    }
+  });
+}
