@@ -48,15 +48,16 @@ export function pathOf(element: Element): string | null {
 
 /** A path as straight lines, one list of points for each of its parts. A closed part ends where it began. */
 export function trace(path: string, transform: string, reach: number): Point[][] | 'badShape' | 'tooFar' {
-  const { err, segments } = svgpath(path).abs().unarc().unshort().transform(transform).abs();
-  if (err) return 'badShape';
+  const drawn = svgpath(path).abs().unshort().unarc().transform(transform);
+  if (drawn.err) return 'badShape';
   const parts: Point[][] = [];
   let part: Point[] = [];
+  let inReach = true;
 
-  for (const [command, ...numbers] of segments) {
-    if (!numbers.every((number) => Math.abs(number) <= reach)) return 'tooFar';
+  drawn.iterate(([command, ...numbers], _index, x, y) => {
+    inReach &&= numbers.every((number) => Math.abs(number) <= reach);
+    if (!inReach) return;
     const [a = 0, b = 0, c = 0, d = 0, e = 0, f = 0] = numbers;
-    const [x, y] = part.at(-1) ?? [0, 0];
     const curveThrough = (...controls: Point[]) => {
       for (const point of pointsOnBezierCurves([[x, y], ...controls], CURVE_FLATNESS)) part.push([...point]);
     };
@@ -68,6 +69,6 @@ export function trace(path: string, transform: string, reach: number): Point[][]
     else if (command === 'Q') {
       curveThrough([(x + 2 * a) / 3, (y + 2 * b) / 3], [(c + 2 * a) / 3, (d + 2 * b) / 3], [c, d]);
     } else part.push(...part.slice(0, 1));
-  }
-  return parts;
+  });
+  return inReach ? parts : 'tooFar';
 }
