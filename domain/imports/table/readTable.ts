@@ -1,0 +1,158 @@
+import { note, problem, UnreadableFile } from '../findings';
+import {
+  columnsOf,
+  MAX_IMPORT_COLUMNS,
+  MAX_IMPORT_ROWS,
+  type Column,
+  type ImportKind,
+  type ImportOptions,
+  type Layout,
+} from '../schemas';
+import { nameKey, oneLine } from '../text';
+import { findHeader } from './findHeader';
+import { REQUIRED_COLUMNS } from './headings';
+import { columnMatcher } from './matchColumns';
+import { Row, type CellReaders, type Grid } from './row';
+import { cleanCell, hasContent, HEADER_SEARCH_ROWS, highest, type Sheet } from './sheet';
+
+export interface Table extends Grid {
+  layout: Layout;
+  rows: Row[];
+}
+
+type Choices = Pick<ImportOptions, 'sheet' | 'columns'>;
+
+const SAMPLE_LENGTH = 80;
+const TOTALS_ROW = /^(grand |sub)?(totals?|totaux|sum)[\s\d.,:]*$/i;
+
+function chooseSheet(kind: ImportKind, sheets: Sheet[], chosenName?: string) {
+  const match = columnMatcher(kind);
+  const filled = sheets.flatMap((sheet) => {
+    const header = findHeader(sheet.rows, match);
+    return header ? [{ ...sheet, header }] : [];
+  });
+  const sheet =
+    filled.find(({ name }) => name === chosenName) ??
+    filled.find(({ name }) => nameKey(name ?? '') === kind) ??
+    highest(filled, ({ header }) => header.recognised);
+  if (!sheet) throw new UnreadableFile('empty_file');
+  return { ...sheet, sheetNames: filled.flatMap(({ name }) => name ?? []) };
+}
+
+/** A, B … Z, AA, as a spreadsheet names its columns. */
+const columnLetters = (index: number): string =>
+  (index >= 26 ? columnLetters(Math.floor(index / 26) - 1) : '') + String.fromCharCode(65 + (index % 26));
+
+function dropTotalsRow({ headings, notes }: Grid, rows: Row[]): void {
+  const last = rows.at(-1);
+  if (!last || !TOTALS_ROW.test(last.cells.join(' ').trim())) return;
+  const index = last.cells.findIndex(hasContent);
+  notes.push({
+    ...note('totalsRow'),
+    row: last.number,
+    column: headings[index] ?? '',
+    value: last.cells[index] ?? '',
+  });
+  rows.pop();
+}
+
+/** A separator left unquoted in a text pushes the row's later cells into the wrong columns. */
+function rejectShiftedRows({ headings, problems }: Grid, rows: Row[]): void {
+  const tooLong = rows.filter(({ cells }) => cells.length > headings.length);
+  const mostEndInSeparator = tooLong.length > rows.length / 2;
+  for (const row of tooLong) {
+    const value = row.cells.slice(headings.length).join(' ').trim();
+    if (mostEndInSeparator && !value) continue;
+    row.isBad = true;
+    problems.push({
+      ...problem('extraCells'),
+      row: row.number,
+      column: columnLetters(headings.length),
+      value,
+    });
+  }
+}
+
+/** Finds the table in a file: its sheet, its header, what each column holds, and the rows that hold data. */
+export function readTable(kind: ImportKind, sheets: Sheet[], choices: Choices): Table {
+  const { header, name, sheetNames, rows: lines } = chooseSheet(kind, sheets, choices.sheet);
+  const headerCells = lines[header.index] ?? [];
+  if (headerCells.slice(MAX_IMPORT_COLUMNS).some(hasContent)) throw new UnreadableFile('too_many_columns');
+
+  const headings = headerCells.map(
+    (cell, index) => oneLine(cleanCell(cell)).slice(0, SAMPLE_LENGTH) || columnLetters(index),
+  );
+  const mapping = (choices.columns ?? header.mapping).slice(0, headings.length);
+  const mapped = columnsOf(kind).filter((column) => mapping.includes(column));
+  const indexOf = Object.fromEntries(mapped.map((column) => [column, mapping.indexOf(column)]));
+  const grid: Grid = { headings, indexOf, problems: [], notes: [] };
+
+  const rows: Row[] = [];
+  lines.forEach((cells, index) => {
+    const repeatsHeader = cells.every((cell, position) => cell === headerCells[position]);
+    if (index > header.index && !repeatsHeader && cells.some(hasContent))
+      rows.push(new Row(grid, index + 1, cells));
+  });
+  if (rows.length > MAX_IMPORT_ROWS) throw new UnreadableFile('too_many_rows');
+  dropTotalsRow(grid, rows);
+  rejectShiftedRows(grid, rows);
+
+  const firstRows = rows.slice(0, HEADER_SEARCH_ROWS);
+  const columns = headings.slice(0, MAX_IMPORT_COLUMNS).map((heading, index) => ({
+    header: heading,
+    sample: oneLine(cleanCell(firstRows.map(({ cells }) => cells[index] ?? '').find(hasContent) ?? '')).slice(
+      0,
+      SAMPLE_LENGTH,
+    ),
+    column: mapped.find((column) => indexOf[column] === index) ?? null,
+  }));
+  const missingColumns = REQUIRED_COLUMNS[kind]
+    .filter((alternatives) => !alternatives.some((column) => mapped.includes(column)))
+    .map(([column]) => column);
+
+  const layout = {
+    sheet: name,
+    sheets: sheetNames,
+    headerRow: header.index + 1,
+    rows: rows.length,
+    columns,
+    missingColumns,
+  };
+  return { ...grid, rows, layout };
+}
+
+/** Fills each row's `values` from those of these columns that the file has. */
+export function readCells({ layout, rows }: Table, readers: CellReaders, required: Column[]): void {
+  for (const { column } of layout.columns) {
+    const reader = column && readers[column];
+    if (!reader) continue;
+    const isRequired = required.includes(column);
+    for (const row of rows) {
+      row.read(column, reader);
+      if (isRequired) row.require(column);
+    }
+  }
+}
+
+/** Calls back for each row whose key an earlier row has too. */
+export function forEachRepeat(
+  rows: Row[],
+  keyOf: (row: Row) => string | undefined,
+  onRepeat: (row: Row, first: Row) => void,
+): void {
+  const firstWith = new Map<string, Row>();
+  for (const row of rows) {
+    const key = keyOf(row);
+    if (!key) continue;
+    const first = firstWith.get(key);
+    if (first) onRepeat(row, first);
+    else firstWith.set(key, row);
+  }
+}
+
+export const rejectRepeats = (rows: Row[], column: Column): void =>
+  forEachRepeat(
+    rows,
+    ({ values }) => values[column],
+    (row, first) => row.reject(column, problem('repeated', { row: first.number })),
+  );

@@ -1,0 +1,98 @@
+import { UnreadableFile } from '@brassard/domain/imports/findings';
+import {
+  MAX_IMPORT_COLUMNS,
+  MAX_IMPORT_MEGABYTES,
+  MAX_IMPORT_ROWS,
+  type ImportKind,
+  type ImportOptions,
+  type ImportReport,
+} from '@brassard/domain/imports/schemas';
+import { readTable, type Table } from '@brassard/domain/imports/table/readTable';
+import type { TFunction } from 'i18next';
+import type { Caller } from '../auth/tokens';
+import type { Db } from '../database/connect';
+import { Refusal } from '../refusal';
+import { logStaffAction } from '../staff/log';
+import { readSheets } from './files/readSheets';
+import type { Importer, ImportPlan } from './importer';
+import { firmImporter } from './kinds/firms';
+import { registrantImporter } from './kinds/registrants';
+import { sessionImporter } from './kinds/sessions';
+import { reportOn } from './report';
+
+export const IMPORTERS: Record<ImportKind, Importer> = {
+  registrants: registrantImporter,
+  sessions: sessionImporter,
+  exhibitors: firmImporter('exhibitors'),
+  sponsors: firmImporter('sponsors'),
+};
+
+export interface Upload {
+  kind: ImportKind;
+  table: Table;
+  options: ImportOptions;
+  t: TFunction;
+}
+
+const LIMITS: Partial<Record<UnreadableFile['code'], number>> = {
+  too_many_rows: MAX_IMPORT_ROWS,
+  too_many_columns: MAX_IMPORT_COLUMNS,
+  workbook_too_large: MAX_IMPORT_MEGABYTES,
+};
+
+export async function readUpload(
+  kind: ImportKind,
+  bytes: Buffer,
+  options: ImportOptions,
+  t: TFunction,
+): Promise<Upload> {
+  try {
+    const table = readTable(kind, await readSheets(bytes, kind), options);
+    const { layout } = table;
+    const { missingColumns: missing, headerRow: row } = layout;
+    if (missing.length === 0) return { kind, table, options, t };
+    throw new Refusal(422, 'imports.errors.missing_columns', { missing, row, layout });
+  } catch (error) {
+    if (!(error instanceof UnreadableFile)) throw error;
+    const limit = LIMITS[error.code];
+    throw new Refusal(limit ? 413 : 422, `imports.errors.${error.code}`, { ...error.facts, limit });
+  }
+}
+
+export const inSnapshot = <Result>(db: Db, read: (trx: Db) => Promise<Result>): Promise<Result> =>
+  db.transaction(read, { isolationLevel: 'repeatable read', readOnly: true });
+
+export const previewImport = (db: Db, { kind, table, options }: Upload): Promise<ImportPlan> =>
+  inSnapshot(db, (trx) => IMPORTERS[kind].plan(trx, table, options));
+
+/** Plans and writes in one transaction, so an import happens whole or not at all. */
+export const applyImport = (
+  db: Db,
+  { kind, table, options, t }: Upload,
+  staff: Caller,
+  now: number,
+): Promise<ImportReport> =>
+  db.transaction(async (trx) => {
+    const importer = IMPORTERS[kind];
+    // Imports take turns, as they share halls and firms. Edits wait too, so that none is overwritten unseen.
+    await trx.raw(
+      `select pg_advisory_xact_lock(hashtext('import')); lock table ?? in share row exclusive mode`,
+      [importer.tableName],
+    );
+
+    const plan = await importer.plan(trx, table, options);
+    const report = reportOn(plan, table, options, t);
+    await plan.save(now);
+    if (report.removed > 0) await plan.removeMissing(now);
+
+    const { created, updated, unchanged, removed, problemRows } = report;
+    await logStaffAction(trx, staff, 'imported', kind, {
+      kind,
+      created,
+      updated,
+      unchanged,
+      removed,
+      problemRows,
+    });
+    return report;
+  });

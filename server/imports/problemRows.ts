@@ -1,0 +1,19 @@
+import { toCsv } from '@brassard/domain/text/csv';
+import type { ImportPlan } from './importer';
+import type { Upload } from './pipeline';
+import { worded } from './report';
+
+/** The bad rows under the file's own headings, with what is wrong beside each: a file to mend and import. */
+export function problemRowsCsv({ besideBadRows }: ImportPlan, { table, t }: Upload): string {
+  const messages = new Map<number, string>();
+  for (const { row, column, message } of worded(table.problems, t, Infinity)) {
+    messages.set(row, `${messages.get(row) ?? ''}\n${column}: ${message}`.trim());
+  }
+  const rows = table.rows
+    .filter((row) => row.isBad || besideBadRows?.has(row))
+    .map(({ number, cells }) => [number, messages.get(number) ?? '', ...cells]);
+  return toCsv([
+    [t('imports.problemFile.row'), t('imports.problemFile.problem'), ...table.headings],
+    ...rows,
+  ]);
+}

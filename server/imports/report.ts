@@ -1,0 +1,81 @@
+import type { Finding } from '@brassard/domain/imports/findings';
+import { changesOf } from '@brassard/domain/imports/merge';
+import type {
+  ImportOptions,
+  ImportReport,
+  Outcome,
+  ReportedFinding,
+  ReportedRecord,
+} from '@brassard/domain/imports/schemas';
+import type { Table } from '@brassard/domain/imports/table/readTable';
+import { remembered } from '@brassard/domain/remembered';
+import type { TFunction } from 'i18next';
+import type { ImportPlan } from './importer';
+
+const LISTED_FINDINGS = 5000;
+const LISTED_RECORDS = { created: 200, updated: 2000, unchanged: 200, missing: 2000 };
+const SHOWN_LENGTH = 200;
+
+const shortened = (text: string) => (text.length > SHOWN_LENGTH ? `${text.slice(0, SHOWN_LENGTH)}…` : text);
+
+/** In the order of the rows, and in the reader's language. */
+export function worded(findings: Finding[], t: TFunction, limit = LISTED_FINDINGS): ReportedFinding[] {
+  // A fault in a column tends to come on every row, so each distinct message is worded once.
+  const word = remembered((remark: string): string => {
+    const { key, facts, value }: Finding = JSON.parse(remark);
+    const message: string = t(key, { replace: { ...facts, value } });
+    return key.startsWith('rules.') ? t('imports.brokenRule', { value, rule: message }) : message;
+  });
+  return findings
+    .sort((a, b) => a.row - b.row)
+    .slice(0, limit)
+    .map(({ row, column, value: whole, key, facts }) => {
+      const value = shortened(whole);
+      return { row, column, value, message: word(JSON.stringify({ key, facts, value })) };
+    });
+}
+
+export function reportOn(plan: ImportPlan, table: Table, options: ImportOptions, t: TFunction): ImportReport {
+  const problemRows = table.rows.filter(({ isBad }) => isBad).length;
+  const removes = options.removeMissing && problemRows === 0 && plan.entries.length > 0;
+  const byOutcome: Record<Outcome, ReportedRecord[]> = {
+    created: [],
+    updated: [],
+    unchanged: [],
+    missing: [],
+  };
+  const told = new Set<string>();
+
+  function add(id: string, record: Omit<ReportedRecord, 'told'>): void {
+    const audience = plan.audiences?.get(id) ?? [];
+    if (removes || record.outcome !== 'missing') audience.forEach((delegateId) => told.add(delegateId));
+    byOutcome[record.outcome].push(Object.assign(record, { told: audience.length }));
+  }
+  for (const entry of plan.entries) {
+    const changes = changesOf(entry);
+    const outcome = !entry.stored ? 'created' : changes.length > 0 ? 'updated' : 'unchanged';
+    add(entry.id, { outcome, row: entry.row.number, values: entry.values, changes, kept: entry.kept });
+  }
+  for (const { id, values } of plan.missing)
+    add(id, { outcome: 'missing', row: null, values, changes: [], kept: [] });
+  byOutcome.unchanged.sort((a, b) => Math.sign(b.kept.length) - Math.sign(a.kept.length));
+
+  const { created, updated, unchanged, missing } = byOutcome;
+  return {
+    created: created.length,
+    updated: updated.length,
+    unchanged: unchanged.length,
+    missing: missing.length,
+    removed: removes ? missing.length : 0,
+    withKeptEdits: plan.entries.filter(({ kept }) => kept.length > 0).length,
+    problemRows,
+    told: told.size,
+    dateOrder: plan.dateOrder ?? null,
+    errors: worded(table.problems, t),
+    notes: worded(table.notes, t),
+    records: Object.values(byOutcome).flatMap((records) =>
+      records.filter(({ outcome }, index) => index < LISTED_RECORDS[outcome]),
+    ),
+    layout: table.layout,
+  };
+}
