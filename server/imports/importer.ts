@@ -17,7 +17,8 @@ export interface ImportPlan extends Plan {
 
 /** What is particular to one kind of file. */
 export interface Importer {
-  tableName: string;
+  /** The tables whose rows it may change. */
+  tables: string[];
   readRecords(db: Db): Promise<StoredRecord[]>;
   plan(db: Db, table: Table, options: ImportOptions): Promise<ImportPlan>;
 }

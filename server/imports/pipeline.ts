@@ -12,6 +12,7 @@ import type { TFunction } from 'i18next';
 import type { Caller } from '../auth/tokens';
 import type { Db } from '../database/connect';
 import { Refusal } from '../refusal';
+import { takeTurn } from '../staff/edits';
 import { logStaffAction } from '../staff/log';
 import { readSheets } from './files/readSheets';
 import type { Importer, ImportPlan } from './importer';
@@ -75,10 +76,7 @@ export const applyImport = (
   db.transaction(async (trx) => {
     const importer = IMPORTERS[kind];
     // Imports take turns, as they share halls and firms. Edits wait too, so that none is overwritten unseen.
-    await trx.raw(
-      `select pg_advisory_xact_lock(hashtext('import')); lock table ?? in share row exclusive mode`,
-      [importer.tableName],
-    );
+    for (const name of ['imports', ...importer.tables]) await takeTurn(trx, name);
 
     const plan = await importer.plan(trx, table, options);
     const report = reportOn(plan, table, options, t);

@@ -1,5 +1,5 @@
 import { CATEGORIES, emailSchema, organisationSchema, personNameSchema } from '../../account/schemas';
-import { requiredText } from '../../fields';
+import { registrationSchema } from '../../staff/registrants';
 import { readCategory } from '../cells/choices';
 import { readCountry } from '../cells/country';
 import { checked, code, line, readName } from '../cells/text';
@@ -40,7 +40,7 @@ const READERS: CellReaders = {
   first_name: readPersonName,
   last_name: readPersonName,
   category: readCategory,
-  badge_number: code(requiredText(60)),
+  badge_number: code(registrationSchema.shape.badgeNumber),
   organisation: line(organisationSchema),
   country: readCountry,
   exhibitor: readName,

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { FirmKind } from '@brassard/domain/imports/kinds/firmNames';
 import { firmRecords, planFirms, type Directory } from '@brassard/domain/imports/kinds/firms';
 import type { Db } from '../../database/connect';
+import { saveLinksByName } from '../../venue/links';
 import { insertAll, saveAll } from '../batchWrites';
 import type { Importer } from '../importer';
 import { linkWaitingReps } from './registrants';
@@ -15,7 +16,7 @@ const readDirectory = async (db: Db): Promise<Directory> => ({
 const DROPPED = { exhibitors: { booths: '[]' }, sponsors: { sponsorTier: 'none' } };
 
 export const firmImporter = (kind: FirmKind): Importer => ({
-  tableName: 'exhibitors',
+  tables: ['registrants', 'exhibitors'],
   readRecords: async (db) => firmRecords(kind, await readDirectory(db)),
 
   async plan(db, table) {
@@ -26,6 +27,7 @@ export const firmImporter = (kind: FirmKind): Importer => ({
 
       async save() {
         await insertAll(db, 'halls', plan.halls);
+        if (plan.halls.length > 0) await saveLinksByName(db);
         await saveAll(db, 'exhibitors', plan.firms, directory.firms);
         await linkWaitingReps(db);
       },

@@ -47,7 +47,7 @@ export async function linkWaitingReps(db: Db): Promise<void> {
 }
 
 export const registrantImporter: Importer = {
-  tableName: 'registrants',
+  tables: ['registrants'],
   readRecords: async (db) => registrantRecords(await readList(db)),
 
   async plan(db, table) {

@@ -13,6 +13,7 @@ import { selectSessions } from '../../agenda/sessionQueries';
 import { readCongressSummary } from '../../congress/queries';
 import type { Db } from '../../database/connect';
 import { Refusal } from '../../refusal';
+import { saveLinksByName } from '../../venue/links';
 import { insertAll, markRemoved, PROVENANCE_COLUMNS, saveAll } from '../batchWrites';
 import type { Importer } from '../importer';
 
@@ -34,7 +35,7 @@ async function whoStarred(db: Db, sessionIds: string[]): Promise<Map<string, str
 }
 
 export const sessionImporter: Importer = {
-  tableName: 'sessions',
+  tables: ['sessions', 'stages'],
   readRecords: async (db) => sessionRecords(await readProgramme(db)),
 
   async plan(db, table, { dateOrder }) {
@@ -63,6 +64,7 @@ export const sessionImporter: Importer = {
         await insertAll(db, 'tracks', tracks);
         await insertAll(db, 'halls', plan.halls);
         await saveAll(db, 'stages', plan.stages, programme.stages);
+        if (plan.stages.length > 0) await saveLinksByName(db);
         await saveAll(db, 'sessions', plan.sessions, programme.sessions);
         await announceSessionChanges(db, changes, now);
       },
