@@ -21,9 +21,10 @@ function drawQr(pdf: PDFKit.PDFDocument, text: string): void {
     .save()
     .translate((PAGE.width - QR.side) / 2, QR.top)
     .scale(QR.side / modules.size);
-  modules.data.forEach((isDark, index) => {
-    if (isDark) pdf.rect(index % modules.size, Math.floor(index / modules.size), 1, 1);
-  });
+  for (let row = 0; row < modules.size; row++) {
+    const bits = modules.data.subarray(row * modules.size, (row + 1) * modules.size).join('');
+    for (const dark of bits.matchAll(/1+/g)) pdf.rect(dark.index, row, dark[0].length, 1);
+  }
   pdf.fill('black').restore();
 }
 
@@ -79,6 +80,7 @@ export function writePosters(
         weight: 'bold',
       });
       centreAt(788, t('cme.poster.offline'), { size: 11, colour: MUTED });
+      pdf.flushPages();
       // Other requests get their turn between pages.
       await setImmediate();
     }

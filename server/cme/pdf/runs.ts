@@ -1,7 +1,7 @@
 import bidiFactory from 'bidi-js';
 import { fontFor, type PdfFont, type Weight } from './fonts';
 
-/** Text that one font can set in one direction. */
+/** Text that one font can set in one direction. A right-to-left run is one word: pdfkit lays words out from the left. */
 export interface Run {
   text: string;
   font: PdfFont;

@@ -20,9 +20,7 @@ const ALIGNMENTS = { left: 0, centre: 0.5, right: 1 };
 const LINE_HEIGHT = 1.4;
 const BASELINE = 1.05;
 const SMALLEST_SIZE = 6;
-/** With a list of features, even an empty one, pdfkit shapes a run whole, as Arabic needs. */
-const WHOLE_RUN = {
-  features: [],
+const ON_BASELINE = {
   lineBreak: false,
   baseline: 'alphabetic',
 } satisfies PDFKit.Mixins.TextOptions;
@@ -51,7 +49,7 @@ export function typeset(pdf: PDFKit.PDFDocument, text: string, width: number, st
   const { size, weight = 'regular', colour = INK, align = 'left', maxHeight = Infinity } = style;
   const inFontOf = ({ font }: Run) => pdf.font(font.bytes).fontSize(size);
   const widthOf = (...runs: Run[]) =>
-    runs.reduce((sum, run) => sum + inFontOf(run).widthOfString(run.text, WHOLE_RUN), 0);
+    runs.reduce((sum, run) => sum + inFontOf(run).widthOfString(run.text, ON_BASELINE), 0);
 
   const lines = text
     .normalize()
@@ -73,7 +71,7 @@ export function typeset(pdf: PDFKit.PDFDocument, text: string, width: number, st
       lines.forEach((runs, line) => {
         let left = x + (width - widthOf(...runs)) * ALIGNMENTS[align];
         for (const run of runs) {
-          inFontOf(run).text(run.text, left, y + (line * LINE_HEIGHT + BASELINE) * size, WHOLE_RUN);
+          inFontOf(run).text(run.text, left, y + (line * LINE_HEIGHT + BASELINE) * size, ON_BASELINE);
           left += widthOf(run);
         }
       });
