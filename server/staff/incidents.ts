@@ -1,8 +1,6 @@
+import type { IncidentKind } from '@brassard/domain/staff/overview';
 import { toIso } from '@brassard/domain/time/clock';
 import type { FastifyInstance } from 'fastify';
-
-/** Trouble that the server notices by itself, and that the console's overview shows. */
-export type IncidentKind = 'mailFailing' | 'signInFlood';
 
 export async function raiseIncident(
   { db, clock }: FastifyInstance,

@@ -1,9 +1,12 @@
+import { overviewSchema } from '@brassard/domain/staff/overview';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { announcementRoutes } from './announcementRoutes';
 import { exhibitorRoutes } from './exhibitorRoutes';
 import { logRoutes } from './logRoutes';
 import { tellOldAddress } from './oldAddress';
+import { readOverview } from './overview';
 import { registrantRoutes } from './registrantRoutes';
+import { config } from './routeOptions';
 import { sessionRoutes } from './sessionRoutes';
 import { stageRoutes } from './stageRoutes';
 import { textRoutes } from './textRoutes';
@@ -20,5 +23,8 @@ const ROUTES = [
 
 export const staff: FastifyPluginAsyncZod = async (server) => {
   for (const routes of ROUTES) await server.register(routes);
+  server.get('/staff/overview', { config, schema: { response: { 200: overviewSchema } } }, () =>
+    readOverview(server),
+  );
   server.jobs.define('tellOldAddress', (address) => tellOldAddress(server, address));
 };

@@ -3,6 +3,7 @@ import { newStageSchema, stageEditSchema, trackEditSchema } from '@brassard/doma
 import { fold } from '@brassard/domain/text/fold';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { Refusal } from '../refusal';
+import { saveLinksByName } from '../venue/links';
 import { describeEdit, editRow, takeTurn } from './edits';
 import { logStaffAction } from './log';
 import { config, params } from './routeOptions';
@@ -33,6 +34,7 @@ export const stageRoutes: FastifyPluginAsyncZod = async (server) => {
             throw new Refusal(409, 'staff.errors.stage_exists', { field: 'name' });
           }
           await trx('stages').insert(body);
+          await saveLinksByName(trx);
           await logStaffAction(trx, caller, 'stageAdded', body.name);
         }
         return trx('stages').where({ id: body.id }).first();
@@ -54,7 +56,7 @@ export const stageRoutes: FastifyPluginAsyncZod = async (server) => {
             await describeEdit(trx, edited),
           );
         }
-        return trx('stages').where({ id }).first();
+        return edited.after;
       }),
   );
 };
