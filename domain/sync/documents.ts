@@ -18,3 +18,6 @@ export interface ChangedFrame extends Frame {
 
 /** The socket's close code for a token that is not, or no longer, valid. */
 export const CLOSE_SIGNED_OUT = 4401;
+
+/** On every reply of ours, so that the app can tell one from a captive portal's or a proxy's. */
+export const SERVER_HEADER = 'x-brassard';

@@ -1,3 +1,4 @@
+import { SERVER_HEADER } from '@brassard/domain/sync/documents';
 import compress from '@fastify/compress';
 import cors from '@fastify/cors';
 import etag from '@fastify/etag';
@@ -8,7 +9,7 @@ export const http = fastifyPlugin(async (server) => {
   // Any origin may call: the bearer token is the only credential, and no browser sends it unasked.
   await server.register(cors, {
     methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
-    exposedHeaders: ['etag', 'content-disposition'],
+    exposedHeaders: ['etag', 'content-disposition', SERVER_HEADER],
     maxAge: 7200,
   });
   await server.register(helmet, {
@@ -21,7 +22,7 @@ export const http = fastifyPlugin(async (server) => {
 
   // The app keeps its own copies and clears them at sign-out, which a browser's cache would outlive.
   server.addHook('onRequest', (_request, reply, done) => {
-    reply.header('cache-control', 'no-store');
+    reply.header('cache-control', 'no-store').header(SERVER_HEADER, '1');
     done();
   });
 

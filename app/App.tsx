@@ -1,0 +1,66 @@
+import { useLocales } from 'expo-localization';
+import { hide as hideSplash, preventAutoHideAsync } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState } from 'react';
+import { useColorScheme, View } from 'react-native';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { KeyboardRoom } from './components/KeyboardRoom';
+import { ToastHost } from './components/toast';
+import { currentLanguage, setLanguage } from './locales/i18n';
+import { Stages } from './navigation/Stages';
+import { tellSystem } from './services/appearance';
+import { StoreContext } from './store/context';
+import { useLocalValue } from './store/hooks';
+import { languageChoice, themeChoice } from './store/preferences';
+import type { Store } from './store/store';
+import { SchemeContext, schemes } from './theme';
+import { loadFonts } from './theme/fonts';
+
+void preventAutoHideAsync();
+const fontsLoaded = loadFonts();
+
+/** The app in the user's language and theme. */
+function Themed() {
+  const [theme] = useLocalValue(themeChoice);
+  const [chosenLanguage] = useLocalValue(languageChoice);
+  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const systemLanguage = useLocales()[0].languageCode === 'fr' ? 'fr' : 'en';
+  const scheme = theme === 'light' || theme === 'dark' ? theme : systemScheme;
+  const language = chosenLanguage === 'system' ? systemLanguage : chosenLanguage;
+  const [hasWords, setHasWords] = useState(language === currentLanguage());
+
+  useEffect(() => {
+    // If French cannot be downloaded, English is better than nothing.
+    void Promise.allSettled([setLanguage(language)]).then(() => {
+      setHasWords(true);
+      hideSplash();
+    });
+  }, [language]);
+  useEffect(
+    () => tellSystem({ scheme, followsSystem: theme !== scheme, language }),
+    [scheme, theme, language],
+  );
+
+  return (
+    <SchemeContext value={scheme}>
+      <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+      <View style={{ flex: 1, overflow: 'hidden', backgroundColor: schemes[scheme].page }}>
+        <KeyboardRoom>{hasWords && <Stages />}</KeyboardRoom>
+        <ToastHost />
+      </View>
+    </SchemeContext>
+  );
+}
+
+export function App({ store, started }: { store: Store; started: Promise<void> }) {
+  const [isReady, setReady] = useState(false);
+  useEffect(() => {
+    void Promise.all([started.catch(store.services.crashes.report), fontsLoaded]).then(() => setReady(true));
+  }, [store, started]);
+
+  return (
+    <StoreContext value={store}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>{isReady && <Themed />}</SafeAreaProvider>
+    </StoreContext>
+  );
+}

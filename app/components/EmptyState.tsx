@@ -1,0 +1,38 @@
+import { StyleSheet } from 'react-native';
+import { space, type Tone } from '~/theme';
+import { ActionButton, type Action } from './form/ActionButton';
+import type { IconName } from './Icon';
+import { IconTile } from './IconTile';
+import { Column } from './Stack';
+import { Txt } from './Txt';
+
+interface EmptyStateProps {
+  icon: IconName;
+  title: string;
+  /** What to do next. */
+  message?: string;
+  tone?: Tone;
+  action?: Action;
+}
+
+export const EmptyState = ({ icon, title, message, tone, action }: EmptyStateProps) => (
+  <Column gap="md" style={styles.frame}>
+    <IconTile icon={icon} tone={tone} size={64} round />
+    <Column gap="xs" style={styles.words}>
+      <Txt size="heading" weight="bold" centred>
+        {title}
+      </Txt>
+      {message ? (
+        <Txt size="small" colour="muted" centred>
+          {message}
+        </Txt>
+      ) : null}
+    </Column>
+    {action && <ActionButton {...action} look="outlined" compact />}
+  </Column>
+);
+
+const styles = StyleSheet.create({
+  frame: { alignItems: 'center', paddingVertical: space.xxl, paddingHorizontal: space.lg },
+  words: { width: '100%', maxWidth: 360 },
+});

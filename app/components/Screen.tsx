@@ -1,0 +1,65 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { size, space, themedStyles } from '~/theme';
+import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+
+interface ScreenProps extends PropsWithChildren, Partial<ScreenHeaderProps> {
+  /** In place of the usual header that `title` gives. */
+  header?: ReactNode;
+  /** Stays at the bottom, above the keyboard: the screen's main action. */
+  footer?: ReactNode;
+  /** Turn it off for a screen with a list of its own, which then gets no padding either. */
+  scroll?: boolean;
+  width?: 'column' | 'wide' | 'full';
+}
+
+/** The frame of every screen. Its insets leave out whatever the offline banner and the tab bar already cover. */
+export function Screen({
+  title,
+  root,
+  actions,
+  header,
+  footer,
+  scroll = true,
+  width = 'column',
+  children,
+}: ScreenProps) {
+  const styles = useStyles();
+  const { top, right, bottom, left } = useSafeAreaInsets();
+  const column = [styles.full, styles[width]];
+  return (
+    <View
+      style={[
+        styles.page,
+        { paddingTop: top, paddingRight: right, paddingBottom: bottom, paddingLeft: left },
+      ]}
+    >
+      <View style={column}>
+        {title === undefined ? header : <ScreenHeader title={title} root={root} actions={actions} />}
+      </View>
+      {scroll ? (
+        <ScrollView
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[column, styles.content]}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={[column, styles.fill]}>{children}</View>
+      )}
+      {footer ? <View style={[column, styles.footer]}>{footer}</View> : null}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  page: { flex: 1, backgroundColor: colours.page },
+  full: { width: '100%', alignSelf: 'center' },
+  column: { maxWidth: size.column },
+  wide: { maxWidth: size.wideColumn },
+  fill: { flex: 1 },
+  content: { flexGrow: 1, gap: space.lg, padding: space.lg, paddingTop: space.xs },
+  footer: { gap: space.xs, paddingHorizontal: space.lg, paddingVertical: space.md },
+}));

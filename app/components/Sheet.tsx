@@ -1,0 +1,103 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { initialWindowMetrics } from 'react-native-safe-area-context';
+import { radius, size, space, themedStyles } from '~/theme';
+import { IconButton } from './IconButton';
+import { KeyboardRoom } from './KeyboardRoom';
+import { Appear } from './motion/Appear';
+import { DragPanel } from './motion/DragPanel';
+import { Row } from './Stack';
+import { Txt } from './Txt';
+
+interface SheetProps extends PropsWithChildren {
+  title: string;
+  onClose(): void;
+  footer?: ReactNode;
+  /** Turn it off for content with a list of its own. The sheet is then tall, and gives no padding. */
+  scroll?: boolean;
+}
+
+export const SheetHandle = () => <View style={useStyles().handle} />;
+
+/** A modal sheet, open for as long as it is rendered. */
+export function Sheet({ title, onClose, footer, scroll = true, children }: SheetProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const grip = (
+    <>
+      <SheetHandle />
+      <Row style={styles.header}>
+        <Txt role="heading" aria-level={2} size="heading" weight="bold" style={styles.fill}>
+          {title}
+        </Txt>
+        <IconButton icon="close" colour="muted" label={t('common.close')} onPress={onClose} />
+      </Row>
+    </>
+  );
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <View style={[StyleSheet.absoluteFill, styles.scrim]} />
+      <KeyboardRoom>
+        <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={styles.outside} />
+        <Appear how="rise" style={[styles.place, !scroll && styles.tall]}>
+          <DragPanel
+            grip={grip}
+            onSwipe={(direction) => direction === 'down' && onClose()}
+            style={styles.panel}
+          >
+            {scroll ? (
+              <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+                {children}
+              </ScrollView>
+            ) : (
+              <View style={styles.fill}>{children}</View>
+            )}
+            {footer ? <View style={styles.footer}>{footer}</View> : null}
+          </DragPanel>
+        </Appear>
+      </KeyboardRoom>
+    </Modal>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  fill: { flex: 1 },
+  outside: { flex: 1, outlineStyle: 'solid', outlineWidth: 0 },
+  scrim: { backgroundColor: colours.scrim },
+  place: {
+    width: '100%',
+    maxWidth: size.column,
+    maxHeight: '88%',
+    flexShrink: 1,
+    alignSelf: 'center',
+    marginTop: initialWindowMetrics?.insets.top,
+  },
+  tall: { height: '80%' },
+  panel: {
+    flexGrow: 1,
+    flexShrink: 1,
+    // A modal covers the tab bar too, so it keeps clear of the home bar itself.
+    paddingBottom: initialWindowMetrics?.insets.bottom,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colours.card,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 36,
+    height: 4,
+    marginTop: space.sm,
+    borderRadius: 2,
+    backgroundColor: colours.line,
+  },
+  header: { paddingLeft: space.lg, paddingRight: space.sm, paddingVertical: space.xs },
+  content: { gap: space.md, paddingHorizontal: space.lg, paddingBottom: space.lg },
+  footer: { gap: space.sm, padding: space.lg, paddingTop: space.sm },
+}));

@@ -1,0 +1,34 @@
+import { StyleSheet, View } from 'react-native';
+import { radius, space, useColours, type Tone } from '~/theme';
+import { Icon, type IconName } from './Icon';
+import { Txt } from './Txt';
+
+export interface TagProps {
+  label: string;
+  tone?: Tone;
+  icon?: IconName;
+}
+
+export function Tag({ label, tone = 'plum', icon }: TagProps) {
+  return (
+    <View style={[styles.tag, { backgroundColor: useColours()[`${tone}Tint`] }]}>
+      {icon && <Icon name={icon} size={14} colour={tone} />}
+      <Txt size="caption" weight="semibold" colour={tone} style={styles.label}>
+        {label}
+      </Txt>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tag: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    maxWidth: '100%',
+    paddingHorizontal: space.sm,
+    paddingVertical: space.xs,
+    borderRadius: radius.tag,
+  },
+  label: { flexShrink: 1 },
+});

@@ -1,0 +1,40 @@
+import { useState, type Ref } from 'react';
+import { TextInput, type TextInputProps } from 'react-native';
+import { useColours } from '~/theme';
+import { useEntryStyles } from './entry';
+
+export interface TextBoxProps extends TextInputProps {
+  /** Its name for a screen reader. */
+  label: string;
+  invalid?: boolean;
+  ref?: Ref<TextInput>;
+}
+
+/** A bare text box, for text that is not part of a form, such as a note or a message. */
+export function TextBox({ label, invalid, style, onFocus, onBlur, ...props }: TextBoxProps) {
+  const styles = useEntryStyles();
+  const [isFocused, setFocused] = useState(false);
+  return (
+    <TextInput
+      {...props}
+      aria-label={label}
+      placeholderTextColor={useColours().muted}
+      onFocus={(event) => {
+        setFocused(true);
+        onFocus?.(event);
+      }}
+      onBlur={(event) => {
+        setFocused(false);
+        onBlur?.(event);
+      }}
+      style={[
+        styles.box,
+        styles.text,
+        props.multiline && styles.multiline,
+        invalid && styles.wrong,
+        isFocused && styles.focused,
+        style,
+      ]}
+    />
+  );
+}

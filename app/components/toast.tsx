@@ -1,0 +1,90 @@
+import { AccessibilityInfo, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+import { floating, radius, SchemeContext, size, space, themedStyles, type Tone } from '~/theme';
+import { TONE_ICONS } from './Callout';
+import { ActionButton, type Action } from './form/ActionButton';
+import { Icon } from './Icon';
+import { Column, Row } from './Stack';
+import { Txt } from './Txt';
+
+const ABOVE_TAB_BAR = 80;
+
+interface ToastContent {
+  title: string;
+  detail?: string;
+  tone?: Tone;
+  action?: Action;
+}
+
+export function showToast(content: ToastContent): void {
+  Toast.show({
+    type: 'message',
+    props: content,
+    visibilityTime: content.action || content.detail ? 7000 : 3500,
+  });
+  AccessibilityInfo.announceForAccessibility([content.title, content.detail].join(' '));
+}
+
+export const hideToast = (): void => Toast.hide();
+
+function ToastCard({ title, detail, tone = 'green', action }: ToastContent) {
+  const styles = useStyles();
+  function act() {
+    hideToast();
+    action?.onPress();
+  }
+  return (
+    <Row gap="md" style={styles.card}>
+      <Icon name={TONE_ICONS[tone]} colour={tone} />
+      <Column grow>
+        <Txt size="small" weight="bold" numberOfLines={3}>
+          {title}
+        </Txt>
+        {detail ? (
+          <Txt size="small" numberOfLines={4}>
+            {detail}
+          </Txt>
+        ) : null}
+      </Column>
+      {action && <ActionButton label={action.label} look="plain" compact onPress={act} />}
+    </Row>
+  );
+}
+
+/** A toast is dark in both schemes. Its live region is always there, so that a browser announces each one. */
+function ToastRegion({ isVisible, props }: ToastConfigParams<ToastContent>) {
+  return (
+    <View role="status" style={useStyles().region}>
+      <SchemeContext value="dark">{isVisible && <ToastCard {...props} />}</SchemeContext>
+    </View>
+  );
+}
+
+const config: ToastConfig = { message: (params) => <ToastRegion {...params} /> };
+
+export function ToastHost() {
+  return (
+    <Toast
+      config={config}
+      type="message"
+      position="bottom"
+      bottomOffset={useSafeAreaInsets().bottom + ABOVE_TAB_BAR}
+    />
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  region: { width: '100%', maxWidth: size.column, paddingHorizontal: space.md },
+  card: {
+    ...floating,
+    minHeight: 60,
+    paddingVertical: space.sm,
+    paddingLeft: space.lg,
+    paddingRight: space.sm,
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colours.line,
+    backgroundColor: colours.mutedTint,
+  },
+}));

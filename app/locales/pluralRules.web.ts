@@ -1,0 +1,2 @@
+// Browsers have Intl.PluralRules, and are spared the download.
+export {};

@@ -1,0 +1,63 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { Suspense, type PropsWithChildren } from 'react';
+import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
+import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
+import { EmptyState } from '~/components/EmptyState';
+import { Offstage } from '~/components/Offstage';
+import { Screen } from '~/components/Screen';
+import { Skeleton } from '~/components/Skeleton';
+import { Column } from '~/components/Stack';
+import { useMe } from '~/store/api/account';
+import { useServices } from '~/store/context';
+
+function Crashed({ resetErrorBoundary }: FallbackProps) {
+  const { t } = useTranslation();
+  return (
+    <Screen title="Brassard" root={!useNavigation().canGoBack()}>
+      <EmptyState
+        icon="alert-circle-outline"
+        tone="red"
+        title={t('common.crash.title')}
+        message={t('common.crash.message')}
+        action={{ label: t('common.retry'), onPress: resetErrorBoundary }}
+      />
+    </Screen>
+  );
+}
+
+const loading = (
+  <Screen scroll={false}>
+    <Skeleton padded />
+  </Screen>
+);
+
+/** Keeps one screen's loading and errors to that screen. */
+export function ScreenGuard({ children }: PropsWithChildren) {
+  const { crashes } = useServices();
+  const isFocused = useIsFocused();
+  return (
+    <Offstage when={Platform.OS === 'web' && !isFocused}>
+      <Column grow role="main">
+        <ErrorBoundary FallbackComponent={Crashed} onError={(error) => crashes.report(error)}>
+          <Suspense fallback={loading}>{children}</Suspense>
+        </ErrorBoundary>
+      </Column>
+    </Offstage>
+  );
+}
+
+/** The server refuses anyone else. This says so at once, for a staff link that was passed on. */
+export function StaffOnly({ children }: PropsWithChildren) {
+  const { t } = useTranslation();
+  if (useMe().isStaff) return children;
+  return (
+    <Screen title={t('more.staffConsole')}>
+      <EmptyState
+        icon="lock-outline"
+        title={t('more.staffOnly.title')}
+        message={t('more.staffOnly.message')}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,37 @@
+import { AgendaWatcher } from '~/screens/agenda/parts/AgendaWatcher';
+import { FirstLoadScreen } from '~/screens/auth/FirstLoadScreen';
+import { ProfileSetupScreen } from '~/screens/auth/ProfileSetupScreen';
+import { SignInFlow } from '~/screens/auth/SignInFlow';
+import { AccountWatcher } from '~/screens/more/parts/AccountWatcher';
+import { useMe } from '~/store/api/account';
+import { useCongressDocument } from '~/store/api/congress';
+import { useSignInState } from '~/store/api/signIn';
+import { AccountContext } from '~/store/context';
+import { OfflineFrame } from './OfflineFrame';
+import { RootStack } from './RootStack';
+import { TabNavigator } from './TabNavigator';
+
+function SignedInStages() {
+  const { profileComplete } = useMe();
+  if (!useCongressDocument().data) return <RootStack name="FirstLoad" screen={FirstLoadScreen} />;
+  if (!profileComplete) return <RootStack name="ProfileSetup" screen={ProfileSetupScreen} />;
+  return (
+    <RootStack name="Tabs" screen={TabNavigator}>
+      <AgendaWatcher />
+    </RootStack>
+  );
+}
+
+/** Sign-in, then the profile the first time, then the tabs. */
+export function Stages() {
+  const { account } = useSignInState();
+  if (!account) return <RootStack name="SignIn" screen={SignInFlow} />;
+  return (
+    <AccountContext value={account}>
+      <AccountWatcher />
+      <OfflineFrame>
+        <SignedInStages />
+      </OfflineFrame>
+    </AccountContext>
+  );
+}

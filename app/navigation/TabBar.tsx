@@ -1,0 +1,89 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Icon, type IconName } from '~/components/Icon';
+import { Tappable } from '~/components/Tappable';
+import { Txt } from '~/components/Txt';
+import { SchemeContext, schemes, size, space, themedStyles } from '~/theme';
+import { screenNamed } from './allScreens';
+import { TAB_NAMES, tabRoute, type TabName } from './tabs';
+
+const ICONS: Record<TabName, [idle: IconName, active: IconName]> = {
+  Home: ['home-variant-outline', 'home-variant'],
+  Agenda: ['calendar-month-outline', 'calendar-month'],
+  Network: ['account-group-outline', 'account-group'],
+  Badge: ['badge-account-horizontal-outline', 'badge-account-horizontal'],
+  Map: ['map-outline', 'map'],
+  More: ['dots-horizontal-circle-outline', 'dots-horizontal-circle'],
+};
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const current = state.routes[state.index];
+  if (current && screenNamed(getFocusedRouteNameFromRoute(current))?.hidesTabs) return null;
+
+  function open(tab: TabName) {
+    const target = state.routes.find(({ name }) => name === tabRoute(tab))?.key;
+    // The open tab's stack hears this, and returns to its first screen.
+    navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+    if (target !== current?.key) navigation.navigate(tabRoute(tab));
+  }
+
+  return (
+    <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      <View role="tablist" style={styles.tabs}>
+        <SchemeContext value="light">
+          {TAB_NAMES.filter(screenNamed).map((tab) => {
+            const isOpen = current?.name === tabRoute(tab);
+            return (
+              <Tappable
+                key={tab}
+                role="tab"
+                aria-selected={isOpen}
+                onPress={() => open(tab)}
+                style={styles.tab}
+              >
+                <View style={[styles.pill, isOpen && styles.openPill]}>
+                  <Icon name={ICONS[tab][isOpen ? 1 : 0]} colour={isOpen ? 'plum' : 'onBarMuted'} />
+                </View>
+                <Txt
+                  size="caption"
+                  weight={isOpen ? 'bold' : 'medium'}
+                  colour={isOpen ? 'onBar' : 'onBarMuted'}
+                  numberOfLines={1}
+                  adjustsFontSizeToFit
+                  maxFontSizeMultiplier={1.2}
+                >
+                  {t(`common.tabs.${tab}`)}
+                </Txt>
+              </Tappable>
+            );
+          })}
+        </SchemeContext>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  bar: { backgroundColor: colours.bar },
+  tabs: {
+    flexDirection: 'row',
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: size.column,
+    paddingHorizontal: space.xs,
+  },
+  tab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: space.sm },
+  pill: {
+    width: 50,
+    height: 32,
+    borderRadius: 16,
+    overflow: 'hidden',
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  openPill: { backgroundColor: schemes.light.plumTint },
+}));

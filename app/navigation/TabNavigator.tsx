@@ -1,0 +1,46 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { memo, type ReactElement } from 'react';
+import { allScreens, screenNamed } from './allScreens';
+import { CoveredEdge } from './CoveredEdge';
+import { ScreenGuard, StaffOnly } from './ScreenGuard';
+import { TabBar } from './TabBar';
+import { isTabName, TAB_NAMES, tabRoute, type TabName } from './tabs';
+
+const Tab = createBottomTabNavigator();
+const Stack = createNativeStackNavigator();
+
+function frame({ route, children }: { route: { name: string }; children: ReactElement }) {
+  const entry = screenNamed(route.name);
+  return (
+    <CoveredEdge edge="bottom" when={!entry?.hidesTabs}>
+      <ScreenGuard>
+        {entry?.path.startsWith('staff') ? <StaffOnly>{children}</StaffOnly> : children}
+      </ScreenGuard>
+    </CoveredEdge>
+  );
+}
+
+const TabStack = memo(({ tab }: { tab: TabName }) => (
+  <Stack.Navigator initialRouteName={tab} screenOptions={{ headerShown: false }} screenLayout={frame}>
+    {allScreens
+      .filter(({ name }) => name === tab || !isTabName(name))
+      .map(({ name, screen }) => (
+        <Stack.Screen key={name} name={name} getComponent={screen} />
+      ))}
+  </Stack.Navigator>
+));
+
+export const TabNavigator = () => (
+  <Tab.Navigator
+    backBehavior="fullHistory"
+    screenOptions={{ headerShown: false }}
+    tabBar={(props) => <TabBar {...props} />}
+  >
+    {TAB_NAMES.filter(screenNamed).map((tab) => (
+      <Tab.Screen key={tab} name={tabRoute(tab)}>
+        {() => <TabStack tab={tab} />}
+      </Tab.Screen>
+    ))}
+  </Tab.Navigator>
+);

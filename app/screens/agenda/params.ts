@@ -1,0 +1,6 @@
+export type AgendaParams = {
+  Agenda: undefined;
+  Session: { id: string };
+  Notes: undefined;
+  Inbox: undefined;
+};

@@ -1,0 +1,53 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { BrandMark } from '~/components/BrandMark';
+import { Screen } from '~/components/Screen';
+import { Column } from '~/components/Stack';
+import { Txt } from '~/components/Txt';
+import { useFormat } from '~/locales/useFormat';
+import { useCongressSummary, useSignInState, type SentCode } from '~/store/api/signIn';
+import { CodeStep } from './parts/CodeStep';
+import { EmailStep } from './parts/EmailStep';
+
+export function SignInFlow() {
+  const format = useFormat();
+  const congress = useCongressSummary();
+  const { endedEmail } = useSignInState();
+  const [email, setEmail] = useState(endedEmail ?? '');
+  const [sent, setSent] = useState<SentCode>();
+
+  function onSent(code: SentCode) {
+    setEmail(code.email);
+    setSent(code);
+  }
+
+  return (
+    <Screen>
+      <Column gap="lg" style={styles.steps}>
+        <Column style={styles.mark}>
+          <BrandMark />
+        </Column>
+        {sent ? (
+          <CodeStep sent={sent} onResent={onSent} onChangeEmail={() => setSent(undefined)} />
+        ) : (
+          <EmailStep email={email} wasSignedOut={endedEmail !== undefined} onSent={onSent} />
+        )}
+      </Column>
+      {congress?.firstDay && congress.lastDay ? (
+        <Column>
+          <Txt size="small" weight="bold" centred>
+            {congress.name}
+          </Txt>
+          <Txt size="small" colour="muted" centred>
+            {format.dayRange(congress.firstDay, congress.lastDay)}
+          </Txt>
+        </Column>
+      ) : null}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  steps: { flexGrow: 1, width: '100%', maxWidth: 420, alignSelf: 'center' },
+  mark: { alignItems: 'center', paddingTop: 56 },
+});

@@ -1,0 +1,38 @@
+import { profileSchemaFor } from '@brassard/domain/account/schemas';
+import { SECOND } from '@brassard/domain/time/durations';
+import { useTranslation } from 'react-i18next';
+import { useSchemaForm } from '~/components/form/useSchemaForm';
+import { showToast } from '~/components/toast';
+import { useMe, useSaveProfile } from '~/store/api/account';
+import { useCongress } from '~/store/api/congress';
+
+export function useProfileForm(onSaved?: () => void) {
+  const { t } = useTranslation();
+  const { name, organisation, country, role, interests, goals, bio, discoverable, profileComplete } = useMe();
+  const { tracks, track } = useCongress();
+  const saveProfile = useSaveProfile();
+  const { control, handleSubmit, formState } = useSchemaForm(profileSchemaFor(tracks.length), {
+    ...{ name, organisation, country, goals, bio, discoverable },
+    role: profileComplete ? role : undefined,
+    interests: interests.filter(track),
+  });
+
+  const save = handleSubmit(
+    async (profile) => {
+      const verdict = await saveProfile(profile, { waitMs: 2 * SECOND });
+      if (verdict.outcome === 'refused') showToast({ tone: 'red', title: verdict.refusal.message });
+      else if (verdict.outcome !== 'unsaved') onSaved?.();
+    },
+    // The entry at fault may be scrolled out of view.
+    (errors) => {
+      const fields = Object.keys(errors) as Exclude<keyof typeof errors, 'root' | 'form'>[];
+      showToast({
+        tone: 'amber',
+        title: t('account.profile.incomplete'),
+        detail: fields.map((field) => t(`account.profile.${field}`)).join(', '),
+      });
+    },
+  );
+
+  return { control, tracks, save, isSaving: formState.isSubmitting };
+}

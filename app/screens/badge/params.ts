@@ -1,0 +1,3 @@
+export type BadgeParams = {
+  Badge: undefined;
+};

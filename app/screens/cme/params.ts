@@ -1,0 +1,6 @@
+export type CmeParams = {
+  Cme: undefined;
+  StaffWorkshops: undefined;
+  StaffCmeTotals: undefined;
+  StaffBadgeScan: undefined;
+};

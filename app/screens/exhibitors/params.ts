@@ -1,0 +1,6 @@
+export type ExhibitorsParams = {
+  Exhibitors: undefined;
+  Exhibitor: { id: string };
+  MyBooth: undefined;
+  StaffLogos: undefined;
+};

@@ -1,0 +1,4 @@
+import type { ScreenTable } from '~/navigation/screenTable';
+import type { ExhibitorsParams } from './params';
+
+export const exhibitorsScreens: Partial<ScreenTable<ExhibitorsParams>> = {};

@@ -1,0 +1,51 @@
+import { congressPhase } from '@brassard/domain/congress/phase';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Monogram } from '~/components/Monogram';
+import { Column, Row } from '~/components/Stack';
+import { Tappable } from '~/components/Tappable';
+import { Txt } from '~/components/Txt';
+import { useFormat } from '~/locales/useFormat';
+import { useGo } from '~/navigation/hooks';
+import { useMe } from '~/store/api/account';
+import { useCongress } from '~/store/api/congress';
+import { useNow } from '~/store/useNow';
+import { space } from '~/theme';
+
+function useDayLine(): string {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { time, days } = useCongress();
+  const today = time.programmeDay(useNow());
+  const phase = congressPhase(days, today);
+  if (phase.name === 'during')
+    return t('home.during', { number: phase.dayNumber, total: days.length, day: format.day(today, 'short') });
+  if (phase.name === 'before') return t('home.before', { count: phase.daysToGo });
+  return phase.name === 'after' ? t('home.after') : format.day(today, 'long');
+}
+
+export function HomeHeader() {
+  const { t } = useTranslation();
+  const { name } = useMe();
+  const go = useGo();
+  return (
+    <Row gap="xs" style={styles.header}>
+      <Tappable aria-label={t('account.profile.edit')} onPress={() => go('EditProfile')}>
+        <Monogram name={name} />
+      </Tappable>
+      <Column grow style={styles.words}>
+        <Txt role="heading" weight="semibold" numberOfLines={1}>
+          {name}
+        </Txt>
+        <Txt size="small" colour="muted">
+          {useDayLine()}
+        </Txt>
+      </Column>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { padding: space.sm, paddingLeft: space.lg },
+  words: { paddingLeft: space.sm },
+});

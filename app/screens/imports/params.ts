@@ -1,0 +1,3 @@
+export type ImportsParams = {
+  StaffImport: { kind: 'registrants' | 'sessions' | 'exhibitors' | 'sponsors' };
+};

@@ -1,0 +1,3 @@
+export type MapParams = {
+  Map: { hall?: string; session?: string; exhibitor?: string } | undefined;
+};

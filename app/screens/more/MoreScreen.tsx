@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+import { ListGroup, ListRow } from '~/components/ListRow';
+import { Monogram } from '~/components/Monogram';
+import { Screen } from '~/components/Screen';
+import { useGo } from '~/navigation/hooks';
+import { useMe } from '~/store/api/account';
+
+export function MoreScreen() {
+  const { t } = useTranslation();
+  const me = useMe();
+  const go = useGo();
+  return (
+    <Screen title={t('common.tabs.More')} root>
+      <ListGroup>
+        <ListRow
+          leading={<Monogram name={me.name} size={56} />}
+          title={me.name}
+          detail={t(me.discoverable ? 'more.profileShown' : 'more.profileHidden')}
+          onPress={() => go('EditProfile')}
+        />
+      </ListGroup>
+      {(me.isStaff || me.exhibitorId !== null) && (
+        <ListGroup>
+          {me.exhibitorId !== null && (
+            <ListRow
+              icon="storefront-edit-outline"
+              tone="navy"
+              title={t('more.myBooth')}
+              onPress={() => go('MyBooth')}
+            />
+          )}
+          {me.isStaff && (
+            <ListRow
+              icon="view-dashboard-outline"
+              tone="navy"
+              title={t('more.staffConsole')}
+              onPress={() => go('StaffConsole')}
+            />
+          )}
+        </ListGroup>
+      )}
+      <ListGroup>
+        <ListRow icon="storefront-outline" title={t('more.exhibitors')} onPress={() => go('Exhibitors')} />
+        <ListRow icon="school-outline" tone="green" title={t('more.cme')} onPress={() => go('Cme')} />
+        <ListRow icon="note-text-outline" tone="amber" title={t('more.notes')} onPress={() => go('Notes')} />
+        <ListRow icon="bell-outline" tone="navy" title={t('more.inbox')} onPress={() => go('Inbox')} />
+      </ListGroup>
+    </Screen>
+  );
+}

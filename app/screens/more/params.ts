@@ -1,0 +1,4 @@
+export type MoreParams = {
+  More: undefined;
+  EditProfile: undefined;
+};

@@ -1,0 +1,5 @@
+export type NetworkParams = {
+  Network: undefined;
+  HiddenAndBlocked: undefined;
+  StaffReports: undefined;
+};

@@ -1,0 +1,3 @@
+export type StaffParams = {
+  StaffConsole: undefined;
+};

@@ -1,0 +1,3 @@
+export type VenueParams = {
+  StaffFloorPlan: undefined;
+};

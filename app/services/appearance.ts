@@ -1,0 +1,13 @@
+import type { Language } from '@brassard/domain/fields';
+import { Appearance } from 'react-native';
+
+export interface AppAppearance {
+  scheme: 'light' | 'dark';
+  followsSystem: boolean;
+  language: Language;
+}
+
+/** Makes what the system draws for us, such as keyboards and scroll bars, match the app. */
+export function tellSystem({ scheme, followsSystem }: AppAppearance): void {
+  Appearance.setColorScheme(followsSystem ? 'unspecified' : scheme);
+}

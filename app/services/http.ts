@@ -1,0 +1,49 @@
+import { SECOND } from '@brassard/domain/time/durations';
+import axios, { AxiosHeaders } from 'axios';
+import type { Http, HttpReply } from './services';
+
+const DEFAULT_PATIENCE = 8 * SECOND;
+
+export function createHttp(baseURL: string): Http {
+  const client = axios.create({ baseURL, allowAbsoluteUrls: false, validateStatus: null });
+
+  return async ({ method, path, query, body, headers, wantsBytes, patienceMs = DEFAULT_PATIENCE }) => {
+    const silence = new AbortController();
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    const keepWaiting = () => {
+      clearTimeout(timer);
+      timer = setTimeout(() => silence.abort(), patienceMs);
+    };
+    const isFile = body instanceof Uint8Array;
+
+    keepWaiting();
+    try {
+      const reply = await client.request<unknown>({
+        method,
+        url: path,
+        params: query,
+        // Axios sends the whole buffer behind a view, so the bytes get one of their own.
+        data: isFile ? new Uint8Array(body).buffer : body,
+        headers: {
+          ...(isFile && { 'content-type': 'application/octet-stream' }),
+          ...(body === undefined && { 'content-type': false }),
+          ...headers,
+        },
+        responseType: wantsBytes ? 'arraybuffer' : undefined,
+        signal: silence.signal,
+        onDownloadProgress: keepWaiting,
+        onUploadProgress: isFile ? keepWaiting : undefined,
+      });
+      return {
+        status: reply.status,
+        headers: AxiosHeaders.from(reply.headers as AxiosHeaders).toJSON(true) as HttpReply['headers'],
+        body: wantsBytes ? bytesOrError(reply.status, reply.data as ArrayBuffer) : reply.data,
+      };
+    } finally {
+      clearTimeout(timer);
+    }
+  };
+}
+
+const bytesOrError = (status: number, bytes: ArrayBuffer): unknown =>
+  status < 400 ? new Uint8Array(bytes) : JSON.parse(new TextDecoder().decode(bytes));

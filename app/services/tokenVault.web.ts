@@ -1,0 +1,9 @@
+import type { TokenVault } from './services';
+
+const KEY = 'brassard.token';
+
+export const tokenVault: TokenVault = {
+  read: async () => localStorage.getItem(KEY),
+  write: async (token) => localStorage.setItem(KEY, token),
+  clear: async () => localStorage.removeItem(KEY),
+};

@@ -1,0 +1,3 @@
+import type { Area } from '../account';
+
+export const networkArea: Area = {};

@@ -1,0 +1,91 @@
+import type { Delegate, SignedIn } from '@brassard/domain/account/schemas';
+import { createStore as createState } from 'zustand/vanilla';
+import type { Services } from '~/services/services';
+import type { Account } from './account';
+import { areas } from './api';
+import { meDocument } from './api/account';
+import { createClient } from './client';
+import { createConnection } from './connection';
+import { jsonRecords } from './jsonRecords';
+import { createLocalValues, type LocalValue } from './localValues';
+import { openAccount } from './openAccount';
+import { createOutboxStorage } from './outboxStorage';
+import type { SignInState, Store } from './store';
+
+/** Whose data the phone holds. Kept apart from the saved documents, so that the badge shows even without them. */
+const holder: LocalValue<Delegate | null> = { name: 'holder', owner: 'device', initial: null };
+
+export function createStore(services: Services, language: () => string): Store {
+  const connection = createConnection(services, language);
+  const deviceValues = createLocalValues(jsonRecords(services.records, 'device/'));
+  const state = createState<SignInState>(() => ({}));
+
+  async function open(signedIn: SignedIn): Promise<void> {
+    const account = await openAccount(signedIn, { services, connection, deviceValues, areas, onTokenEnded });
+    account.subscribe(() => {
+      const delegate = account.read(meDocument);
+      const isCurrent = state.getState().account === account;
+      if (isCurrent && delegate && delegate !== deviceValues.get(holder))
+        void deviceValues.set(holder, delegate);
+    });
+    state.setState({ account, endedEmail: undefined });
+  }
+
+  function close(endedEmail?: string): Account | undefined {
+    const { account } = state.getState();
+    account?.close();
+    state.setState({ account: undefined, endedEmail });
+    return account;
+  }
+
+  /** The saved data and the outbox stay, for when the same person signs in again. */
+  function onTokenEnded(): void {
+    close(deviceValues.get(holder)?.email);
+    services.tokenVault.clear().catch(services.crashes.report);
+  }
+
+  return {
+    services,
+    connection,
+    deviceValues,
+    state,
+    publicClient: createClient(connection.send),
+
+    async start() {
+      const [token] = await Promise.all([services.tokenVault.read().catch(() => null), deviceValues.load()]);
+      const delegate = deviceValues.get(holder);
+      if (token && delegate?.id) await open({ token, delegate });
+      else state.setState({ endedEmail: delegate?.email });
+    },
+
+    async signIn(signedIn) {
+      if (deviceValues.get(holder)?.id !== signedIn.delegate.id)
+        await services.files.clear().catch(services.crashes.report);
+      await deviceValues.set(holder, signedIn.delegate);
+      // Where the token cannot be kept, the sign-in still lasts until the app closes.
+      await services.tokenVault.write(signedIn.token).catch(services.crashes.report);
+      await open(signedIn);
+    },
+
+    async signOut() {
+      state
+        .getState()
+        .account?.client.post('/auth/sign-out')
+        .catch(() => {});
+      const account = close();
+      if (!account) return;
+      await Promise.allSettled([
+        services.tokenVault.clear(),
+        deviceValues.set(holder, null),
+        account.values.account.clear(),
+        createOutboxStorage(services, account.delegate.id).clear(),
+        services.files.clear(),
+      ]);
+    },
+
+    stop() {
+      close();
+      connection.stop();
+    },
+  };
+}

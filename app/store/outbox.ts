@@ -1,0 +1,173 @@
+import { backoffDelay } from '@brassard/domain/sync/backoff';
+import { SECOND } from '@brassard/domain/time/durations';
+import { createStore } from 'zustand/vanilla';
+import type { Services } from '~/services/services';
+import type { Client } from './client';
+import type { Connection } from './connection';
+import { isRefusal } from './errors';
+import type { LiveLink } from './liveLink';
+import type { OutboxStorage } from './outboxStorage';
+import type { SavedCache } from './savedCache';
+import { MAX_TRIES, type Verdict, type Write, type WriteKind } from './writes';
+
+interface OutboxParts {
+  services: Services;
+  connection: Connection;
+  client: Client;
+  link: LiveLink;
+  cache: SavedCache;
+  storage: OutboxStorage;
+  kinds: Map<string, WriteKind<unknown>>;
+}
+
+/** Something that the user must be told, because no screen was waiting for the write's verdict. */
+export interface Mishap {
+  what: 'refused' | 'failed' | 'unsaved';
+  write: Write;
+}
+
+export type Outbox = ReturnType<typeof createOutbox>;
+
+/** Every write of a delegate is saved here before it shows, and stays until the server has taken or refused it. */
+export function createOutbox({ services, connection, client, link, cache, storage, kinds }: OutboxParts) {
+  const state = createStore<{ writes: Write[]; mishap?: Mishap }>(() => ({ writes: [] }));
+  const writes = () => state.getState().writes;
+  const sending = new Set<string>();
+  /** Writes that wait for their timer or, with none, for Retry or a reconnection. */
+  const resting = new Map<string, ReturnType<typeof setTimeout> | undefined>();
+  const waiters = new Map<string, (verdict: Verdict<unknown>) => void>();
+  let lastSequence = 0;
+  let stopped = false;
+
+  function sendDue(liveId?: string): void {
+    if (stopped || !connection.isOnline()) return;
+    const held = new Set<string>();
+    for (const write of writes()) {
+      const kind = kinds.get(write.kind);
+      if (!kind || write.refusal) continue;
+      const records = kind.records(write.payload);
+      const isBehindAnother = records.some((record) => held.has(record));
+      records.forEach((record) => held.add(record));
+      if (isBehindAnother || sending.has(write.id) || resting.has(write.id)) continue;
+
+      sending.add(write.id);
+      kind
+        .send(write.payload, { client, link, isLive: write.id === liveId })
+        .then(
+          (answer) => settle(write, kind, answer),
+          (error: unknown) => fail(write, error),
+        )
+        .catch((error: unknown) => {
+          // A fault of our own would otherwise send the write again and again.
+          services.crashes.report(error);
+          return fail(write, error);
+        })
+        .finally(() => {
+          sending.delete(write.id);
+          sendDue();
+        });
+    }
+  }
+
+  async function settle(write: Write, kind: WriteKind<unknown>, answer: unknown): Promise<void> {
+    if (stopped) return;
+    const effects = kind.effects(write.payload, { writeId: write.id, state: 'sent', answer });
+    await Promise.all(effects.map(({ document, apply }) => cache.update(document, apply)));
+    await discard(write.id);
+    waiters.get(write.id)?.({ outcome: 'sent', answer });
+  }
+
+  async function fail(write: Write, error: unknown): Promise<void> {
+    if (stopped || !writes().some(({ id }) => id === write.id)) return;
+    if (isRefusal(error)) {
+      const waiter = waiters.get(write.id);
+      if (!waiter) return revise({ ...write, refusal: error.body }, 'refused');
+      waiter({ outcome: 'refused', refusal: error.body });
+      return discard(write.id);
+    }
+    const failures = write.failures + 1;
+    const delay = backoffDelay(failures, SECOND, 15 * SECOND);
+    resting.set(write.id, failures < MAX_TRIES ? setTimeout(() => wake([write.id]), delay) : undefined);
+    await revise({ ...write, failures }, failures === MAX_TRIES ? 'failed' : undefined);
+  }
+
+  async function revise(write: Write, what?: Mishap['what']): Promise<void> {
+    state.setState({
+      writes: writes().map((other) => (other.id === write.id ? write : other)),
+      ...(what && { mishap: { what, write } }),
+    });
+    await storage.save(write).catch(() => {});
+  }
+
+  function wake(ids: string[]): void {
+    for (const id of ids) {
+      clearTimeout(resting.get(id));
+      resting.delete(id);
+    }
+    sendDue();
+  }
+
+  async function discard(id: string): Promise<void> {
+    await storage.remove(id);
+    state.setState({ writes: writes().filter((write) => write.id !== id) });
+    wake([id]);
+  }
+
+  function retry(id: string): void {
+    const write = writes().find((candidate) => candidate.id === id);
+    if (write) void revise({ ...write, failures: 0, refusal: undefined });
+    wake([id]);
+  }
+
+  /** With `waitMs`, waits that long for the server's verdict. A refusal is then the caller's to show. */
+  async function submit<Payload, Answer>(
+    { kind }: WriteKind<Payload, Answer>,
+    payload: Payload,
+    { waitMs = 0 } = {},
+  ): Promise<Verdict<Answer>> {
+    if (!kinds.has(kind)) throw new Error(`No area lists the write "${kind}".`);
+    if (stopped) return { outcome: 'unsaved' };
+    const madeAt = services.clock.now();
+    lastSequence = Math.max(lastSequence + 1, madeAt);
+    const write: Write = { id: services.newId(), sequence: lastSequence, kind, payload, madeAt, failures: 0 };
+    try {
+      await storage.save(write);
+    } catch {
+      state.setState({ mishap: { what: 'unsaved', write } });
+      return { outcome: 'unsaved' };
+    }
+    state.setState({ writes: [...writes(), write] });
+    sendDue(write.id);
+    if (waitMs === 0 || !connection.isOnline()) return { outcome: 'queued' };
+
+    return new Promise((resolve) => {
+      const finish = (verdict: Verdict<unknown>) => {
+        clearTimeout(patience);
+        waiters.delete(write.id);
+        resolve(verdict as Verdict<Answer>);
+      };
+      const patience = setTimeout(() => finish({ outcome: 'queued' }), waitMs);
+      waiters.set(write.id, finish);
+    });
+  }
+
+  const unsubscribe = connection.onReconnect(() => wake([...resting.keys()]));
+
+  return {
+    state,
+    submit,
+    retry,
+    discard,
+    kindOf: (write: Write) => kinds.get(write.kind),
+    async start() {
+      state.setState({ writes: await storage.load() });
+      lastSequence = writes().at(-1)?.sequence ?? 0;
+      sendDue();
+    },
+    stop() {
+      stopped = true;
+      unsubscribe();
+      wake([...resting.keys()]);
+    },
+  };
+}

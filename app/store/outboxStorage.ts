@@ -1,0 +1,39 @@
+import type { Services } from '~/services/services';
+import { jsonRecords } from './jsonRecords';
+import type { Write } from './writes';
+
+export type OutboxStorage = ReturnType<typeof createOutboxStorage>;
+
+const isWrite = (value: unknown): value is Write =>
+  typeof value === 'object' &&
+  value !== null &&
+  ['id', 'sequence', 'kind', 'payload'].every((field) => field in value);
+
+/** Keeps one account's unsent writes. Its operations finish in the order they were asked for. */
+export function createOutboxStorage({ records, files }: Services, accountId: string) {
+  const stored = jsonRecords(records, `outbox/${accountId}/`);
+  let last: Promise<unknown> = Promise.resolve();
+  function inOrder(operation: () => Promise<void>): Promise<void> {
+    const done = last.then(operation);
+    last = done.catch(() => {});
+    return done;
+  }
+
+  return {
+    load: async (): Promise<Write[]> =>
+      Object.values(await stored.readAll())
+        .filter(isWrite)
+        .sort((a, b) => a.sequence - b.sequence),
+    save: (write: Write) =>
+      inOrder(() =>
+        stored.write(write.id, write).catch(async () => {
+          // On a full phone, what can be fetched again gives way to what cannot.
+          await files.clear();
+          await stored.write(write.id, write);
+        }),
+      ),
+    // A write that stays behind is only sent once more, which is harmless.
+    remove: (id: string) => inOrder(() => stored.remove(id)).catch(() => {}),
+    clear: () => inOrder(stored.clear),
+  };
+}
