@@ -1,15 +1,40 @@
+/** Up to this many stops, every order can be weighed within a frame or two. */
+const EXACT_UP_TO = 10;
 /** Rounding must not make two equal orders swap for ever. */
 const WORTHWHILE = 1e-6;
 
-/**
- * A short way from the start through every stop: always the nearest one next, then any part turned round
- * for as long as that helps. The effort between two stops must be the same in both directions.
- */
-export function orderStops<Stop>(
-  start: Stop,
-  stops: Stop[],
-  effort: (from: Stop, to: Stop) => number,
-): Stop[] {
+/** It must be the same in both directions. */
+type Effort<Stop> = (from: Stop, to: Stop) => number;
+
+interface WayOn<Stop> {
+  total: number;
+  order: Stop[];
+}
+
+/** Held and Karp's method: the best way on depends only on where one is and which stops are done. */
+function bestOrder<Stop>(start: Stop, stops: Stop[], effort: Effort<Stop>): Stop[] {
+  const known = new Map<number, WayOn<Stop>>();
+
+  function onwards(here: Stop, hereIndex: number, done: number): WayOn<Stop> {
+    const key = done * stops.length + hereIndex;
+    let best = known.get(key);
+    if (best) return best;
+    for (const [index, stop] of stops.entries()) {
+      if (done & (1 << index)) continue;
+      const rest = onwards(stop, index, done | (1 << index));
+      const total = effort(here, stop) + rest.total;
+      if (!best || total < best.total) best = { total, order: [stop, ...rest.order] };
+    }
+    best ??= { total: 0, order: [] };
+    known.set(key, best);
+    return best;
+  }
+
+  return onwards(start, 0, 0).order;
+}
+
+/** Always the nearest stop next, and then any part turned round for as long as that helps. */
+function goodOrder<Stop>(start: Stop, stops: Stop[], effort: Effort<Stop>): Stop[] {
   const order = [start];
   const waiting = new Set(stops);
   for (let here = start; waiting.size > 0;) {
@@ -39,3 +64,7 @@ export function orderStops<Stop>(
   }
   return order.slice(1);
 }
+
+/** A short way from the start through every stop, which ends at the last of them. */
+export const orderStops = <Stop>(start: Stop, stops: Stop[], effort: Effort<Stop>): Stop[] =>
+  (stops.length <= EXACT_UP_TO ? bestOrder : goodOrder)(start, stops, effort);

@@ -29,11 +29,13 @@ export const toCentimetres = ([x, y]: readonly [number, number]): Point => [
   Math.round(y * 100) / 100 + 0,
 ];
 
-/** The point inside a ring that is furthest from its edge. */
+/** The middle of a ring or, where there is little room, the point inside it that is furthest from its edge. */
 export function centreOf(ring: Point[]): Point {
   const [left, top, right, bottom] = boundsOf(ring);
-  const [x, y] = polylabel([ring], Math.max(right - left, bottom - top) / 200);
-  return toCentimetres([x, y]);
+  const middle = between([left, top], [right, bottom]);
+  const roomiest = polylabel([ring], Math.max(right - left, bottom - top) / 200);
+  const hasRoom = sidesOf(ring).every((side) => distanceTo(side, middle) > 0.8 * roomiest.distance);
+  return toCentimetres(hasRoom && contains(ring, middle) ? middle : roomiest);
 }
 
 export function nearestOn([from, to]: Segment, point: Point): Point {
