@@ -1,6 +1,7 @@
 import {
   between,
   boundsOf,
+  contains,
   cross,
   direction,
   distance,
