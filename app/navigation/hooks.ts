@@ -18,13 +18,13 @@ export function useGo(): Go {
   const navigation = useNavigation();
   return useCallback<Go>(
     (name, ...[params]) => {
-      if (isTabName(name))
-        navigation.dispatch(CommonActions.navigate(tabRoute(name), { screen: name, params, pop: true }));
+      // Fresh params make the map fly to the same place again.
+      const inTab = { screen: name, params: params && { ...params }, pop: true };
+      if (isTabName(name)) return navigation.dispatch(CommonActions.navigate(tabRoute(name), inTab));
       // By the second of two quick taps this screen is covered, and navigating then opens no twin.
-      else
-        navigation.dispatch(
-          navigation.isFocused() ? StackActions.push(name, params) : CommonActions.navigate(name, params),
-        );
+      navigation.dispatch(
+        navigation.isFocused() ? StackActions.push(name, params) : CommonActions.navigate(name, params),
+      );
     },
     [navigation],
   );

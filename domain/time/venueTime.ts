@@ -1,4 +1,5 @@
 import { DateTime, IANAZone } from 'luxon';
+import { remembered } from '../remembered';
 import { toIso, toMillis, type Instant } from './clock';
 import { DAY, HOUR, MINUTE } from './durations';
 
@@ -19,15 +20,6 @@ export interface VenueTime {
   programmeDay(instant: Instant): string;
   /** When the venue's clocks show `HH:mm` on that calendar day. */
   instantAt(day: string, clock: string): number;
-}
-
-function remembered<Key, Value>(compute: (key: Key) => Value): (key: Key) => Value {
-  const known = new Map<Key, Value>();
-  return (key) => {
-    let value = known.get(key);
-    if (value === undefined) known.set(key, (value = compute(key)));
-    return value;
-  };
 }
 
 const twoDigits = (value: number) => String(value).padStart(2, '0');
