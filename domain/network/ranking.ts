@@ -1,5 +1,6 @@
-import { aimPoints, matchGrounds, totalScore, type Aims, type MatchProfile } from './score';
 import { LOTS, drawLot, seedOf } from './lots';
+import { bandsByInterestCount, indexByAims, indexByTrack } from './profileIndexes';
+import { matchGrounds, MAX_AIM_POINTS, MAX_SCORE, totalScore, type MatchProfile } from './score';
 
 export const MATCHES_SHOWN = 30;
 
@@ -17,86 +18,86 @@ const toRank = (score: number, viewerSeed: number, otherSeed: number) =>
 export const rankOf = (viewer: Candidate, other: Candidate): number =>
   toRank(matchGrounds(viewer, other).score, seedOf(viewer.id), seedOf(other.id));
 
-function indexByTrack(candidates: Candidate[]): Map<string, Int32Array> {
-  const followers = new Map<string, number[]>();
-  candidates.forEach(({ interests }, index) => {
-    for (const trackId of interests) {
-      const known = followers.get(trackId);
-      if (known) known.push(index);
-      else followers.set(trackId, [index]);
-    }
-  });
-  return new Map([...followers].map(([trackId, indexes]) => [trackId, Int32Array.from(indexes)]));
+/** Follows the `count`th highest of the scores added so far. */
+class ScoreBar {
+  height = 0;
+  private atOrAbove = 0;
+  private readonly tally = new Array<number>(MAX_SCORE + 1).fill(0);
+
+  constructor(private readonly count: number) {}
+
+  add(score: number): void {
+    const { tally, count } = this;
+    tally[score] = (tally[score] ?? 0) + 1;
+    this.atOrAbove++;
+    while (this.atOrAbove - (tally[this.height] ?? 0) >= count) this.atOrAbove -= tally[this.height++] ?? 0;
+  }
 }
 
-/** A congress has only a few hundred mixes of role and goals, so a viewer is weighed against each just once. */
-function indexByAims(candidates: Candidate[]) {
-  const mixes: Aims[] = [];
-  const numbers = new Map<string, number>();
-  const mixOf = Int32Array.from(candidates, ({ role, goals }) => {
-    const key = `${role} ${goals}`;
-    if (!numbers.has(key)) numbers.set(key, mixes.push({ role, goals }) - 1);
-    return numbers.get(key) ?? 0;
-  });
-  return { mixes, mixOf };
+function nextWithAtLeast(counts: Uint16Array, least: number, from: number, to: number): number {
+  let index = from;
+  while (index < to && (counts[index] ?? 0) < least) index++;
+  return index;
 }
 
-/**
- * Indexes the candidates once, and returns a function that gives any viewer's best, best first.
- * Shared interests are counted from each track's followers, so the work does not grow with the number of tracks.
- */
-export function createRanking<Entry extends Candidate>(candidates: Entry[]) {
-  const followers = indexByTrack(candidates);
-  const { mixes, mixOf } = indexByAims(candidates);
-  const interestCounts = Uint16Array.from(candidates, ({ interests }) => interests.length);
+/** Indexes the candidates once, and returns a function that gives any viewer's best, best first. */
+export function createRanking<Entry extends Candidate>(everyone: Entry[]) {
+  const candidates = [...everyone].sort((a, b) => a.interests.length - b.interests.length);
+  const bands = bandsByInterestCount(candidates);
+  const countShared = indexByTrack(candidates);
+  const { mixOf, pointsByMix } = indexByAims(candidates);
   const seeds = Int32Array.from(candidates, ({ id }) => seedOf(id));
-  const sharedCounts = new Uint16Array(candidates.length);
-  const pointsByMix = new Float64Array(mixes.length);
+  const scores = new Uint8Array(candidates.length);
 
-  function weighAgainst(viewer: Candidate): void {
-    mixes.forEach((mix, number) => (pointsByMix[number] = aimPoints(viewer, mix)));
-    sharedCounts.fill(0);
-    for (const trackId of viewer.interests) {
-      const indexes = followers.get(trackId);
-      for (let at = 0; indexes && at < indexes.length; at++) {
-        const index = indexes[at] ?? 0;
-        sharedCounts[index] = (sharedCounts[index] ?? 0) + 1;
+  /** The indexes of all who score as much as the `count`th best. Their scores are left in `scores`. */
+  function findContenders(viewer: Candidate, count: number): number[] {
+    const counts = countShared(viewer);
+    const points = pointsByMix(viewer);
+    const own = viewer.interests.length;
+    const bar = new ScoreBar(count);
+    const contenders: number[] = [];
+
+    // Those with about as many interests as the viewer can score most, and so raise the bar soonest.
+    bands.sort((a, b) => Math.abs(a.interestCount - own) - Math.abs(b.interestCount - own));
+    for (const { interestCount, from, to } of bands) {
+      const together = own + interestCount;
+      const most = Math.min(own, interestCount);
+      // With fewer interests in common than this, not even the best role and goals would reach the bar.
+      let needed = 0;
+      while (needed <= most && totalScore(needed, together - needed, MAX_AIM_POINTS) < bar.height) needed++;
+      if (needed > most) continue;
+
+      for (let index = from; (index = nextWithAtLeast(counts, needed, index, to)) < to; index++) {
+        const shared = counts[index] ?? 0;
+        const score = totalScore(shared, together - shared, points[mixOf[index] ?? 0] ?? 0);
+        if (score < bar.height) continue;
+        scores[index] = score;
+        contenders.push(index);
+        bar.add(score);
+        if (totalScore(needed, together - needed, MAX_AIM_POINTS) < bar.height) needed++;
       }
     }
+    return contenders.filter((index) => (scores[index] ?? 0) >= bar.height);
   }
 
   return function bestFor(viewer: Candidate, count: number): Ranked<Entry>[] {
-    weighAgainst(viewer);
     const viewerSeed = seedOf(viewer.id);
-    const ownInterests = viewer.interests.length;
+    // One more, because the viewer may be among them.
+    const contenders = findContenders(viewer, count + 1);
+    // Rank and index share one number, because a typed array sorts several times faster than objects do.
+    const sorted = new Float64Array(
+      contenders.map(
+        (index) => toRank(scores[index] ?? 0, viewerSeed, seeds[index] ?? 0) * seeds.length + index,
+      ),
+    ).sort();
+
     const best: Ranked<Entry>[] = [];
-    let rankToBeat = -1;
-    let scoreToReach = 0;
-
-    for (let index = 0; index < sharedCounts.length; index++) {
-      const shared = sharedCounts[index] ?? 0;
-      const union = ownInterests + (interestCounts[index] ?? 0) - shared;
-      const score = totalScore(shared, union, pointsByMix[mixOf[index] ?? 0] ?? 0);
-      if (score < scoreToReach) continue;
-      const rank = toRank(score, viewerSeed, seeds[index] ?? 0);
-      const candidate = candidates[index];
-      if (rank <= rankToBeat || !candidate || candidate.id === viewer.id) continue;
-
-      insertInOrder(best, { candidate, rank }, count);
-      rankToBeat = best[count - 1]?.rank ?? -1;
-      scoreToReach = Math.floor(rankToBeat / LOTS);
+    for (let at = sorted.length - 1; at >= 0 && best.length < count; at--) {
+      const packed = sorted[at] ?? 0;
+      const rank = Math.floor(packed / seeds.length);
+      const candidate = candidates[packed - rank * seeds.length];
+      if (candidate && candidate.id !== viewer.id) best.push({ candidate, rank });
     }
     return best;
   };
-}
-
-/** Once the list is full, its last entry falls off. */
-function insertInOrder<Entry>(best: Ranked<Entry>[], entry: Ranked<Entry>, count: number): void {
-  let place = Math.min(best.length, count - 1);
-  for (; place > 0; place--) {
-    const above = best[place - 1];
-    if (!above || above.rank >= entry.rank) break;
-    best[place] = above;
-  }
-  best[place] = entry;
 }

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { idSchema } from '@brassard/domain/fields';
 import type { ChatFrame } from '@brassard/domain/network/frames';
 import { messageDraftSchema, type Message } from '@brassard/domain/network/schemas';
@@ -11,16 +12,24 @@ import { storeMessage } from './storeMessage';
 
 const namedSchema = z.object({ id: idSchema });
 
+const labels = new WeakMap<Phone, string>();
+
+function labelOf(phone: Phone): string {
+  const label = labels.get(phone) ?? randomUUID();
+  labels.set(phone, label);
+  return label;
+}
+
 export const chatSocket: FastifyPluginAsyncZod = async ({ db, clock, sockets, bus, log }) => {
   const logFailure = ({ stack }: Error) => log.error({ stack }, 'a message could not be passed on');
 
-  sockets.onFrame('message.send', async (frame, { caller, send }) => {
+  sockets.onFrame('message.send', async (frame, phone) => {
     const { id } = namedSchema.parse(frame);
     const draft = messageDraftSchema.safeParse(frame).data;
     const outcome = draft
-      ? await storeMessage(db, caller.id, draft, clock.now(), caller.tokenHash)
+      ? await storeMessage(db, phone.caller.id, draft, clock.now(), labelOf(phone))
       : 'invalid_message';
-    send<ChatFrame>(
+    phone.send<ChatFrame>(
       typeof outcome === 'string'
         ? { type: 'message.refused', id, code: outcome }
         : { type: 'message.ack', id, message: outcome },
@@ -36,7 +45,7 @@ export const chatSocket: FastifyPluginAsyncZod = async ({ db, clock, sockets, bu
   }
 
   async function relay({ memberIds, position, message, origin }: BusEvents['messageStored']): Promise<void> {
-    const phones = memberIds.flatMap(sockets.of).filter(({ caller }) => caller.tokenHash !== origin);
+    const phones = memberIds.flatMap(sockets.of).filter((phone) => labels.get(phone) !== origin);
     if (phones.length === 0) return;
     const [whole] = message.body
       ? [{ ...message, position }]

@@ -15,7 +15,7 @@ declare module '../../sync/events' {
       position: number;
       /** A body that would not fit in an event is left empty, and read by the process that needs it. */
       message: Omit<Message, 'position'>;
-      /** The token hash of the phone that sent it, which needs no copy. */
+      /** Names the socket that sent it, which needs no copy. */
       origin: string;
     };
   }

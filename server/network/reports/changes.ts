@@ -4,6 +4,7 @@ import type { Caller } from '../../auth/tokens';
 import type { Db } from '../../database/connect';
 import { notFound, Refusal } from '../../refusal';
 import { logStaffAction } from '../../staff/log';
+import { editRegistrant } from '../../staff/registrantEdits';
 import { tellChanged } from '../../sync/events';
 import { eraseMessage } from '../chat/messages';
 import { ownThreads } from '../chat/threads';
@@ -16,7 +17,6 @@ interface ReportCase {
   outcome: ReportOutcome | null;
   name: string;
   organisation: string;
-  isStaff: boolean;
   /** Null once they have deleted their account. */
   delegateId: string | null;
 }
@@ -43,7 +43,7 @@ export async function fileReport(trx: Db, reporter: Caller, draft: ReportDraft, 
   await tellStaff(trx);
 }
 
-async function sanction(trx: Db, report: ReportCase, outcome: ReportOutcome, now: number): Promise<void> {
+async function sanction(trx: Db, staff: Caller, report: ReportCase, outcome: ReportOutcome, now: number) {
   const { reportedId, messageId, delegateId, name, organisation } = report;
   if (outcome === 'dismissed') return;
   if (outcome === 'messageRemoved') {
@@ -51,8 +51,7 @@ async function sanction(trx: Db, report: ReportCase, outcome: ReportOutcome, now
     return eraseMessage(trx, messageId, now);
   }
   if (outcome === 'withdrawn') {
-    if (report.isStaff) throw new Refusal(409, 'network.errors.holds_console_rights');
-    await trx('registrants').where({ id: reportedId, withdrawnAt: null }).update('withdrawnAt', toIso(now));
+    await editRegistrant(trx, staff, reportedId, { withdrawn: true }, now);
   } else {
     await trx('delegates')
       .where({ id: delegateId })
@@ -73,14 +72,13 @@ export async function handleReport(trx: Db, staff: Caller, id: string, outcome: 
       'reports.*',
       'registrants.name',
       'registrants.organisation',
-      'isStaff',
       'delegates.id as delegateId',
     );
   if (!report) throw notFound();
   if (report.outcome === outcome) return;
   if (report.outcome) throw new Refusal(409, 'network.errors.already_handled');
 
-  await sanction(trx, report, outcome, now);
+  await sanction(trx, staff, report, outcome, now);
   await trx('reports').where({ id }).update({ outcome, handledBy: staff.name });
   await logStaffAction(trx, staff, 'reportHandled', report.name, { outcome });
   await tellStaff(trx);

@@ -61,10 +61,10 @@ test('clearing a profile restores the registered name and hides it', async () =>
   expect(await read(pest, '/me')).toMatchObject({ name: 'Pest', bio: '', discoverable: false });
 });
 
-test('blocking first is no escape from a report, and withdrawal signs out anyone but console holders', async () => {
+test('blocking first is no escape from a report, and withdrawal signs out anyone but the last console holder', async () => {
   const { ada, pest, rude } = await quarrel();
   await as(pest).put(`/avoided/blocked/${ada.id}`);
   await handle(await report(ada, pest, rude.id), 'withdrawn');
   expect((await as(pest).get('/me')).statusCode).toBe(401);
-  expect((await handle(await report(ada, staff), 'withdrawn')).json().code).toBe('holds_console_rights');
+  expect((await handle(await report(ada, staff), 'withdrawn')).json().code).toBe('last_staff');
 });
