@@ -1,0 +1,84 @@
+import html from '@brassard/map/bundled/page';
+import { readPageMessage, type AppMessage, type MapScene } from '@brassard/map/messages';
+import { useEffect, useImperativeHandle, useRef, useState, type Ref } from 'react';
+import { PageFrame, type PageHandle } from '~/services/PageFrame';
+
+/** A page that dies this many times in a minute will go on dying. */
+const RESTARTS = { most: 3, withinMs: 60_000 };
+
+export interface MapHandle {
+  zoom(factor: number): void;
+}
+
+export interface MapPageProps {
+  title: string;
+  /** The page starts while this is still missing. Keep each part the same object until it changes. */
+  scene: MapScene | undefined;
+  ref?: Ref<MapHandle>;
+  onDrawn(): void;
+  onPlace(placeId: string | null): void;
+  onLevel(level: number): void;
+  onCannotDraw(): void;
+}
+
+const changesBetween = (before: MapScene, after: MapScene): Partial<MapScene> =>
+  Object.fromEntries(
+    Object.entries(after).filter(([part, value]) => value !== before[part as keyof MapScene]),
+  );
+
+const send = (frame: PageHandle | null, message: AppMessage) => frame?.post(JSON.stringify(message));
+
+/** Keeps the three.js page showing the scene: whole each time that the page starts, and after that by changes. */
+export function MapPage({ title, scene, ref, onDrawn, onPlace, onLevel, onCannotDraw }: MapPageProps) {
+  const frame = useRef<PageHandle>(null);
+  /** What the running page has been sent. It is null until a page says that it is ready. */
+  const page = useRef<{ scene?: MapScene }>(null);
+  const [deaths, setDeaths] = useState<number[]>([]);
+
+  function catchUp() {
+    if (!scene || !page.current) return;
+    const changes = page.current.scene && changesBetween(page.current.scene, scene);
+    page.current.scene = scene;
+    if (!changes) send(frame.current, { type: 'show', scene });
+    else if (Object.keys(changes).length > 0) send(frame.current, { type: 'change', changes });
+  }
+  useEffect(catchUp, [scene]);
+  useImperativeHandle(ref, () => ({ zoom: (factor) => send(frame.current, { type: 'zoom', factor }) }), []);
+
+  function restart() {
+    const now = performance.now();
+    page.current = null;
+    if (deaths.filter((death) => now - death < RESTARTS.withinMs).length >= RESTARTS.most) onCannotDraw();
+    else setDeaths([...deaths, now]);
+  }
+
+  function hear(data: unknown) {
+    const message = readPageMessage(data);
+    switch (message?.type) {
+      case 'ready':
+        page.current = {};
+        return catchUp();
+      case 'drawn':
+        return onDrawn();
+      case 'placeTapped':
+        return onPlace(message.placeId);
+      case 'levelTapped':
+        return onLevel(message.level);
+      case 'contextLost':
+        return restart();
+      case 'cannotDraw':
+        return onCannotDraw();
+    }
+  }
+
+  return (
+    <PageFrame
+      key={deaths.length}
+      ref={frame}
+      html={html}
+      title={title}
+      onMessage={hear}
+      onKilled={restart}
+    />
+  );
+}

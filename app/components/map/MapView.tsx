@@ -1,0 +1,89 @@
+import type { VenuePlan } from '@brassard/domain/venue/plan';
+import type { MapScene } from '@brassard/map/messages';
+import { lazy, Suspense, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useColours, useScheme } from '~/theme';
+import { useReducedMotion } from '../motion/reducedMotion';
+import type { MapPageProps } from './MapPage';
+import { levelName } from './placeNames';
+
+// Its own download: two screens show it, and what they share would otherwise load with the first screen.
+const MapPage = lazy(async () => ({ default: (await import('./MapPage')).MapPage }));
+
+/** Larger labels would leave room for few. The list of places has every name at full size. */
+const LARGEST_TEXT_SCALE = 1.4;
+const NONE = {};
+
+interface MapViewProps
+  extends
+    Pick<MapScene, 'level' | 'focus' | 'pin' | 'insets'>,
+    Partial<Pick<MapScene, 'marks' | 'route'>>,
+    Pick<MapPageProps, 'ref' | 'onPlace' | 'onLevel' | 'onCannotDraw'> {
+  plan: VenuePlan;
+  models: string[] | undefined;
+  captions?: MapScene['wording']['captions'];
+}
+
+/** The venue in 3D, filling its parent. */
+export function MapView(props: MapViewProps) {
+  const {
+    plan,
+    models,
+    level,
+    focus,
+    pin,
+    insets,
+    captions = NONE,
+    marks = NONE,
+    route = null,
+    ...page
+  } = props;
+  const { t, i18n } = useTranslation();
+  const { language } = i18n;
+  const theme = useScheme();
+  const colours = useColours();
+  const reduceMotion = useReducedMotion();
+  const textScale = Math.min(useWindowDimensions().fontScale, LARGEST_TEXT_SCALE);
+  const [isDrawn, setDrawn] = useState(false);
+
+  const venue = useMemo(() => models && { levels: plan.levels, places: plan.places, models }, [plan, models]);
+  const look = useMemo(() => ({ theme, reduceMotion, textScale }), [theme, reduceMotion, textScale]);
+  const wording = useMemo(
+    () => ({
+      language,
+      captions,
+      description: t('map.picture'),
+      levelNames: Object.fromEntries(plan.levels.map(({ number }) => [number, levelName(t, number)])),
+    }),
+    [t, language, captions, plan],
+  );
+
+  return (
+    <View
+      style={[
+        StyleSheet.absoluteFill,
+        { backgroundColor: theme === 'dark' ? colours.page : colours.mutedTint },
+      ]}
+    >
+      <Suspense>
+        <MapPage
+          {...page}
+          title={t('map.title')}
+          scene={venue && { venue, look, wording, marks, level, pin, route, insets, focus }}
+          onDrawn={() => setDrawn(true)}
+        />
+      </Suspense>
+      {!isDrawn && (
+        <ActivityIndicator
+          aria-label={t('common.loading')}
+          color={colours.plum}
+          size="large"
+          style={[styles.spinner, insets]}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ spinner: { position: 'absolute' } });
