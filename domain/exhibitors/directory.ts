@@ -1,19 +1,42 @@
-import { createSearch } from '../search/createSearch';
+import { createSearch, type Search } from '../search/createSearch';
 import { sortByName } from './alphabet';
 import { SPONSOR_TIERS, type Exhibitor } from './schemas';
 
-export const createFirmSearch = (firms: readonly Exhibitor[]) =>
-  createSearch(firms, [
-    ({ name }) => name,
-    ({ booths }) => booths.map(({ code }) => code).join(', '),
-    ({ categories }) => categories.join(', '),
-    ({ description }) => description,
-  ]);
+export interface Directory {
+  /** In no order. */
+  all: readonly Exhibitor[];
+  exhibitor(id: string | null | undefined): Exhibitor | undefined;
+  sorted: readonly Exhibitor[];
+  /** From platinum down, and by name within a tier. */
+  sponsors: readonly Exhibitor[];
+  search: Search<Exhibitor>;
+}
 
-/** The tiers that have a sponsor, highest first. */
-export const sponsorsByTier = (firms: readonly Exhibitor[]) =>
-  SPONSOR_TIERS.map((tier) => ({
-    tier,
-    sponsors: sortByName(firms.filter(({ sponsorTier }) => sponsorTier === tier)),
-  })).filter(({ sponsors }) => sponsors.length > 0);
-export type TierGroup = ReturnType<typeof sponsorsByTier>[number];
+/** What a search reads of a firm, from the most telling to the least. */
+export const SEARCHED_FIELDS: ((firm: Exhibitor) => string)[] = [
+  ({ name }) => name,
+  ({ booths }) => booths.map(({ code }) => code).join(', '),
+  ({ categories }) => categories.join(', '),
+  ({ description }) => description,
+];
+
+/** Each view is worked out when first read, so a screen that wants one firm does not sort thousands. */
+export function indexDirectory(all: readonly Exhibitor[]): Directory {
+  let byId: Map<string, Exhibitor> | undefined;
+  const views: Partial<Directory> = {};
+  return {
+    all,
+    exhibitor: (id) => (byId ??= new Map(all.map((firm) => [firm.id, firm]))).get(id ?? ''),
+    get sorted() {
+      return (views.sorted ??= sortByName(all));
+    },
+    get sponsors() {
+      return (views.sponsors ??= SPONSOR_TIERS.flatMap((tier) =>
+        sortByName(all.filter(({ sponsorTier }) => sponsorTier === tier)),
+      ));
+    },
+    get search() {
+      return (views.search ??= createSearch(this.sorted, SEARCHED_FIELDS));
+    },
+  };
+}

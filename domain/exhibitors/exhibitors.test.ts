@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { letterOf, LETTERS, letterStarts, sortByName } from './alphabet';
-import { createFirmSearch, sponsorsByTier } from './directory';
+import { indexDirectory } from './directory';
 import { applyFilters, countValues, facetsOf, NO_FILTERS } from './filters';
 import { logoFileMatcher } from './matchLogoFile';
 import { withVisitChange } from './visits';
@@ -89,7 +89,7 @@ test.each([
   ['C-12', ['Éclisse', 'Aldermoor']],
   ['ventilater', ['Corvane', 'Aldermoor']],
 ])('searching for "%s" gives %j', (query, names) => {
-  expect(namesOf(createFirmSearch(FIRMS).find(query))).toEqual(names);
+  expect(namesOf(indexDirectory(FIRMS).search.find(query))).toEqual(names);
 });
 
 describe('filters', () => {
@@ -110,11 +110,8 @@ describe('filters', () => {
   });
 });
 
-test('sponsors are grouped from platinum down, with or without a booth', () => {
-  expect(sponsorsByTier(FIRMS).map(({ tier, sponsors }) => [tier, ...namesOf(sponsors)])).toEqual([
-    ['platinum', 'Zenith Trust'],
-    ['gold', 'Éclisse'],
-  ]);
+test('sponsors are listed from platinum down, with or without a booth', () => {
+  expect(namesOf(indexDirectory(FIRMS).sponsors)).toEqual(['Zenith Trust', 'Éclisse']);
 });
 
 test('a visit lasts as long as it has a mark or a note', () => {

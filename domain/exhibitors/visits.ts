@@ -1,9 +1,9 @@
 import type { Exhibitor, Visit, VisitChange } from './schemas';
 
-type Firm = Pick<Exhibitor, 'id' | 'name'>;
+export type NamedFirm = Pick<Exhibitor, 'id' | 'name'>;
 
 /** A delegate's visits after one change. A visit with no mark left is dropped. */
-export function withVisitChange(visits: readonly Visit[], firm: Firm, change: VisitChange): Visit[] {
+export function withVisitChange(visits: readonly Visit[], firm: NamedFirm, change: VisitChange): Visit[] {
   const changed: Visit = {
     exhibitorId: firm.id,
     exhibitorName: firm.name,

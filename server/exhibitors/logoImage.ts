@@ -31,5 +31,5 @@ export async function toLogoImage(upload: Buffer): Promise<Buffer> {
     .catch(refuseAsUnreadable);
   const onWhite = await sharp(small).flatten({ background: 'white' }).raw().toBuffer();
   const background = onWhite.every((value) => value >= NEARLY_WHITE) ? DARK_GROUND : 'white';
-  return sharp(small).flatten({ background }).webp({ quality: 85, smartSubsample: true }).toBuffer();
+  return sharp(small).flatten({ background }).webp({ quality: 85, effort: 2 }).toBuffer();
 }

@@ -1,4 +1,5 @@
 import { hash } from 'node:crypto';
+import { LOGO_FOLDER } from '@brassard/domain/exhibitors/logos';
 import type { Exhibitor } from '@brassard/domain/exhibitors/schemas';
 import type { Db } from '../database/connect';
 import { notFound } from '../refusal';
@@ -12,7 +13,7 @@ export const readLogos = (db: Db, paths: string[]) =>
 
 /** Replaces a firm's logo, or with null removes it. Call it in a transaction. */
 export async function setLogo(trx: Db, exhibitorId: string, image: Buffer | null) {
-  const logoPath = image && `/logos/${hash('sha256', image).slice(0, 24)}.webp`;
+  const logoPath = image && `${LOGO_FOLDER}${hash('sha256', image).slice(0, 24)}.webp`;
   const [exhibitor] = await trx('exhibitors')
     .where({ id: exhibitorId })
     .update({ logoPath })

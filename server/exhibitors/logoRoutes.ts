@@ -1,10 +1,8 @@
-import { logoPathSchema, LOGOS_IN_A_BATCH, logoSchema } from '@brassard/domain/exhibitors/logos';
+import { LOGO_FOLDER, logoPathSchema, LOGOS_IN_A_BATCH, logoSchema } from '@brassard/domain/exhibitors/logos';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import * as z from 'zod';
 import { notFound } from '../refusal';
 import { readLogos } from './logoQueries';
-
-const LOGO_TYPE = 'image/webp';
 
 const pathListSchema = z
   .string()
@@ -16,12 +14,12 @@ export const logoRoutes: FastifyPluginAsyncZod = async (server) => {
   const config = { access: 'delegate' } as const;
 
   server.get(
-    '/logos/:file',
+    `${LOGO_FOLDER}:file`,
     { config, schema: { params: z.object({ file: z.string() }) } },
     async ({ params }, reply) => {
-      const [logo] = await readLogos(db, [`/logos/${params.file}`]);
+      const [logo] = await readLogos(db, [LOGO_FOLDER + params.file]);
       if (!logo) throw notFound();
-      return reply.type(LOGO_TYPE).send(logo.image);
+      return reply.type('image/webp').send(logo.image);
     },
   );
 
@@ -35,7 +33,7 @@ export const logoRoutes: FastifyPluginAsyncZod = async (server) => {
     async ({ query }) =>
       (await readLogos(db, query.paths)).map(({ path, image }) => ({
         path,
-        dataUri: `data:${LOGO_TYPE};base64,${image.toString('base64')}`,
+        base64: image.toString('base64'),
       })),
   );
 };

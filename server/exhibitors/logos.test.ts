@@ -86,9 +86,7 @@ test('phones fetch logos in batches, which leave out one that has been replaced 
   const batch = async () => (await visitor.get(`/logos?paths=${paths}`)).json();
 
   const bytes = (await visitor.get(paths[1])).rawPayload;
-  expect(await batch()).toEqual([
-    { path: paths[1], dataUri: `data:image/webp;base64,${bytes.toString('base64')}` },
-  ]);
+  expect(await batch()).toEqual([{ path: paths[1], base64: bytes.toString('base64') }]);
   expect((await as().get(paths[1])).statusCode).toBe(401);
 
   await rep.delete(`/exhibitors/${firm.id}/logo`);

@@ -1,3 +1,100 @@
-import type { Area } from '../account';
+import { indexDirectory, type Directory } from '@brassard/domain/exhibitors/directory';
+import type { BoothTexts, Exhibitor, Visit, VisitChange } from '@brassard/domain/exhibitors/schemas';
+import { stageOf, withVisitChange, type NamedFirm } from '@brassard/domain/exhibitors/visits';
+import memoizeOne from 'memoize-one';
+import { useCallback, useMemo } from 'react';
+import type { Account, Area } from '../account';
+import { useAccount } from '../context';
+import { recordsDocument, wholeDocument } from '../documents';
+import { useDocument, useSaved, useSelection, useWrite } from '../hooks';
+import { useLiveAction } from '../live';
+import { effect, type WriteKind } from '../writes';
+import { keepLogos } from './logos';
 
-export const exhibitorsArea: Area = {};
+export const exhibitorsDocument = recordsDocument<Exhibitor>('exhibitors', { deferred: true });
+export const visitsDocument = wholeDocument<Visit[]>('visits', '/visits');
+
+const withFields = (id: string, fields: Partial<Exhibitor>) => (firms: Exhibitor[]) =>
+  firms.map((firm) => (firm.id === id ? { ...firm, ...fields } : firm));
+
+export const changeVisit: WriteKind<NamedFirm & { change: VisitChange }, Visit> = {
+  kind: 'exhibitors.changeVisit',
+  records: ({ id }) => [`visit/${id}`],
+  send: ({ id, change }, { client }) => client.patch(`/visits/${id}`, change),
+  effects: ({ change, ...firm }) => [
+    effect(visitsDocument, (visits) => withVisitChange(visits, firm, change)),
+  ],
+  describe: ({ name, change }, t) =>
+    t(change.note === undefined ? 'exhibitors.writes.mark' : 'exhibitors.writes.note', { name }),
+};
+
+export const editBooth: WriteKind<NamedFirm & { texts: Partial<BoothTexts> }, Exhibitor> = {
+  kind: 'exhibitors.editBooth',
+  records: ({ id }) => [`booth/${id}`],
+  send: ({ id, texts }, { client }) => client.patch(`/exhibitors/${id}`, texts),
+  effects: ({ id, texts }) => [effect(exhibitorsDocument, withFields(id, texts))],
+  describe: ({ name }, t) => t('exhibitors.writes.booth', { name }),
+};
+
+const indexed = memoizeOne(indexDirectory);
+
+export function readDirectory(account: Account): Directory | undefined {
+  const firms = account.read(exhibitorsDocument);
+  return firms && indexed(firms);
+}
+
+export const exhibitorsArea: Area = {
+  documents: [exhibitorsDocument, visitsDocument],
+  writes: [changeVisit, editBooth],
+  run: (account) => keepLogos(account, () => readDirectory(account)),
+};
+
+/** The directory, for `Loaded`. */
+export function useExhibitors() {
+  const document = useDocument(exhibitorsDocument);
+  return useMemo(() => ({ ...document, data: document.data && indexed(document.data) }), [document]);
+}
+
+export const useExhibitor = (id: string | null | undefined): Exhibitor | undefined =>
+  useSelection(exhibitorsDocument, (firms) => firms && indexed(firms).exhibitor(id));
+
+const NO_VISITS: Visit[] = [];
+const visitsByFirm = memoizeOne(
+  (visits: Visit[]) => new Map(visits.map((visit) => [visit.exhibitorId, visit])),
+);
+
+/** Every firm that the delegate has saved, visited or written about, by its id. */
+export const useVisits = (): ReadonlyMap<string, Visit> =>
+  visitsByFirm(useSaved(visitsDocument) ?? NO_VISITS);
+
+export const useVisit = (exhibitorId: string): Visit | undefined =>
+  useSelection(visitsDocument, (visits = NO_VISITS) => visitsByFirm(visits).get(exhibitorId));
+
+/** The saved firms that have a booth and are not yet visited. */
+export function useFirmsToVisit(): Exhibitor[] {
+  const directory = useExhibitors().data;
+  return useSelection(visitsDocument, (visits = NO_VISITS) =>
+    visits
+      .filter((visit) => stageOf(visit) === 'toVisit')
+      .flatMap(({ exhibitorId }) => directory?.exhibitor(exhibitorId) ?? [])
+      .filter(({ booths }) => booths.length > 0),
+  );
+}
+
+export function useChangeVisit() {
+  const write = useWrite(changeVisit);
+  return useCallback(({ id, name }: NamedFirm, change: VisitChange) => write({ id, name, change }), [write]);
+}
+
+export const useEditBooth = () => useWrite(editBooth);
+
+/** Uploads a firm's logo, or with no image removes it. */
+export function useSetLogo(as: 'rep' | 'staff') {
+  const { cache } = useAccount();
+  return useLiveAction(async (client, { id, image }: { id: string; image?: Uint8Array }) => {
+    const path = `${as === 'staff' ? '/staff' : ''}/exhibitors/${id}/logo`;
+    await (image ? client.put(path, image) : client.delete(path));
+    // Staff send hundreds in a row, and hear of them from the server like everyone else.
+    if (as === 'rep') await cache.refresh(exhibitorsDocument);
+  });
+}
