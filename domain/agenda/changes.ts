@@ -21,26 +21,12 @@ export function differences({ before, after }: Pick<SessionChange, 'before' | 'a
   return found;
 }
 
-export interface UnseenChange extends SessionChange {
-  inboxItemIds: string[];
-}
-
 /** By session: from the slot that the delegate last saw to the latest. The inbox lists the newest first. */
-export function unseenChanges(inbox: readonly InboxItem[]): Map<string, UnseenChange> {
-  const changes = new Map<string, UnseenChange>();
-  for (const { id, notice, seenAt } of inbox) {
+export function unseenChanges(inbox: readonly InboxItem[]): Map<string, SessionChange> {
+  const changes = new Map<string, SessionChange>();
+  for (const { notice, seenAt } of inbox) {
     if (seenAt || notice.kind !== 'sessionChanged') continue;
-    const { sessionId, title, after, inboxItemIds } = changes.get(notice.sessionId) ?? {
-      ...notice,
-      inboxItemIds: [],
-    };
-    changes.set(sessionId, {
-      sessionId,
-      title,
-      before: notice.before,
-      after,
-      inboxItemIds: [...inboxItemIds, id],
-    });
+    changes.set(notice.sessionId, { ...(changes.get(notice.sessionId) ?? notice), before: notice.before });
   }
   return changes;
 }

@@ -1,3 +1,5 @@
+import { meetingSpan } from '../network/meetings';
+import type { Meeting } from '../network/schemas';
 import { toMillis } from '../time/clock';
 import { clashesWith, findClashes, type Clash } from './clashes';
 import { otherRuns, type Programme } from './programme';
@@ -51,6 +53,21 @@ export const sessionEntry = (
   session,
   keptClashes,
 });
+
+export const meetingEntries = (meetings: readonly Meeting[]): MeetingEntry[] =>
+  meetings
+    .filter(({ status }) => status === 'accepted')
+    .map((meeting) => ({
+      kind: 'meeting',
+      id: meeting.id,
+      title: meeting.person.name ?? meeting.exhibitorName ?? '',
+      start: toMillis(meeting.start),
+      end: toMillis(meetingSpan(meeting).end),
+      place: meeting.place,
+      stageId: null,
+      hallId: meeting.hallId,
+      cancelled: false,
+    }));
 
 export function buildMyAgenda(
   programme: Programme,

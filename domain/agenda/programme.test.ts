@@ -3,7 +3,7 @@ import { agendaOf, berlin, programmeOf, sessionAt } from '../../test/support/pro
 import { toIso } from '../time/clock';
 import { filterSessions, NO_FILTERS } from './filters';
 import { openingDay, otherRuns } from './programme';
-import { congressPhase, nextEntries } from './progress';
+import { programmePhase, nextEntries } from './progress';
 import { entriesToRemind, reminderTime } from './reminders';
 
 const SECOND_DAY = '2027-04-07';
@@ -94,6 +94,6 @@ test.each([
     onSecondDay('E', '09:00', '10:00'),
   ];
   const programme = programmeOf(sessions);
-  expect(congressPhase(programme, now)).toBe(phase);
+  expect(programmePhase(programme, now)).toBe(phase);
   expect(ids(nextEntries(agendaOf(sessions).entries, programme, now))).toEqual(next);
 });

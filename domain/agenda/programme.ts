@@ -1,6 +1,6 @@
-import type { Congress, Hall, Stage, Track } from '../congress/schemas';
-import { congressDays } from '../time/days';
-import { venueTime, type VenueTime } from '../time/venueTime';
+import type { IndexedCongress } from '../congress/indexCongress';
+import type { Hall, Stage, Track } from '../congress/schemas';
+import type { VenueTime } from '../time/venueTime';
 import type { Session } from './schemas';
 
 export interface Programme {
@@ -21,15 +21,11 @@ export interface Programme {
 
 const NO_SESSIONS: Session[] = [];
 
-function finderOf<Row extends { id: string }>(rows: readonly Row[]) {
-  const byId = new Map<string | null | undefined, Row>();
-  for (const row of rows) byId.set(row.id, row);
-  return (id: string | null | undefined) => byId.get(id);
-}
-
 /** Built once for each version of the programme. */
-export function indexProgramme(all: readonly Session[], congress: Congress): Programme {
-  const time = venueTime(congress.timeZone);
+export function indexProgramme(all: readonly Session[], congress: IndexedCongress): Programme {
+  const { time, track, stage, hall } = congress;
+  const byId = new Map<string, Session>();
+  for (const session of all) byId.set(session.id, session);
   const sessions = all
     .filter((session) => !session.cancelled)
     .sort((a, b) => (a.start === b.start ? 0 : a.start < b.start ? -1 : 1));
@@ -46,19 +42,14 @@ export function indexProgramme(all: readonly Session[], congress: Congress): Pro
     sameDay.push(session);
   }
 
-  const [track, stage, hall] = [
-    finderOf(congress.tracks),
-    finderOf(congress.stages),
-    finderOf(congress.halls),
-  ];
   return {
     time,
     sessions,
-    days: [...new Set([...congressDays(congress), ...byDay.keys()])].sort(),
+    days: [...new Set([...congress.days, ...byDay.keys()])].sort(),
     tracks: congress.tracks,
     stages: congress.stages,
     onDay: (day) => byDay.get(day) ?? NO_SESSIONS,
-    session: finderOf(all),
+    session: (id) => byId.get(id),
     trackOf: ({ trackId }) => track(trackId),
     stageOf: ({ stageId }) => stage(stageId),
     hallOf: ({ stageId }) => hall(stage(stageId)?.hallId),

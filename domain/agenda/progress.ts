@@ -13,10 +13,10 @@ export const progressOf = ({ start, end }: Span, now: number): Progress =>
 
 export const minutesBetween = (from: number, to: number): number => Math.ceil((to - from) / MINUTE);
 
-export type CongressPhase = 'before' | 'during' | 'evening' | 'after';
+export type ProgrammePhase = 'before' | 'during' | 'evening' | 'after';
 
 /** The evening begins when the day's last session ends. */
-export function congressPhase({ days, onDay, time }: Programme, now: number): CongressPhase {
+export function programmePhase({ days, onDay, time }: Programme, now: number): ProgrammePhase {
   const today = time.programmeDay(now);
   if (days.every((day) => today < day)) return 'before';
   if (onDay(today).some((session) => progressOf(session, now) !== 'finished')) return 'during';

@@ -4,8 +4,8 @@ import { clashesWith } from '@brassard/domain/agenda/clashes';
 import type { Session } from '@brassard/domain/agenda/schemas';
 import type { CongressSummary } from '@brassard/domain/congress/schemas';
 import type { InboxItem, Notice, SessionSlot } from '@brassard/domain/inbox/schemas';
+import { formatDay } from '@brassard/domain/time/formatDay';
 import { venueTime } from '@brassard/domain/time/venueTime';
-import { DateTime } from 'luxon';
 import { translator } from '../locales';
 import type { Letter } from '../mail/letter';
 
@@ -26,11 +26,9 @@ interface Digest {
 /** Null when there is nothing to say, as when a session has moved and moved back. */
 export function digestLetter({ reader, items, starred, congress, publicUrl }: Digest): Letter | null {
   const t = translator(reader.language);
-  const { clock } = venueTime(congress.timeZone);
+  const { clock, calendarDay } = venueTime(congress.timeZone);
   const dayAndClock = (instant: string) =>
-    DateTime.fromISO(instant, { zone: congress.timeZone, locale: reader.language }).toFormat(
-      'cccc d MMMM, HH:mm',
-    );
+    `${formatDay(calendarDay(instant), 'long', reader.language)}, ${clock(instant)}`;
   const slotText = ({ start, end, stageName }: SessionSlot) =>
     [`${dayAndClock(start)}–${clock(end)}`, stageName].filter(Boolean).join(' · ');
 

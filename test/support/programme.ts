@@ -1,6 +1,7 @@
 import { buildMyAgenda, type MeetingEntry } from '@brassard/domain/agenda/myAgenda';
 import { indexProgramme } from '@brassard/domain/agenda/programme';
 import type { Session } from '@brassard/domain/agenda/schemas';
+import { indexCongress } from '@brassard/domain/congress/indexCongress';
 import { toIso } from '@brassard/domain/time/clock';
 
 /** Berlin's summer time, written out so that tests do not lean on the code under test. */
@@ -43,16 +44,19 @@ export const meetingAt = (id: string, start: string, end: string): MeetingEntry 
 
 /** A two-day congress in Berlin. */
 export const programmeOf = (sessions: Session[]) =>
-  indexProgramme(sessions, {
-    name: 'Sample Congress',
-    venueName: '',
-    timeZone: 'Europe/Berlin',
-    firstDay: '2027-04-06',
-    lastDay: '2027-04-07',
-    tracks: [],
-    stages: [],
-    halls: [],
-  });
+  indexProgramme(
+    sessions,
+    indexCongress({
+      name: 'Sample Congress',
+      venueName: '',
+      timeZone: 'Europe/Berlin',
+      firstDay: '2027-04-06',
+      lastDay: '2027-04-07',
+      tracks: [],
+      stages: [],
+      halls: [],
+    }),
+  );
 
 /** The agenda of someone who starred all of these. */
 export const agendaOf = (sessions: Session[], meetings: MeetingEntry[] = []) =>

@@ -8,10 +8,10 @@ const ANDROID_12 = 31;
 
 /** Android 13 reports "denied" before it has ever asked, so what counts is whether it may still ask. */
 const permissionOf = ({
-  granted,
+  status,
   canAskAgain,
 }: Notifications.NotificationPermissionsStatus): PushPermission =>
-  granted ? 'granted' : canAskAgain ? 'undetermined' : 'denied';
+  status === 'granted' ? 'granted' : canAskAgain ? 'undetermined' : 'denied';
 
 /** Schedules notifications on the phone itself. No push token is made and no vendor is called. */
 export function createDevicePush(): PushGateway {
