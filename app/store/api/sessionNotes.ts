@@ -1,8 +1,9 @@
 import type { Session, SessionNote } from '@brassard/domain/agenda/schemas';
 import { toIso } from '@brassard/domain/time/clock';
-import { useServices } from '../context';
+import { useAccount } from '../context';
 import { wholeDocument } from '../documents';
-import { useDocument, useWrite } from '../hooks';
+import { useDocument } from '../hooks';
+import { submitLatest } from '../submitLatest';
 import { effect, type WriteKind } from '../writes';
 
 export const sessionNotesDocument = wholeDocument<SessionNote[]>('sessionNotes', '/agenda/notes');
@@ -23,7 +24,9 @@ export const saveSessionNote: WriteKind<SessionNote & { title: string }> = {
 export const useSessionNotes = () => useDocument(sessionNotesDocument);
 
 export function useSaveSessionNote({ id: sessionId, title }: Session) {
-  const { clock } = useServices();
-  const save = useWrite(saveSessionNote);
-  return (text: string) => save({ sessionId, title, text, updatedAt: toIso(clock.now()) });
+  const { outbox, services } = useAccount();
+  return (text: string) => {
+    const note = { sessionId, title, text, updatedAt: toIso(services.clock.now()) };
+    return submitLatest(outbox, saveSessionNote, note, (other) => other.sessionId === sessionId);
+  };
 }
