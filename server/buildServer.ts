@@ -10,6 +10,7 @@ import { imports } from './imports';
 import { inbox } from './inbox';
 import { network } from './network';
 import { access } from './plugins/access';
+import { appLinks } from './plugins/appLinks';
 import { bus } from './plugins/bus';
 import { database } from './plugins/database';
 import { errors } from './plugins/errors';
@@ -23,7 +24,7 @@ import { webApp } from './plugins/webApp';
 import { staff } from './staff';
 import { venue } from './venue';
 
-const PLUGINS = [database, errors, http, schemas, access, bus, jobs, sockets, health, webApp];
+const PLUGINS = [database, errors, http, schemas, access, bus, jobs, sockets, health, webApp, appLinks];
 const AREAS = [
   auth,
   account,

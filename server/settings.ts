@@ -21,6 +21,17 @@ const settingsSchema = z.object({
   /** How many proxies stand in front of the server, so that it can tell callers' addresses apart. */
   PROXY_HOPS: z.coerce.number('must be a whole number').int().min(0).default(0),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
+  /** With these, a phone opens the congress's links in the installed app. */
+  IOS_APP_ID: z
+    .string()
+    .regex(/^\w{10}\.[\w.-]+$/, 'must be the team id, a dot and the bundle id')
+    .optional(),
+  ANDROID_APP_ID: z.string().default('org.brassard.app'),
+  ANDROID_CERT_SHA256: z
+    .string()
+    .toUpperCase()
+    .regex(/^([0-9A-F]{2}:){31}[0-9A-F]{2}$/, 'must be a SHA-256 fingerprint with colons')
+    .optional(),
   ...walletSettings,
 });
 export type Settings = z.infer<typeof settingsSchema>;

@@ -44,6 +44,9 @@ export function createStore(services: Services, language: () => string): Store {
     services.tokenVault.clear().catch(services.crashes.report);
   }
 
+  const forgetSavedData = () =>
+    Promise.allSettled([services.files.clear(), jsonRecords(services.records, 'account/').clear()]);
+
   return {
     services,
     connection,
@@ -59,8 +62,7 @@ export function createStore(services: Services, language: () => string): Store {
     },
 
     async signIn(signedIn) {
-      if (deviceValues.get(holder)?.id !== signedIn.delegate.id)
-        await services.files.clear().catch(services.crashes.report);
+      if (deviceValues.get(holder)?.id !== signedIn.delegate.id) await forgetSavedData();
       await deviceValues.set(holder, signedIn.delegate);
       // Where the token cannot be kept, the sign-in still lasts until the app closes.
       await services.tokenVault.write(signedIn.token).catch(services.crashes.report);
@@ -68,18 +70,19 @@ export function createStore(services: Services, language: () => string): Store {
     },
 
     async signOut() {
+      // When an account is deleted, the server may have ended its token by now.
+      const accountId = deviceValues.get(holder)?.id;
       state
         .getState()
         .account?.client.post('/auth/sign-out')
         .catch(() => {});
-      const account = close();
-      if (!account) return;
+      close();
       await Promise.allSettled([
         services.tokenVault.clear(),
+        services.push.cancelAll(),
         deviceValues.set(holder, null),
-        account.values.account.clear(),
-        createOutboxStorage(services, account.delegate.id).clear(),
-        services.files.clear(),
+        accountId && createOutboxStorage(services, accountId).clear(),
+        forgetSavedData(),
       ]);
     },
 

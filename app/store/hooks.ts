@@ -52,6 +52,8 @@ export const useWritesOf = <Payload, Answer>({ kind }: WriteKind<Payload, Answer
     useShallow(({ writes }) => writes.filter((write) => write.kind === kind) as Write<Payload>[]),
   );
 
+export const useUnsentWrites = (): Write[] => useStore(useAccount().outbox.state, ({ writes }) => writes);
+
 export const useIsOnline = (): boolean => useStore(useAppStore().connection.state, ({ online }) => online);
 
 export function useLocalValue<Value>(local: LocalValue<Value>): [Value, (value: Value) => void] {

@@ -12,7 +12,7 @@ export type LocalValues = ReturnType<typeof createLocalValues>;
 
 export function createLocalValues(records: JsonRecords) {
   const state = createStore<Record<string, unknown>>(() => ({}));
-  let cleared = false;
+  let closed = false;
 
   return {
     subscribe: state.subscribe,
@@ -20,13 +20,12 @@ export function createLocalValues(records: JsonRecords) {
     get: <Value>({ name, initial }: LocalValue<Value>) => (state.getState()[name] ?? initial) as Value,
     async set<Value>({ name }: LocalValue<Value>, value: Value): Promise<void> {
       // A screen may save its draft as it closes, after sign-out.
-      if (cleared) return;
+      if (closed) return;
       state.setState({ [name]: value });
       await records.write(name, value).catch(() => {});
     },
-    async clear(): Promise<void> {
-      cleared = true;
-      await records.clear();
+    close() {
+      closed = true;
     },
   };
 }

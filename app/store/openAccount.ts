@@ -62,7 +62,7 @@ export async function openAccount({ token, delegate }: SignedIn, parts: Parts): 
 
   const onFresh = () => values.account.set(lastFresh, services.clock.now());
   const freshness = keepFresh({ connection, link, cache, documents, onFresh });
-  const stops = [outbox.stop, freshness.stop, link.stop];
+  const stops = [outbox.stop, freshness.stop, link.stop, values.account.close];
   const account: Account = {
     ...{ delegate, services, connection, client, link, cache, outbox, files, values },
     ...createViews(cache, outbox),

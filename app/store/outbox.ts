@@ -116,6 +116,7 @@ export function createOutbox({ services, connection, client, link, cache, storag
   function retry(id: string): void {
     const write = writes().find((candidate) => candidate.id === id);
     if (write) void revise({ ...write, failures: 0, refusal: undefined });
+    if (!connection.isOnline()) connection.probe();
     wake([id]);
   }
 

@@ -55,7 +55,7 @@ export type Verdict<Answer> =
   /** The phone could not store it, so it did not happen. The user has been told. */
   | { outcome: 'unsaved' };
 
-export const progressOf = ({ id, failures }: Write): WriteProgress<never> => ({
+export const progressOf = ({ id, failures }: Write): { writeId: string; state: 'queued' | 'failed' } => ({
   writeId: id,
   state: failures < MAX_TRIES ? 'queued' : 'failed',
 });

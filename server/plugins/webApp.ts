@@ -19,7 +19,12 @@ const NEVER_CHANGES = /^(_expo\/static|assets)\//;
 /** Serves the web build under `/app/`. Any path that names no file is one of the app's own links. */
 export const webApp: FastifyPluginAsyncZod = async (server) => {
   if (!server.webRoot) return;
-  await server.register(staticFiles, { root: server.webRoot, serve: false, cacheControl: false });
+  await server.register(staticFiles, {
+    root: server.webRoot,
+    serve: false,
+    cacheControl: false,
+    preCompressed: true,
+  });
   const config = { access: 'anyone' } as const;
 
   for (const path of ['/', '/app']) {

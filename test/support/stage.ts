@@ -5,7 +5,7 @@ import { walletEnvironment } from '../../dev/walletKeys';
 import type { Scene } from '../scenes/scene';
 import { PHONE } from './chromium';
 import { startReleaseServer } from './releaseServer';
-import { openAs } from './signIn';
+import { openAs, signInByMail } from './signIn';
 
 const SCENES = `${import.meta.dirname}/../scenes`;
 
@@ -35,13 +35,17 @@ export async function settled(page: Page): Promise<void> {
 
 /** The release build with the sample congress, on which scenes are played. */
 export async function buildStage() {
-  const congress = await startReleaseServer(await walletEnvironment());
+  const congress = await startReleaseServer(walletEnvironment());
   const logins = await loadSample({ url: congress.url, db: congress.db, now: Date.now() });
 
   async function play(browser: Browser, scene: Scene, options?: BrowserContextOptions): Promise<Page> {
     const page = await browser.newPage({ ...PHONE, reducedMotion: 'reduce', ...options });
     const path = typeof scene.path === 'string' ? scene.path : await scene.path(congress);
     await openAs(page, congress.url, scene.as === 'nobody' ? {} : logins[scene.as ?? 'delegate'], path);
+    if (scene.as === 'newcomer') {
+      await signInByMail(page, congress, logins.newcomer.email);
+      await page.getByRole('heading', { name: 'Profile setup' }).waitFor();
+    }
     await page.getByRole('main').first().waitFor();
     await settled(page);
     await scene.act?.(page, congress);

@@ -4,11 +4,13 @@ import { Monogram } from '~/components/Monogram';
 import { Screen } from '~/components/Screen';
 import { useGo } from '~/navigation/hooks';
 import { useMe } from '~/store/api/account';
+import { useUnsentWrites } from '~/store/hooks';
 
 export function MoreScreen() {
   const { t } = useTranslation();
   const me = useMe();
   const go = useGo();
+  const waiting = useUnsentWrites().length;
   return (
     <Screen title={t('common.tabs.More')} root>
       <ListGroup>
@@ -44,6 +46,27 @@ export function MoreScreen() {
         <ListRow icon="school-outline" tone="green" title={t('more.cme')} onPress={() => go('Cme')} />
         <ListRow icon="note-text-outline" tone="amber" title={t('more.notes')} onPress={() => go('Notes')} />
         <ListRow icon="bell-outline" tone="navy" title={t('more.inbox')} onPress={() => go('Inbox')} />
+      </ListGroup>
+      <ListGroup>
+        <ListRow
+          icon="cog-outline"
+          tone="muted"
+          title={t('more.settings.title')}
+          onPress={() => go('Settings')}
+        />
+        <ListRow
+          icon={waiting > 0 ? 'cloud-upload-outline' : 'cloud-check-outline'}
+          tone={waiting > 0 ? 'amber' : 'muted'}
+          title={t('more.sync.title')}
+          detail={waiting > 0 ? t('more.sync.waitingCount', { count: waiting }) : undefined}
+          onPress={() => go('SavedData')}
+        />
+        <ListRow
+          icon="help-circle-outline"
+          tone="muted"
+          title={t('more.help.title')}
+          onPress={() => go('Help')}
+        />
       </ListGroup>
     </Screen>
   );

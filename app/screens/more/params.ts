@@ -1,4 +1,9 @@
 export type MoreParams = {
   More: undefined;
   EditProfile: undefined;
+  Settings: undefined;
+  SavedData: undefined;
+  Help: undefined;
+  PrivacyNotice: undefined;
+  Terms: undefined;
 };

@@ -1,0 +1,36 @@
+// Adds to Expo's web export what it needs on bad Wi-Fi: a service worker, and files compressed ahead of time.
+import { readdir, readFile, writeFile } from 'node:fs/promises';
+import { promisify } from 'node:util';
+import { brotliCompress, constants, gzip } from 'node:zlib';
+import { generateSW } from 'workbox-build';
+
+const FOLDER = 'dist';
+
+const { warnings } = await generateSW({
+  globDirectory: FOLDER,
+  globPatterns: ['**/*.{html,js,css,ttf,png,wasm,webmanifest}'],
+  // Workbox would leave out the fonts, whose path runs through node_modules.
+  globIgnores: [],
+  dontCacheBustURLsMatching: /^(_expo\/static|assets)\//,
+  maximumFileSizeToCacheInBytes: 8 * 2 ** 20,
+  navigateFallback: 'index.html',
+  importScripts: ['notification-taps.js'],
+  // The very first visit can then open screens offline that it has not yet downloaded.
+  clientsClaim: true,
+  inlineWorkboxRuntime: true,
+  sourcemap: false,
+  swDest: `${FOLDER}/service-worker.js`,
+});
+if (warnings.length > 0) throw new Error(warnings.join('\n'));
+
+const compressible = (await readdir(FOLDER, { recursive: true })).filter((file) =>
+  /\.(js|ttf|wasm)$/.test(file),
+);
+await Promise.all(
+  compressible.map(async (file) => {
+    const bytes = await readFile(`${FOLDER}/${file}`);
+    const params = { [constants.BROTLI_PARAM_QUALITY]: 9 };
+    await writeFile(`${FOLDER}/${file}.br`, await promisify(brotliCompress)(bytes, { params }));
+    await writeFile(`${FOLDER}/${file}.gz`, await promisify(gzip)(bytes, { level: 9 }));
+  }),
+);
