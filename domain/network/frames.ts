@@ -13,6 +13,8 @@ export interface RefusedFrame {
   type: 'message.refused';
   id: string;
   code: 'invalid_message' | 'chat_not_allowed' | 'too_many_messages';
+  /** In the sender's language. */
+  reason: string;
 }
 
 /** Goes to the recipient, and to the sender's other phones. */

@@ -15,10 +15,10 @@ export const newMessage = (
 });
 
 /** A message only ever moves forward, so changes can arrive twice or in any order. */
-export function changedMessage(
-  message: Message,
+export function changedMessage<Held extends Omit<Message, 'position'>>(
+  message: Held,
   { type, at }: Pick<MessageChangeFrame, 'type' | 'at'>,
-): Message {
+): Held {
   if (type === 'message.deleted') return { ...message, body: '', deleted: true };
   const readAt = message.readAt ?? (type === 'message.read' ? at : null);
   return { ...message, deliveredAt: message.deliveredAt ?? at, readAt };

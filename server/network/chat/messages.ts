@@ -7,21 +7,22 @@ import { CHANNEL } from '../../sync/events';
 
 export const selectMessages = (db: Db) => db('messages').select<Message[]>(Object.keys(messageSchema.shape));
 
-/** Runs the update, raises its threads' revisions and sends both members a frame for each message, all at once. */
+/** Runs the update, raises its threads' revisions and sends a frame for each message, all at once. */
 async function changeMessages(
   db: Db,
   type: MessageChangeFrame['type'],
   update: Knex.QueryBuilder,
   at: string,
 ) {
+  const audience = type === 'message.delivered' ? 'array["senderId"]' : 'members';
   await db.raw(
     `with changed as (:update),
        raised as (update threads set revision = revision + 1 where id in (select "threadId" from changed)
                   returning id, array["firstId", "secondId"] as members)
-     select pg_notify(:channel, json_build_array('frame', json_build_object('delegateIds', members, 'frame',
+     select pg_notify(:channel, json_build_array('frame', json_build_object('delegateIds', ${audience}, 'frame',
        json_build_object('type', :type::text, 'id', changed.id, 'threadId', "threadId", 'at', :at::text)))::text)
      from changed join raised on raised.id = "threadId" order by position`,
-    { update: update.returning(['id', 'threadId', 'position']), channel: CHANNEL, type, at },
+    { update: update.returning(['id', 'threadId', 'senderId', 'position']), channel: CHANNEL, type, at },
   );
 }
 

@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { idSchema } from '@brassard/domain/fields';
-import type { ChatFrame } from '@brassard/domain/network/frames';
+import type { ChatFrame, RefusedFrame } from '@brassard/domain/network/frames';
 import { messageDraftSchema, type Message } from '@brassard/domain/network/schemas';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import * as z from 'zod';
+import { readDelegate } from '../../account/queries';
+import { translator } from '../../locales';
 import type { BusEvents } from '../../sync/events';
 import type { Phone } from '../../sync/phones';
 import { whenReceived } from './whenReceived';
@@ -23,17 +25,20 @@ function labelOf(phone: Phone): string {
 export const chatSocket: FastifyPluginAsyncZod = async ({ db, clock, sockets, bus, log }) => {
   const logFailure = ({ stack }: Error) => log.error({ stack }, 'a message could not be passed on');
 
+  async function refuse(phone: Phone, id: string, code: RefusedFrame['code']): Promise<void> {
+    const { language } = await readDelegate(db, phone.caller.id);
+    const reason = translator(language)(`network.errors.${code}`);
+    phone.send<ChatFrame>({ type: 'message.refused', id, code, reason });
+  }
+
   sockets.onFrame('message.send', async (frame, phone) => {
     const { id } = namedSchema.parse(frame);
     const draft = messageDraftSchema.safeParse(frame).data;
     const outcome = draft
       ? await storeMessage(db, phone.caller.id, draft, clock.now(), labelOf(phone))
       : 'invalid_message';
-    phone.send<ChatFrame>(
-      typeof outcome === 'string'
-        ? { type: 'message.refused', id, code: outcome }
-        : { type: 'message.ack', id, message: outcome },
-    );
+    if (typeof outcome === 'string') await refuse(phone, id, outcome);
+    else phone.send<ChatFrame>({ type: 'message.ack', id, message: outcome });
   });
 
   function handOver(message: Message, phone: Phone): void {

@@ -1,20 +1,22 @@
 import type { Track } from '@brassard/domain/congress/schemas';
+import type { Language } from '@brassard/domain/fields';
+import { matchReasons } from '@brassard/domain/locales/matchReasons';
 import { matchSchema, type MatchGrounds } from '@brassard/domain/network/schemas';
 import { matchGrounds } from '@brassard/domain/network/score';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
-import type { TFunction } from 'i18next';
 import * as z from 'zod';
 import { languageOf, translator } from '../../locales';
 import { withPeople } from '../people/queries';
 import { findBest } from './findBest';
 import { CANDIDATE_COLUMNS, type Viewer } from './shortlists';
 
-function inWords(grounds: MatchGrounds, tracks: Track[], t: TFunction): string[] {
+function inWords(grounds: MatchGrounds, tracks: Track[], language: Language): string[] {
+  const words = matchReasons[language];
   const reasons: string[] = tracks
     .filter(({ id }) => grounds.sharedInterests.includes(id))
-    .map(({ name }) => t('network.reasons.interest', { name }));
-  if (grounds.goalPairing) reasons.push(t(`network.reasons.${grounds.goalPairing}`));
-  return [...reasons, t(grounds.rolesDiffer ? 'network.reasons.otherRole' : 'network.reasons.sameRole')];
+    .map(({ name }) => translator(language)('network.sharedInterest', { name }));
+  if (grounds.goalPairing) reasons.push(words[grounds.goalPairing]);
+  return [...reasons, grounds.rolesDiffer ? words.otherRole : words.sameRole];
 }
 
 export const matchRoutes: FastifyPluginAsyncZod = async (server) => {
@@ -37,11 +39,10 @@ export const matchRoutes: FastifyPluginAsyncZod = async (server) => {
         findBest(db, viewer, viewer.now),
         db<Track>('tracks').whereIn('id', viewer.interests).orderBy('name'),
       ]);
-      const t = translator(languageOf(request));
       return (await withPeople(db, viewer.id, shown, ({ id }) => id)).flatMap(({ person }) => {
         if (!person.profile) return [];
         const grounds = matchGrounds(viewer, person.profile);
-        const reasons = inWords(grounds, tracks, t);
+        const reasons = inWords(grounds, tracks, languageOf(request));
         return {
           ...grounds,
           delegateId: viewer.id,

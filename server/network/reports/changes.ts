@@ -21,11 +21,6 @@ interface ReportCase {
   delegateId: string | null;
 }
 
-async function tellStaff(trx: Db): Promise<void> {
-  const staff = trx('registrants').where({ isStaff: true }).select('id');
-  await tellChanged(trx, await trx('delegates').whereIn('registrantId', staff).pluck('id'), 'reports');
-}
-
 export async function fileReport(trx: Db, reporter: Caller, draft: ReportDraft, now: number): Promise<void> {
   const { personId, ...report } = draft;
   const { registrantId: reportedId } = await readAcquaintance(trx, reporter.id, personId);
@@ -40,7 +35,6 @@ export async function fileReport(trx: Db, reporter: Caller, draft: ReportDraft, 
     .insert({ ...report, reporterId: reporter.registrantId, reportedId, createdAt: toIso(now) })
     .onConflict('id')
     .ignore();
-  await tellStaff(trx);
 }
 
 async function sanction(trx: Db, staff: Caller, report: ReportCase, outcome: ReportOutcome, now: number) {
@@ -81,5 +75,4 @@ export async function handleReport(trx: Db, staff: Caller, id: string, outcome: 
   await sanction(trx, staff, report, outcome, now);
   await trx('reports').where({ id }).update({ outcome, handledBy: staff.name });
   await logStaffAction(trx, staff, 'reportHandled', report.name, { outcome });
-  await tellStaff(trx);
 }

@@ -1,3 +1,0 @@
-import type { Area } from '../account';
-
-export const networkArea: Area = {};
