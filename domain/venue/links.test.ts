@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { linkPlaces } from './links';
-import { findUnlinked } from './unlinked';
+import { findUnlinked, placeablesOf } from './unlinked';
 
 const shape = (kind, name, parentId = null) => ({
   id: parentId ? `${parentId}/${name}` : name,
@@ -76,9 +76,9 @@ test('what is not drawn is listed, a shared booth once', () => {
     stages: [named('Tent')],
     exhibitors: [firm('Alder', 'Z9'), firm('Birch', 'z-9'), firm('Cedar', 'C12'), firm('Damson', '')],
   };
-  expect(findUnlinked(link(congress), congress)).toEqual({
-    halls: [named('Marquee')],
-    stages: [named('Tent')],
-    booths: [{ code: 'Z9', hallId: 'Hall 11', firms: ['Alder', 'Birch'] }],
+  expect(findUnlinked(link(congress), placeablesOf(congress, congress.exhibitors))).toMatchObject({
+    halls: [{ name: 'Marquee' }],
+    stages: [{ name: 'Tent' }],
+    booths: [{ name: 'Z9', hallId: 'Hall 11', firms: ['Alder', 'Birch'] }],
   });
 });

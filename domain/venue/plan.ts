@@ -36,6 +36,8 @@ export interface Place {
   centre: Point;
   /** How tall it stands in the model, in metres. */
   height: number;
+  /** What its floor is made of, if it has one of its own. */
+  floor: Surface | null;
   /** The hall that it stands in. */
   parentId: string | null;
   service: Service | null;

@@ -1,5 +1,6 @@
+import type { Exhibitor } from '@brassard/domain/exhibitors/schemas';
 import { linkPlaces } from '@brassard/domain/venue/links';
-import { findUnlinked, type Placeable, type Unlinked } from '@brassard/domain/venue/unlinked';
+import { findUnlinked, placeablesOf } from '@brassard/domain/venue/unlinked';
 import { readCongress } from '../congress/queries';
 import type { Db } from '../database/connect';
 import { readPlan } from './plans';
@@ -26,8 +27,9 @@ export async function saveLinksByName(db: Db): Promise<void> {
   }
 }
 
-export async function readUnlinked(db: Db): Promise<Unlinked> {
-  const { halls, stages, links } = await readLinks(db);
-  const exhibitors = await db('exhibitors').select<Placeable['exhibitors']>('name', 'booths').orderBy('name');
-  return findUnlinked(links, { halls, stages, exhibitors });
+export async function readUnlinked(db: Db) {
+  const { links, ...congress } = await readLinks(db);
+  const exhibitors = await db<Exhibitor>('exhibitors').select('name', 'booths').orderBy('name');
+  const unlinked = findUnlinked(links, placeablesOf(congress, exhibitors));
+  return { ...unlinked, booths: unlinked.booths.map((booth) => ({ ...booth, code: booth.name })) };
 }

@@ -1,3 +1,4 @@
 export type VenueParams = {
   StaffFloorPlan: undefined;
+  StaffPlaceLinks: undefined;
 };

@@ -45,7 +45,7 @@ function placesOn(level: DrawnLevel, report: Report): DrawnPlace[] {
       report({ file, code: 'longName', shape: label, limit: LIMITS.nameLength });
     if (!floors.some((floor) => contains(floor.outline, centre)))
       report({ file, code: 'offFloor', shape: label });
-    const { kind, service } = style;
+    const { kind, service, floor } = style;
     const id = service ? `${service}:${level.number}:${nameKey(name)}` : `${kind}:${nameKey(name)}`;
     const height = heightOf(style, shape);
     return {
@@ -56,6 +56,7 @@ function placesOn(level: DrawnLevel, report: Report): DrawnPlace[] {
       outline,
       centre,
       height,
+      floor,
       parentId: null,
       service,
       style,

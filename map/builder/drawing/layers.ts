@@ -1,8 +1,7 @@
 import { nameKey } from '@brassard/domain/venue/names';
 import type { Place, Surface } from '@brassard/domain/venue/plan';
 
-export interface PlaceStyle extends Pick<Place, 'kind' | 'service'> {
-  floor: Surface | null;
+export interface PlaceStyle extends Pick<Place, 'kind' | 'service' | 'floor'> {
   /** The width of its doors. A place that has no walls has none. */
   doorMetres: number | null;
 }

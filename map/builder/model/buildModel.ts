@@ -42,7 +42,7 @@ function addFloors(solids: Solids, level: PlacedLevel, plan: VenuePlan): void {
     solids.sheet('deck', outline, FINISH_METRES, openingsIn(outline));
   for (const place of level.places) {
     const height = (hallsAround(place, byId).length + 2) * FINISH_METRES;
-    if (place.style.floor) solids.sheet(place.style.floor, place.outline, height, openingsIn(place.outline));
+    if (place.floor) solids.sheet(place.floor, place.outline, height, openingsIn(place.outline));
   }
   for (const ring of voids) addRailing(solids, sidesOf(ring));
 }

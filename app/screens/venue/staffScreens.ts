@@ -1,0 +1,2 @@
+export { FloorPlanScreen } from './FloorPlanScreen';
+export { PlaceLinksScreen } from './PlaceLinksScreen';
