@@ -19,10 +19,6 @@ export type KeyStatus = z.infer<typeof keyStatusSchema>;
 export const walletStatusSchema = z.record(z.enum(WALLETS), keyStatusSchema);
 export type WalletStatus = z.infer<typeof walletStatusSchema>;
 
-/** What delegates see of them. */
-export const walletStatesSchema = z.record(z.enum(WALLETS), keyStatusSchema.pick({ state: true }));
-export type WalletStates = z.infer<typeof walletStatesSchema>;
-
 export const passLinkSchema = z.object({ url: z.string() });
 export type PassLink = z.infer<typeof passLinkSchema>;
 

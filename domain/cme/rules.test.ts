@@ -5,6 +5,7 @@ import { MINUTE } from '../time/durations';
 import { overlaps } from '../time/spans';
 import { DOOR_CODE_ALPHABET, doorLink, readDoor } from './doorCodes';
 import { summariseHours } from './hours';
+import { expectedHours, pendingScans } from './pending';
 import { assess } from './record';
 
 const CONGRESS = { timeZone: 'Europe/Berlin', firstDay: '2037-05-11', lastDay: '2037-05-12' };
@@ -70,4 +71,17 @@ test('a certificate holds no two workshops at one time, and drops one only for a
     }),
     { seed: 7, numRuns: 300 },
   );
+});
+
+test('a door scanned several times offline is pending once, and not at all once it is confirmed', () => {
+  const workshop = { id: SESSION_ID, start: '2037-05-12T10:00:00Z', checkInWindowMin: 15, cmeHours: 1.5 };
+  const held = ['09:00', '09:50', '11:00'].map((id) => ({
+    id,
+    code: 'ACE347',
+    workshop,
+    scannedAt: `2037-05-12T${id}:00Z`,
+  }));
+  expect(held.map(expectedHours)).toEqual([0, 1.5, 0]);
+  expect(pendingScans(held, [{ sessionId: SESSION_ID, rejection: 'full' }])).toEqual([held[1]]);
+  expect(pendingScans(held, [{ sessionId: SESSION_ID, rejection: null }])).toEqual([]);
 });

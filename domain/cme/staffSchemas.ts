@@ -71,7 +71,9 @@ export const staffAttendanceSchema = attendanceSchema.extend({
 });
 export type StaffAttendance = z.infer<typeof staffAttendanceSchema>;
 
-export const cmeTotalSchema = attendeeSchema.extend({
+export const cmeTotalSchema = attendeeSchema.omit({ registrantId: true }).extend({
+  /** The registrant's. */
+  id: idSchema,
   workshops: z.int(),
   totalHours: z.number(),
   certificateHours: z.number(),

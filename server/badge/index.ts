@@ -1,9 +1,4 @@
-import {
-  APPLE_PASS_TYPE,
-  passLinkSchema,
-  walletStatesSchema,
-  walletStatusSchema,
-} from '@brassard/domain/badge/schemas';
+import { APPLE_PASS_TYPE, passLinkSchema } from '@brassard/domain/badge/schemas';
 import { languageSchema, type Language } from '@brassard/domain/fields';
 import { MINUTE } from '@brassard/domain/time/durations';
 import type { FastifyReply } from 'fastify';
@@ -16,7 +11,7 @@ import { signApplePass } from './applePass';
 import { googleSaveLink } from './googlePass';
 import { issuePass } from './pass';
 import { issueTicket, redeemTicket } from './passTickets';
-import { inspectAppleKeys, inspectGoogleKeys, requireKeys, walletStatus } from './walletKeys';
+import { inspectAppleKeys, inspectGoogleKeys, requireKeys } from './walletKeys';
 
 /** Signing an Apple pass holds up the whole process for a moment. */
 const SIGNING_LIMIT: RateLimit = { name: 'apple-pass', max: 10, windowMs: MINUTE };
@@ -25,7 +20,6 @@ export const badge: FastifyPluginAsyncZod = async (server) => {
   const { settings, clock } = server;
   const config = { access: 'delegate' } as const;
   const link = { config, schema: { response: { 200: passLinkSchema } } };
-  const status = async () => walletStatus(settings, clock.now());
   const appleKeys = () => requireKeys(inspectAppleKeys(settings, clock.now()));
 
   async function sendApplePass(reply: FastifyReply, delegateId: string, language: Language) {
@@ -34,14 +28,6 @@ export const badge: FastifyPluginAsyncZod = async (server) => {
     const file = await signApplePass(await issuePass(server, delegateId, language), keys);
     return sendAttachment(reply, 'badge.pkpass', APPLE_PASS_TYPE, file);
   }
-
-  server.get('/wallets', { config, schema: { response: { 200: walletStatesSchema } } }, status);
-
-  server.get(
-    '/staff/wallets',
-    { config: { access: 'staff' }, schema: { response: { 200: walletStatusSchema } } },
-    status,
-  );
 
   server.get('/wallets/apple/pass', { config }, (request, reply) =>
     sendApplePass(reply, request.caller.id, languageOf(request)),

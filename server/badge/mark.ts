@@ -1,8 +1,8 @@
-/** Brassard's mark on a square of this side: an armband with a pulse line across it. */
+/** Brassard's mark on a square of this side, as app/assets/mark.svg draws it. */
 export const MARK = {
-  side: 48,
-  band: 'M6 13Q24 20 42 13V32Q24 39 6 32Z',
-  pulse: 'M11 25.5h7l3-5.5 5 12 3-6.5h8',
-  pulseWidth: 2.4,
+  side: 72,
+  band: 'M11 20.5q25 8 50 0v27q-25 8-50 0z',
+  pulse: 'M16.5 38.5h10l3.5-8 6 15 4.5-11 2.5 4h12.5',
+  pulseWidth: 3,
 };
 export const PLUM = '#86305F';

@@ -2,9 +2,9 @@ import { toIso } from '@brassard/domain/time/clock';
 import { addDays } from '@brassard/domain/time/days';
 import { formatMinuteOfDay, PROGRAMME_DAY_START_HOUR, venueTime } from '@brassard/domain/time/venueTime';
 import type { Language } from '@brassard/domain/fields';
+import { formatCongressDates } from '@brassard/domain/congress/formatDates';
 import type { FastifyInstance } from 'fastify';
 import { readDelegate } from '../account/queries';
-import { formatCongressDates } from '../congress/dates';
 import { readCongressSummary } from '../congress/queries';
 import { translator } from '../locales';
 

@@ -102,11 +102,9 @@ test('an expired certificate is refused, and staff see why', async () => {
   clock.set(EXPIRY + SECOND);
   expect((await as(ada).get('/wallets/apple/pass')).json().code).toBe('wallet_expired');
   expect((await as(ada).post('/wallets/apple/link')).json().code).toBe('wallet_expired');
-  expect((await as(ada).get('/wallets')).json()).toEqual({
-    apple: { state: 'expired' },
-    google: { state: 'ready' },
-  });
-  expect((await as(staff).get('/staff/wallets')).json().apple.settings).toEqual(['APPLE_PASS_CERTIFICATE']);
+  expect((await as(staff).get('/staff/overview')).json().wallets.apple.settings).toEqual([
+    'APPLE_PASS_CERTIFICATE',
+  ]);
 });
 
 test('missing and mismatched keys are named, and an unreadable one stops the start', () => {

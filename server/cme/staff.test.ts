@@ -108,7 +108,7 @@ test.each([
     clock.set(at('10:30'));
     const later = (await scan(ada, await workshop({ start: at('10:30'), cmeHours: 2 }))).json();
     const flagged = async () =>
-      (await staff.get('/staff/cme')).json().find((one) => one.registrantId === ada.authUserId).hasOverlap;
+      (await staff.get('/staff/cme')).json().find((one) => one.id === ada.authUserId).hasOverlap;
 
     expect(later.overlapsWith).toEqual([{ id: first.id, title: 'First' }]);
     expect(await cmeOf(ada)).toMatchObject({ totalHours: 3.5, certificateHours: 2 });

@@ -26,6 +26,7 @@ export const readTotals = async (db: Db): Promise<(CmeTotal & Contact)[]> =>
     const confirmed = record.filter(({ status }) => status === 'confirmed');
     return {
       ...person,
+      id: person.registrantId,
       ...countHours(record),
       workshops: confirmed.length,
       hasOverlap: confirmed.some(({ overlapsWith }) => overlapsWith.length > 0),

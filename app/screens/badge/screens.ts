@@ -1,4 +1,7 @@
 import type { ScreenTable } from '~/navigation/screenTable';
+import { BadgeScreen } from './BadgeScreen';
 import type { BadgeParams } from './params';
 
-export const badgeScreens: Partial<ScreenTable<BadgeParams>> = {};
+export const badgeScreens: ScreenTable<BadgeParams> = {
+  Badge: { path: 'badge', screen: () => BadgeScreen },
+};

@@ -2,10 +2,10 @@ import { countHours } from '@brassard/domain/cme/hours';
 import type { BadgeHolder } from '@brassard/domain/cme/staffSchemas';
 import type { CongressSummary } from '@brassard/domain/congress/schemas';
 import type { Language } from '@brassard/domain/fields';
+import { formatDay } from '@brassard/domain/time/formatDay';
 import { toMillis } from '@brassard/domain/time/clock';
 import { venueTime } from '@brassard/domain/time/venueTime';
 import { PLUM } from '../../badge/mark';
-import { formatDay } from '../../congress/dates';
 import { translator } from '../../locales';
 import type { AttendanceRecord } from '../attendanceQueries';
 import { letterhead, LETTERHEAD_HEIGHT } from './letterhead';
@@ -25,7 +25,7 @@ interface Certificate {
 const TOP = LETTERHEAD_HEIGHT + 40;
 const FOOT = PAGE.height - 56;
 const CELL_PADDING = 8;
-const CELL_WIDTHS = [100, COLUMN - 170, 70];
+const CELL_WIDTHS = [124, COLUMN - 194, 70];
 const TOTAL = { colour: '#146C43', fill: '#E6F2EB' };
 
 /** Writes down the page, and on to a new one when the next piece does not fit. */
@@ -104,7 +104,7 @@ export function writeCertificate({
       colour: MUTED,
     });
     for (const { start, title, cmeHours } of listed) {
-      row([formatDay(calendarDay(start), language, 'medium'), title, hours(cmeHours)], { size: 11 });
+      row([formatDay(calendarDay(start), 'withYear', language), title, hours(cmeHours)], { size: 11 });
     }
     const total = hours(countHours(record).certificateHours);
     row(['', t('cme.certificate.total'), total], { size: 13, weight: 'bold', ...TOTAL }, 20);
@@ -113,7 +113,7 @@ export function writeCertificate({
       paragraph(t('cme.certificate.leftOut', { count: leftOut }), { size: 9, colour: MUTED }, 12);
     if (wording) for (const line of wording.split('\n')) paragraph(line, { size: 10 }, 2);
 
-    const issued = t('cme.certificate.issued', { date: formatDay(calendarDay(now), language) });
+    const issued = t('cme.certificate.issued', { date: formatDay(calendarDay(now), 'withYear', language) });
     const { count: pages } = pdf.bufferedPageRange();
     for (let page = 1; page <= pages; page++) {
       pdf.switchToPage(page - 1);

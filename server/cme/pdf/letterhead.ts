@@ -1,7 +1,7 @@
 import type { CongressSummary } from '@brassard/domain/congress/schemas';
 import type { Language } from '@brassard/domain/fields';
+import { formatCongressDates } from '@brassard/domain/congress/formatDates';
 import { MARK, PLUM } from '../../badge/mark';
-import { formatCongressDates } from '../../congress/dates';
 import { COLUMN, joined, PAGE } from './page';
 import { typeset } from './typeset';
 

@@ -3,10 +3,10 @@ import { checkInWindow } from '@brassard/domain/cme/checkIn';
 import type { Workshop } from '@brassard/domain/cme/staffSchemas';
 import type { CongressSummary } from '@brassard/domain/congress/schemas';
 import type { Language } from '@brassard/domain/fields';
+import { formatDay } from '@brassard/domain/time/formatDay';
 import { venueTime } from '@brassard/domain/time/venueTime';
 import QRCode from 'qrcode';
 import { PLUM } from '../../badge/mark';
-import { formatDay } from '../../congress/dates';
 import { translator } from '../../locales';
 import { letterhead } from './letterhead';
 import { COLUMN, joined, MUTED, PAGE, writePdf } from './page';
@@ -63,7 +63,7 @@ export function writePosters(
         cmeHours > 0 && t('cme.poster.hours', { count: cmeHours }),
       );
       const slot = joined(
-        formatDay(calendarDay(start), language),
+        formatDay(calendarDay(start), 'long', language),
         `${clock(start)}–${clock(end)}`,
         stageName,
       );

@@ -1,0 +1,100 @@
+import type { Category, Delegate } from '@brassard/domain/account/schemas';
+import { formatCongressDates } from '@brassard/domain/congress/formatDates';
+import type { CongressSummary } from '@brassard/domain/congress/schemas';
+import { useTranslation } from 'react-i18next';
+import { Image, useWindowDimensions, View } from 'react-native';
+import armband from '~/assets/armband.png';
+import { useFormat } from '~/locales/useFormat';
+import { floating, radius, schemes, space, themedStyles, type Tone } from '~/theme';
+import { QrCode } from '../QrCode';
+import { Column, Row } from '../Stack';
+import { Txt } from '../Txt';
+
+export const CATEGORY_TONES: Record<Category, Tone> = {
+  delegate: 'green',
+  speaker: 'navy',
+  exhibitor: 'amber',
+  staff: 'plum',
+  press: 'red',
+};
+
+/** Each is a whole number of points for every module of a usual badge's code. */
+const QR_SIZES = { small: 174, usual: 232, tall: 261 };
+
+export function BadgeCard({ holder, congress }: { holder: Delegate; congress: CongressSummary }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const styles = useStyles();
+  const { height } = useWindowDimensions();
+  const whenAndWhere = [formatCongressDates(congress, format.language), congress.venueName];
+  const origin = [holder.organisation, format.country(holder.country)].filter(Boolean).join(' · ');
+
+  return (
+    <View style={styles.card}>
+      <View style={styles.head}>
+        <View style={styles.slot} />
+        <Row gap="xs">
+          <Image source={armband} alt="" aria-hidden style={styles.mark} />
+          <Column grow>
+            <Txt size="small" weight="bold" colour="onBar">
+              {congress.name}
+            </Txt>
+            <Txt size="caption" colour="onBarMuted">
+              {whenAndWhere.filter(Boolean).join(' · ')}
+            </Txt>
+          </Column>
+        </Row>
+      </View>
+      <View style={styles.code}>
+        <QrCode
+          value={holder.badgeNumber}
+          label={t('badge.qr', { number: holder.badgeNumber })}
+          size={QR_SIZES[height < 660 ? 'small' : height < 800 ? 'usual' : 'tall']}
+        />
+      </View>
+      <Column gap="xs" style={styles.holder}>
+        <Txt size={holder.name.length > 20 ? 'title' : 'display'} weight="bold" centred>
+          {holder.name}
+        </Txt>
+        {origin ? (
+          <Txt colour="muted" centred>
+            {origin}
+          </Txt>
+        ) : null}
+        <Txt size="small" weight="semibold" colour="muted" centred selectable>
+          {t('badge.number', { number: holder.badgeNumber })}
+        </Txt>
+      </Column>
+      <View style={[styles.band, { backgroundColor: schemes.light[CATEGORY_TONES[holder.category]] }]}>
+        <Txt weight="bold" colour="onBar" centred style={styles.category}>
+          {t(`common.categories.${holder.category}`)}
+        </Txt>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  card: { ...floating, borderRadius: radius.hero, backgroundColor: colours.card },
+  head: {
+    padding: space.md,
+    paddingLeft: space.xs,
+    gap: space.sm,
+    borderTopLeftRadius: radius.hero,
+    borderTopRightRadius: radius.hero,
+    backgroundColor: colours.bar,
+  },
+  slot: {
+    alignSelf: 'center',
+    width: 52,
+    height: 8,
+    marginLeft: space.sm,
+    borderRadius: 4,
+    backgroundColor: colours.page,
+  },
+  mark: { width: 72, height: 72, marginVertical: -space.lg },
+  code: { alignItems: 'center', paddingTop: space.md },
+  holder: { padding: space.lg, paddingTop: space.xs },
+  band: { padding: space.md, borderBottomLeftRadius: radius.hero, borderBottomRightRadius: radius.hero },
+  category: { textTransform: 'uppercase', letterSpacing: 3 },
+}));

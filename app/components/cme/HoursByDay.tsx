@@ -1,0 +1,56 @@
+import type { CmeSummary } from '@brassard/domain/cme/schemas';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+import { useFormat } from '~/locales/useFormat';
+import { Card } from '../Card';
+import { Column, Row } from '../Stack';
+import { Txt } from '../Txt';
+import { StackedBar } from './StackedBar';
+
+/** A full bar is never less than this, so that a first short workshop does not look like a whole day. */
+const SHORTEST_SCALE = 4;
+
+export function HoursByDay({ days }: Pick<CmeSummary, 'days'>) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const minWidth = 56 * useWindowDimensions().fontScale;
+  const scale = Math.max(SHORTEST_SCALE, ...days.map(({ hours, pendingHours }) => hours + pendingHours));
+
+  return (
+    <Card>
+      <Txt role="heading" aria-level={2} size="small" weight="bold">
+        {t('cme.byDay')}
+      </Txt>
+      {days.map(({ day, hours, pendingHours }) => (
+        <Row
+          key={day}
+          accessible
+          role="img"
+          aria-label={t('cme.dayBar', { day: format.day(day, 'long'), hours, pendingHours })}
+        >
+          <Txt size="small" colour="muted" style={{ minWidth }}>
+            {`${format.day(day, 'weekday')} ${Number(day.slice(-2))}`}
+          </Txt>
+          <Column grow>
+            <StackedBar
+              fills={[
+                { share: (hours + pendingHours) / scale, tone: 'amber' },
+                { share: hours / scale, tone: 'green' },
+              ]}
+            />
+          </Column>
+          <Column style={{ minWidth, alignItems: 'flex-end' }}>
+            <Txt size="small" weight="bold">
+              {t('cme.shortHours', { hours })}
+            </Txt>
+            {pendingHours > 0 && (
+              <Txt size="caption" weight="semibold" colour="amber">
+                +{t('cme.shortHours', { hours: pendingHours })}
+              </Txt>
+            )}
+          </Column>
+        </Row>
+      ))}
+    </Card>
+  );
+}

@@ -1,0 +1,51 @@
+import { checkInWindow, doorState } from '@brassard/domain/cme/checkIn';
+import { standingAt } from '@brassard/domain/cme/pending';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Card } from '~/components/Card';
+import { ActionButton } from '~/components/form/ActionButton';
+import { Column, Row } from '~/components/Stack';
+import { Txt } from '~/components/Txt';
+import { useGo } from '~/navigation/hooks';
+import { useMyAgenda } from '~/store/api/agenda';
+import { useCme } from '~/store/api/cme';
+import { useCongress } from '~/store/api/congress';
+import { useNow } from '~/store/useNow';
+
+/** One card for each starred workshop whose door is open and not yet scanned. */
+export function CheckInPrompt() {
+  const { t } = useTranslation();
+  const { time } = useCongress();
+  const go = useGo();
+  const now = useNow();
+  const cme = useCme().data;
+
+  return useMyAgenda()
+    .entries.flatMap((entry) => (entry.kind === 'session' && !entry.cancelled ? entry.session : []))
+    .filter((session) => session.isWorkshop && doorState(session, now) === 'open')
+    .filter(({ id }) => !cme || !standingAt(id, cme))
+    .map((workshop) => (
+      <Card key={workshop.id} tone="green">
+        <Row wrap>
+          <Column style={styles.words}>
+            <Txt size="caption" weight="bold" colour="green">
+              {t('cme.door.open', { closes: time.clock(checkInWindow(workshop).closesAt) })}
+            </Txt>
+            <Txt weight="bold" numberOfLines={2}>
+              {workshop.title}
+            </Txt>
+          </Column>
+          <ActionButton
+            label={t('cme.checkIn')}
+            aria-label={t('cme.checkInTo', { title: workshop.title })}
+            icon="qrcode-scan"
+            tone="green"
+            compact
+            onPress={() => go('CheckIn', { sessionId: workshop.id })}
+          />
+        </Row>
+      </Card>
+    ));
+}
+
+const styles = StyleSheet.create({ words: { flexGrow: 1, flexShrink: 1, flexBasis: 130 } });

@@ -1,0 +1,54 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Callout } from '~/components/Callout';
+import { Outcome } from '~/components/cme/Outcome';
+import { ActionButton } from '~/components/form/ActionButton';
+import { Screen } from '~/components/Screen';
+import { StatTile, StatTiles } from '~/components/StatTile';
+import { useFormat } from '~/locales/useFormat';
+import { useCme, useFollowedScan, type SentScan } from '~/store/api/cme';
+import { describeScan, outcomeOf, workshopOf, type OutcomeName } from './describeScan';
+import { useMoment } from './useMoment';
+import { WorkshopSummary } from './WorkshopSummary';
+
+const WORTH_ANOTHER_TRY: OutcomeName[] = ['tooEarly', 'full', 'codeReplaced', 'notOurs', 'failed'];
+
+export function ScanResult({ sent, onAgain }: { sent: SentScan | null; onAgain(): void }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const moment = useMoment();
+  const { goBack } = useNavigation();
+  const cme = useCme().data;
+  const latest = useFollowedScan(sent);
+  const outcome = outcomeOf(latest);
+  const workshop = latest && outcome !== 'notOurs' ? workshopOf(latest) : null;
+  const hours = outcome === 'confirmed' || outcome === 'pending' ? (workshop?.cmeHours ?? 0) : 0;
+  const mayRetry = WORTH_ANOTHER_TRY.includes(outcome);
+
+  const footer = (
+    <>
+      {mayRetry && <ActionButton label={t('cme.tryAgain')} onPress={onAgain} />}
+      <ActionButton label={t('common.done')} look={mayRetry ? 'plain' : 'filled'} onPress={goBack} />
+    </>
+  );
+  return (
+    <Screen title={t('cme.checkIn')} footer={footer}>
+      <Outcome {...describeScan(latest, t, moment)}>
+        {workshop && <WorkshopSummary workshop={workshop} />}
+        {hours > 0 && (
+          <StatTiles>
+            <StatTile
+              value={`+${format.number(hours)}`}
+              label={t(outcome === 'pending' ? 'cme.hoursPending' : 'cme.hoursEarned', { count: hours })}
+              tone={outcome === 'pending' ? 'amber' : 'green'}
+            />
+            {cme && <StatTile value={format.number(cme.totalHours)} label={t('cme.yourTotal')} tone="plum" />}
+          </StatTiles>
+        )}
+        {latest?.verdict.outcome === 'queued' && outcome !== 'pending' && (
+          <Callout icon="cloud-clock-outline" message={t('cme.keptAnyway')} />
+        )}
+      </Outcome>
+    </Screen>
+  );
+}

@@ -1,0 +1,18 @@
+import { APPLE_PASS_TYPE, type Wallet } from '@brassard/domain/badge/schemas';
+import { File } from 'expo-file-system';
+import { openURL } from 'expo-linking';
+import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
+import { sharedFolder } from './fileStorage';
+
+/** Undefined where the user has to say. */
+export const deviceWallet = (): Wallet | undefined => (Platform.OS === 'ios' ? 'apple' : 'google');
+
+export async function openPass(wallet: Wallet, url: string): Promise<void> {
+  if (wallet === 'google') return void (await openURL(url));
+  sharedFolder.create({ idempotent: true });
+  const pass = await File.downloadFileAsync(url, new File(sharedFolder, 'badge.pkpass'), {
+    idempotent: true,
+  });
+  await shareAsync(pass.uri, { mimeType: APPLE_PASS_TYPE, UTI: 'com.apple.pkpass' });
+}
