@@ -1,10 +1,11 @@
 import { backoffDelay } from '@brassard/domain/sync/backoff';
+import { WRITE_HEADER } from '@brassard/domain/sync/documents';
 import { SECOND } from '@brassard/domain/time/durations';
 import { createStore } from 'zustand/vanilla';
 import type { Services } from '~/services/services';
-import type { Client } from './client';
+import { createClient, type Client } from './client';
 import type { Connection } from './connection';
-import { isRefusal } from './errors';
+import { isRefusal, ServerError } from './errors';
 import type { LiveLink } from './liveLink';
 import type { OutboxStorage } from './outboxStorage';
 import type { SavedCache } from './savedCache';
@@ -37,6 +38,7 @@ export function createOutbox({ services, connection, client, link, cache, storag
   const resting = new Map<string, ReturnType<typeof setTimeout> | undefined>();
   const waiters = new Map<string, (verdict: Verdict<unknown>) => void>();
   let lastSequence = 0;
+  const nextSequence = () => (lastSequence = Math.max(lastSequence + 1, services.clock.now()));
   let stopped = false;
 
   function sendDue(liveId?: string): void {
@@ -51,8 +53,7 @@ export function createOutbox({ services, connection, client, link, cache, storag
       if (isBehindAnother || sending.has(write.id) || resting.has(write.id)) continue;
 
       sending.add(write.id);
-      kind
-        .send(write.payload, { client, link, isLive: write.id === liveId })
+      send(write, kind, write.id === liveId)
         .then(
           (answer) => settle(write, kind, answer),
           (error: unknown) => fail(write, error),
@@ -67,6 +68,15 @@ export function createOutbox({ services, connection, client, link, cache, storag
           sendDue();
         });
     }
+  }
+
+  /** Tries are numbered, so that one held up on the way cannot arrive later and undo what came after it. */
+  async function send(write: Write, kind: WriteKind<unknown>, isLive: boolean): Promise<unknown> {
+    const stamp = { [WRITE_HEADER]: `${write.id} ${isLive ? 0 : nextSequence()}` };
+    const stamped = createClient((request) =>
+      client.send({ ...request, headers: { ...request.headers, ...stamp } }),
+    );
+    return kind.send(write.payload, { client: stamped, link, isLive });
   }
 
   async function settle(write: Write, kind: WriteKind<unknown>, answer: unknown): Promise<void> {
@@ -85,6 +95,9 @@ export function createOutbox({ services, connection, client, link, cache, storag
       waiter({ outcome: 'refused', refusal: error.body });
       return discard(write.id);
     }
+    // The phone's clock was put back since an earlier try.
+    if (error instanceof ServerError && error.code === 'overtaken')
+      lastSequence = Math.max(lastSequence, Number(error.body.latestTry));
     const failures = write.failures + 1;
     const delay = backoffDelay(failures, SECOND, 15 * SECOND);
     resting.set(write.id, failures < MAX_TRIES ? setTimeout(() => wake([write.id]), delay) : undefined);
@@ -129,8 +142,14 @@ export function createOutbox({ services, connection, client, link, cache, storag
     if (!kinds.has(kind)) throw new Error(`No area lists the write "${kind}".`);
     if (stopped) return { outcome: 'unsaved' };
     const madeAt = services.clock.now();
-    lastSequence = Math.max(lastSequence + 1, madeAt);
-    const write: Write = { id: services.newId(), sequence: lastSequence, kind, payload, madeAt, failures: 0 };
+    const write: Write = {
+      id: services.newId(),
+      sequence: nextSequence(),
+      kind,
+      payload,
+      madeAt,
+      failures: 0,
+    };
     try {
       await storage.save(write);
     } catch {

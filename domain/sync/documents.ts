@@ -21,3 +21,6 @@ export const CLOSE_SIGNED_OUT = 4401;
 
 /** On every reply of ours, so that the app can tell one from a captive portal's or a proxy's. */
 export const SERVER_HEADER = 'x-brassard';
+
+/** `<write id> <try>` on each request of the outbox. The first try is 0, and later ones have higher numbers. */
+export const WRITE_HEADER = 'x-brassard-write';

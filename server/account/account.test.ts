@@ -38,7 +38,8 @@ test.each([
   [{ name: '  ' }, 'name: This is required.'],
   [{ role: 'general' }, 'role: This value is not valid.'],
 ])('a bad profile names its fault and changes nothing', async (fault, message) => {
-  const { token, ...before } = await make.delegate();
+  const { token } = await make.delegate();
+  const before = (await as({ token }).get('/me')).json();
   const reply = await as({ token }).put('/me', { ...profile, ...fault });
   expect([reply.statusCode, reply.json().message]).toEqual([400, message]);
   expect((await as({ token }).get('/me')).json()).toEqual(before);
@@ -70,7 +71,7 @@ test('all that a delegate wrote is in their download, and in no table once they 
   const api = as(leaver);
 
   await api.put(`/agenda/${workshop.id}`);
-  await api.put(`/notes/${workshop.id}`, { text: 'private session note' });
+  await api.put(`/agenda/notes/${workshop.id}`, { text: 'private session note' });
   await api.patch(`/visits/${(await make.exhibitor()).id}`, { note: 'private booth note' });
   const [{ checkInCode }] = (await as(staff).get('/staff/workshops')).json();
   await api.post('/attendance', { id: randomUUID(), code: checkInCode });

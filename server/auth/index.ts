@@ -20,6 +20,7 @@ export const auth: FastifyPluginAsyncZod = async (server) => {
     'forgetExpired',
     async () => {
       await db('tokens').where('expiresAt', '<', toIso(clock.now())).delete();
+      await db('writeTries').where('expiresAt', '<', toIso(clock.now())).delete();
       await db('rateLimits').where('resetsAt', '<', toIso(clock.now())).delete();
     },
     '17 * * * *',

@@ -25,20 +25,20 @@ export async function issueToken(db: Db, delegateId: string, now: number): Promi
   return token;
 }
 
-export const findCaller = (
+/** With a write's id, this also reads that write's latest try, to spare each write a second query. */
+export async function findCaller(
   { db, clock }: { db: Db; clock: Clock },
   token: string,
-): Promise<Caller | undefined> =>
-  db('tokens')
-    .join('delegates', 'delegates.id', 'delegateId')
-    .join('registrants', 'registrants.id', 'registrantId')
-    .where({ hash: hashToken(token), withdrawnAt: null })
-    .where('expiresAt', '>', toIso(clock.now()))
-    .first<Caller | undefined>(
-      'delegates.id',
-      'registrantId',
-      'delegates.name',
-      'isStaff',
-      'exhibitorId',
-      'hash as tokenHash',
-    );
+  writeId: string | null = null,
+): Promise<(Caller & { latestTry: number | null }) | undefined> {
+  const { rows } = await db.raw<{ rows: (Caller & { latestTry: number | null })[] }>(
+    `select delegates.id, "registrantId", delegates.name, "isStaff", "exhibitorId", hash as "tokenHash",
+       (select "latestTry" from "writeTries" where "delegateId" = delegates.id and "writeId" = ?)
+     from tokens
+     join delegates on delegates.id = "delegateId"
+     join registrants on registrants.id = "registrantId"
+     where hash = ? and "withdrawnAt" is null and "expiresAt" > ?`,
+    [writeId, hashToken(token), toIso(clock.now())],
+  );
+  return rows[0];
+}

@@ -44,6 +44,13 @@ export async function createAccounts(db: Knex): Promise<void> {
       ownerColumn(table, 'delegateId', 'delegates').index();
       table.timestamp('expiresAt').notNullable();
     })
+    .createTable('writeTries', (table) => {
+      ownerColumn(table, 'delegateId', 'delegates');
+      table.uuid('writeId').notNullable();
+      table.bigint('latestTry').notNullable();
+      table.timestamp('expiresAt').notNullable();
+      table.primary(['delegateId', 'writeId']);
+    })
     .createTable('rateLimits', (table) => {
       table.text('key').primary();
       table.integer('count').notNullable();

@@ -2,6 +2,7 @@ import type { FastifyRequest } from 'fastify';
 import fastifyPlugin from 'fastify-plugin';
 import { findCaller, type Caller } from '../auth/tokens';
 import { Refusal } from '../refusal';
+import { refuseOvertaken, writeTryOf } from '../sync/writeTries';
 
 const MAY_ENTER = {
   delegate: () => true,
@@ -33,9 +34,11 @@ export const access = fastifyPlugin(async (server) => {
     }
     const admit = async (request: FastifyRequest) => {
       const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
-      const caller = token && (await findCaller(server, token));
+      const write = writeTryOf(request);
+      const caller = token && (await findCaller(server, token, write?.writeId));
       if (!caller) throw new Refusal(401, 'common.errors.unauthorized');
       if (!MAY_ENTER[rule](caller)) throw new Refusal(403, 'common.errors.forbidden');
+      if (write) await refuseOvertaken(server, caller, write);
       request.caller = caller;
     };
     route.onRequest = [admit, ...[route.onRequest ?? []].flat()];
