@@ -1,6 +1,7 @@
 import { createSearch, type Search } from '../search/createSearch';
+import { boothKey } from '../venue/links';
 import { sortByName } from './alphabet';
-import { SPONSOR_TIERS, type Exhibitor } from './schemas';
+import { SPONSOR_TIERS, type Booth, type Exhibitor } from './schemas';
 
 export interface Directory {
   /** In no order. */
@@ -39,4 +40,13 @@ export function indexDirectory(all: readonly Exhibitor[]): Directory {
       return (views.search ??= createSearch(this.sorted, SEARCHED_FIELDS));
     },
   };
+}
+
+/** Every firm on a stand, such as a national pavilion. The same code in another hall is another stand. */
+export function firmsOnStand({ sorted }: Directory, stand: Booth): Exhibitor[] {
+  if (stand.code === '') return [];
+  const key = boothKey(stand);
+  return sorted.filter(({ booths }) =>
+    booths.some((booth) => booth.hallId === stand.hallId && boothKey(booth) === key),
+  );
 }

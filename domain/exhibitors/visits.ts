@@ -1,3 +1,5 @@
+import { sortByName } from './alphabet';
+import type { Directory } from './directory';
 import type { Exhibitor, Visit, VisitChange } from './schemas';
 
 export type NamedFirm = Pick<Exhibitor, 'id' | 'name'>;
@@ -24,4 +26,19 @@ export type VisitStage = (typeof VISIT_STAGES)[number];
 export function stageOf({ saved, visited }: Visit): VisitStage {
   if (visited) return 'visited';
   return saved ? 'toVisit' : 'noted';
+}
+
+/** A line of the delegate's list. It has no `firm` once staff have removed that from the directory. */
+export interface ListedVisit extends NamedFirm {
+  visit: Visit;
+  firm: Exhibitor | undefined;
+}
+
+/** The delegate's list by name. Of a removed firm, only a note is worth keeping. */
+export function listVisits(visits: Iterable<Visit>, directory: Directory): ListedVisit[] {
+  const listed = Array.from(visits, (visit) => {
+    const firm = directory.exhibitor(visit.exhibitorId);
+    return { id: visit.exhibitorId, name: firm?.name ?? visit.exhibitorName, visit, firm };
+  });
+  return sortByName(listed.filter(({ firm, visit }) => firm ?? visit.note));
 }

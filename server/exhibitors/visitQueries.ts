@@ -4,7 +4,7 @@ import { notFound } from '../refusal';
 
 const VISIT_COLUMNS = Object.keys(visitSchema.shape);
 
-export const listVisits = (db: Db, delegateId: string): Promise<Visit[]> =>
+export const readVisits = (db: Db, delegateId: string): Promise<Visit[]> =>
   db('visits')
     .select<Visit[]>(VISIT_COLUMNS)
     .where({ delegateId })

@@ -2,14 +2,14 @@ import { visitChangeSchema, visitSchema } from '@brassard/domain/exhibitors/sche
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import * as z from 'zod';
 import { tellChanged } from '../sync/events';
-import { changeVisit, listVisits } from './visitQueries';
+import { changeVisit, readVisits } from './visitQueries';
 
 export const visitRoutes: FastifyPluginAsyncZod = async (server) => {
   const { db } = server;
   const config = { access: 'delegate' } as const;
 
   server.get('/visits', { config, schema: { response: { 200: z.array(visitSchema) } } }, ({ caller }) =>
-    listVisits(db, caller.id),
+    readVisits(db, caller.id),
   );
 
   server.patch(

@@ -1,4 +1,19 @@
-import type { ScreenTable } from '~/navigation/screenTable';
+import { loadedLater, type ScreenTable } from '~/navigation/screenTable';
+import { DirectoryScreen } from './DirectoryScreen';
+import { ExhibitorScreen } from './ExhibitorScreen';
 import type { ExhibitorsParams } from './params';
+import { SharedStandScreen } from './SharedStandScreen';
 
-export const exhibitorsScreens: Partial<ScreenTable<ExhibitorsParams>> = {};
+const editors = () => import('./editorScreens');
+
+export const exhibitorsScreens: ScreenTable<ExhibitorsParams> = {
+  Exhibitors: { path: 'exhibitors', screen: () => DirectoryScreen },
+  Exhibitor: { path: 'exhibitors/:id', screen: () => ExhibitorScreen, hidesTabs: true },
+  SharedStand: { path: 'stand', screen: () => SharedStandScreen },
+  MyBooth: {
+    path: 'my-booth',
+    screen: loadedLater(async () => (await editors()).MyBoothScreen),
+    hidesTabs: true,
+  },
+  StaffLogos: { path: 'staff/logos', screen: loadedLater(async () => (await editors()).StaffLogosScreen) },
+};

@@ -1,13 +1,21 @@
 import { indexDirectory, type Directory } from '@brassard/domain/exhibitors/directory';
 import type { BoothTexts, Exhibitor, Visit, VisitChange } from '@brassard/domain/exhibitors/schemas';
-import { stageOf, withVisitChange, type NamedFirm } from '@brassard/domain/exhibitors/visits';
+import {
+  listVisits,
+  stageOf,
+  withVisitChange,
+  type ListedVisit,
+  type NamedFirm,
+} from '@brassard/domain/exhibitors/visits';
 import memoizeOne from 'memoize-one';
 import { useCallback, useMemo } from 'react';
+import type { PickedFile } from '~/services/files';
 import type { Account, Area } from '../account';
 import { useAccount } from '../context';
 import { recordsDocument, wholeDocument } from '../documents';
 import { useDocument, useSaved, useSelection, useWrite } from '../hooks';
 import { useLiveAction } from '../live';
+import { submitLatest } from '../submitLatest';
 import { effect, type WriteKind } from '../writes';
 import { keepLogos } from './logos';
 
@@ -70,6 +78,11 @@ export const useVisits = (): ReadonlyMap<string, Visit> =>
 export const useVisit = (exhibitorId: string): Visit | undefined =>
   useSelection(visitsDocument, (visits = NO_VISITS) => visitsByFirm(visits).get(exhibitorId));
 
+export function useListedVisits(directory: Directory): ListedVisit[] {
+  const visits = useVisits();
+  return useMemo(() => listVisits(visits.values(), directory), [visits, directory]);
+}
+
 /** The saved firms that have a booth and are not yet visited. */
 export function useFirmsToVisit(): Exhibitor[] {
   const directory = useExhibitors().data;
@@ -86,15 +99,30 @@ export function useChangeVisit() {
   return useCallback(({ id, name }: NamedFirm, change: VisitChange) => write({ id, name, change }), [write]);
 }
 
+export function useSaveVisitNote() {
+  const { outbox } = useAccount();
+  return ({ id, name }: NamedFirm, note: string) =>
+    submitLatest(
+      outbox,
+      changeVisit,
+      { id, name, change: { note } },
+      (other) => other.id === id && 'note' in other.change,
+    );
+}
+
 export const useEditBooth = () => useWrite(editBooth);
 
-/** Uploads a firm's logo, or with no image removes it. */
+/** Uploads a firm's logo or, with no file to read, removes it. */
 export function useSetLogo(as: 'rep' | 'staff') {
   const { cache } = useAccount();
-  return useLiveAction(async (client, { id, image }: { id: string; image?: Uint8Array }) => {
-    const path = `${as === 'staff' ? '/staff' : ''}/exhibitors/${id}/logo`;
-    await (image ? client.put(path, image) : client.delete(path));
-    // Staff send hundreds in a row, and hear of them from the server like everyone else.
-    if (as === 'rep') await cache.refresh(exhibitorsDocument);
-  });
+  return useLiveAction(
+    async (
+      client,
+      { id, read, isOneOfMany }: { id: string; read?: PickedFile['read']; isOneOfMany?: boolean },
+    ) => {
+      const path = `${as === 'staff' ? '/staff' : ''}/exhibitors/${id}/logo`;
+      await (read ? client.put(path, await read()) : client.delete(path));
+      if (!isOneOfMany) await cache.refresh(exhibitorsDocument);
+    },
+  );
 }

@@ -1,0 +1,10 @@
+import type { SponsorTier } from '@brassard/domain/exhibitors/schemas';
+import { useTranslation } from 'react-i18next';
+import { Tag } from '../Tag';
+
+const TONES = { platinum: 'navy', gold: 'amber', silver: 'muted', partner: 'muted' } as const;
+
+export function TierTag({ tier }: { tier: SponsorTier }) {
+  const { t } = useTranslation();
+  return tier !== 'none' && <Tag label={t(`exhibitors.tiers.${tier}`)} tone={TONES[tier]} />;
+}

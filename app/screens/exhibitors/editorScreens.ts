@@ -1,0 +1,2 @@
+export { MyBoothScreen } from './MyBoothScreen';
+export { StaffLogosScreen } from './StaffLogosScreen';

@@ -1,0 +1,27 @@
+import type { IndexedCongress } from '@brassard/domain/congress/indexCongress';
+import type { Booth } from '@brassard/domain/exhibitors/schemas';
+import { useTranslation } from 'react-i18next';
+import { dotted } from '~/components/map/placeNames';
+import { Tag } from '~/components/Tag';
+import { useCongress } from '~/store/api/congress';
+
+const SHOWN_BOOTHS = 2;
+
+/** A code means nothing without its hall, since halls repeat them. */
+export const boothLabel = ({ code, hallId }: Booth, congress: IndexedCongress): string =>
+  dotted(code, congress.hall(hallId)?.name);
+
+export function BoothTags({ booths }: { booths: Booth[] }) {
+  const { t } = useTranslation();
+  const congress = useCongress();
+  const labels = booths.map((booth) => boothLabel(booth, congress)).filter(Boolean);
+  const more = labels.length - SHOWN_BOOTHS;
+  return (
+    <>
+      {labels.slice(0, SHOWN_BOOTHS).map((label, index) => (
+        <Tag key={index} icon="map-marker" label={label} />
+      ))}
+      {more > 0 && <Tag label={t('exhibitors.moreBooths', { more })} />}
+    </>
+  );
+}

@@ -1,0 +1,27 @@
+import type { Exhibitor } from '@brassard/domain/exhibitors/schemas';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TierTag } from '~/components/exhibitors/TierTag';
+import { Tag } from '~/components/Tag';
+import { useVisit } from '~/store/api/exhibitors';
+import { FirmFrame } from './FirmFrame';
+import { FirmSummary } from './FirmSummary';
+
+export const FirmCard = memo(function FirmCard({ firm, summary }: { firm: Exhibitor; summary?: string }) {
+  const { t } = useTranslation();
+  const visit = useVisit(firm.id);
+  const tags = (
+    <>
+      <TierTag tier={firm.sponsorTier} />
+      {visit?.visited && <Tag icon="check" tone="green" label={t('exhibitors.visit.visited')} />}
+      {visit?.note ? (
+        <Tag icon="note-text-outline" tone="muted" label={t('exhibitors.visit.hasNote')} />
+      ) : null}
+    </>
+  );
+  return (
+    <FirmFrame firm={firm}>
+      <FirmSummary firm={firm} summary={summary} tags={tags} />
+    </FirmFrame>
+  );
+});

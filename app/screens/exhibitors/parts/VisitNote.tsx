@@ -1,0 +1,33 @@
+import { MAX_VISIT_NOTE_LENGTH } from '@brassard/domain/exhibitors/schemas';
+import type { NamedFirm } from '@brassard/domain/exhibitors/visits';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { NoteBox } from '~/components/form/NoteBox';
+import { SectionHeading } from '~/components/SectionHeading';
+import { Column, Row } from '~/components/Stack';
+import { useSaveVisitNote, useVisit } from '~/store/api/exhibitors';
+import { VisitedButton } from './VisitedButton';
+
+export function VisitNote({ firm }: { firm: NamedFirm }) {
+  const { t } = useTranslation();
+  const saveNote = useSaveVisitNote();
+  const note = useVisit(firm.id)?.note ?? '';
+  return (
+    <Column gap="xs">
+      <Row wrap>
+        <Column style={styles.heading}>
+          <SectionHeading title={t('exhibitors.visit.title')} />
+        </Column>
+        <VisitedButton firm={firm} />
+      </Row>
+      <NoteBox
+        key={firm.id}
+        text={note}
+        maxLength={MAX_VISIT_NOTE_LENGTH}
+        onSave={(text) => saveNote(firm, text)}
+      />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ heading: { flexGrow: 1, flexBasis: 100 } });
