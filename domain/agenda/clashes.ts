@@ -30,10 +30,8 @@ export function findClashes<Item extends Commitment>(items: readonly Item[]): Cl
 }
 
 /** What `candidate` clashes with, or would if it were added. */
-export const clashesWith = <Item extends Commitment>(
-  candidate: Commitment,
-  items: readonly Item[],
-): Item[] =>
-  candidate.cancelled
-    ? []
-    : items.filter((item) => item.id !== candidate.id && !item.cancelled && overlaps(item, candidate));
+export function clashesWith<Item extends Commitment>(candidate: Commitment, items: readonly Item[]): Item[] {
+  if (candidate.cancelled) return [];
+  const span = { start: toMillis(candidate.start), end: toMillis(candidate.end) };
+  return items.filter((item) => item.id !== candidate.id && !item.cancelled && overlaps(item, span));
+}

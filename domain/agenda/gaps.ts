@@ -13,10 +13,10 @@ export interface Gap {
   end: number;
 }
 
-/** The free time between one day's entries, which come by start time. */
-export function freeGaps(entries: readonly AgendaEntry[]): Gap[] {
+/** The free time between one day's entries, which come by start time. With `from`, all that is left before the last. */
+export function freeGaps(entries: readonly AgendaEntry[], from?: number): Gap[] {
   const gaps: Gap[] = [];
-  let busyUntil: number | undefined;
+  let busyUntil = from;
   for (const { start, end, cancelled } of entries) {
     if (cancelled) continue;
     if (busyUntil !== undefined && start - busyUntil >= SHORTEST_FREE_GAP)

@@ -16,7 +16,7 @@ test('an accepted meeting clashes like a session', () => {
 
 test('a kept clash is raised again when it grows, or when a star is given anew', () => {
   const [clash] = agendaOf([talk, lab]).clashes;
-  const stars = keepingBoth(clash);
+  const stars = keepingBoth(clash).map(({ entry, keptClashes }) => ({ sessionId: entry.id, keptClashes }));
   const kept = (sessions, given) => buildMyAgenda(programmeOf(sessions), given, []).clashes.map(isKept);
   expect(isKept(clash)).toBe(false);
   expect(kept([talk, lab], stars)).toEqual([true]);

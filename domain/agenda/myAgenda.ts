@@ -1,7 +1,7 @@
-import { meetingSpan } from '../network/meetings';
 import type { Meeting } from '../network/schemas';
 import { toMillis } from '../time/clock';
-import { clashesWith, findClashes, type Clash } from './clashes';
+import { overlapMinutes } from '../time/spans';
+import { clashesWith, findClashes, type Clash, type Commitment } from './clashes';
 import { otherRuns, type Programme } from './programme';
 import { MAX_KEPT_CLASHES, type AgendaItem, type KeptClashes, type Session } from './schemas';
 
@@ -26,6 +26,7 @@ export interface MeetingEntry extends EntryFields {
   kind: 'meeting';
   /** The other person's name. */
   title: string;
+  personId: string;
 }
 
 export type AgendaEntry = SessionEntry | MeetingEntry;
@@ -54,20 +55,18 @@ export const sessionEntry = (
   keptClashes,
 });
 
-export const meetingEntries = (meetings: readonly Meeting[]): MeetingEntry[] =>
-  meetings
-    .filter(({ status }) => status === 'accepted')
-    .map((meeting) => ({
-      kind: 'meeting',
-      id: meeting.id,
-      title: meeting.person.name ?? meeting.exhibitorName ?? '',
-      start: toMillis(meeting.start),
-      end: toMillis(meetingSpan(meeting).end),
-      place: meeting.place,
-      stageId: null,
-      hallId: meeting.hallId,
-      cancelled: false,
-    }));
+export const meetingEntry = (meeting: Meeting & { end: string }): MeetingEntry => ({
+  kind: 'meeting',
+  id: meeting.id,
+  title: meeting.person.name ?? '',
+  personId: meeting.person.id,
+  start: toMillis(meeting.start),
+  end: toMillis(meeting.end),
+  place: meeting.place,
+  stageId: null,
+  hallId: meeting.hallId,
+  cancelled: false,
+});
 
 export function buildMyAgenda(
   programme: Programme,
@@ -90,16 +89,40 @@ const accepts = (entry: AgendaEntry, other: AgendaEntry, overlap: number) =>
 export const isKept = ({ first, second, minutes }: Clash<AgendaEntry>): boolean =>
   accepts(first, second, minutes) && accepts(second, first, minutes);
 
+/** The clashes that still want a decision: those to come, and any on the day that the delegate is looking at. */
+export const openClashes = (
+  { clashes }: MyAgenda,
+  { time }: Programme,
+  now: number,
+  day?: string,
+): Clash<AgendaEntry>[] =>
+  clashes.filter(
+    (clash) =>
+      !isKept(clash) &&
+      (Math.min(clash.first.end, clash.second.end) > now || time.programmeDay(clash.second.start) === day),
+  );
+
+/** `would` is for a session that is not in the agenda. */
+export function clashMarkOf(item: Commitment, { entries }: MyAgenda): 'open' | 'kept' | 'would' | undefined {
+  const own = entries.find(({ id }) => id === item.id);
+  const others = clashesWith(item, entries);
+  if (others.length === 0) return undefined;
+  if (!own) return 'would';
+  return others.every((other) => isKept({ first: own, second: other, minutes: overlapMinutes(own, other) }))
+    ? 'kept'
+    : 'open';
+}
+
 /** What each star of a clash records when both are kept. */
 export function keepingBoth({
   first,
   second,
   minutes,
-}: Clash<AgendaEntry>): Pick<AgendaItem, 'sessionId' | 'keptClashes'>[] {
+}: Clash<AgendaEntry>): { entry: SessionEntry; keptClashes: KeptClashes }[] {
   function record(entry: AgendaEntry, { id: withId }: AgendaEntry) {
     if (entry.kind === 'meeting') return [];
     const others = entry.keptClashes.filter((kept) => kept.withId !== withId);
-    return [{ sessionId: entry.id, keptClashes: [...others, { withId, minutes }].slice(-MAX_KEPT_CLASHES) }];
+    return [{ entry, keptClashes: [...others, { withId, minutes }].slice(-MAX_KEPT_CLASHES) }];
   }
   return [...record(first, second), ...record(second, first)];
 }

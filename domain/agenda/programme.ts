@@ -5,6 +5,7 @@ import type { Session } from './schemas';
 
 export interface Programme {
   time: VenueTime;
+  isPublished: boolean;
   /** Every session that takes place, by start time. */
   sessions: Session[];
   /** The congress's days, and any other day that has a session. */
@@ -44,6 +45,7 @@ export function indexProgramme(all: readonly Session[], congress: IndexedCongres
 
   return {
     time,
+    isPublished: all.length > 0,
     sessions,
     days: [...new Set([...congress.days, ...byDay.keys()])].sort(),
     tracks: congress.tracks,

@@ -2,7 +2,8 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { MINUTE } from '../time/durations';
 import { overlaps } from '../time/spans';
-import { placeInLanes, timeScale } from './timeline';
+import { venueTime } from '../time/venueTime';
+import { placeInLanes, ticksWithin, timeScale } from './timeline';
 
 const block = (start, end, minHeight = 0) => ({ start: start * MINUTE, end: end * MINUTE, minHeight });
 
@@ -35,4 +36,10 @@ test('no block covers another, and each gets its height', () => {
     }),
     { seed: 3 },
   );
+});
+
+test('hours are marked by the venue’s clocks, also in a zone on the half hour', () => {
+  const time = venueTime('Australia/Adelaide');
+  const day = { start: time.instantAt('2027-08-18', '08:45'), end: time.instantAt('2027-08-18', '11:00') };
+  expect(ticksWithin(day, time).map(time.clock)).toEqual(['09:00', '10:00', '11:00']);
 });

@@ -1,4 +1,9 @@
-import { MINUTE } from '../time/durations';
+import { HOUR, MINUTE } from '../time/durations';
+import type { VenueTime } from '../time/venueTime';
+
+/** A stretch in which nothing starts or ends is drawn smaller once it has lasted this long. */
+const DULL_AFTER_MINUTES = 60;
+const DULL_SCALE = 0.375;
 
 interface Block {
   start: number;
@@ -48,7 +53,9 @@ export function timeScale(
 
   let [end, height] = [start, 0];
   for (const instant of instants) {
-    height += ((instant - end) / MINUTE) * pointsPerMinute;
+    const minutes = (instant - end) / MINUTE;
+    const dullMinutes = Math.max(0, minutes - DULL_AFTER_MINUTES);
+    height += (minutes - dullMinutes * (1 - DULL_SCALE)) * pointsPerMinute;
     end = instant;
     for (let block = lastToEndFirst.at(-1); block?.end === instant; block = lastToEndFirst.at(-1)) {
       height = Math.max(height, known(block.start) + block.minHeight);
@@ -66,4 +73,13 @@ export function timeScale(
   }
 
   return { start, end, height, offsetOf };
+}
+
+/** The instants within a block at which the venue's clocks show a whole hour, or a whole smaller step. */
+export function ticksWithin({ start, end }: Block, time: VenueTime, step = HOUR): number[] {
+  const offset = time.offsetAt(start) * MINUTE;
+  const ticks = [];
+  for (let tick = Math.ceil((start + offset) / step) * step - offset; tick <= end; tick += step)
+    ticks.push(tick);
+  return ticks;
 }

@@ -33,6 +33,7 @@ export const sessionAt = (
 export const meetingAt = (id: string, start: string, end: string): MeetingEntry => ({
   kind: 'meeting',
   id,
+  personId: id,
   title: id,
   start: berlin(start),
   end: berlin(end),

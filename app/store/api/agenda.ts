@@ -1,7 +1,6 @@
-import { buildMyAgenda, meetingEntries, type MyAgenda } from '@brassard/domain/agenda/myAgenda';
+import { buildMyAgenda, meetingEntry, type MyAgenda } from '@brassard/domain/agenda/myAgenda';
 import { indexProgramme, type Programme } from '@brassard/domain/agenda/programme';
 import type { AgendaItem, KeptClashes, Session } from '@brassard/domain/agenda/schemas';
-import type { Meeting } from '@brassard/domain/network/schemas';
 import { createSearch } from '@brassard/domain/search/createSearch';
 import { toIso } from '@brassard/domain/time/clock';
 import memoizeOne from 'memoize-one';
@@ -12,6 +11,7 @@ import { useAccount } from '../context';
 import { recordsDocument } from '../documents';
 import { useDocument } from '../hooks';
 import { readCongress, useCongress } from './congress';
+import { readAcceptedMeetings, type AcceptedMeeting } from './network/meetings';
 import { saveSessionNote, sessionNotesDocument } from './sessionNotes';
 import { addStar, keepClashes, removeStar, starsDocument } from './stars';
 
@@ -29,8 +29,9 @@ export const agendaArea: Area = {
 
 const NOTHING_PLANNED: MyAgenda = { entries: [], clashes: [] };
 const indexed = memoizeOne(indexProgramme);
-const built = memoizeOne((programme?: Programme, stars: AgendaItem[] = [], meetings: Meeting[] = []) =>
-  programme ? buildMyAgenda(programme, stars, meetingEntries(meetings)) : NOTHING_PLANNED,
+const built = memoizeOne(
+  (programme?: Programme, stars: AgendaItem[] = [], meetings: AcceptedMeeting[] = []) =>
+    programme ? buildMyAgenda(programme, stars, meetings.map(meetingEntry)) : NOTHING_PLANNED,
 );
 
 export const searchOfSessions = memoizeOne((sessions: Session[]) =>
@@ -47,7 +48,7 @@ export function readProgramme(account: Account): Programme | undefined {
 }
 
 export const readMyAgenda = (account: Account): MyAgenda =>
-  built(readProgramme(account), account.read(starsDocument));
+  built(readProgramme(account), account.read(starsDocument), readAcceptedMeetings(account));
 
 /** Pass it to `Loaded`, or take its `data`. */
 export function useProgramme() {

@@ -1,0 +1,71 @@
+import type { Track } from '@brassard/domain/congress/schemas';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { size, space } from '~/theme';
+import { Card } from '../Card';
+import { Icon, type IconName } from '../Icon';
+import type { TagProps } from '../Tag';
+import { Txt } from '../Txt';
+import { Tags } from './Tags';
+
+interface EntryCardProps {
+  title: string;
+  whenAndWhere: string;
+  people?: string;
+  track?: Track;
+  tags: TagProps[];
+  isOver: boolean;
+  isCancelled?: boolean;
+  /** Lies over the top right corner. */
+  control?: ReactNode;
+  onPress(): void;
+}
+
+const Fact = ({ icon, text }: { icon: IconName; text: string }) => (
+  <View style={styles.fact}>
+    <Icon name={icon} size={16} colour="muted" />
+    <Txt size="small" colour="muted" numberOfLines={2} style={styles.factText}>
+      {text}
+    </Txt>
+  </View>
+);
+
+/** A session or a meeting in a list. */
+export const EntryCard = ({
+  title,
+  whenAndWhere,
+  people,
+  track,
+  tags,
+  isOver,
+  isCancelled,
+  control,
+  onPress,
+}: EntryCardProps) => (
+  <View style={styles.frame}>
+    <Card onPress={onPress} style={[styles.card, (isOver || isCancelled) && styles.faded]}>
+      <Txt
+        weight="semibold"
+        colour={isOver || isCancelled ? 'muted' : 'ink'}
+        style={[styles.title, isCancelled && styles.struck]}
+      >
+        {title}
+      </Txt>
+      <Fact icon="clock-outline" text={whenAndWhere} />
+      {people ? <Fact icon="account-outline" text={people} /> : null}
+      <Tags track={track} tags={tags} />
+    </Card>
+    <View style={styles.control}>{control}</View>
+  </View>
+);
+
+const styles = StyleSheet.create({
+  frame: { paddingBottom: space.md },
+  card: { gap: space.xs, paddingVertical: 14 },
+  faded: { backgroundColor: 'transparent' },
+  title: { marginRight: size.target - space.md },
+  struck: { textDecorationLine: 'line-through' },
+  fact: { flexDirection: 'row', alignItems: 'flex-start', gap: 6, paddingTop: 2 },
+  factText: { flex: 1, marginTop: -2 },
+  control: { position: 'absolute', top: space.xs, right: space.xs },
+});

@@ -1,0 +1,85 @@
+import { headingAt, underHeadings, type StartHeading } from '@brassard/domain/agenda/dayLayout';
+import type { Programme } from '@brassard/domain/agenda/programme';
+import { minutesBetween } from '@brassard/domain/agenda/progress';
+import type { Session } from '@brassard/domain/agenda/schemas';
+import { toMillis } from '@brassard/domain/time/clock';
+import { useMemo, useState } from 'react';
+import { CardList } from '~/components/agenda/CardList';
+import { Row } from '~/components/Stack';
+import { Tag } from '~/components/Tag';
+import { Txt } from '~/components/Txt';
+import { space, themedStyles } from '~/theme';
+import { SessionCard } from './SessionCard';
+import { useWords } from './useWords';
+
+const COUNT_DOWN_FROM_MINUTES = 60;
+
+export interface DayProps {
+  programme: Programme;
+  day: string;
+  now: number;
+}
+
+const isHeading = (row: StartHeading | Session) => 'index' in row;
+
+function TimeHeading({ start, now, isStuck }: { start: string; now: number; isStuck: boolean }) {
+  const { t, time, duration } = useWords();
+  const styles = useStyles();
+  const minutes = minutesBetween(now, toMillis(start));
+  return (
+    <Row aria-hidden={isStuck} style={[styles.heading, isStuck && styles.stuck]}>
+      <Txt role="heading" aria-level={2} size="heading" weight="bold">
+        {time.clock(start)}
+      </Txt>
+      {minutes > 0 && minutes <= COUNT_DOWN_FROM_MINUTES && (
+        <Tag tone="green" label={t('agenda.startsIn', { duration: duration(minutes) })} />
+      )}
+    </Row>
+  );
+}
+
+/** One day's sessions under sticky times. `subject` names the day and the filters. */
+export function DayList({
+  programme,
+  day,
+  now,
+  sessions,
+  subject,
+}: DayProps & { sessions: readonly Session[]; subject: string }) {
+  const { rows, headings } = useMemo(() => underHeadings(sessions), [sessions]);
+  const stickyIndices = useMemo(() => headings.map(({ index }) => index), [headings]);
+
+  // Where to open is settled once for each subject, so that the passing of time never moves the list.
+  const indexOfNow = () =>
+    (day === programme.time.programmeDay(now) && headingAt(headings, now)?.index) || undefined;
+  const [opening, setOpening] = useState(() => ({ subject, key: 0, index: indexOfNow() }));
+  if (opening.subject !== subject) {
+    const index = indexOfNow();
+    // Only a new list can open at a row. To open at the top, the rows already drawn are reused.
+    setOpening({ subject, key: opening.key + (index ? 1 : 0), index });
+  }
+
+  return (
+    <CardList
+      key={opening.key}
+      subject={subject}
+      data={rows}
+      initialScrollIndex={opening.index}
+      stickyHeaderIndices={stickyIndices}
+      getItemType={(row) => (isHeading(row) ? 'heading' : 'session')}
+      keyExtractor={(row) => (isHeading(row) ? row.start : row.id)}
+      renderItem={({ item, target }) =>
+        isHeading(item) ? (
+          <TimeHeading start={item.start} now={now} isStuck={target === 'StickyHeader'} />
+        ) : target !== 'StickyHeader' ? (
+          <SessionCard session={item} programme={programme} now={now} />
+        ) : null
+      }
+    />
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  heading: { paddingTop: space.xs, paddingBottom: space.sm, backgroundColor: colours.page },
+  stuck: { paddingHorizontal: space.lg },
+}));

@@ -1,0 +1,56 @@
+import { filterSessions, type SessionFilters } from '@brassard/domain/agenda/filters';
+import type { Programme } from '@brassard/domain/agenda/programme';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { EmptyState } from '~/components/EmptyState';
+import type { Action } from '~/components/form/ActionButton';
+import { Txt } from '~/components/Txt';
+import { useSearch } from '~/hooks/useSearch';
+import { searchOfSessions } from '~/store/api/agenda';
+import { useColours } from '~/theme';
+import { SessionList } from './SessionList';
+
+interface SearchResultsProps {
+  programme: Programme;
+  query: string;
+  filters: SessionFilters;
+  clearFilters: Action;
+}
+
+/** Covers its parent. Before anything is typed it lists every day, so the first key only redraws rows. */
+export function SearchResults({ programme, query, filters, clearFilters }: SearchResultsProps) {
+  const { t } = useTranslation();
+  const { results, isComplete } = useSearch(searchOfSessions(programme.sessions), query);
+  const shown = useMemo(() => filterSessions(results, filters), [results, filters]);
+  const hidden = results.length - shown.length;
+  const foundNothing = isComplete && shown.length === 0;
+
+  return (
+    <View style={[StyleSheet.absoluteFill, { backgroundColor: useColours().page }]}>
+      <SessionList
+        programme={programme}
+        data={shown}
+        subject={JSON.stringify([query, filters])}
+        ListHeaderComponent={
+          <View aria-live="polite">
+            {foundNothing ? (
+              <EmptyState
+                icon="magnify"
+                title={t('agenda.search.none')}
+                message={hidden > 0 ? t('agenda.search.hidden', { count: hidden }) : t('agenda.search.hint')}
+                action={hidden > 0 ? clearFilters : undefined}
+              />
+            ) : (
+              <Txt size="small" colour="muted">
+                {isComplete
+                  ? t('agenda.search.found', { count: shown.length })
+                  : t('agenda.search.searching')}
+              </Txt>
+            )}
+          </View>
+        }
+      />
+    </View>
+  );
+}

@@ -1,0 +1,53 @@
+import type { TightWalk } from '@brassard/domain/agenda/gaps';
+import type { Programme } from '@brassard/domain/agenda/programme';
+import { progressOf } from '@brassard/domain/agenda/progress';
+import type { Session } from '@brassard/domain/agenda/schemas';
+import { memo } from 'react';
+import { EntryCard } from '~/components/agenda/EntryCard';
+import { useGo } from '~/navigation/hooks';
+import { cmeTags, progressTags, useMarks, walkTags } from './marks';
+import { StarButton } from './StarButton';
+import { dotted, useWords } from './useWords';
+
+interface SessionCardProps {
+  session: Session;
+  programme: Programme;
+  now: number;
+  /** For a list that spans several days. */
+  withDay?: boolean;
+  walk?: TightWalk;
+}
+
+export const SessionCard = memo(function SessionCard({
+  session,
+  programme,
+  now,
+  withDay,
+  walk,
+}: SessionCardProps) {
+  const words = useWords();
+  const go = useGo();
+  const marks = useMarks(session, words);
+  const progress = session.cancelled ? 'upcoming' : progressOf(session, now);
+  return (
+    <EntryCard
+      title={session.title}
+      whenAndWhere={dotted(
+        withDay ? words.dayAndSpan(session) : words.span(session),
+        programme.stageOf(session)?.name,
+      )}
+      people={session.speakerNames.join(', ')}
+      track={programme.trackOf(session)}
+      tags={[
+        ...cmeTags(session, words),
+        ...progressTags(progress, words),
+        ...marks,
+        ...walkTags(walk, words),
+      ]}
+      isOver={progress === 'finished'}
+      isCancelled={session.cancelled}
+      control={<StarButton session={session} />}
+      onPress={() => go('Session', { id: session.id })}
+    />
+  );
+});

@@ -1,0 +1,131 @@
+import type { AgendaEntry } from '@brassard/domain/agenda/myAgenda';
+import type { Programme } from '@brassard/domain/agenda/programme';
+import { minutesBetween, nextEntries, programmePhase } from '@brassard/domain/agenda/progress';
+import { addDays } from '@brassard/domain/time/days';
+import { StyleSheet } from 'react-native';
+import { Hero } from '~/components/agenda/Hero';
+import { ListGroup } from '~/components/ListRow';
+import { Skeleton } from '~/components/Skeleton';
+import { Column, Row } from '~/components/Stack';
+import { Tag } from '~/components/Tag';
+import { Tappable } from '~/components/Tappable';
+import { Txt } from '~/components/Txt';
+import { useGo } from '~/navigation/hooks';
+import { useAgendaSelection, useProgramme } from '~/store/api/agenda';
+import { useNow } from '~/store/useNow';
+import { space } from '~/theme';
+import { ErrorCallout } from '../../errors';
+import { DeviceTimeNote } from './DeviceTimeNote';
+import { useMarks } from './marks';
+import { useOpenEntry } from './entryLinks';
+import { dotted, useWords, type Words } from './useWords';
+
+function eyebrowOf({ start, end }: AgendaEntry, now: number, { t, time, day, duration }: Words): string {
+  if (start <= now) return t('agenda.upNext.now', { duration: duration(minutesBetween(now, end)) });
+  const today = time.programmeDay(now);
+  const soon = {
+    [today]: t('agenda.startsIn', { duration: duration(minutesBetween(now, start)) }),
+    [addDays(time.calendarDay(now), 1)]: t('agenda.upNext.tomorrow'),
+  };
+  return dotted(t('agenda.upNext.next'), soon[time.programmeDay(start)] ?? day(start, 'long'));
+}
+
+function FirstEntry({ entry, now }: { entry: AgendaEntry; now: number }) {
+  const words = useWords();
+  const go = useGo();
+  const target = entry.stageId ? { session: entry.id } : entry.hallId ? { hall: entry.hallId } : undefined;
+  return (
+    <Hero
+      eyebrow={eyebrowOf(entry, now, words)}
+      title={words.titleOf(entry)}
+      tags={useMarks(entry, words)}
+      lines={[words.span(entry), entry.place].filter(Boolean)}
+      action={
+        target && {
+          icon: 'navigation-variant',
+          label: words.t('agenda.upNext.directions'),
+          onPress: () => go('Map', target),
+        }
+      }
+      onPress={useOpenEntry(entry)}
+    />
+  );
+}
+
+function LaterEntry({ entry }: { entry: AgendaEntry }) {
+  const words = useWords();
+  return (
+    <Tappable onPress={useOpenEntry(entry)} style={styles.row}>
+      <Txt size="small" weight="bold" style={styles.time}>
+        {words.time.clock(entry.start)}
+      </Txt>
+      <Row grow wrap gap="xs">
+        <Column style={styles.words}>
+          <Txt size="small" weight="bold" numberOfLines={2}>
+            {entry.title}
+          </Txt>
+          <Txt size="caption" colour="muted">
+            {entry.place || words.t('agenda.noStage')}
+          </Txt>
+        </Column>
+        {entry.kind === 'meeting' && <Tag label={words.t('agenda.meeting')} tone="navy" />}
+        {useMarks(entry, words).map((mark) => (
+          <Tag key={mark.label} {...mark} />
+        ))}
+      </Row>
+    </Tappable>
+  );
+}
+
+function NothingNext({ programme, now }: { programme: Programme; now: number }) {
+  const { t, time } = useWords();
+  const go = useGo();
+  if (!programme.isPublished)
+    return <Hero title={t('common.notPublished')} lines={[t('agenda.notPublished')]} />;
+  const phase = programmePhase(programme, now);
+  const day =
+    phase === 'evening' ? programme.days.find((other) => other > time.programmeDay(now)) : undefined;
+  return (
+    <Hero
+      title={t(`agenda.upNext.${phase}.title`)}
+      lines={[t(`agenda.upNext.${phase}.message`)]}
+      action={
+        phase === 'after'
+          ? { label: t('more.notes'), onPress: () => go('Notes') }
+          : { label: t('agenda.browse'), onPress: () => go('Agenda', { show: 'all', day }) }
+      }
+    />
+  );
+}
+
+function NextEntries({ programme }: { programme: Programme }) {
+  const now = useNow();
+  const [first, ...later] = useAgendaSelection(({ entries }) => nextEntries(entries, programme, now));
+  if (!first) return <NothingNext programme={programme} now={now} />;
+  return (
+    <Column gap="md">
+      <FirstEntry entry={first} now={now} />
+      {later.length > 0 && (
+        <ListGroup>
+          {later.map((entry) => (
+            <LaterEntry key={entry.id} entry={entry} />
+          ))}
+        </ListGroup>
+      )}
+      <DeviceTimeNote asDifference at={first.start} />
+    </Column>
+  );
+}
+
+/** The top of Home: the next three items of the delegate's agenda. */
+export function UpNext() {
+  const { data: programme, error, refetch } = useProgramme();
+  if (programme) return <NextEntries programme={programme} />;
+  return error ? <ErrorCallout error={error} onRetry={refetch} /> : <Skeleton cards={1} />;
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: space.md },
+  time: { minWidth: 38 },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
+});

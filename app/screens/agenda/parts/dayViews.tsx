@@ -1,0 +1,71 @@
+import { filterSessions, type SessionFilters } from '@brassard/domain/agenda/filters';
+import { memo, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '~/components/EmptyState';
+import type { Action } from '~/components/form/ActionButton';
+import { useAgendaSelection } from '~/store/api/agenda';
+import { DayList, type DayProps } from './DayList';
+import { MyList } from './MyList';
+import { MyTimeline } from './MyTimeline';
+import { Timetable } from './Timetable';
+
+interface DayViewProps extends DayProps {
+  asList: boolean;
+  /** The way out of an empty view. */
+  action: Action;
+}
+
+export const ProgrammeDay = memo(function ProgrammeDay({
+  asList,
+  action,
+  filters,
+  ...props
+}: DayViewProps & { filters: SessionFilters }) {
+  const { t } = useTranslation();
+  const all = props.programme.onDay(props.day);
+  const sessions = useMemo(() => filterSessions(all, filters), [all, filters]);
+  const subject = JSON.stringify([props.day, filters]);
+
+  if (all.length === 0)
+    return (
+      <EmptyState
+        icon="calendar-blank-outline"
+        title={t('agenda.empty.day')}
+        message={t('agenda.empty.dayHint')}
+      />
+    );
+  if (sessions.length === 0) {
+    return (
+      <EmptyState
+        icon="filter-outline"
+        title={t('agenda.empty.filtered')}
+        message={t('agenda.empty.filteredHint')}
+        action={action}
+      />
+    );
+  }
+  return asList ? (
+    <DayList {...props} sessions={sessions} subject={subject} />
+  ) : (
+    <Timetable key={subject} {...props} sessions={sessions} />
+  );
+});
+
+export function MyDay({ asList, action, ...props }: DayViewProps) {
+  const { t } = useTranslation();
+  const { programme, day } = props;
+  const entries = useAgendaSelection((agenda) =>
+    agenda.entries.filter(({ start }) => programme.time.programmeDay(start) === day),
+  );
+  if (entries.length === 0)
+    return (
+      <EmptyState
+        icon="star-outline"
+        title={t('agenda.empty.mine')}
+        message={t('agenda.empty.mineHint')}
+        action={action}
+      />
+    );
+  const Layout = asList ? MyList : MyTimeline;
+  return <Layout key={day} {...props} entries={entries} />;
+}

@@ -1,0 +1,72 @@
+import { freeGaps, sessionsThatFit, tightWalks, type Gap } from '@brassard/domain/agenda/gaps';
+import type { AgendaEntry } from '@brassard/domain/agenda/myAgenda';
+import type { Programme } from '@brassard/domain/agenda/programme';
+import { minutesBetween } from '@brassard/domain/agenda/progress';
+import { toIso } from '@brassard/domain/time/clock';
+import { useMemo } from 'react';
+import { useGo } from '~/navigation/hooks';
+import { useMe } from '~/store/api/account';
+import { useFirmsToVisit } from '~/store/api/exhibitors';
+import { useRouter, useVenue } from '~/store/api/venue';
+import type { DayProps } from './DayList';
+import { useWords } from './useWords';
+
+export interface MyDayProps extends DayProps {
+  entries: AgendaEntry[];
+}
+
+export type DayItem = AgendaEntry | (Gap & { kind: 'gap'; id: string });
+
+/** Empty until the floor plan is confirmed, since a provisional one gives no walking times. */
+export function useTightWalks(entries: readonly AgendaEntry[]) {
+  const links = useVenue().data?.links;
+  const router = useRouter();
+  return useMemo(() => {
+    // A meeting's place is free text, which may still be the name of something on the plan.
+    const placeOf = ({ id, stageId, hallId, place }: AgendaEntry) =>
+      links?.stage(stageId) ??
+      links?.hall(hallId) ??
+      links?.ownShape({ id, name: place, hallId, floorPlanNodeId: null });
+    return tightWalks(entries, (earlier, later) => {
+      const [from, to] = [placeOf(earlier), placeOf(later)];
+      return from && to && router ? router.walkMinutes(from, to) : null;
+    });
+  }, [entries, links, router]);
+}
+
+/** One day's entries with the free time between them, in order. */
+export function useDayItems({ programme, day, now, entries }: MyDayProps): DayItem[] {
+  const from = day <= programme.time.programmeDay(now) ? now : undefined;
+  return useMemo(() => {
+    const gaps = freeGaps(entries, from).map((gap): DayItem => ({
+      ...gap,
+      kind: 'gap',
+      id: `until ${gap.end}`,
+    }));
+    return [...entries, ...gaps].sort((a, b) => a.start - b.start);
+  }, [entries, from]);
+}
+
+/** What could be done in a free gap. */
+export function useGapIdeas(gap: Gap, programme: Programme, now: number) {
+  const { t, duration } = useWords();
+  const go = useGo();
+  const { interests } = useMe();
+  const boothCount = useFirmsToVisit().length;
+  const sessions = sessionsThatFit(
+    gap,
+    programme.onDay(programme.time.programmeDay(gap.end)),
+    interests,
+    now,
+  );
+  const fit = sessions.length > 0 ? t('agenda.gap.fit', { count: sessions.length }) : undefined;
+  const booths = boothCount > 0 ? t('agenda.gap.booths', { count: boothCount }) : undefined;
+  return {
+    sessions,
+    fit,
+    booths,
+    title: t('agenda.gap.free', { duration: duration(minutesBetween(gap.start, gap.end)) }),
+    lines: [fit, booths].filter((line) => line !== undefined),
+    open: () => go('FreeTime', { from: toIso(gap.start), until: toIso(gap.end) }),
+  };
+}

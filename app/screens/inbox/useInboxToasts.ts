@@ -1,0 +1,50 @@
+import { reminderTime } from '@brassard/domain/agenda/reminders';
+import { useEffect, useEffectEvent, useRef } from 'react';
+import { showToast } from '~/components/toast';
+import { readMyAgenda } from '~/store/api/agenda';
+import { useInbox } from '~/store/api/inbox';
+import { useInboxReminders } from '~/store/api/reminders';
+import { useAccount } from '~/store/context';
+import { useNow } from '~/store/useNow';
+import { reminderOf } from '../agenda/parts/useReminders';
+import { useWords } from '../agenda/parts/useWords';
+import { wordNotice } from './wording';
+
+function useOnChange<Value>(value: Value, onChange: (before: Value) => void): void {
+  const previous = useRef(value);
+  const tell = useEffectEvent(onChange);
+  useEffect(() => {
+    if (previous.current !== value) tell(previous.current);
+    previous.current = value;
+  }, [value]);
+}
+
+/** Announces what reaches the inbox while the app is open. What is there at the first load is not announced. */
+export function useInboxToasts(open: (path: string) => void): void {
+  const account = useAccount();
+  const words = useWords();
+  const items = useInbox().data;
+  const now = useNow();
+  const reminders = useInboxReminders(now);
+  const view = (path: string) => ({ label: words.t('inbox.view'), onPress: () => open(path) });
+
+  useOnChange(items, (before) => {
+    if (!before || !items) return;
+    const known = new Set(before.map(({ id }) => id));
+    const [first, ...others] = items.filter(({ id, seenAt }) => !seenAt && !known.has(id));
+    if (!first) return;
+    const { tone, title, text } = wordNotice(first.notice, words, readMyAgenda(account).entries);
+    const said =
+      others.length === 0
+        ? { title, detail: text }
+        : { title: words.t('inbox.arrived', { count: others.length + 1 }), detail: title };
+    showToast({ ...said, tone, action: view('inbox') });
+  });
+
+  useOnChange(now, (before) => {
+    const due = reminders.find((entry) => reminderTime(entry) > before && entry.start > now);
+    if (!due) return;
+    const { title, body, path } = reminderOf(due, words);
+    showToast({ tone: 'plum', title, detail: body, action: view(path) });
+  });
+}

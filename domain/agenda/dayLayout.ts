@@ -1,0 +1,51 @@
+import type { Stage } from '../congress/schemas';
+import { toIso, toMillis } from '../time/clock';
+import type { Session } from './schemas';
+import { placeInLanes } from './timeline';
+
+/** Heads the sessions that start together, and ends when the last of them does. */
+export interface StartHeading {
+  start: string;
+  end: string;
+  /** Its place among the rows. */
+  index: number;
+}
+
+/** The sessions, which come by start time, with a heading before each new time. */
+export function underHeadings(sessions: readonly Session[]) {
+  const rows: (StartHeading | Session)[] = [];
+  const headings: StartHeading[] = [];
+  let heading: StartHeading | undefined;
+  for (const session of sessions) {
+    if (heading?.start !== session.start) {
+      heading = { start: session.start, end: session.end, index: rows.length };
+      headings.push(heading);
+      rows.push(heading);
+    }
+    if (session.end > heading.end) heading.end = session.end;
+    rows.push(session);
+  }
+  return { rows, headings };
+}
+
+/** The latest sessions to have started, while they last, and after them the next. */
+export function headingAt(headings: readonly StartHeading[], now: number): StartHeading | undefined {
+  const instant = toIso(now);
+  const begun = headings.filter(({ start }) => start <= instant);
+  const latest = begun.at(-1);
+  return latest && latest.end > instant ? latest : (headings[begun.length] ?? latest);
+}
+
+/** A column for each stage in use, and a last one for sessions that have no stage. */
+export function inStageColumns(sessions: readonly Session[], stages: readonly Stage[]) {
+  const byStage = new Map<string | null, { session: Session; start: number; end: number }[]>();
+  for (const session of sessions) {
+    const blocks = byStage.get(session.stageId) ?? [];
+    blocks.push({ session, start: toMillis(session.start), end: toMillis(session.end) });
+    byStage.set(session.stageId, blocks);
+  }
+  return [...stages, undefined].flatMap((stage) => {
+    const blocks = byStage.get(stage?.id ?? null);
+    return blocks ? { stage, blocks: placeInLanes(blocks) } : [];
+  });
+}
