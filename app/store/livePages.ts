@@ -1,11 +1,16 @@
 import { keepPreviousData, useInfiniteQuery, type InfiniteData } from '@tanstack/react-query';
+import { useDebounce } from 'use-debounce';
 import type { HttpRequest } from '~/services/services';
 import { useAccount } from './context';
+
+const TYPING_PAUSE_MS = 200;
 
 type Query = NonNullable<HttpRequest['query']>;
 
 interface Paging<Row> {
-  query: Query;
+  /** A search, which is sent when the typing pauses. */
+  q: string;
+  filters: Query;
   pageSize: number;
   /** What to add to the query to get the rows that follow these. */
   after(rows: Row[]): Query;
@@ -14,8 +19,10 @@ interface Paging<Row> {
 const joinPages = <Row>({ pages }: InfiniteData<Row[]>) => pages.flat();
 
 /** As `useLive`, for a list that arrives a page at a time. */
-export function useLivePages<Row>(path: string, { query, pageSize, after }: Paging<Row>) {
+export function useLivePages<Row>(path: string, { q, filters, pageSize, after }: Paging<Row>) {
   const { client, cache } = useAccount();
+  const [settled] = useDebounce(q, TYPING_PAUSE_MS);
+  const query = { ...filters, q: settled };
   const { data, error, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery(
     {
       queryKey: ['live', path, query, 'pages'],

@@ -5,6 +5,7 @@ import { requiredText } from '../fields';
 import { toMillis } from '../time/clock';
 import type { Span } from '../time/spans';
 import { venueTime } from '../time/venueTime';
+import { pickedId } from './entries';
 
 export const sessionFieldsSchema = sessionSchema.omit({ id: true, checkInWindowMin: true, series: true });
 export type SessionFields = z.infer<typeof sessionFieldsSchema>;
@@ -17,6 +18,7 @@ export const newStageSchema = stageSchema
   .pick({ id: true, hallId: true })
   .extend({ name: requiredText(200) });
 export type NewStage = z.infer<typeof newStageSchema>;
+export const stageFormSchema = newStageSchema.pick({ name: true }).extend({ hallId: pickedId });
 
 export const PROGRAMME_FAULTS = ['doubleBooked', 'withoutHours', 'outsideCongress'] as const;
 export type ProgrammeFault = (typeof PROGRAMME_FAULTS)[number];

@@ -38,7 +38,7 @@ export const registrantSchema = standingSchema.extend({
 });
 export type Registrant = z.infer<typeof registrantSchema>;
 
-export const REGISTRANT_GROUPS = ['everyone', 'notSignedIn', 'console', 'withdrawn'] as const;
+export const REGISTRANT_GROUPS = ['everyone', 'console', 'notSignedIn', 'withdrawn'] as const;
 export type RegistrantGroup = (typeof REGISTRANT_GROUPS)[number];
 
 export const registrantSearchSchema = z.object({

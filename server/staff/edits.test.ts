@@ -158,6 +158,7 @@ test('the log lists one staff member’s changes, newest first, page by page', a
   const page = async (more = '') =>
     (await staff.get(`/staff/log?staffId=${colleague.authUserId}${more}`)).json();
   const first = await page();
+  expect(await page('&q=DRAFT+17')).toMatchObject([{ subject: 'Draft 17' }]);
   expect(first[0].subject).toBe('Draft 52');
   expect(await page(`&before=${first.at(-1).id}`)).toMatchObject([
     { subject: 'Draft 2' },

@@ -1,5 +1,5 @@
-import { isDeepStrictEqual } from 'node:util';
 import type { Booth } from '@brassard/domain/exhibitors/schemas';
+import { changedFields } from '@brassard/domain/staff/changes';
 import type { FieldChange, LoggedValue } from '@brassard/domain/staff/log';
 import type { Db } from '../database/connect';
 import { notFound } from '../refusal';
@@ -10,11 +10,6 @@ export interface Edited<Row> {
   /** Empty when an edit is sent a second time. */
   changed: (keyof Row & string)[];
 }
-
-export const changedFields = <Row extends object>(row: Row, edit: Partial<Row>) =>
-  (Object.keys(edit) as (keyof Row & string)[]).filter(
-    (field) => !isDeepStrictEqual(row[field], edit[field]),
-  );
 
 /** Editors of one table take turns. It is the lock that the programme's and the directory's triggers take. */
 export const takeTurn = (trx: Db, table: string) =>

@@ -16,9 +16,10 @@ export const logRoutes: FastifyPluginAsyncZod = async (server) => {
   server.get(
     '/staff/log',
     { config, schema: { querystring: logQuerySchema, response: { 200: z.array(logEntrySchema) } } },
-    async ({ query: { before = Number.MAX_SAFE_INTEGER, ...author } }) =>
+    async ({ query: { q, before = Number.MAX_SAFE_INTEGER, ...author } }) =>
       db('staffLog')
         .where(author)
+        .whereRaw('strpos(lower(subject), lower(?)) > 0', [q])
         .where('id', '<', before)
         .orderBy('id', 'desc')
         .limit(LOG_ENTRIES_IN_A_PAGE)

@@ -72,7 +72,7 @@ export async function readOverview({ db, clock, settings }: FastifyInstance): Pr
     unplaced: {
       halls: finding(unlinked.halls),
       stages: finding(unlinked.stages),
-      booths: finding(unlinked.booths.map(({ code }) => ({ name: code }))),
+      booths: finding(unlinked.booths),
     },
     wallets: walletStatus(settings, now),
     signIns: await readSignIns(db, congress.timeZone, now),

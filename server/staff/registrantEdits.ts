@@ -5,6 +5,7 @@ import { newBadgeNumbers } from '../account/badgeNumbers';
 import type { Caller } from '../auth/tokens';
 import type { Db } from '../database/connect';
 import { addJob } from '../database/jobQueue';
+import { afterProfileSaved } from '../network/profileSaved';
 import { Refusal } from '../refusal';
 import { tellChanged } from '../sync/events';
 import { describeEdit, editRow, takeTurn, type Edited } from './edits';
@@ -84,6 +85,8 @@ export async function editRegistrant(
     throw new Refusal(409, 'staff.errors.last_staff');
   }
   if (changed.includes('email')) await addJob(trx, 'tellOldAddress', { registrantId, email: before.email });
-  await tellChanged(trx, await trx('delegates').where({ registrantId }).pluck('id'), 'me');
+  const [delegateId] = await trx('delegates').where({ registrantId }).pluck<string[]>('id');
+  if (delegateId) await tellChanged(trx, [delegateId], 'me');
+  if (delegateId && changed.includes('withdrawnAt')) await afterProfileSaved(trx, delegateId);
   await logEdit(trx, staff, edited);
 }

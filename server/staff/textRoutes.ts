@@ -1,7 +1,7 @@
 import { organiserTextsSchema } from '@brassard/domain/congress/schemas';
+import { changedFields } from '@brassard/domain/staff/changes';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { readOrganiserTexts } from '../congress/queries';
-import { changedFields } from './edits';
 import { logStaffAction } from './log';
 import { config } from './routeOptions';
 

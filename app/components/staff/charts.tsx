@@ -1,0 +1,91 @@
+import type { PropsWithChildren } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useFormat } from '~/locales/useFormat';
+import { radius, space, useColours, type Tone } from '~/theme';
+import { Card } from '../Card';
+import { Column, Row } from '../Stack';
+import { Txt } from '../Txt';
+import { Meter } from './Meter';
+
+const COLUMN_HEIGHT = 84;
+
+interface ChartProps {
+  figures: { key: string; label: string; value: number }[];
+  tone: Tone;
+}
+
+const largest = (figures: ChartProps['figures']) => Math.max(...figures.map(({ value }) => value)) || 1;
+
+export const ChartCard = ({
+  title,
+  summary,
+  children,
+}: PropsWithChildren<{ title: string; summary: string }>) => (
+  <Card style={styles.card}>
+    <Column>
+      <Txt role="heading" aria-level={3} weight="bold">
+        {title}
+      </Txt>
+      <Txt size="small" colour="muted">
+        {summary}
+      </Txt>
+    </Column>
+    {children}
+  </Card>
+);
+
+/** For a few figures with short labels. */
+export function ColumnChart({ figures, tone }: ChartProps) {
+  const format = useFormat();
+  const backgroundColor = useColours()[tone];
+  return (
+    <Row gap="xs" style={styles.columns}>
+      {figures.map(({ key, label, value }) => (
+        <Column
+          key={key}
+          grow
+          gap="xs"
+          accessible
+          role="img"
+          aria-label={`${label}: ${format.number(value)}`}
+          style={styles.centred}
+        >
+          <Txt size="caption" weight="bold">
+            {format.number(value)}
+          </Txt>
+          <View
+            style={[styles.column, { backgroundColor, height: (value / largest(figures)) * COLUMN_HEIGHT }]}
+          />
+          <Txt size="caption" colour="muted" numberOfLines={1}>
+            {label}
+          </Txt>
+        </Column>
+      ))}
+    </Row>
+  );
+}
+
+export function BarChart({ figures, tone }: ChartProps) {
+  const format = useFormat();
+  return figures.map(({ key, label, value }) => (
+    <Column key={key} gap="xs" accessible>
+      <Row gap="md">
+        <Txt size="small" numberOfLines={2} style={styles.label}>
+          {label}
+        </Txt>
+        <Txt size="small" weight="bold">
+          {format.number(value)}
+        </Txt>
+      </Row>
+      <Meter share={value / largest(figures)} tone={tone} />
+    </Column>
+  ));
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, gap: space.md },
+  columns: { flexGrow: 1, alignItems: 'flex-end' },
+  centred: { alignItems: 'center' },
+  column: { width: '70%', maxWidth: 32, minHeight: 2, borderRadius: radius.tag },
+  label: { flex: 1 },
+});

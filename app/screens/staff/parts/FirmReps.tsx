@@ -1,0 +1,110 @@
+import type { Registrant } from '@brassard/domain/staff/registrants';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SearchBox } from '~/components/form/SearchBox';
+import { IconButton } from '~/components/IconButton';
+import { ListGroup, ListRow } from '~/components/ListRow';
+import { Monogram } from '~/components/Monogram';
+import { Sheet } from '~/components/Sheet';
+import { AboveList, ConsoleList } from '~/components/staff/ConsoleList';
+import { EntryFrame } from '~/components/form/entry';
+import { showToast } from '~/components/toast';
+import { toastError } from '~/screens/errors';
+import { Loaded } from '~/screens/Loaded';
+import { useExhibitors } from '~/store/api/exhibitors';
+import { useRegistrants } from '~/store/api/staff';
+import { useEditRegistrant } from '~/store/api/staffConsole';
+import { NoMatch } from './NothingListed';
+
+function RegistrantSheet({ onChoose, onClose }: { onChoose(person: Registrant): void; onClose(): void }) {
+  const { t } = useTranslation();
+  const [q, setQuery] = useState('');
+  const registrants = useRegistrants({ q });
+  const directory = useExhibitors().data;
+
+  function detailOf({ email, exhibitorId }: Registrant) {
+    const firm = directory?.exhibitor(exhibitorId);
+    return firm ? `${email} · ${t('staff.reps.represents', { name: firm.name })}` : email;
+  }
+
+  return (
+    <Sheet title={t('staff.reps.add')} onClose={onClose} scroll={false}>
+      <AboveList>
+        <SearchBox label={t('staff.registrants.search')} value={q} onChange={setQuery} />
+      </AboveList>
+      <Loaded from={registrants} padded>
+        {(people) => (
+          <ConsoleList
+            key={q}
+            items={people.filter(({ withdrawn }) => !withdrawn)}
+            empty={<NoMatch />}
+            onEndReached={registrants.loadMore}
+            row={(person) => (
+              <ListRow
+                leading={<Monogram name={person.name} size={40} />}
+                title={person.name}
+                detail={detailOf(person)}
+                onPress={() => onChoose(person)}
+              />
+            )}
+          />
+        )}
+      </Loaded>
+    </Sheet>
+  );
+}
+
+export function FirmReps({ exhibitorId }: { exhibitorId: string }) {
+  const { t } = useTranslation();
+  const reps = useRegistrants({ exhibitorId });
+  const { mutateAsync: save } = useEditRegistrant();
+  const [isAdding, setAdding] = useState(false);
+
+  function link({ id, name, exhibitorId: before }: Registrant, after: string | null) {
+    const undo = {
+      label: t('common.undo'),
+      onPress: () => save({ id, edit: { exhibitorId: before } }).catch(toastError),
+    };
+    setAdding(false);
+    save({ id, edit: { exhibitorId: after } }).then(
+      () =>
+        showToast({ title: t(after ? 'staff.reps.added' : 'staff.reps.removed', { name }), action: undo }),
+      toastError,
+    );
+  }
+
+  return (
+    <EntryFrame label={t('staff.reps.title')} hint={t('staff.reps.hint')}>
+      <Loaded from={reps}>
+        {(people) => (
+          <ListGroup>
+            {people.map((person) => (
+              <ListRow
+                key={person.id}
+                leading={<Monogram name={person.name} size={40} />}
+                title={person.name}
+                detail={person.email}
+                trailing={
+                  <IconButton
+                    icon="close"
+                    colour="muted"
+                    label={t('staff.reps.remove', { name: person.name })}
+                    onPress={() => link(person, null)}
+                  />
+                }
+              />
+            ))}
+            <ListRow
+              icon="account-plus-outline"
+              title={t('staff.reps.add')}
+              onPress={() => setAdding(true)}
+            />
+          </ListGroup>
+        )}
+      </Loaded>
+      {isAdding && (
+        <RegistrantSheet onChoose={(person) => link(person, exhibitorId)} onClose={() => setAdding(false)} />
+      )}
+    </EntryFrame>
+  );
+}
