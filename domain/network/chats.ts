@@ -10,6 +10,15 @@ export type UnsentMessage = Omit<Message, 'position'> & {
   refusal?: string;
 };
 
+export type ShownMessage = Message | UnsentMessage;
+export type MessageState = UnsentMessage['localState'] | 'sent' | 'delivered' | 'read';
+
+export function stateOf(message: ShownMessage): MessageState {
+  if ('localState' in message) return message.localState;
+  if (message.readAt) return 'read';
+  return message.deliveredAt ? 'delivered' : 'sent';
+}
+
 /** A thread as a phone holds it. */
 export interface Chat extends Pick<Thread, 'id' | 'person' | 'open' | 'revision'> {
   /** The latest stretch of its history, oldest first. */
@@ -17,7 +26,7 @@ export interface Chat extends Pick<Thread, 'id' | 'person' | 'open' | 'revision'
   unsent?: UnsentMessage[];
 }
 
-export const latestOf = ({ messages, unsent }: Chat): Message | UnsentMessage | undefined =>
+export const latestOf = ({ messages, unsent }: Chat): ShownMessage | undefined =>
   unsent?.at(-1) ?? messages.at(-1);
 
 export const unreadIn = ({ messages, person }: Chat): Message[] =>

@@ -50,3 +50,11 @@ export const answeredConnection = <Record extends ConnectionRecord>(
   status: Answer,
   at: string,
 ): Record => ({ ...connection, status, updatedAt: status === 'declined' ? connection.updatedAt : at });
+
+export type Relation = 'none' | 'incoming' | 'outgoing' | 'accepted';
+
+export function relationOf(connection: Connection | undefined): Relation {
+  if (!connection) return 'none';
+  if (connection.status === 'accepted') return 'accepted';
+  return connection.fromId === connection.person.id ? 'incoming' : 'outgoing';
+}

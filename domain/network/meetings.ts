@@ -104,3 +104,14 @@ export function judgeMeetingAnswer(
   if (!isLive(meeting)) return 'tooLate';
   return isOrganiser || meeting.status === 'accepted' ? 'allowed' : 'notYours';
 }
+
+export const MEETING_GROUPS = ['toAnswer', 'accepted', 'requested', 'past', 'declined', 'cancelled'] as const;
+
+export function groupOf(
+  meeting: MeetingRecord,
+  viewerId: string,
+  now: number,
+): (typeof MEETING_GROUPS)[number] {
+  if (awaitsAnswerFrom(meeting, viewerId, now)) return 'toAnswer';
+  return isLive(meeting) && isOver(meeting, now) ? 'past' : meeting.status;
+}

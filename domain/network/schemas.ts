@@ -122,6 +122,7 @@ export type MeetingRequest = z.infer<typeof meetingRequestSchema>;
 
 export const meetingSchema = meetingRequestSchema.extend({
   organiserId: idSchema,
+  requestedAt: instantSchema,
   place: z.string(),
   status: z.enum(['requested', ...answerSchema.shape.status.options]),
   /** The other one of the two. */

@@ -92,6 +92,7 @@ const createMeetings = (db: Knex) =>
       linkColumn(table, 'hallId', 'halls');
       textColumn(table, 'note');
       table.text('status').notNullable();
+      table.timestamp('requestedAt').notNullable().defaultTo(db.fn.now());
       // The emptied row stays, so that a request which arrives again does not bring the meeting back.
       table.boolean('deleted').notNullable().defaultTo(false);
     })

@@ -8,6 +8,7 @@ import {
 } from '@brassard/domain/network/meetings';
 import { mayConnect, mayInvite } from '@brassard/domain/network/privacy';
 import type { Answer, MeetingRequest } from '@brassard/domain/network/schemas';
+import { toIso } from '@brassard/domain/time/clock';
 import { readCongressSummary } from '../../congress/queries';
 import type { Db } from '../../database/connect';
 import { deliverNotices } from '../../inbox/deliver';
@@ -78,7 +79,13 @@ export async function requestMeeting(
 
   // A request made offline may name a hall that has gone since. Its name is still in `place`.
   const hallId = trx('halls').where({ id: request.hallId }).select('id');
-  await trx('meetings').insert({ ...request, hallId, organiserId, status: 'requested' });
+  await trx('meetings').insert({
+    ...request,
+    hallId,
+    organiserId,
+    status: 'requested',
+    requestedAt: toIso(now),
+  });
   await introduce(trx, organiserId, request.inviteeId);
   const meeting = await readOwnMeeting(trx, organiserId, request.id);
   await announce(trx, meeting, organiserId, now);

@@ -5,7 +5,7 @@ import type { Db } from '../../database/connect';
 import { notFound } from '../../refusal';
 import { withPeople } from '../people/queries';
 
-const COLUMNS = [...Object.keys(meetingRequestSchema.shape), 'organiserId', 'status'];
+const COLUMNS = [...Object.keys(meetingRequestSchema.shape), 'organiserId', 'status', 'requestedAt'];
 
 export const selectMeetings = (db: Db) =>
   db('meetings')

@@ -3,10 +3,10 @@ import {
   unreadIn,
   withMessages,
   type Chat,
+  type ShownMessage,
   type UnsentMessage,
 } from '@brassard/domain/network/chats';
 import { newMessage } from '@brassard/domain/network/messages';
-import type { Message } from '@brassard/domain/network/schemas';
 import { toIso } from '@brassard/domain/time/clock';
 import { useMemo } from 'react';
 import type { Account } from '../../account';
@@ -73,7 +73,7 @@ function chatActions({ outbox, connection, services, delegate }: Account, thread
     retry: ({ writeId }: UnsentMessage) => outbox.retry(writeId),
     readUpTo: (position: number) => outbox.submit(markRead, { threadId, position, at: now() }),
     /** The server is asked even about an unsent message, because it may be only the acknowledgement that was lost. */
-    async remove(message: Message | UnsentMessage): Promise<void> {
+    async remove(message: ShownMessage): Promise<void> {
       const isAtRest = 'writeId' in message && (message.localState === 'failed' || !connection.isOnline());
       if (isAtRest) await outbox.discard(message.writeId);
       await outbox.submit(deleteMessage, { id: message.id, threadId, at: now() });

@@ -1,5 +1,6 @@
 import { awaitsAnswerFrom, meetingSpan } from '@brassard/domain/network/meetings';
 import type { Answer, Meeting, SuggestionQuery } from '@brassard/domain/network/schemas';
+import { SECOND } from '@brassard/domain/time/durations';
 import memoizeOne from 'memoize-one';
 import type { Account } from '../../account';
 import { useAccount } from '../../context';
@@ -10,6 +11,9 @@ import { effect, type WriteKind } from '../../writes';
 import { meetingsDocument, personRecord } from './documents';
 import { goneIsDone } from './goneIsDone';
 
+/** Online, a request or an acceptance waits this long to hear whether the time is free. */
+export const FOR_A_VERDICT = { waitMs: 5 * SECOND };
+
 interface MeetingName {
   id: string;
   personId: string;
@@ -18,7 +22,7 @@ interface MeetingName {
 export const requestMeeting: WriteKind<Meeting, Meeting> = {
   kind: 'network.requestMeeting',
   records: ({ inviteeId }) => [personRecord(inviteeId)],
-  send: ({ person, exhibitorName, organiserId, status, ...request }, { client }) =>
+  send: ({ person, exhibitorName, organiserId, status, requestedAt, ...request }, { client }) =>
     client.post('/meetings', request),
   effects: (meeting, { answer }) => [
     effect(meetingsDocument, (all) =>

@@ -1,0 +1,25 @@
+import { space, themedStyles } from '~/theme';
+import { Column } from '../Stack';
+import { Txt } from '../Txt';
+
+/** Someone's own words, set apart. Shows nothing when there are none. */
+export function Quote({ label, text, lines }: { label?: string; text: string; lines?: number }) {
+  const styles = useStyles();
+  if (!text) return null;
+  return (
+    <Column style={styles.quote}>
+      {label ? (
+        <Txt size="caption" weight="semibold" colour="muted">
+          {label}
+        </Txt>
+      ) : null}
+      <Txt size="small" numberOfLines={lines} selectable={!lines}>
+        {text}
+      </Txt>
+    </Column>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  quote: { paddingLeft: space.md, borderLeftWidth: 3, borderLeftColor: colours.line },
+}));

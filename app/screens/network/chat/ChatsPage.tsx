@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '~/components/EmptyState';
+import { GroupedList } from '~/components/network/GroupedList';
+import { useListedChats } from '~/store/api/network/chats';
+import { Loaded } from '../../Loaded';
+import { useSeeMatches } from '../people/useSeeMatches';
+import { ChatRow } from './ChatRow';
+
+export function ChatsPage() {
+  const { t } = useTranslation();
+  const empty = (
+    <EmptyState
+      icon="message-text-outline"
+      title={t('network.chat.none')}
+      message={t('network.chat.noneHint')}
+      action={useSeeMatches()}
+    />
+  );
+  return (
+    <Loaded from={useListedChats()} padded>
+      {(chats) => (
+        <GroupedList groups={[{ items: chats }]} keyOf={({ id }) => id} gap="sm" empty={empty}>
+          {(chat) => <ChatRow chat={chat} />}
+        </GroupedList>
+      )}
+    </Loaded>
+  );
+}

@@ -1,0 +1,86 @@
+import { chatLines, type ChatLine } from '@brassard/domain/network/chatLines';
+import { hasEarlier, latestOf, unreadIn, type Chat, type ShownMessage } from '@brassard/domain/network/chats';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useMemo, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { EmptyState } from '~/components/EmptyState';
+import { Column } from '~/components/Stack';
+import { useCongress } from '~/store/api/congress';
+import { useEarlierMessages, useRefusedMessages } from '~/store/api/network/chats';
+import { useMeetings } from '~/store/api/network/meetings';
+import { space } from '~/theme';
+import { ChatStart } from './ChatStart';
+import { HistoryLine } from './HistoryLine';
+import { MessageMenu } from './MessageMenu';
+
+const FOLLOW_NEWEST = {
+  startRenderingFromBottom: true,
+  autoscrollToBottomThreshold: 0.25,
+  animateAutoScrollToBottom: false,
+};
+const START = { kind: 'start', key: 'start' } as const;
+
+export function History({ chat }: { chat: Chat }) {
+  const { t } = useTranslation();
+  const { time } = useCongress();
+  const meetings = useMeetings().data;
+  const refused = useRefusedMessages(chat.id);
+  const earlier = useEarlierMessages(chat);
+  const list = useRef<FlashListRef<ChatLine | typeof START>>(null);
+  const [firstUnreadId] = useState(() => unreadIn(chat)[0]?.id);
+  const [chosen, setChosen] = useState<ShownMessage>();
+
+  const lines = useMemo(() => {
+    const unsent = [...refused, ...(chat.unsent ?? [])];
+    return [START, ...chatLines({ ...chat, unsent }, meetings ?? [], time, firstUnreadId)];
+  }, [chat, refused, meetings, time, firstUnreadId]);
+
+  // Sending returns to the end, however far back the user had scrolled.
+  const latest = latestOf(chat);
+  const justSentId = latest?.senderId === chat.person.id ? undefined : latest?.id;
+  const followedId = useRef(justSentId);
+  useEffect(() => {
+    if (justSentId && justSentId !== followedId.current) list.current?.scrollToEnd({ animated: false });
+    followedId.current = justSentId;
+  }, [justSentId]);
+
+  if (lines.length === 1) {
+    return (
+      <Column grow style={styles.empty}>
+        {chat.open && (
+          <EmptyState
+            icon="hand-wave-outline"
+            title={t('network.chat.sayHello')}
+            message={t('network.chat.privateHint')}
+          />
+        )}
+      </Column>
+    );
+  }
+  return (
+    <>
+      <FlashList
+        ref={list}
+        data={lines}
+        keyExtractor={({ key }) => key}
+        getItemType={({ kind }) => kind}
+        renderItem={({ item: line }) =>
+          line.kind === 'start' ? (
+            <ChatStart earlier={hasEarlier(chat) ? earlier : undefined} />
+          ) : (
+            <HistoryLine line={line} onOptions={setChosen} />
+          )
+        }
+        maintainVisibleContentPosition={FOLLOW_NEWEST}
+        contentContainerStyle={styles.lines}
+      />
+      {chosen && <MessageMenu message={chosen} onClose={() => setChosen(undefined)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  lines: { paddingHorizontal: space.lg },
+  empty: { justifyContent: 'center', overflow: 'hidden' },
+});

@@ -1,0 +1,21 @@
+import { unreadIn, type Chat } from '@brassard/domain/network/chats';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
+import { useChatActions } from '~/store/api/network/chats';
+
+function watchAppState(onChange: () => void) {
+  const subscription = AppState.addEventListener('change', onChange);
+  return () => subscription.remove();
+}
+
+/** A message counts as read only while its chat is in front of the user. */
+export function useMarkRead(chat: Chat): void {
+  const { readUpTo } = useChatActions(chat.id);
+  const isInFront = useSyncExternalStore(watchAppState, () => AppState.currentState !== 'background');
+  const isSeen = useIsFocused() && isInFront;
+  const position = unreadIn(chat).at(-1)?.position;
+  useEffect(() => {
+    if (isSeen && position) void readUpTo(position);
+  }, [isSeen, position, readUpTo]);
+}

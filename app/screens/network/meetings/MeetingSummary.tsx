@@ -1,0 +1,60 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import type { IconName } from '~/components/Icon';
+import { IconTile } from '~/components/IconTile';
+import { nameOf } from '~/components/network/personWords';
+import { Column, Row } from '~/components/Stack';
+import { Tag } from '~/components/Tag';
+import { Txt } from '~/components/Txt';
+import type { HeldMeeting } from '~/store/api/network/documents';
+import type { Tone } from '~/theme';
+import { useWhen } from '../useWhen';
+
+const LOOKS: Record<HeldMeeting['status'] | 'unsent' | 'returned', { tone: Tone; icon: IconName }> = {
+  unsent: { tone: 'amber', icon: 'clock-outline' },
+  returned: { tone: 'red', icon: 'calendar-alert' },
+  requested: { tone: 'navy', icon: 'calendar-clock' },
+  accepted: { tone: 'green', icon: 'calendar-check' },
+  declined: { tone: 'red', icon: 'calendar-remove' },
+  cancelled: { tone: 'muted', icon: 'calendar-remove' },
+};
+
+interface MeetingSummaryProps {
+  meeting: HeldMeeting;
+  /** For a place where it is plain whom the meeting is with. */
+  withoutPerson?: boolean;
+  state?: keyof typeof LOOKS;
+}
+
+export function MeetingSummary(props: MeetingSummaryProps) {
+  const { meeting, withoutPerson, state = meeting.unsent ? 'unsent' : meeting.status } = props;
+  const { t } = useTranslation();
+  const when = useWhen();
+  const { person, exhibitorName, place } = meeting;
+  const who = [nameOf(person, exhibitorName), person.name ? person.organisation : exhibitorName];
+  return (
+    <Row gap="md" style={styles.top}>
+      <IconTile {...LOOKS[state]} size={44} />
+      <Column grow>
+        <Txt weight="bold">{when.meeting(meeting)}</Txt>
+        {!withoutPerson && (
+          <Txt size="small" weight="semibold" numberOfLines={3}>
+            {who.filter(Boolean).join(' · ')}
+          </Txt>
+        )}
+        <Row wrap gap="xs" style={styles.apart}>
+          <Txt size="small" colour="muted" style={styles.place}>
+            {place}
+          </Txt>
+          <Tag tone={LOOKS[state].tone} label={t(`network.meetings.states.${state}`)} />
+        </Row>
+      </Column>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  top: { alignItems: 'flex-start' },
+  apart: { justifyContent: 'space-between' },
+  place: { maxWidth: '100%' },
+});

@@ -1,0 +1,86 @@
+import { relationOf } from '@brassard/domain/network/connections';
+import { isLive, isOver } from '@brassard/domain/network/meetings';
+import type { Person } from '@brassard/domain/network/schemas';
+import { useTranslation } from 'react-i18next';
+import { Callout } from '~/components/Callout';
+import { ActionButton } from '~/components/form/ActionButton';
+import { Screen } from '~/components/Screen';
+import { Row } from '~/components/Stack';
+import { useGo, useParams } from '~/navigation/hooks';
+import { useMe } from '~/store/api/account';
+import { useOpenChatIdWith } from '~/store/api/network/chats';
+import { useConnectionWith } from '~/store/api/network/connections';
+import { useMeetings } from '~/store/api/network/meetings';
+import { useIsBlocked } from '~/store/api/network/people';
+import { useNow } from '~/store/useNow';
+import { MeetingCard } from '../meetings/MeetingCard';
+import { BlockedNotice } from './BlockedNotice';
+import { ConnectButtons } from './ConnectButtons';
+import { PersonMenu } from './PersonMenu';
+import { ProfileDetails, ProfileHeading } from './ProfileDetails';
+import { WithPerson } from './WithPerson';
+
+function NextSteps({ person, isConnected }: { person: Person; isConnected: boolean }) {
+  const { t } = useTranslation();
+  const go = useGo();
+  const chatId = useOpenChatIdWith(person.id);
+  if (useIsBlocked(person.id)) return <BlockedNotice person={person} />;
+  return (
+    <Row wrap>
+      <ConnectButtons person={person} />
+      {isConnected && (
+        <ActionButton
+          label={t('network.meetings.request')}
+          look="outlined"
+          grow
+          onPress={() => go('NewMeeting', { invitee: person.id })}
+        />
+      )}
+      {chatId ? (
+        <ActionButton
+          label={t('network.person.message')}
+          icon="message-text-outline"
+          look={isConnected ? 'filled' : 'outlined'}
+          grow
+          onPress={() => go('Chat', { id: chatId })}
+        />
+      ) : null}
+    </Row>
+  );
+}
+
+function Profile({ person }: { person: Person }) {
+  const { t } = useTranslation();
+  const now = useNow();
+  const isOther = useMe().id !== person.id;
+  const isConnected = relationOf(useConnectionWith(person.id)) === 'accepted';
+  const meetings = useMeetings().data?.filter(
+    (meeting) => meeting.person.id === person.id && isLive(meeting) && !isOver(meeting, now),
+  );
+  return (
+    <Screen
+      title={t('network.person.title')}
+      actions={isOther && <PersonMenu person={person} />}
+      footer={isOther && <NextSteps person={person} isConnected={isConnected} />}
+    >
+      <ProfileHeading person={person} isConnected={isConnected} />
+      {meetings?.map((meeting) => (
+        <MeetingCard key={meeting.id} meeting={meeting} withoutPerson />
+      ))}
+      {person.profile ? (
+        <ProfileDetails profile={person.profile} />
+      ) : (
+        <Callout tone="muted" icon="lock-outline" message={t('network.person.privateProfile')} />
+      )}
+    </Screen>
+  );
+}
+
+export function PersonScreen() {
+  const { t } = useTranslation();
+  return (
+    <WithPerson id={useParams<'Person'>().id} title={t('network.person.title')}>
+      {(person) => <Profile person={person} />}
+    </WithPerson>
+  );
+}

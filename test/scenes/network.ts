@@ -1,0 +1,71 @@
+import type { Page } from '@playwright/test';
+import type { ReleaseServer } from '../support/releaseServer';
+import type { Scene } from './scene';
+
+const press = (page: Page, name: string | RegExp) => page.getByRole('button', { name }).first().click();
+
+const idOf = async ({ db }: ReleaseServer, name: string) =>
+  (await db('delegates').where({ name }).pluck('id'))[0];
+
+/** Offline, so that nothing done in the scene reaches the database. */
+async function openChat(page: Page): Promise<void> {
+  await page.context().setOffline(true);
+  await press(page, 'Ingrid Solheim');
+}
+
+const CHATS = 'network?section=chats';
+const MEETINGS = 'network?section=meetings';
+
+export const scenes: Scene[] = [
+  { name: 'Matches', path: 'network' },
+  { name: 'Connections', path: 'network?section=connections' },
+  {
+    name: 'Find people',
+    path: 'people',
+    async act(page) {
+      await page.getByRole('searchbox').fill('institute');
+      await page.getByText('Other delegates').waitFor();
+    },
+  },
+  { name: 'Person', path: async (congress) => `people/${await idOf(congress, 'Rafael Moura')}` },
+  { name: 'Connected person', path: async (congress) => `people/${await idOf(congress, 'Ingrid Solheim')}` },
+  { name: 'Chats', path: CHATS },
+  {
+    name: 'Chat offline',
+    path: CHATS,
+    async act(page) {
+      await openChat(page);
+      await page.getByRole('textbox', { name: 'Message' }).fill('I may be five minutes late.');
+      await press(page, /^Send$/);
+      await page.getByText('Waiting to send').waitFor();
+    },
+  },
+  {
+    name: 'Chat options',
+    path: CHATS,
+    async act(page) {
+      await openChat(page);
+      await press(page, 'More options');
+    },
+  },
+  {
+    name: 'Report a message',
+    path: CHATS,
+    async act(page) {
+      await openChat(page);
+      await press(page, /^Perfect/);
+      await press(page, 'Report message');
+    },
+  },
+  { name: 'Meetings', path: MEETINGS },
+  { name: 'Meeting', path: MEETINGS, act: (page) => press(page, 'Ingrid Solheim') },
+  {
+    name: 'New meeting',
+    path: async (congress) => `meetings/new?invitee=${await idOf(congress, 'Omar Haddad')}`,
+    act: (page) => page.getByRole('radiogroup', { name: 'both free' }).getByRole('radio').first().click(),
+  },
+  { name: 'No meetings', as: 'staff', path: MEETINGS },
+  { name: 'Hidden and blocked', path: 'hidden-and-blocked' },
+  { name: 'Reports', as: 'staff', path: 'staff/reports' },
+  { name: 'Deciding a report', as: 'staff', path: 'staff/reports', act: (page) => press(page, 'Decide') },
+];
