@@ -14,6 +14,7 @@ const createMatches = (db: Knex) =>
     .alterTable('delegates', (table) => {
       table.timestamp('profileSavedAt').notNullable().defaultTo(db.fn.now()).index();
     })
+    .raw('create index on registrants (id) where "withdrawnAt" is not null')
     .createTable('shortlists', (table) => {
       ownerColumn(table, 'delegateId', 'delegates').primary();
       listColumn(table, 'otherIds', 'uuid');
@@ -22,6 +23,11 @@ const createMatches = (db: Knex) =>
       // The version of the owner's profile that the list was made for.
       table.timestamp('madeFor').notNullable();
       table.timestamp('computedAt').notNullable();
+    })
+    // The profiles that wait to be matched.
+    .createTable('savedProfiles', (table) => {
+      table.bigIncrements('id');
+      table.uuid('delegateId').notNullable();
     })
     .createTable('avoidances', (table) => {
       ownerColumn(table, 'delegateId', 'delegates');

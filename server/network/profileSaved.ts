@@ -6,7 +6,8 @@ import { tellViewersOf } from './documents';
 /** Runs in the transaction that saves a profile. */
 export async function afterProfileSaved(trx: Db, delegateId: string): Promise<void> {
   await trx('delegates').where({ id: delegateId }).update('profileSavedAt', trx.raw('clock_timestamp()'));
-  await addJob(trx, 'matchProfile', { delegateId }, { key: `matchProfile ${delegateId}` });
   await tellViewersOf(trx, delegateId);
   await tellChanged(trx, [delegateId], 'matches');
+  await trx('savedProfiles').insert({ delegateId });
+  await addJob(trx, 'matchSavedProfiles', {});
 }

@@ -23,11 +23,11 @@ export async function readThreads(db: Db, viewerId: string): Promise<Thread[]> {
       'revision',
       'lastMessageAt',
       db.raw('array["firstId", "secondId"] as "memberIds"'),
-      db('messages')
-        .where({ threadId: db.ref('threads.id'), readAt: null, deleted: false })
-        .whereNot({ senderId: viewerId })
-        .count()
-        .as('unreadCount'),
+      db.raw(
+        `(select count(*) from messages where "threadId" = threads.id
+          and "readAt" is null and not deleted and "senderId" <> ?) as "unreadCount"`,
+        [viewerId],
+      ),
     )
     .orderByRaw('"lastMessageAt" desc nulls last, id');
   const latest = await selectMessages(db).whereIn(

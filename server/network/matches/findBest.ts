@@ -1,8 +1,8 @@
 import { createRanking, MATCHES_SHOWN, type Candidate } from '@brassard/domain/network/ranking';
 import type { Db } from '../../database/connect';
-import { selectDiscoverable, sinceMargin } from '../people/queries';
+import { readInPages, selectDiscoverable, sinceMargin } from '../people/queries';
 import {
-  CANDIDATE_COLUMNS,
+  candidateColumns,
   saveShortlists,
   selectExclusions,
   shortlistLength,
@@ -19,7 +19,7 @@ export async function findBest(db: Db, viewer: Viewer, now: string) {
   ]);
   const excluded = new Set(excludedIds);
   const length = shortlistLength(excludedIds.length);
-  const selectCandidates = () => selectDiscoverable(db).select<Candidate[]>(CANDIDATE_COLUMNS);
+  const selectCandidates = () => selectDiscoverable(db).select<Candidate[]>(candidateColumns(db));
 
   function choose(candidates: Candidate[], floor: number) {
     const best = createRanking(candidates)(viewer, length).filter(({ rank }) => rank >= floor);
@@ -40,7 +40,8 @@ export async function findBest(db: Db, viewer: Viewer, now: string) {
   }
 
   const usable = saved?.madeFor === viewer.profileSavedAt ? saved : undefined;
-  const { shown, shortlist } = (usable && (await chooseFrom(usable))) ?? choose(await selectCandidates(), 0);
+  const { shown, shortlist } =
+    (usable && (await chooseFrom(usable))) ?? choose(await readInPages<Candidate>(selectCandidates), 0);
 
   // An unchanged list keeps its time, so that the reply keeps its ETag.
   if (usable?.cutoff === shortlist.cutoff && `${usable.otherIds}` === `${shortlist.otherIds}`) {

@@ -1,12 +1,12 @@
 import { venueTime } from '@brassard/domain/time/venueTime';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { readCongressSummary } from '../../congress/queries';
-import { matchEveryone, matchProfile } from './recompute';
+import { matchEveryone, matchSavedProfiles } from './recompute';
 
 declare global {
   namespace GraphileWorker {
     interface Tasks {
-      matchProfile: { delegateId: string };
+      matchSavedProfiles: object;
       matchNightly: object;
     }
   }
@@ -15,7 +15,7 @@ declare global {
 const NIGHTLY_HOUR = '04';
 
 export const matchJobs: FastifyPluginAsyncZod = async ({ db, clock, jobs }) => {
-  jobs.define('matchProfile', ({ delegateId }) => matchProfile(db, delegateId));
+  jobs.define('matchSavedProfiles', () => db.transaction(matchSavedProfiles));
 
   // The schedule is in UTC, so the job comes every hour and works only in the venue's night.
   jobs.define(

@@ -95,6 +95,13 @@ test('a newcomer reaches a full list, whose open phone is told', async () => {
   phone.close();
 });
 
+test('in a rush of saved profiles, everyone gets a list', async () => {
+  const people = await crowd(40);
+  const replies = await Promise.all(people.map((person) => as(person).put('/me', person)));
+  expect(new Set(replies.map(({ statusCode }) => statusCode))).toEqual(new Set([200]));
+  await vi.waitFor(async () => expect(await db('shortlists')).toHaveLength(40), { timeout: 20_000 });
+});
+
 test('the nightly job makes everyone’s list in the venue’s night', async () => {
   await crowd(5);
   clock.set(at('04:05', '2037-05-13'));

@@ -8,7 +8,7 @@ import * as z from 'zod';
 import { languageOf, translator } from '../../locales';
 import { withPeople } from '../people/queries';
 import { findBest } from './findBest';
-import { CANDIDATE_COLUMNS, type Viewer } from './shortlists';
+import { candidateColumns, type Viewer } from './shortlists';
 
 function inWords(grounds: MatchGrounds, tracks: Track[], language: Language): string[] {
   const words = matchReasons[language];
@@ -29,7 +29,7 @@ export const matchRoutes: FastifyPluginAsyncZod = async (server) => {
       const viewer = await db('delegates')
         .where({ id: request.caller.id })
         .first<(Viewer & { now: string }) | undefined>(
-          ...CANDIDATE_COLUMNS,
+          candidateColumns(db),
           'profileSavedAt',
           db.raw('now()'),
         );

@@ -4,7 +4,9 @@ import type { Db } from '../../database/connect';
 /** Kept beyond those shown, so that hiding or connecting with a few needs no new search. */
 const SPARES = 10;
 
-export const CANDIDATE_COLUMNS = ['id', 'role', 'goals', 'interests'];
+/** Lists come as JSON, which is parsed several times faster than PostgreSQL's own arrays. */
+export const candidateColumns = (db: Db) =>
+  db.raw('id, role, to_json(goals) as goals, to_json(interests) as interests');
 
 export type Viewer = Candidate & { profileSavedAt: string };
 

@@ -44,14 +44,11 @@ async function sanction(trx: Db, staff: Caller, report: ReportCase, outcome: Rep
     if (!messageId) throw notFound();
     return eraseMessage(trx, messageId, now);
   }
-  if (outcome === 'withdrawn') {
-    await editRegistrant(trx, staff, reportedId, { withdrawn: true }, now);
-  } else {
-    await trx('delegates')
-      .where({ id: delegateId })
-      .update({ name, organisation, bio: '', discoverable: false });
-  }
+  if (outcome === 'withdrawn') return editRegistrant(trx, staff, reportedId, { withdrawn: true }, now);
   if (!delegateId) return;
+  await trx('delegates')
+    .where({ id: delegateId })
+    .update({ name, organisation, bio: '', discoverable: false });
   await afterProfileSaved(trx, delegateId);
   await tellChanged(trx, [delegateId], 'me');
 }

@@ -36,6 +36,7 @@ async function adasPhone() {
     openSocket: (events) =>
       (socket = openWebSocket(url, {
         ...events,
+        onOpen: () => (network.isUp ? events.onOpen() : socket.close()),
         onMessage: (text) =>
           network.losesAcks && text.includes('message.ack') ? socket.close() : events.onMessage(text),
       })),
