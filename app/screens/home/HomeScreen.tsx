@@ -1,6 +1,24 @@
 import { Screen } from '~/components/Screen';
+import { StatTiles } from '~/components/StatTile';
+import { UpNext } from '../agenda/parts/UpNext';
+import { CheckInPrompt } from '../cme/parts/CheckInPrompt';
+import { CmeTile } from '../cme/parts/CmeTile';
+import { SponsorRow } from '../exhibitors/parts/SponsorRow';
+import { MeetingRequestsTile } from '../network/parts/MeetingRequestsTile';
+import { PeopleToMeet } from '../network/parts/PeopleToMeet';
+import { UnreadChatsTile } from '../network/parts/UnreadChatsTile';
 import { HomeHeader } from './parts/HomeHeader';
 
-export function HomeScreen() {
-  return <Screen header={<HomeHeader />}></Screen>;
-}
+export const HomeScreen = () => (
+  <Screen header={<HomeHeader />}>
+    <UpNext />
+    <CheckInPrompt />
+    <StatTiles>
+      <CmeTile />
+      <MeetingRequestsTile />
+      <UnreadChatsTile />
+    </StatTiles>
+    <PeopleToMeet />
+    <SponsorRow />
+  </Screen>
+);

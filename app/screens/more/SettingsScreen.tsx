@@ -10,6 +10,7 @@ import { version } from '~/package.json';
 import { useMe, useSavePreferences } from '~/store/api/account';
 import { useLocalValue } from '~/store/hooks';
 import { languageChoice, stepFreeChoice, themeChoice } from '~/store/preferences';
+import { ReminderSettings } from '../agenda/parts/ReminderSettings';
 import { AccountActions } from './parts/AccountActions';
 
 /** Each language is named in itself, for someone who cannot read the current one. */
@@ -50,6 +51,7 @@ export function SettingsScreen() {
 
       <SectionHeading title={t('more.settings.alerts')} />
       <ListGroup>
+        <ReminderSettings />
         <SwitchRow
           icon="email-outline"
           title={t('more.settings.mail')}

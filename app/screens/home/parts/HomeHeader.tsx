@@ -7,6 +7,8 @@ import { Tappable } from '~/components/Tappable';
 import { Txt } from '~/components/Txt';
 import { useFormat } from '~/locales/useFormat';
 import { useGo } from '~/navigation/hooks';
+import { InboxButton } from '~/screens/agenda/parts/InboxButton';
+import { ChatsButton } from '~/screens/network/parts/ChatsButton';
 import { useMe } from '~/store/api/account';
 import { useCongress } from '~/store/api/congress';
 import { useNow } from '~/store/useNow';
@@ -41,6 +43,8 @@ export function HomeHeader() {
           {useDayLine()}
         </Txt>
       </Column>
+      <ChatsButton />
+      <InboxButton />
     </Row>
   );
 }
