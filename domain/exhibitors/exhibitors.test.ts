@@ -1,10 +1,11 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { letterOf, LETTERS, letterStarts, sortByName } from './alphabet';
-import { indexDirectory } from './directory';
+import { firmsOnStand, indexDirectory } from './directory';
 import { applyFilters, countValues, facetsOf, NO_FILTERS } from './filters';
 import { logoFileMatcher } from './matchLogoFile';
-import { withVisitChange } from './visits';
+import { summaryOf } from './summary';
+import { listVisits, withVisitChange } from './visits';
 import { websiteLabel, websiteSchema } from './website';
 
 const firm = (name, fields = {}) => ({
@@ -119,6 +120,39 @@ test('a visit lasts as long as it has a mark or a note', () => {
   const unsaved = withVisitChange(noted, FIRMS[0], { saved: false });
   expect(unsaved).toMatchObject([{ exhibitorName: 'Aldermoor', saved: false, note: 'Ask' }]);
   expect(withVisitChange(unsaved, FIRMS[0], { note: '' })).toEqual([]);
+});
+
+test('the list follows a renamed firm, and keeps of a removed one only a note', () => {
+  const visits = [
+    [{ id: 'Corvane', name: 'Old name' }, { saved: true }],
+    [firm('Gone with a note'), { note: 'Quote promised' }],
+    [firm('Gone without'), { saved: true }],
+  ].reduce((all, [named, change]) => withVisitChange(all, named, change), []);
+  expect(namesOf(listVisits(visits, indexDirectory(FIRMS)))).toEqual(['Corvane', 'Gone with a note']);
+});
+
+test('firms share a stand when both its code and its hall are the same', () => {
+  const directory = indexDirectory([
+    ...FIRMS,
+    firm('Neighbour', { booths: [booth('C-12', 'two')] }),
+    firm('Other hall', { booths: [booth('C12', 'one')] }),
+    firm('Unplaced', { booths: [booth('', 'two')] }),
+  ]);
+  expect(namesOf(firmsOnStand(directory, booth('C12', 'two')))).toEqual(['Éclisse', 'Neighbour']);
+  expect(firmsOnStand(directory, booth('', 'two'))).toEqual([]);
+});
+
+test.each([
+  ['', 'Ventilators · Oxygen'],
+  ['corvane', 'Ventilators · Oxygen'],
+
+  ['oxygen', 'Oxygen · Ventilators'],
+  ['corvane battery', '…on one battery.'],
+  ['batery', '…on one battery.'],
+  ['turbines', 'Corvane turbines run for ten hours on one battery.'],
+])('found by "%s", a firm is summed up as "%s"', (query, summary) => {
+  const description = 'Corvane turbines run for ten hours on one battery.';
+  expect(summaryOf({ ...FIRMS[1], description }, query)).toBe(summary);
 });
 
 describe('a website', () => {

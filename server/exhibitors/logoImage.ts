@@ -3,15 +3,36 @@ import { Refusal } from '../refusal';
 
 /** Sharp on the largest tile that the app draws, and a few kilobytes on a phone that keeps them all. */
 export const LOGO_SIDE = 288;
+const MARGIN = 28;
 const MAX_MEGAPIXELS = 50;
 const MAX_SECONDS = 5;
 
-/** The app shows logos on white, where one drawn in white on nothing would vanish. */
+/** Logos are laid on white, but one drawn in white on nothing would vanish there. */
 const NEARLY_WHITE = 225;
 const DARK_GROUND = '#21161D';
 
+const isBlank = (pixels: Buffer) => pixels.every((value) => value >= NEARLY_WHITE);
+
 function refuseAsUnreadable(): never {
   throw new Refusal(415, 'exhibitors.errors.not_an_image');
+}
+
+const pixelsOn = (background: string, logo: Buffer) =>
+  sharp(logo).flatten({ background }).raw().toBuffer({ resolveWithObject: true });
+
+/** A square coloured to its corners is a tile already. Any other logo gets a margin, to clear rounded corners. */
+async function onTile(logo: Buffer) {
+  const onWhite = await pixelsOn('white', logo);
+  const background = isBlank(onWhite.data) ? DARK_GROUND : 'white';
+  const { data, info } = background === 'white' ? onWhite : await pixelsOn(background, logo);
+  const corners = [onWhite.data.subarray(0, info.channels), onWhite.data.subarray(-info.channels)];
+  const margin = info.width === info.height && !corners.some(isBlank) ? 0 : MARGIN;
+  const side = LOGO_SIDE - 2 * margin;
+
+  const flat = sharp(data, { raw: info });
+  return (margin > 0 ? flat.trim({ background }) : flat)
+    .resize(side, side, { fit: 'contain', withoutEnlargement: true, background })
+    .extend({ top: margin, right: margin, bottom: margin, left: margin, background });
 }
 
 /** Draws an upload afresh as a small WebP, so nothing else in the file (a script, a location) reaches a phone. */
@@ -29,7 +50,5 @@ export async function toLogoImage(upload: Buffer): Promise<Buffer> {
     .png()
     .toBuffer()
     .catch(refuseAsUnreadable);
-  const onWhite = await sharp(small).flatten({ background: 'white' }).raw().toBuffer();
-  const background = onWhite.every((value) => value >= NEARLY_WHITE) ? DARK_GROUND : 'white';
-  return sharp(small).flatten({ background }).webp({ quality: 85, effort: 2 }).toBuffer();
+  return (await onTile(small)).webp({ quality: 85, effort: 2 }).toBuffer();
 }

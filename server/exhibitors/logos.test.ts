@@ -23,14 +23,30 @@ const logoPathOf = async ({ id }) =>
   (await visitor.get('/exhibitors')).json().find((exhibitor) => exhibitor.id === id).logoPath;
 const servedLogo = async () => sharp((await visitor.get(await logoPathOf(firm))).rawPayload);
 
+/** The size of what is drawn on the tile, to the nearest ten pixels. */
+async function drawnSize() {
+  const { info } = await (
+    await servedLogo()
+  )
+    .trim({ background: 'white', threshold: 100 })
+    .toBuffer({ resolveWithObject: true });
+  return [info.width, info.height].map((side) => Math.round(side / 10) * 10);
+}
+
 test('a photo is turned upright, made small and stripped of what the camera wrote in it', async () => {
-  await upload(await picture(2000, 1000).withMetadata({ orientation: 6 }).jpeg().toBuffer());
+  await upload(await picture(2300, 1000).withMetadata({ orientation: 6 }).jpeg().toBuffer());
   const { format, width, height, exif } = await (await servedLogo()).metadata();
-  expect({ format, width, height, exif }).toEqual({
-    format: 'webp',
-    width: LOGO_SIDE / 2,
-    height: LOGO_SIDE,
-  });
+  expect({ format, width, height, exif }).toEqual({ format: 'webp', width: LOGO_SIDE, height: LOGO_SIDE });
+  expect(await drawnSize()).toEqual([100, 230]);
+});
+
+test.each([
+  ['a coloured square fills the tile', '<rect width="288" height="288"/>', 290],
+  ['a mark cropped to its edges gets a margin', '<circle cx="144" cy="144" r="144"/>', 230],
+  ['a mark with a margin keeps its size', '<circle cx="144" cy="144" r="100"/>', 200],
+])('%s', async (_name, shape, side) => {
+  await upload(drawing(288, shape));
+  expect(await drawnSize()).toEqual([side, side]);
 });
 
 test.each([
@@ -59,6 +75,18 @@ test.each([
   expect([reply.statusCode, reply.json().code]).toEqual([status, code]);
   expect(await logoPathOf(firm)).toBe(logoPath);
   expect((await visitor.get(logoPath)).headers['content-type']).toBe('image/webp');
+});
+
+test.each([
+  ['blank', (image) => image.linear(0, 255).png()],
+  ['one pixel', (image) => image.resize(1, 1).png()],
+  ['a hairline', (image) => image.resize(3000, 1).png()],
+  ['grey', (image) => image.toColourspace('b-w').jpeg()],
+  ['made for print', (image) => image.toColourspace('cmyk').jpeg()],
+  ['16-bit', (image) => image.ensureAlpha().toColourspace('rgb16').png()],
+])('an image that is %s is taken', async (_name, convert) => {
+  const bytes = await convert(picture(80, 40)).toBuffer();
+  expect((await upload(bytes, { by: staff, to: `/staff/exhibitors/${firm.id}/logo` })).statusCode).toBe(200);
 });
 
 test('only its own reps and staff change a logo, and staff are logged', async () => {

@@ -7,10 +7,12 @@ interface LogoTileProps {
   name: string;
   uri: string | null;
   size?: number;
+  /** For a file that the server has not yet laid on white. */
+  onWhite?: boolean;
 }
 
 /** A firm's logo, or its monogram when it has none that can be shown. */
-export function LogoTile({ name, uri, size = 52 }: LogoTileProps) {
+export function LogoTile({ name, uri, size = 52, onWhite }: LogoTileProps) {
   const borderColor = useColours().line;
   const [damagedUri, setDamagedUri] = useState<string | null>(null);
   const onError = useCallback(() => setDamagedUri(uri), [uri]);
@@ -27,14 +29,14 @@ export function LogoTile({ name, uri, size = 52 }: LogoTileProps) {
         resizeMode="contain"
         fadeDuration={0}
         onError={onError}
-        style={styles.image}
+        style={[styles.image, onWhite && styles.white]}
       />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  // Logos are made for white paper, so the tile stays white in the dark scheme.
-  tile: { borderWidth: 1, overflow: 'hidden', backgroundColor: schemes.light.card },
+  tile: { borderWidth: 1, overflow: 'hidden' },
+  white: { backgroundColor: schemes.light.card },
   image: { width: '100%', height: '100%' },
 });

@@ -22,7 +22,7 @@ export function FirmFrame({
       </Tappable>
       <SaveButton firm={firm} style={styles.bookmark} />
       {controls ? (
-        <Row wrap style={styles.controls}>
+        <Row wrap role="group" aria-label={firm.name} style={styles.controls}>
           {controls}
         </Row>
       ) : null}

@@ -42,7 +42,7 @@ function NewLogoSheet({ firm, uri, onClose }: { firm: Exhibitor; uri: string; on
       <Row gap="lg" style={styles.centred}>
         <FirmLogo firm={firm} size={64} />
         <Icon name="arrow-right" colour="muted" />
-        <LogoTile name={firm.name} uri={uri} size={96} />
+        <LogoTile name={firm.name} uri={uri} size={96} onWhite />
       </Row>
       <ErrorCallout error={error} />
     </ConfirmSheet>
