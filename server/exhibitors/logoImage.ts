@@ -30,7 +30,7 @@ async function onTile(logo: Buffer) {
   const side = LOGO_SIDE - 2 * margin;
 
   const flat = sharp(data, { raw: info });
-  return (margin > 0 ? flat.trim({ background }) : flat)
+  return (margin > 0 ? flat.trim({ background, lineArt: true }) : flat)
     .resize(side, side, { fit: 'contain', withoutEnlargement: true, background })
     .extend({ top: margin, right: margin, bottom: margin, left: margin, background });
 }

@@ -48,7 +48,13 @@ test('a rep keeps their booth current and answers its requests', async ({ congre
     const visitor = await open(await congress.make.delegate({ name: 'Amara Okonjo' }), `exhibitors/${id}`);
     await expect(shown(visitor, 'Our own words.')).toBeVisible();
     await visitor.getByRole('button', { name: 'Request meeting' }).click();
-    await expect(shown(visitor, 'Hana Takeda')).toBeVisible();
+    await visitor.getByRole('button', { name: 'Send request' }).click();
+
+    await page.getByRole('tab', { name: 'Requests · 1' }).click();
+    await press(/^Accept/);
+    await expect
+      .poll(() => congress.db('meetings'))
+      .toMatchObject([{ inviteeId: rep.id, status: 'accepted' }]);
   });
 });
 

@@ -35,6 +35,7 @@ export const scenes: Scene[] = [
   },
   { name: 'My booth', as: 'rep', path: 'my-booth' },
   { name: 'My booth preview', as: 'rep', path: 'my-booth', act: openSegment('Preview') },
+  { name: 'My booth requests', as: 'rep', path: 'my-booth', act: openSegment('Requests') },
   {
     name: 'My booth new logo',
     as: 'rep',

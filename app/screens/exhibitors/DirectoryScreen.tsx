@@ -2,6 +2,7 @@ import type { Directory } from '@brassard/domain/exhibitors/directory';
 import { CommonActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '~/components/EmptyState';
+import { dotted } from '~/components/map/placeNames';
 import { Screen } from '~/components/Screen';
 import { Segments } from '~/components/Segments';
 import { useParams } from '~/navigation/hooks';
@@ -20,8 +21,10 @@ function DirectorySegments({ directory }: { directory: Directory }) {
   const select = (segment: DirectorySegment) => navigation.dispatch(CommonActions.setParams({ segment }));
   const segments = DIRECTORY_SEGMENTS.map((key) => ({
     key,
-    title:
-      t(`exhibitors.segments.${key}`) + (key === 'saved' && listed.length > 0 ? ` · ${listed.length}` : ''),
+    title: dotted(
+      t(`exhibitors.segments.${key}`),
+      key === 'saved' && listed.length > 0 && String(listed.length),
+    ),
   }));
   const pages = {
     exhibitors: <ExhibitorList key={params?.hall} directory={directory} hallId={params?.hall} />,

@@ -13,6 +13,7 @@ import { useMe } from '~/store/api/account';
 import { useExhibitors, useVisit } from '~/store/api/exhibitors';
 import { useLogoUri } from '~/store/api/logos';
 import { Loaded } from '../Loaded';
+import { RequestMeetingButton } from '../network/parts/RequestMeetingButton';
 import { FirmBooths } from './parts/FirmBooths';
 import { FirmReps } from './parts/FirmReps';
 import { SaveButton } from './parts/SaveButton';
@@ -35,7 +36,9 @@ function FirmPage({ firm, directory }: { firm: Exhibitor; directory: Directory }
   const footer =
     useMe().exhibitorId === firm.id ? (
       <ActionButton icon="pencil-outline" label={t('exhibitors.detail.edit')} onPress={() => go('MyBooth')} />
-    ) : null;
+    ) : (
+      firm.reps.length > 0 && <RequestMeetingButton exhibitor={firm} />
+    );
   const isSponsorOnly = firm.sponsorTier !== 'none' && firm.booths.length === 0;
 
   return (

@@ -9,17 +9,20 @@ import { CategoriesEntry } from '~/components/exhibitors/CategoriesEntry';
 import { ActionButton } from '~/components/form/ActionButton';
 import { LeaveGuard } from '~/components/form/LeaveGuard';
 import { TextEntry } from '~/components/form/TextEntry';
+import { dotted } from '~/components/map/placeNames';
 import { Screen } from '~/components/Screen';
 import { Segments } from '~/components/Segments';
 import { useMe } from '~/store/api/account';
 import { useExhibitors } from '~/store/api/exhibitors';
+import { useMeetingsToAnswer } from '~/store/api/network/meetings';
 import { space } from '~/theme';
 import { Loaded } from '../Loaded';
+import { BoothMeetingRequests } from '../network/parts/BoothMeetingRequests';
 import { BoothPreview } from './parts/BoothPreview';
 import { LogoEditor } from './parts/LogoEditor';
 import { useBoothForm } from './parts/useBoothForm';
 
-const SEGMENTS = ['edit', 'preview'] as const;
+const SEGMENTS = ['edit', 'preview', 'requests'] as const;
 
 function BoothEditor({ firm, directory }: { firm: Exhibitor; directory: Directory }) {
   const { t } = useTranslation();
@@ -27,6 +30,15 @@ function BoothEditor({ firm, directory }: { firm: Exhibitor; directory: Director
   const { control, knownCategories, isDirty, isSaving, save } = useBoothForm(firm, directory, () =>
     setSegment('edit'),
   );
+
+  const waiting = useMeetingsToAnswer().length;
+  const segments = SEGMENTS.map((key) => ({
+    key,
+    title: dotted(
+      t(`exhibitors.myBooth.segments.${key}`),
+      key === 'requests' && waiting > 0 && String(waiting),
+    ),
+  }));
 
   const pages = {
     edit: (
@@ -55,6 +67,7 @@ function BoothEditor({ firm, directory }: { firm: Exhibitor; directory: Director
       </>
     ),
     preview: <BoothPreview firm={firm} control={control} isUnsaved={isDirty} />,
+    requests: <BoothMeetingRequests />,
   };
 
   return (
@@ -67,11 +80,7 @@ function BoothEditor({ firm, directory }: { firm: Exhibitor; directory: Director
         )
       }
     >
-      <Segments
-        segments={SEGMENTS.map((key) => ({ key, title: t(`exhibitors.myBooth.segments.${key}`) }))}
-        selected={segment}
-        onSelect={(key) => setSegment(key)}
-      >
+      <Segments segments={segments} selected={segment} onSelect={(key) => setSegment(key)}>
         {(key) => (
           <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.page}>
             {pages[key]}
