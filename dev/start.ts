@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { buildServer } from '../server/buildServer';
 import { readSettings } from '../server/settings';
 import { DATABASE_URL } from './database';
-import { expoAnswers, startExpo } from './expo';
+import { checkPortIsFree, expoAnswers, startExpo, writeForwardingPage } from './expo';
 import { openMailbox } from './mailbox';
 import congress from './sample/data/congress.json' with { type: 'json' };
 import { loadSample } from './sample/loadSample';
@@ -37,7 +37,8 @@ const welcome = (logins: string) => `
 `;
 
 async function run(): Promise<number> {
-  // First, so that a second runner stops at the busy port before it touches the first one's database.
+  // First, so that a second runner stops at a busy port before it touches the first one's database.
+  await Promise.all([SERVER_PORT, EXPO_PORT].map(checkPortIsFree));
   const mailer = await openMailbox(MAILBOX_PORT);
   const isEmpty = await makeRoomForSample(DATABASE_URL);
   const settings = readSettings({
@@ -51,7 +52,12 @@ async function run(): Promise<number> {
     ...process.env,
     DATABASE_URL,
   });
-  const server = await buildServer({ settings, mailer, clock: Date });
+  const server = await buildServer({
+    settings,
+    mailer,
+    clock: Date,
+    webRoot: writeForwardingPage(EXPO_PORT),
+  });
   await server.listen({ host: settings.HOST, port: SERVER_PORT });
   if (isEmpty) await loadSample({ url: `http://localhost:${SERVER_PORT}`, db: server.db, now: Date.now() });
   const logins = isEmpty
@@ -71,7 +77,7 @@ async function run(): Promise<number> {
 function explain({ code, message }: NodeJS.ErrnoException): number {
   console.error(`\nBrassard cannot start.\n${message}`);
   if (code === 'EADDRINUSE')
-    console.error('Stop what uses that port, or set PORT or MAILBOX_PORT to a free one.');
+    console.error('Stop what uses that port, or set PORT, MAILBOX_PORT or EXPO_PORT to a free one.');
   return 1;
 }
 
