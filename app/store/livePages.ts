@@ -1,9 +1,7 @@
 import { keepPreviousData, useInfiniteQuery, type InfiniteData } from '@tanstack/react-query';
-import { useDebounce } from 'use-debounce';
+import { useSettled } from '~/hooks/useSettled';
 import type { HttpRequest } from '~/services/services';
 import { useAccount } from './context';
-
-const TYPING_PAUSE_MS = 200;
 
 type Query = NonNullable<HttpRequest['query']>;
 
@@ -21,8 +19,7 @@ const joinPages = <Row>({ pages }: InfiniteData<Row[]>) => pages.flat();
 /** As `useLive`, for a list that arrives a page at a time. */
 export function useLivePages<Row>(path: string, { q, filters, pageSize, after }: Paging<Row>) {
   const { client, cache } = useAccount();
-  const [settled] = useDebounce(q, TYPING_PAUSE_MS);
-  const query = { ...filters, q: settled };
+  const query = { ...filters, q: useSettled(q) };
   const { data, error, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery(
     {
       queryKey: ['live', path, query, 'pages'],

@@ -25,6 +25,12 @@ test.each([
   expect(schema.safeParse({ ...entries, ...wrong }).error.issues[0].path).toEqual(Object.keys(wrong));
 });
 
+test('a time that the clock change skips is refused', () => {
+  expect(schema.safeParse({ ...entries, day: '2027-03-28', clock: '0230' }).error.issues[0].path).toEqual([
+    'clock',
+  ]);
+});
+
 test('a session that runs past midnight comes back from the form unchanged, and a move sends only its times', () => {
   const session = schema.parse({
     ...entries,

@@ -49,10 +49,16 @@ export type SessionDraft = Omit<SessionFields, 'cancelled'>;
 
 /** Staff give a start and a length, so that moving a session takes one edit. */
 export const sessionFormSchema = (time: VenueTime) =>
-  entriesSchema.transform(({ day, clock, minutes, ...rest }): SessionDraft => ({
-    ...rest,
-    ...spanOf({ day, clock, minutes }, time),
-  }));
+  entriesSchema
+    // A clock change skips an hour.
+    .refine(({ day, clock }) => time.clock(time.instantAt(day, clock)) === clock, {
+      path: ['clock'],
+      when: ({ issues }) => issues.length === 0,
+    })
+    .transform(({ day, clock, minutes, ...rest }): SessionDraft => ({
+      ...rest,
+      ...spanOf({ day, clock, minutes }, time),
+    }));
 
 /** Undefined while the timing is half typed. */
 export function typedSpan(entries: Partial<SessionEntries>, time: VenueTime) {
