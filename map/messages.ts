@@ -1,4 +1,4 @@
-import { SERVICES } from '@brassard/domain/venue/plan';
+import { SERVICES, SURFACES } from '@brassard/domain/venue/plan';
 import * as z from 'zod/mini';
 
 const point = z.tuple([z.number(), z.number()]);
@@ -14,6 +14,7 @@ const place = z.object({
   height: z.number(),
   parentId: z.nullable(z.string()),
   service: z.nullable(z.enum(SERVICES)),
+  floor: z.nullable(z.enum(SURFACES)),
 });
 
 /** All that the page shows. The app owns it, so a page that starts late or starts again misses nothing. */
@@ -44,10 +45,9 @@ const sceneSchema = z.object({
   ),
   /** How much of each edge the app's own controls cover, in CSS pixels. */
   insets: z.object({ top: z.number(), right: z.number(), bottom: z.number(), left: z.number() }),
-  /** The camera flies each time that this is sent. */
+  /** The camera flies each time that this is sent. With `nothing`, it stays where it is. */
   focus: z.discriminatedUnion('on', [
-    z.object({ on: z.literal('level') }),
-    z.object({ on: z.literal('route') }),
+    z.object({ on: z.enum(['level', 'route', 'nothing']) }),
     z.object({ on: z.literal('places'), placeIds: z.array(z.string()) }),
   ]),
 });

@@ -49,6 +49,9 @@ export function createViewer(canvas: HTMLCanvasElement) {
     everDrawn = true;
   }
 
+  /** Until the person moves it, the camera keeps its focus clear of sheets that grow and windows that turn. */
+  const isFollowing = () => !rig.movedByHand && shown?.scene.focus.on !== 'nothing';
+
   function aim(fly: boolean, focus = shown?.scene.focus) {
     if (!shown || !focus) return;
     const { scene, layout } = shown;
@@ -72,7 +75,7 @@ export function createViewer(canvas: HTMLCanvasElement) {
     lens.screen.copy(screen);
     lens.aim(rig.pose);
     renderer.setDrawingBufferSize(screen.x, screen.y, Math.min(devicePixelRatio, MOST_PIXELS_A_POINT));
-    aim(!rig.movedByHand);
+    aim(isFollowing());
   }
 
   resize();
@@ -107,7 +110,10 @@ export function createViewer(canvas: HTMLCanvasElement) {
       if (changed('level')) building.show(scene.level);
       if (changed('level', 'marks', 'pin', 'route')) overlays.show(scene, kept?.scene, layout);
       if (changed('level', 'marks', 'pin', 'route', 'wording', 'look')) labels.show(labelsFor(scene, layout));
-      if (changed('level', 'focus', 'insets')) aim(changed('level', 'focus') || !rig.movedByHand);
+      if (changed('level', 'focus', 'insets')) {
+        const isSent = changed('level') || (changed('focus') && scene.focus.on !== 'nothing');
+        aim(isSent || isFollowing());
+      }
       motion.instant = scene.look.reduceMotion;
       motion.redraw();
     },

@@ -1,4 +1,6 @@
-import type { ScreenTable } from '~/navigation/screenTable';
+import { loadedLater, type ScreenTable } from '~/navigation/screenTable';
 import type { MapParams } from './params';
 
-export const mapScreens: Partial<ScreenTable<MapParams>> = {};
+export const mapScreens: ScreenTable<MapParams> = {
+  Map: { path: 'map', screen: loadedLater(async () => (await import('./MapScreen')).MapScreen) },
+};

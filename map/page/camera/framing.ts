@@ -80,14 +80,14 @@ export function framing(
 ): Pose {
   const { focus, route, level, insets } = scene;
   const whole = overview(scene, layout, screen);
-  if (focus.on === 'level' || level === 'all') return whole;
+  if (focus.on === 'level' || focus.on === 'nothing' || level === 'all') return whole;
 
   const shapes =
-    focus.on === 'route'
-      ? (route?.legs ?? [])
-      : focus.placeIds
+    focus.on === 'places'
+      ? focus.placeIds
           .flatMap((id) => layout.place(id) ?? [])
-          .map((place) => ({ level: place.level, points: place.outline }));
+          .map((place) => ({ level: place.level, points: place.outline }))
+      : (route?.legs ?? []);
   const spots = shapes
     .filter((shape) => shape.level === level)
     .flatMap((shape) => shape.points.map((point) => layout.spot(level, point)));

@@ -1,6 +1,7 @@
 import { BufferAttribute, BufferGeometry, ShaderMaterial, Vector4 } from 'three';
 import { mergeGeometries } from 'three/addons/utils/BufferGeometryUtils.js';
-import { colours, PAINTS, type Paint } from './palette';
+import { PAINTS, type Paint } from '../../palettes';
+import { colours } from './palette';
 import { RELIEF_GLSL, type Relief } from './relief';
 
 /** The shape alone, with its paint on each vertex, ready to be merged with others into one draw call. */

@@ -1,0 +1,124 @@
+import type { MapScene } from '@brassard/map/messages';
+import { useEffect, useMemo, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, Keyboard } from 'react-native';
+import { Callout } from '~/components/Callout';
+import { MapControls } from '~/components/map/MapControls';
+import { MapLayout, useIsSideBySide } from '~/components/map/MapLayout';
+import type { MapHandle } from '~/components/map/MapPage';
+import { MapView } from '~/components/map/MapView';
+import { Screen } from '~/components/Screen';
+import { Loaded } from '~/screens/Loaded';
+import { haptics } from '~/services/haptics';
+import { useVenue, useVenueModels, type Venue } from '~/store/api/venue';
+import type { Entry } from './parts/entries';
+import { MapBar } from './parts/MapBar';
+import { PlaceList } from './parts/PlaceList';
+import { SubjectSheet } from './sheets/SubjectSheet';
+import { spotlightOf } from './state/spotlight';
+import { useGuide } from './state/useGuide';
+import { useCamera, useOverlays } from './state/useScene';
+import { useSubject } from './state/useSubject';
+
+function VenueMap({ venue, models }: { venue: Venue; models: ReturnType<typeof useVenueModels> }) {
+  const { t } = useTranslation();
+  const steering = useSubject();
+  const { subject } = steering;
+  const guide = useGuide(venue, steering.startId, subject.kind === 'tour');
+  const spotlight = useMemo(() => spotlightOf(subject, guide, t), [subject, guide, t]);
+  const { level, focus, showLevel } = useCamera(subject, spotlight, guide);
+  const overlays = useOverlays(subject, spotlight, guide);
+  const page = useRef<MapHandle>(null);
+  const isSideBySide = useIsSideBySide();
+  const [query, setQuery] = useState('');
+  const [hasFailed, setFailed] = useState(false);
+
+  const canDraw = !hasFailed && !models.error;
+  const isIdle = subject.kind === 'level';
+  const isWalking = subject.kind === 'route' || subject.kind === 'tour';
+  const isListing = isIdle && (query !== '' || isSideBySide || !canDraw);
+  const sheet = { guide, spotlight, steering };
+  const followRouteTo = (next: number) => showLevel(next, 'route');
+
+  useEffect(() => {
+    if (!isIdle) AccessibilityInfo.announceForAccessibility(spotlight.title);
+  }, [isIdle, spotlight.title]);
+
+  function pick({ link }: Entry) {
+    setQuery('');
+    steering.show({ kind: 'link', link });
+  }
+
+  function tap(place: string | null) {
+    Keyboard.dismiss();
+    // A stray tap must not cost someone their directions.
+    if (!place) return isWalking ? undefined : steering.close();
+    haptics.tick();
+    (isWalking ? steering.open : steering.swap)({ kind: 'link', link: { place } });
+  }
+
+  function retry() {
+    setFailed(false);
+    if (models.error) void models.refetch();
+  }
+
+  const picture = (insets: MapScene['insets']) => (
+    <MapView
+      {...overlays}
+      ref={page}
+      plan={venue.plan}
+      models={models.data}
+      level={level}
+      focus={focus}
+      insets={insets}
+      onPlace={tap}
+      onLevel={followRouteTo}
+      onCannotDraw={() => setFailed(true)}
+    />
+  );
+
+  return (
+    <MapLayout
+      picture={canDraw ? picture : undefined}
+      panelCovers={isListing}
+      controls={
+        <MapControls
+          levels={venue.plan.levels}
+          level={level}
+          onLevel={showLevel}
+          onZoom={isSideBySide ? (factor) => page.current?.zoom(factor) : undefined}
+        />
+      }
+      bar={
+        <MapBar {...sheet} query={query} onQuery={setQuery}>
+          {!canDraw && isIdle && query === '' && (
+            <Callout
+              title={t('map.cannotDraw.title')}
+              message={t('map.cannotDraw.message')}
+              action={{ label: t('common.retry'), onPress: retry }}
+            />
+          )}
+        </MapBar>
+      }
+      panel={
+        isListing ? (
+          <PlaceList guide={guide} query={query} onPick={pick} />
+        ) : (
+          <SubjectSheet key={JSON.stringify(subject)} {...sheet} level={level} onLevel={followRouteTo} />
+        )
+      }
+    />
+  );
+}
+
+export function MapScreen() {
+  const { t } = useTranslation();
+  const venue = useVenue();
+  const models = useVenueModels();
+  if (venue.data) return <VenueMap venue={venue.data} models={models} />;
+  return (
+    <Screen title={t('map.title')} root>
+      <Loaded from={venue}>{() => null}</Loaded>
+    </Screen>
+  );
+}
