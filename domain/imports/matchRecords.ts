@@ -1,5 +1,6 @@
 import type { Values } from './schemas';
 import type { Row } from './table/row';
+import { withoutZeros } from './text';
 
 /** What is kept with a record so that the next file can be compared with the last. */
 export interface Provenance<Cells = Values> {
@@ -63,6 +64,7 @@ export function matchRecords(
 export const byIdOr = (ways: Recognition[]): Recognition[] => [
   { ofRow: ({ id }) => id, ofRecord: ({ importKey }) => importKey },
   { ofRow: ({ id }) => id, ofRecord: ({ id }) => id },
+  { ofRow: ({ id }) => id, ofRecord: ({ importKey }) => importKey && withoutZeros(importKey) },
   ...ways.flatMap(({ ofRow, ofRecord }): Recognition[] => [
     { ofRow: (values) => !values.id && ofRow(values), ofRecord },
     {

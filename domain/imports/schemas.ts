@@ -124,6 +124,7 @@ export const importReportSchema = z.object({
   dateOrder: z.enum([...DATE_ORDERS, 'ambiguous']).nullable(),
   errors: z.array(findingSchema),
   notes: z.array(findingSchema),
+  /** Only a preview lists them. */
   records: z.array(recordSchema),
   layout: layoutSchema,
 });

@@ -10,6 +10,7 @@ import { toCsv } from '@brassard/domain/text/csv';
 import type { FastifyReply } from 'fastify';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import * as z from 'zod';
+import { sendAttachment } from '../attachment';
 import { readCongressSummary } from '../congress/queries';
 import { languageOf, translator } from '../locales';
 import { applyImport, IMPORTERS, inSnapshot, previewImport, readUpload } from './pipeline';
@@ -31,10 +32,7 @@ function uploadIn(request: UploadRequest) {
 }
 
 const sendCsv = (reply: FastifyReply, name: string, csv: string) =>
-  reply
-    .type('text/csv; charset=utf-8')
-    .header('content-disposition', `attachment; filename="${name}.csv"`)
-    .send(csv);
+  sendAttachment(reply, `${name}.csv`, 'text/csv; charset=utf-8', csv);
 
 export const imports: FastifyPluginAsyncZod = async (server) => {
   const { db, clock } = server;

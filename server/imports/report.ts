@@ -73,7 +73,7 @@ export function reportOn(plan: ImportPlan, table: Table, options: ImportOptions,
     dateOrder: plan.dateOrder ?? null,
     errors: worded(table.problems, t),
     notes: worded(table.notes, t),
-    records: Object.values(byOutcome).flatMap((records) =>
+    records: (options.preview ? Object.values(byOutcome) : []).flatMap((records) =>
       records.filter(({ outcome }, index) => index < LISTED_RECORDS[outcome]),
     ),
     layout: table.layout,

@@ -1,7 +1,7 @@
 import type { Category } from '../../account/schemas';
 import type { SponsorTier } from '../../exhibitors/schemas';
 import { problem } from '../findings';
-import type { CellReader } from '../table/row';
+import type { CellReader } from '../table/readCells';
 import { vocabulary, wordsOf } from '../text';
 
 const ANSWERS = vocabulary({

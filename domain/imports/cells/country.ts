@@ -1,6 +1,6 @@
 import countries from 'i18n-iso-countries';
 import { problem } from '../findings';
-import type { CellReader } from '../table/row';
+import type { CellReader } from '../table/readCells';
 import { wordsOf } from '../text';
 
 /** Where two languages spell different countries alike, the later one stands. */

@@ -1,7 +1,7 @@
 import { sessionSchema } from '../../agenda/schemas';
 import { fold } from '../../text/fold';
 import { isRemark, problem, type Remark } from '../findings';
-import type { CellReader } from '../table/row';
+import type { CellReader } from '../table/readCells';
 import { wordsOf } from '../text';
 import { checked } from './text';
 

@@ -2,7 +2,7 @@ import type * as z from 'zod';
 import { requiredText } from '../../fields';
 import { brokenRule } from '../../issues';
 import { isRemark, problem, type Remark } from '../findings';
-import type { CellReader } from '../table/row';
+import type { CellReader } from '../table/readCells';
 import { joinList, oneLine } from '../text';
 
 /** Holds a value to the schema that the app's forms use for it. */
@@ -51,6 +51,11 @@ export const code =
   (text) =>
     ROUNDED_NUMBER.test(text)
       ? problem('roundedNumber')
-      : checked(schema, oneLine(text).replace(/^'(?=\d)/, ''));
+      : checked(
+          schema,
+          oneLine(text)
+            .normalize('NFKC')
+            .replace(/^'(?=\d)/, ''),
+        );
 
 export const readId = code(requiredText(200));

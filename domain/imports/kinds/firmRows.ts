@@ -5,8 +5,9 @@ import { readCountry } from '../cells/country';
 import { line, list, paragraphs, readId, readName } from '../cells/text';
 import { isRemark, note, problem } from '../findings';
 import type { Values } from '../schemas';
-import { readCells, type Table } from '../table/readTable';
-import type { CellReaders, Row } from '../table/row';
+import { readCells, type CellReaders } from '../table/readCells';
+import type { Table } from '../table/readTable';
+import type { Row } from '../table/row';
 import { nameKey, splitList } from '../text';
 import type { FirmKind } from './firmNames';
 

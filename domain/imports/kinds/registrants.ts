@@ -7,8 +7,10 @@ import { isRemark, note, problem } from '../findings';
 import { matchRecords, thenOrNow, type Provenance, type StoredRecord } from '../matchRecords';
 import { cellsToRemember, needsSaving, planMerge, type Entry } from '../merge';
 import type { Values } from '../schemas';
-import { readCells, rejectRepeats, type Table } from '../table/readTable';
-import type { CellReaders, Row } from '../table/row';
+import { readCells, rejectRepeats, type CellReaders } from '../table/readCells';
+import type { Table } from '../table/readTable';
+import type { Row } from '../table/row';
+import { withoutZeros } from '../text';
 import { rejectTakenBadgeNumbers } from './badgeNumbers';
 import { firmFinder, type FirmName } from './firmNames';
 
@@ -117,15 +119,16 @@ function matchRegistrants(rows: Row[], records: StoredRecord[]): Map<Row, Stored
   return matches;
 }
 
-/** A file never changes an email, nor takes a badge number away. */
+/** A file never changes an email, nor takes away a badge number or its leading zeros. */
 function keepIdentity(entry: Entry): void {
   const { stored, values } = entry;
   if (!stored) return;
   const { email: inApp = '', badge_number: badgeNumber } = stored.values;
   if (values.email !== inApp) entry.kept.push({ field: 'email', inApp, inFile: values.email ?? '' });
   values.email = inApp;
-  values.badge_number ||= badgeNumber;
-  entry.kept = entry.kept.filter(({ field, inFile }) => field !== 'badge_number' || inFile);
+  const saysNothingNew = (cell = '') => cell === '' || cell === withoutZeros(badgeNumber);
+  if (saysNothingNew(values.badge_number)) values.badge_number = badgeNumber;
+  entry.kept = entry.kept.filter(({ field, inFile }) => field !== 'badge_number' || !saysNothingNew(inFile));
 }
 
 export function planRegistrants(table: Table, list: RegistrationList, newId: () => string) {

@@ -7,8 +7,9 @@ import { line, list, paragraphs, readId, readName } from '../cells/text';
 import { problem } from '../findings';
 import { byIdOr, matchRecords, thenOrNow, type StoredRecord } from '../matchRecords';
 import type { DateOrder, Values } from '../schemas';
-import { forEachRepeat, readCells, rejectRepeats, type Table } from '../table/readTable';
-import type { CellReaders, Row } from '../table/row';
+import { forEachRepeat, readCells, rejectRepeats, type CellReaders } from '../table/readCells';
+import type { Table } from '../table/readTable';
+import type { Row } from '../table/row';
 import { nameKey } from '../text';
 import { readTimes } from '../times/readTimes';
 

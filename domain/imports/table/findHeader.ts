@@ -1,8 +1,8 @@
-import { MAX_IMPORT_COLUMNS } from '../schemas';
-import type { Mapping } from './matchColumns';
+import { MAX_IMPORT_COLUMNS, type ImportKind } from '../schemas';
+import { columnMatcher, missingColumns, type Mapping } from './matchColumns';
 import { cleanCell, hasContent, HEADER_SEARCH_ROWS, highest } from './sheet';
 
-export interface Header {
+interface Header {
   index: number;
   mapping: Mapping;
   recognised: number;
@@ -12,15 +12,27 @@ export interface Header {
 /** A list of one column may have a title and a subtitle that look just like its heading. */
 const TITLE_ROWS = 2;
 
+/** No title or note names this many columns by chance. */
+const CONVINCING_COLUMNS = 4;
+
+export const isConvincing = (kind: ImportKind, { recognised, mapping }: Header): boolean =>
+  recognised >= CONVINCING_COLUMNS && missingColumns(kind, mapping).length === 0;
+
 /** Finds the row of headings, below whatever titles and notes stand above it. */
-export function findHeader(rows: string[][], match: (headings: string[]) => Mapping): Header | undefined {
-  const candidates = rows.slice(0, HEADER_SEARCH_ROWS).flatMap((row, index): Header[] => {
+export function findHeader(kind: ImportKind, rows: string[][]): Header | undefined {
+  const candidates: Header[] = [];
+  for (const [index, row] of rows.slice(0, HEADER_SEARCH_ROWS).entries()) {
     const cells = row.slice(0, MAX_IMPORT_COLUMNS).map(cleanCell);
-    const filled = cells.filter(hasContent).length;
-    if (filled === 0) return [];
-    const mapping = match(cells);
-    return [{ index, mapping, filled, recognised: mapping.filter(Boolean).length }];
-  });
+    const mapping = columnMatcher(kind)(cells);
+    const header = {
+      index,
+      mapping,
+      filled: cells.filter(hasContent).length,
+      recognised: mapping.filter(Boolean).length,
+    };
+    if (isConvincing(kind, header)) return header;
+    if (header.filled > 0) candidates.push(header);
+  }
 
   const best = highest(candidates, ({ recognised }) => recognised);
   if (!best || best.recognised > 1) return best;

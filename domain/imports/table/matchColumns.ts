@@ -1,6 +1,7 @@
+import { remembered } from '../../remembered';
 import { columnsOf, type Column, type ImportKind } from '../schemas';
 import { wordsOf } from '../text';
-import { HEADINGS } from './headings';
+import { HEADINGS, REQUIRED_COLUMNS } from './headings';
 
 /** What each of a file's columns holds, from the left. */
 export type Mapping = (Column | null)[];
@@ -13,7 +14,7 @@ const meaningfulWords = (heading: string) =>
   wordsOf(heading.replaceAll('_', ' ').replace(NUMBER_SIGN, ' number ')).filter((word) => !FILLER.has(word));
 
 /** Returns a function that says which column each heading of a row names. No column is given twice. */
-export function columnMatcher(kind: ImportKind): (headings: string[]) => Mapping {
+export const columnMatcher = remembered((kind: ImportKind): ((headings: string[]) => Mapping) => {
   const { subject, names } = HEADINGS[kind];
   const subjectWords = wordsOf(subject);
   const known = new Map(
@@ -50,4 +51,9 @@ export function columnMatcher(kind: ImportKind): (headings: string[]) => Mapping
     for (const [column, { index }] of best) mapping[index] = column;
     return mapping;
   };
-}
+});
+
+export const missingColumns = (kind: ImportKind, mapping: Mapping): Column[] =>
+  REQUIRED_COLUMNS[kind]
+    .filter((alternatives) => !alternatives.some((column) => mapping.includes(column)))
+    .map(([column]) => column);

@@ -1,8 +1,7 @@
 import Papa from 'papaparse';
 import { UnreadableFile } from '../findings';
 import type { ImportKind } from '../schemas';
-import { findHeader } from './findHeader';
-import { columnMatcher } from './matchColumns';
+import { findHeader, isConvincing } from './findHeader';
 import { hasContent, HEADER_SEARCH_ROWS, highest, MAX_SHEET_ROWS, type Sheet } from './sheet';
 
 const DELIMITERS = [',', ';', '\t'];
@@ -26,12 +25,15 @@ const parse = (text: string, delimiter: string, rows: number) =>
 
 /** Counting separators is misled by titles and by lists of speakers, so the one that yields a header wins. */
 function chooseDelimiter(text: string, kind: ImportKind): string | undefined {
-  const match = columnMatcher(kind);
   const start = text.slice(0, HEADER_SEARCH_LENGTH);
-  return highest(DELIMITERS, (delimiter) => {
-    const header = findHeader(parse(start, delimiter, HEADER_SEARCH_ROWS).data, match);
-    return header ? header.recognised - 1 / header.filled : -Infinity;
-  });
+  const tried = [];
+  for (const delimiter of DELIMITERS) {
+    const header = findHeader(kind, parse(start, delimiter, HEADER_SEARCH_ROWS).data);
+    if (header && isConvincing(kind, header)) return delimiter;
+    if (header) tried.push({ ...header, delimiter });
+  }
+  // Between equally familiar headers, the one with more columns wins.
+  return highest(tried, ({ recognised, filled }) => recognised - 0.5 / filled)?.delimiter;
 }
 
 export function parseCsv(file: string, kind: ImportKind): Sheet {

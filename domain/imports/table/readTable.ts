@@ -3,16 +3,14 @@ import {
   columnsOf,
   MAX_IMPORT_COLUMNS,
   MAX_IMPORT_ROWS,
-  type Column,
   type ImportKind,
   type ImportOptions,
   type Layout,
 } from '../schemas';
 import { nameKey, oneLine } from '../text';
 import { findHeader } from './findHeader';
-import { REQUIRED_COLUMNS } from './headings';
-import { columnMatcher } from './matchColumns';
-import { Row, type CellReaders, type Grid } from './row';
+import { missingColumns } from './matchColumns';
+import { Row, type Grid } from './row';
 import { cleanCell, hasContent, HEADER_SEARCH_ROWS, highest, type Sheet } from './sheet';
 
 export interface Table extends Grid {
@@ -26,9 +24,8 @@ const SAMPLE_LENGTH = 80;
 const TOTALS_ROW = /^(grand |sub)?(totals?|totaux|sum)[\s\d.,:]*$/i;
 
 function chooseSheet(kind: ImportKind, sheets: Sheet[], chosenName?: string) {
-  const match = columnMatcher(kind);
   const filled = sheets.flatMap((sheet) => {
-    const header = findHeader(sheet.rows, match);
+    const header = findHeader(kind, sheet.rows);
     return header ? [{ ...sheet, header }] : [];
   });
   const sheet =
@@ -106,9 +103,6 @@ export function readTable(kind: ImportKind, sheets: Sheet[], choices: Choices): 
     ),
     column: mapped.find((column) => indexOf[column] === index) ?? null,
   }));
-  const missingColumns = REQUIRED_COLUMNS[kind]
-    .filter((alternatives) => !alternatives.some((column) => mapped.includes(column)))
-    .map(([column]) => column);
 
   const layout = {
     sheet: name,
@@ -116,43 +110,7 @@ export function readTable(kind: ImportKind, sheets: Sheet[], choices: Choices): 
     headerRow: header.index + 1,
     rows: rows.length,
     columns,
-    missingColumns,
+    missingColumns: missingColumns(kind, mapping),
   };
   return { ...grid, rows, layout };
 }
-
-/** Fills each row's `values` from those of these columns that the file has. */
-export function readCells({ layout, rows }: Table, readers: CellReaders, required: Column[]): void {
-  for (const { column } of layout.columns) {
-    const reader = column && readers[column];
-    if (!reader) continue;
-    const isRequired = required.includes(column);
-    for (const row of rows) {
-      row.read(column, reader);
-      if (isRequired) row.require(column);
-    }
-  }
-}
-
-/** Calls back for each row whose key an earlier row has too. */
-export function forEachRepeat(
-  rows: Row[],
-  keyOf: (row: Row) => string | undefined,
-  onRepeat: (row: Row, first: Row) => void,
-): void {
-  const firstWith = new Map<string, Row>();
-  for (const row of rows) {
-    const key = keyOf(row);
-    if (!key) continue;
-    const first = firstWith.get(key);
-    if (first) onRepeat(row, first);
-    else firstWith.set(key, row);
-  }
-}
-
-export const rejectRepeats = (rows: Row[], column: Column): void =>
-  forEachRepeat(
-    rows,
-    ({ values }) => values[column],
-    (row, first) => row.reject(column, problem('repeated', { row: first.number })),
-  );
