@@ -55,12 +55,23 @@ export const columnsOf = (kind: ImportKind) => [...STANDARD_COLUMNS[kind], ...PA
 const columnSchema = z.enum(IMPORT_KINDS.flatMap(columnsOf));
 export type Column = z.infer<typeof columnSchema>;
 
+/** Each required column, followed by those that can stand in for it. */
+export const REQUIRED_COLUMNS: Record<ImportKind, [Column, ...Column[]][]> = {
+  registrants: [['email'], ['name', 'last_name']],
+  sessions: [['title'], ['start', 'date'], ['end', 'end_date', 'duration', 'time']],
+  exhibitors: [['name']],
+  sponsors: [['name'], ['sponsor_tier']],
+};
+
 /** `removed` is the one value that no column holds: a record's presence in a file says it. */
 const fieldSchema = z.enum([...columnSchema.options, 'removed']);
 export type Field = z.infer<typeof fieldSchema>;
 
 /** A row or a record as text in one spelling, so that equal values are equal strings. Instants are in UTC. */
 export type Values = Partial<Record<Field, string>>;
+
+/** What each of a file's columns holds, from the left. */
+export type Mapping = (Column | null)[];
 
 export const DATE_ORDERS = ['dayFirst', 'monthFirst'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
@@ -117,8 +128,9 @@ export const importReportSchema = z.object({
   unchanged: z.int(),
   /** Records that an earlier file of this kind brought and this one lacks. */
   missing: z.int(),
+  /** A bad row could be any of the missing records, and a file without rows is a failed export. */
+  canRemove: z.boolean(),
   removed: z.int(),
-  withKeptEdits: z.int(),
   problemRows: z.int(),
   told: z.int(),
   dateOrder: z.enum([...DATE_ORDERS, 'ambiguous']).nullable(),

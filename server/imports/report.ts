@@ -37,7 +37,8 @@ export function worded(findings: Finding[], t: TFunction, limit = LISTED_FINDING
 
 export function reportOn(plan: ImportPlan, table: Table, options: ImportOptions, t: TFunction): ImportReport {
   const problemRows = table.rows.filter(({ isBad }) => isBad).length;
-  const removes = options.removeMissing && problemRows === 0 && plan.entries.length > 0;
+  const canRemove = problemRows === 0 && plan.entries.length > 0;
+  const removes = canRemove && options.removeMissing;
   const byOutcome: Record<Outcome, ReportedRecord[]> = {
     created: [],
     updated: [],
@@ -66,8 +67,8 @@ export function reportOn(plan: ImportPlan, table: Table, options: ImportOptions,
     updated: updated.length,
     unchanged: unchanged.length,
     missing: missing.length,
+    canRemove,
     removed: removes ? missing.length : 0,
-    withKeptEdits: plan.entries.filter(({ kept }) => kept.length > 0).length,
     problemRows,
     told: told.size,
     dateOrder: plan.dateOrder ?? null,

@@ -1,3 +1,5 @@
+import type { ImportKind } from '@brassard/domain/imports/schemas';
+
 export type ImportsParams = {
-  StaffImport: { kind: 'registrants' | 'sessions' | 'exhibitors' | 'sponsors' };
+  StaffImport: { kind: ImportKind };
 };

@@ -1,4 +1,10 @@
-import type { ScreenTable } from '~/navigation/screenTable';
+import { loadedLater, type ScreenTable } from '~/navigation/screenTable';
 import type { ImportsParams } from './params';
 
-export const importsScreens: Partial<ScreenTable<ImportsParams>> = {};
+export const importsScreens: ScreenTable<ImportsParams> = {
+  StaffImport: {
+    path: 'staff/import/:kind',
+    screen: loadedLater(async () => (await import('./ImportScreen')).ImportScreen),
+    hidesTabs: true,
+  },
+};

@@ -1,5 +1,5 @@
-import { MAX_IMPORT_COLUMNS, type ImportKind } from '../schemas';
-import { columnMatcher, missingColumns, type Mapping } from './matchColumns';
+import { MAX_IMPORT_COLUMNS, type ImportKind, type Mapping } from '../schemas';
+import { columnMatcher, missingColumns } from './matchColumns';
 import { cleanCell, hasContent, HEADER_SEARCH_ROWS, highest } from './sheet';
 
 interface Header {

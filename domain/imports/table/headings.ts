@@ -89,11 +89,3 @@ export const HEADINGS: Record<ImportKind, Headings> = {
     },
   },
 };
-
-/** Each required column, followed by those that can stand in for it. */
-export const REQUIRED_COLUMNS: Record<ImportKind, [Column, ...Column[]][]> = {
-  registrants: [['email'], ['name', 'last_name']],
-  sessions: [['title'], ['start', 'date'], ['end', 'end_date', 'duration', 'time']],
-  exhibitors: [['name']],
-  sponsors: [['name'], ['sponsor_tier']],
-};

@@ -1,10 +1,7 @@
 import { remembered } from '../../remembered';
-import { columnsOf, type Column, type ImportKind } from '../schemas';
+import { columnsOf, REQUIRED_COLUMNS, type Column, type ImportKind, type Mapping } from '../schemas';
 import { wordsOf } from '../text';
-import { HEADINGS, REQUIRED_COLUMNS } from './headings';
-
-/** What each of a file's columns holds, from the left. */
-export type Mapping = (Column | null)[];
+import { HEADINGS } from './headings';
 
 const FILLER = new Set(wordsOf('the of in and de du d la l et required optional'));
 const NUMBER_SIGN = /#|\b(n[°º]|(no|nr|num)\b)/gi;
