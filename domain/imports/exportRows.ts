@@ -1,7 +1,7 @@
 import type { CongressSummary } from '../congress/schemas';
 import { toMillis } from '../time/clock';
 import { venueTime } from '../time/venueTime';
-import { boothsIn } from './kinds/firmRows';
+import { boothsIn } from './kinds/booths';
 import type { StoredRecord } from './matchRecords';
 import { STANDARD_COLUMNS, type ImportKind, type Values } from './schemas';
 import { instantIn } from './times/zones';

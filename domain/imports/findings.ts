@@ -36,7 +36,8 @@ type Problem =
   | 'duration'
   | 'durationUnit';
 
-type Note = `ticketType.${Category}` | 'awaitedFirm' | 'firstRowStands' | 'atNight' | 'totalsRow';
+type Note =
+  `ticketType.${Category}` | 'awaitedFirm' | 'firstRowStands' | 'atNight' | 'totalsRow' | 'otherSheet';
 
 export type MessageKey = `rules.${BrokenRule}` | `imports.problems.${Problem}` | `imports.notes.${Note}`;
 type Facts = Record<string, string | number | undefined>;

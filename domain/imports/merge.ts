@@ -1,8 +1,7 @@
 import type { StoredRecord } from './matchRecords';
 import type { Field, FieldDifference, Values } from './schemas';
-import type { Row } from './table/row';
-import { cleanCell } from './table/sheet';
-import { oneLine } from './text';
+import { textOf, type Row } from './table/row';
+import { joinList, oneLine, splitList } from './text';
 
 /** A good row, and what its record holds once the file is applied. */
 export interface Entry {
@@ -28,7 +27,9 @@ const fieldsOf = (values: Values) => Object.keys(values) as Field[];
 /** Text typed in the app is not tidied as cells are, and must still come back from an export as the same. */
 function isSame(field: Field, inApp: string, inFile: string): boolean {
   if (inApp === inFile) return true;
-  const asCell = cleanCell(inApp);
+  const asCell = textOf(inApp);
+  if (field === 'speakers' || field === 'categories')
+    return joinList([...new Set(splitList(asCell))]) === inFile;
   return (field === 'description' ? asCell : oneLine(asCell)) === inFile;
 }
 
@@ -59,7 +60,7 @@ export function merge(row: Row, stored: StoredRecord | undefined, { newId, pair,
   }
 
   // What an import removed comes back with its row. What staff cancelled or withdrew does not.
-  if (values.removed && stored?.lastImport?.removed) values.removed = '';
+  if (values.removed && values.removed === stored?.lastImport?.removed) values.removed = '';
   else if (values.removed) kept.push({ field: 'removed', inApp: values.removed, inFile: '' });
   return { id: stored?.id ?? newId(), row, stored, values, kept };
 }

@@ -16,7 +16,11 @@ export function vocabulary<Meaning extends string>(words: Record<Meaning, string
 }
 
 export const joinList = (items: string[]): string => items.join('; ');
-export const splitList = (list = ''): string[] => (list ? list.split('; ') : []);
+export const splitList = (list = ''): string[] =>
+  list
+    .split(/[;；\n]/)
+    .map((item) => oneLine(item).trim())
+    .filter(Boolean);
 
 /** What is left of "00417" once a CSV file has been opened in a spreadsheet and saved again. */
 export const withoutZeros = (code = ''): string => code.replace(/^0+(?=\d+$)/, '');

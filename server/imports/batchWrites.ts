@@ -42,11 +42,17 @@ export async function saveAll(
   );
 }
 
-/** Also notes that an import did it, so that a record comes back when its row does. */
-export async function markRemoved(db: Db, table: string, { missing }: Plan, change: object): Promise<void> {
+/** Also remembers their `removed` value as this import's doing, so that a record comes back when its row does. */
+export async function markRemoved(
+  db: Db,
+  table: string,
+  { missing }: Plan,
+  change: object,
+  removed: string,
+): Promise<void> {
   await db(table)
     .whereRaw('id = any(?)', [missing.map(({ id }) => id)])
-    .update({ ...change, lastImport: db.raw(`"lastImport" || '{"removed": "yes"}'`) });
+    .update({ ...change, lastImport: db.raw('"lastImport" || ?', [{ removed }]) });
 }
 
 export const PROVENANCE_COLUMNS = ['id', 'importKey', 'lastImport', 'madeByImport'];

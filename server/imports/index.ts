@@ -12,7 +12,7 @@ import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import * as z from 'zod';
 import { sendAttachment } from '../attachment';
 import { readCongressSummary } from '../congress/queries';
-import { languageOf, translator } from '../locales';
+import { languageOf } from '../locales';
 import { applyImport, IMPORTERS, inSnapshot, previewImport, readUpload } from './pipeline';
 import { problemRowsCsv } from './problemRows';
 import { reportOn } from './report';
@@ -28,7 +28,7 @@ interface UploadRequest {
 
 function uploadIn(request: UploadRequest) {
   const bytes = Buffer.isBuffer(request.body) ? request.body : Buffer.alloc(0);
-  return readUpload(request.params.kind, bytes, request.query, translator(languageOf(request)));
+  return readUpload(request.params.kind, bytes, request.query, languageOf(request));
 }
 
 const sendCsv = (reply: FastifyReply, name: string, csv: string) =>
@@ -53,7 +53,7 @@ export const imports: FastifyPluginAsyncZod = async (server) => {
     async (request) => {
       const upload = await uploadIn(request);
       return upload.options.preview
-        ? reportOn(await previewImport(db, upload), upload.table, upload.options, upload.t)
+        ? reportOn(await previewImport(db, upload), upload.table, upload.options, upload.language)
         : applyImport(db, upload, request.caller, clock.now());
     },
   );

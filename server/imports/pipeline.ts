@@ -1,3 +1,4 @@
+import type { Language } from '@brassard/domain/fields';
 import { UnreadableFile } from '@brassard/domain/imports/findings';
 import {
   MAX_IMPORT_COLUMNS,
@@ -8,7 +9,6 @@ import {
   type ImportReport,
 } from '@brassard/domain/imports/schemas';
 import { readTable, type Table } from '@brassard/domain/imports/table/readTable';
-import type { TFunction } from 'i18next';
 import type { Caller } from '../auth/tokens';
 import type { Db } from '../database/connect';
 import { Refusal } from '../refusal';
@@ -32,7 +32,7 @@ export interface Upload {
   kind: ImportKind;
   table: Table;
   options: ImportOptions;
-  t: TFunction;
+  language: Language;
 }
 
 const LIMITS: Partial<Record<UnreadableFile['code'], number>> = {
@@ -45,13 +45,13 @@ export async function readUpload(
   kind: ImportKind,
   bytes: Buffer,
   options: ImportOptions,
-  t: TFunction,
+  language: Language,
 ): Promise<Upload> {
   try {
     const table = readTable(kind, await readSheets(bytes, kind), options);
     const { layout } = table;
     const { missingColumns: missing, headerRow: row } = layout;
-    if (missing.length === 0) return { kind, table, options, t };
+    if (missing.length === 0) return { kind, table, options, language };
     throw new Refusal(422, 'imports.errors.missing_columns', { missing, row, layout });
   } catch (error) {
     if (!(error instanceof UnreadableFile)) throw error;
@@ -69,7 +69,7 @@ export const previewImport = (db: Db, { kind, table, options }: Upload): Promise
 /** Plans and writes in one transaction, so an import happens whole or not at all. */
 export const applyImport = (
   db: Db,
-  { kind, table, options, t }: Upload,
+  { kind, table, options, language }: Upload,
   staff: Caller,
   now: number,
 ): Promise<ImportReport> =>
@@ -79,7 +79,7 @@ export const applyImport = (
     for (const name of ['imports', ...importer.tables]) await takeTurn(trx, name);
 
     const plan = await importer.plan(trx, table, options);
-    const report = reportOn(plan, table, options, t);
+    const report = reportOn(plan, table, options, language);
     await plan.save(now);
     if (report.removed > 0) await plan.removeMissing(now);
 

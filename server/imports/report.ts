@@ -1,3 +1,4 @@
+import type { Language } from '@brassard/domain/fields';
 import type { Finding } from '@brassard/domain/imports/findings';
 import { changesOf } from '@brassard/domain/imports/merge';
 import type {
@@ -9,7 +10,8 @@ import type {
 } from '@brassard/domain/imports/schemas';
 import type { Table } from '@brassard/domain/imports/table/readTable';
 import { remembered } from '@brassard/domain/remembered';
-import type { TFunction } from 'i18next';
+import { formatDayRange } from '@brassard/domain/time/formatDay';
+import { translator } from '../locales';
 import type { ImportPlan } from './importer';
 
 const LISTED_FINDINGS = 5000;
@@ -19,11 +21,13 @@ const SHOWN_LENGTH = 200;
 const shortened = (text: string) => (text.length > SHOWN_LENGTH ? `${text.slice(0, SHOWN_LENGTH)}…` : text);
 
 /** In the order of the rows, and in the reader's language. */
-export function worded(findings: Finding[], t: TFunction, limit = LISTED_FINDINGS): ReportedFinding[] {
+export function worded(findings: Finding[], language: Language, limit = LISTED_FINDINGS): ReportedFinding[] {
+  const t = translator(language);
   // A fault in a column tends to come on every row, so each distinct message is worded once.
   const word = remembered((remark: string): string => {
     const { key, facts, value }: Finding = JSON.parse(remark);
-    const message: string = t(key, { replace: { ...facts, value } });
+    const days = facts?.firstDay && formatDayRange(String(facts.firstDay), String(facts.lastDay), language);
+    const message: string = t(key, { replace: { ...facts, value, days } });
     return key.startsWith('rules.') ? t('imports.brokenRule', { value, rule: message }) : message;
   });
   return findings
@@ -35,7 +39,12 @@ export function worded(findings: Finding[], t: TFunction, limit = LISTED_FINDING
     });
 }
 
-export function reportOn(plan: ImportPlan, table: Table, options: ImportOptions, t: TFunction): ImportReport {
+export function reportOn(
+  plan: ImportPlan,
+  table: Table,
+  options: ImportOptions,
+  language: Language,
+): ImportReport {
   const problemRows = table.rows.filter(({ isBad }) => isBad).length;
   const canRemove = problemRows === 0 && plan.entries.length > 0;
   const removes = canRemove && options.removeMissing;
@@ -72,8 +81,8 @@ export function reportOn(plan: ImportPlan, table: Table, options: ImportOptions,
     problemRows,
     told: told.size,
     dateOrder: plan.dateOrder ?? null,
-    errors: worded(table.problems, t),
-    notes: worded(table.notes, t),
+    errors: worded(table.problems, language),
+    notes: worded(table.notes, language),
     records: (options.preview ? Object.values(byOutcome) : []).flatMap((records) =>
       records.filter(({ outcome }, index) => index < LISTED_RECORDS[outcome]),
     ),

@@ -3,7 +3,7 @@ import { requiredText } from '../../fields';
 import { brokenRule } from '../../issues';
 import { isRemark, problem, type Remark } from '../findings';
 import type { CellReader } from '../table/readCells';
-import { joinList, oneLine } from '../text';
+import { joinList, oneLine, splitList } from '../text';
 
 /** Holds a value to the schema that the app's forms use for it. */
 export function checked<Value>(schema: z.ZodType<Value>, value: unknown): Value | Remark {
@@ -29,13 +29,7 @@ export const line =
 export const list =
   (schema: z.ZodType<string[]>): CellReader =>
   (text) => {
-    const items = checked(
-      schema,
-      text
-        .split(/[;；\n]/)
-        .map((item) => oneLine(item).trim())
-        .filter(Boolean),
-    );
+    const items = checked(schema, splitList(text));
     return isRemark(items) ? items : joinList(items);
   };
 

@@ -4,11 +4,11 @@ import { readTier } from '../cells/choices';
 import { readCountry } from '../cells/country';
 import { line, list, paragraphs, readId, readName } from '../cells/text';
 import { isRemark, note, problem } from '../findings';
-import type { Values } from '../schemas';
 import { readCells, type CellReaders } from '../table/readCells';
 import type { Table } from '../table/readTable';
 import type { Row } from '../table/row';
 import { nameKey, splitList } from '../text';
+import { boothValues, type NamedBooth } from './booths';
 import type { FirmKind } from './firmNames';
 
 const { shape } = exhibitorSchema;
@@ -24,31 +24,6 @@ const READERS: CellReaders = {
   website: line(shape.website),
   sponsor_tier: readTier,
 };
-
-export interface NamedBooth {
-  booth: string;
-  hall: string;
-}
-
-/** A firm's `booth` and `hall` values have one line for each of its booths. */
-export const boothValues = (booths: NamedBooth[]): NamedBooth => ({
-  booth: booths
-    .map(({ booth }) => booth)
-    .join('\n')
-    .trimEnd(),
-  hall: booths
-    .map(({ hall }) => hall)
-    .join('\n')
-    .trimEnd(),
-});
-
-export function boothsIn({ booth = '', hall = '' }: Values): NamedBooth[] {
-  const codes = booth.split('\n');
-  const halls = hall.split('\n');
-  return (codes.length > halls.length ? codes : halls)
-    .map((_, index) => ({ booth: codes[index] ?? '', hall: halls[index] ?? '' }))
-    .filter((place) => place.booth || place.hall);
-}
 
 /** The rows of each firm. Two firms can share a name only if the file gives them different ids. */
 function groupByFirm(rows: Row[]): Row[][] {

@@ -5,8 +5,9 @@ import { namedThings, type Named } from '../namedThings';
 import type { Values } from '../schemas';
 import type { Table } from '../table/readTable';
 import { joinList, nameKey, splitList } from '../text';
+import { boothsIn, boothValues, completeBooths } from './booths';
 import type { FirmKind, FirmName } from './firmNames';
-import { boothsIn, boothValues, readFirmRows } from './firmRows';
+import { readFirmRows } from './firmRows';
 
 export type ImportedFirm = FirmName &
   Pick<Exhibitor, 'description' | 'website' | 'country' | 'categories' | 'booths'> & { sponsorTier: string };
@@ -62,9 +63,14 @@ export function planFirms(kind: FirmKind, table: Table, directory: Directory, ne
   const plan = planMerge(rows, records, matches, {
     newId,
     pair: ['booth', 'hall'],
-    spell: { hall: halls.spell },
+    spell: { hall: (names) => names.split('\n').map(halls.spell).join('\n') },
   });
-  for (const { stored, values } of plan.entries) {
+  for (const { row, stored, values } of plan.entries) {
+    if (stored && row.has('booth') !== row.has('hall')) {
+      const given = row.has('booth') ? 'booth' : 'hall';
+      if (values[given] !== stored.values[given])
+        Object.assign(values, completeBooths(given, values, stored.values));
+    }
     if (!stored || stored.lastImport) continue;
     // Files come in any order, so on first meeting a firm, one neither respells it nor ends its sponsorship.
     if (kind === 'sponsors') values.name = stored.values.name;

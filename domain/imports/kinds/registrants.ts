@@ -1,18 +1,11 @@
-import { CATEGORIES, emailSchema, organisationSchema, personNameSchema } from '../../account/schemas';
-import { registrationSchema } from '../../staff/registrants';
-import { readCategory } from '../cells/choices';
-import { readCountry } from '../cells/country';
-import { checked, code, line, readName } from '../cells/text';
-import { isRemark, note, problem } from '../findings';
-import { matchRecords, thenOrNow, type Provenance, type StoredRecord } from '../matchRecords';
+import { note } from '../findings';
+import type { Provenance, StoredRecord } from '../matchRecords';
 import { cellsToRemember, needsSaving, planMerge, type Entry } from '../merge';
-import type { Values } from '../schemas';
-import { readCells, rejectRepeats, type CellReaders } from '../table/readCells';
 import type { Table } from '../table/readTable';
-import type { Row } from '../table/row';
 import { withoutZeros } from '../text';
 import { rejectTakenBadgeNumbers } from './badgeNumbers';
 import { firmFinder, type FirmName } from './firmNames';
+import { matchRegistrants, readRegistrantRows } from './registrantRows';
 
 export interface ImportedRegistrant extends Provenance {
   id: string;
@@ -34,20 +27,6 @@ export interface RegistrationList {
   firms: FirmName[];
 }
 
-const readPersonName = line(personNameSchema);
-const READERS: CellReaders = {
-  // Mail programs copy an address as "Name <address>", and spreadsheets as a link.
-  email: (text) => checked(emailSchema, text.replace(/^mailto:|^[^<@]*<([^<>]*)>$/i, '$1')),
-  name: readPersonName,
-  first_name: readPersonName,
-  last_name: readPersonName,
-  category: readCategory,
-  badge_number: code(registrationSchema.shape.badgeNumber),
-  organisation: line(organisationSchema),
-  country: readCountry,
-  exhibitor: readName,
-};
-
 export function registrantRecords({ registrants, firms }: RegistrationList): StoredRecord[] {
   const firmNames = new Map<string | null, string>(firms.map(({ id, name }) => [id, name]));
   return registrants.map((person) => ({
@@ -63,60 +42,9 @@ export function registrantRecords({ registrants, firms }: RegistrationList): Sto
       organisation: person.organisation,
       country: person.country,
       exhibitor: firmNames.get(person.exhibitorId) ?? person.awaitedExhibitor ?? '',
-      removed: person.withdrawnAt ? 'yes' : '',
+      removed: person.withdrawnAt ?? '',
     },
   }));
-}
-
-function joinNames(row: Row): void {
-  const { first_name: first = '', last_name: last, name = '', ...others } = row.values;
-  // Beside "Prénom", "Nom" is the family name.
-  const isFamilyName = last === undefined && !` ${name} `.includes(` ${first} `);
-  const whole = name && !isFamilyName ? name : `${first} ${last ?? name}`.trim();
-  const result = whole ? checked(personNameSchema, whole) : problem('empty');
-  if (!isRemark(result)) row.values = { ...others, name: result };
-  else if (!row.isBad) row.reject(row.has('name') ? 'name' : 'last_name', result);
-}
-
-function readRegistrantRows(table: Table): void {
-  const hasNameParts = 'first_name' in table.indexOf || 'last_name' in table.indexOf;
-  readCells(table, READERS, hasNameParts ? ['email'] : ['email', 'name']);
-  rejectRepeats(table.rows, 'email');
-  rejectRepeats(table.rows, 'badge_number');
-
-  const ticketTypes = new Set<string>();
-  for (const row of table.rows) {
-    if (hasNameParts) joinNames(row);
-    const category = CATEGORIES.find((known) => known === row.values.category);
-    const ticketType = row.text('category').toLowerCase();
-    if (category && category !== ticketType && !ticketTypes.has(ticketType)) {
-      row.note('category', note(`ticketType.${category}`));
-      ticketTypes.add(ticketType);
-    }
-  }
-}
-
-function matchRegistrants(rows: Row[], records: StoredRecord[]): Map<Row, StoredRecord> {
-  const ofRow = ({ email }: Values) => email;
-  const matches = matchRecords(rows, records, [
-    // The name decides between someone who has an address now and someone who had it before.
-    ...thenOrNow(({ email, name }) => email && `${email} ${name}`).reverse(),
-    ...thenOrNow(ofRow).reverse(),
-    { ofRow, ofRecord: ({ importKey }) => importKey },
-  ]);
-
-  // A file may list someone under both their old and their new address.
-  const rowByOtherEmail = new Map<string | undefined, Row>();
-  for (const [row, { values, lastImport, importKey }] of matches) {
-    for (const email of [values.email, lastImport?.email, importKey]) {
-      if (email && email !== row.values.email) rowByOtherEmail.set(email, row);
-    }
-  }
-  for (const row of rows) {
-    const other = !matches.has(row) && rowByOtherEmail.get(row.values.email);
-    if (other) row.reject('email', problem('samePerson', { row: other.number }));
-  }
-  return matches;
 }
 
 /** A file never changes an email, nor takes away a badge number or its leading zeros. */
@@ -143,6 +71,9 @@ export function planRegistrants(table: Table, list: RegistrationList, newId: () 
   rejectTakenBadgeNumbers(plan.entries, records);
 
   const entries = plan.entries.filter(({ row }) => !row.isBad);
+  for (const { row } of entries) {
+    if (row.values.exhibitor && !findFirm(row.values.exhibitor)) row.note('exhibitor', note('awaitedFirm'));
+  }
   const byId = new Map(list.registrants.map((person) => [person.id, person]));
   const registrants = entries.filter(needsSaving).map((entry): ImportedRegistrant => {
     const { id, row, stored, values } = entry;
@@ -160,7 +91,6 @@ export function planRegistrants(table: Table, list: RegistrationList, newId: () 
       ? before.exhibitorId
       : (exhibitor && findFirm(row.values.exhibitor ?? exhibitor)?.id) || null;
     const awaitedExhibitor = (!exhibitorId && exhibitor) || null;
-    if (awaitedExhibitor && row.values.exhibitor) row.note('exhibitor', note('awaitedFirm'));
     return {
       id,
       email,

@@ -33,7 +33,10 @@ function chooseSheet(kind: ImportKind, sheets: Sheet[], chosenName?: string) {
     filled.find(({ name }) => nameKey(name ?? '') === kind) ??
     highest(filled, ({ header }) => header.recognised);
   if (!sheet) throw new UnreadableFile('empty_file');
-  return { ...sheet, sheetNames: filled.flatMap(({ name }) => name ?? []) };
+  const otherLists = filled.filter(
+    (other) => other !== sheet && missingColumns(kind, other.header.mapping).length === 0,
+  );
+  return { ...sheet, otherLists, sheetNames: filled.flatMap(({ name }) => name ?? []) };
 }
 
 /** A, B … Z, AA, as a spreadsheet names its columns. */
@@ -72,7 +75,7 @@ function rejectShiftedRows({ headings, problems }: Grid, rows: Row[]): void {
 
 /** Finds the table in a file: its sheet, its header, what each column holds, and the rows that hold data. */
 export function readTable(kind: ImportKind, sheets: Sheet[], choices: Choices): Table {
-  const { header, name, sheetNames, rows: lines } = chooseSheet(kind, sheets, choices.sheet);
+  const { header, name, sheetNames, otherLists, rows: lines } = chooseSheet(kind, sheets, choices.sheet);
   const headerCells = lines[header.index] ?? [];
   if (headerCells.slice(MAX_IMPORT_COLUMNS).some(hasContent)) throw new UnreadableFile('too_many_columns');
 
@@ -82,7 +85,13 @@ export function readTable(kind: ImportKind, sheets: Sheet[], choices: Choices): 
   const mapping = (choices.columns ?? header.mapping).slice(0, headings.length);
   const mapped = columnsOf(kind).filter((column) => mapping.includes(column));
   const indexOf = Object.fromEntries(mapped.map((column) => [column, mapping.indexOf(column)]));
-  const grid: Grid = { headings, indexOf, problems: [], notes: [] };
+  const notes = otherLists.map((other) => ({
+    ...note('otherSheet'),
+    row: other.header.index + 1,
+    column: '',
+    value: other.name ?? '',
+  }));
+  const grid: Grid = { headings, indexOf, problems: [], notes };
 
   const rows: Row[] = [];
   lines.forEach((cells, index) => {

@@ -25,7 +25,7 @@ export function cleanCell(cell: string): string {
           .normalize()
       : cell
   ).trim();
-  if (text.startsWith("'") && FORMULA_START.test(text.slice(1))) return text.slice(1);
+  if (text.startsWith("'") && FORMULA_START.test(text.slice(1))) return text.slice(1).trim();
   return text.startsWith('=') ? text.replace(TEXT_FORMULA, '$1') : text;
 }
 

@@ -12,8 +12,8 @@ export function congressCalendar(days: string[]) {
   const years = [...new Set(days.map((day) => Number(day.slice(0, 4))))];
   const fits = (day = '') => days.includes(day);
   const outside = problem('outsideCongress', {
-    firstDay: Date.parse(days[0] ?? ''),
-    lastDay: Date.parse(days.at(-1) ?? ''),
+    firstDay: days[0],
+    lastDay: days.at(-1),
   });
 
   function calendarDay(year: number | undefined, month: number, day: number): string | undefined {

@@ -58,11 +58,12 @@ export function readTimes(
       return minutes && startsAt + minutes * MINUTE;
     }
     if (end.date || end.clock === undefined) return instantOf(row, end);
-    const isPastMidnight = end.clock + DAY - (start.clock ?? 0) < LONGEST_NIGHT;
+    const isPastMidnight = end.clock + DAY - (start.clock ?? 0) < (end.clock === 0 ? DAY : LONGEST_NIGHT);
+    const startsInVenueTime = venue.minuteOfDay(startsAt) * MINUTE === start.clock;
     return instantOf(row, {
       ...end,
       date: start.date,
-      zone: end.zone || start.zone,
+      zone: end.zone || (startsInVenueTime ? '' : start.zone),
       clock: end.clock + (isPastMidnight ? DAY : 0),
     });
   }

@@ -48,30 +48,28 @@ function clockOf({ hour, minute = '0', second = '0', half }: Record<string, stri
 }
 
 /** "12.05" is a date in a column of dates, and a time anywhere else. */
+const DOTTED_DATE = { date: /^\D*\d+\.\d+(\.\d+)?$/, time: /^\D*\d+\.\d+\.\d+$/ };
+
 export function parseTime(cell: string, expected: 'date' | 'time'): WrittenTime | undefined {
   if (cell.length > LONGEST_TIME) return undefined;
   const text = inUsualForm(oneLine(fold(cell)));
   const found = CLOCK.exec(text);
-  const parts = found?.groups?.past || found?.groups?.half ? found.groups : undefined;
-
-  if (
-    !found ||
-    !parts ||
-    /^\d+\.\d+\.\d+$/.test(text) ||
-    (expected === 'date' && /^\D*\d+\.\d+$/.test(text))
-  ) {
+  const parts = found?.groups;
+  const isDottedDate = DOTTED_DATE[expected].test(text) && !text.endsWith('.00');
+  if (!found || !(parts?.past || parts?.half) || isDottedDate) {
     const date = parseDate(text);
-    if (date && !(parts && text.endsWith('.00'))) return { date };
-    if (!found || !parts) return undefined;
+    return date && { date };
   }
 
   const clock = clockOf(parts);
   const before = text.slice(0, found.index);
-  const date = before ? parseDate(before) : undefined;
-  return clock === undefined || (before && !date) ? undefined : { date, clock, zone: parts.zone };
+  const date = parseDate(before);
+  // Without a date, "09:00-10:00" is far likelier a range than a time with an offset.
+  const isUnderstood = before ? date : !parts.zone?.trim().startsWith('-');
+  return isUnderstood && clock !== undefined ? { date, clock, zone: parts.zone } : undefined;
 }
 
-const RANGE = /^(?:from |de )?([^-–—]+?)(?: ?[-–—] ?| to | à )([^-–—]+)$/i;
+const RANGE = /^(?!.*\dT\d)(?:from |de )?(.+?)(?: ?[-–—] ?| to | à )([^-–—]+)$/i;
 
 /** "09:00–10:30", or "2–3.30 pm", whose start shares the end's half of the day. */
 export function parseTimeRange(cell: string): [WrittenTime, WrittenTime] | undefined {

@@ -8,7 +8,7 @@ const OFFSET = /^(?:z|utc|gmt)? ?(?:([+-])(0?\d|1[0-4])(?::?([0-5]\d))?)?$/i;
 /** Each of these knows the abbreviations of its own part of the world. */
 const ENGLISH_LOCALES = ['en-US', 'en-GB', 'en-AU', 'en-IN', 'en-SG', 'en-ZA'];
 
-const formatOffset = (minutes = 0) => (minutes < 0 ? '-' : '+') + formatMinuteOfDay(Math.abs(minutes));
+const formatOffset = (minutes = 0) => (minutes < 0 ? 'UTC-' : 'UTC+') + formatMinuteOfDay(Math.abs(minutes));
 
 /** `wall` is what the clocks show, counted as if it were UTC. */
 export function instantIn(zone: VenueTime, wall: number): number | Remark {

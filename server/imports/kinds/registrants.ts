@@ -70,7 +70,7 @@ export const registrantImporter: Importer = {
       },
 
       // Withdrawn, not deleted: the organiser keeps the CME record.
-      removeMissing: (now) => markRemoved(db, 'registrants', plan, { withdrawnAt: toIso(now) }),
+      removeMissing: (now) => markRemoved(db, 'registrants', plan, { withdrawnAt: toIso(now) }, toIso(now)),
     };
   },
 };

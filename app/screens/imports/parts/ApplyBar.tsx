@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { ConfirmSheet } from '~/components/ConfirmSheet';
 import { ActionButton } from '~/components/form/ActionButton';
 import { Column } from '~/components/Stack';
-import { useIsWide } from '~/hooks/useIsWide';
+import { useIsWide } from '~/components/staff/useIsWide';
 import { ErrorCallout } from '~/screens/errors';
 import { haptics } from '~/services/haptics';
 import { useApplyImport, type Upload } from '~/store/api/imports';

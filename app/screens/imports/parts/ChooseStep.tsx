@@ -8,7 +8,7 @@ import { ExpectedColumns } from '~/components/imports/ExpectedColumns';
 import { ListGroup, ListRow } from '~/components/ListRow';
 import { Screen } from '~/components/Screen';
 import { Txt } from '~/components/Txt';
-import { useIsWide } from '~/hooks/useIsWide';
+import { useIsWide } from '~/components/staff/useIsWide';
 import { toastError } from '~/screens/errors';
 import { watchFileDrops } from '~/services/fileDrop';
 import { useCongress } from '~/store/api/congress';

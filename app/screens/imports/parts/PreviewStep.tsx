@@ -10,7 +10,7 @@ import { ReportList } from '~/components/imports/ReportList';
 import { Screen } from '~/components/Screen';
 import { Skeleton } from '~/components/Skeleton';
 import { Column } from '~/components/Stack';
-import { useIsWide } from '~/hooks/useIsWide';
+import { useIsWide } from '~/components/staff/useIsWide';
 import { ErrorCallout } from '~/screens/errors';
 import type { PickedFile } from '~/services/files';
 import { useCongress } from '~/store/api/congress';
