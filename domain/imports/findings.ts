@@ -37,7 +37,13 @@ type Problem =
   | 'durationUnit';
 
 type Note =
-  `ticketType.${Category}` | 'awaitedFirm' | 'firstRowStands' | 'atNight' | 'totalsRow' | 'otherSheet';
+  | `ticketType.${Category}`
+  | 'awaitedFirm'
+  | 'firstRowStands'
+  | 'atNight'
+  | 'totalsRow'
+  | 'otherSheet'
+  | 'inactive';
 
 export type MessageKey = `rules.${BrokenRule}` | `imports.problems.${Problem}` | `imports.notes.${Note}`;
 type Facts = Record<string, string | number | undefined>;

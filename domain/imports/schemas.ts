@@ -42,15 +42,15 @@ export const STANDARD_COLUMNS = {
   sponsors: ['name', 'sponsor_tier', 'description', 'website'],
 } as const;
 
-/** Columns that hold a part of a standard one. */
-const PART_COLUMNS = {
-  registrants: ['first_name', 'last_name'],
-  sessions: ['date', 'end_date', 'time', 'duration', 'time_zone'],
+/** Columns that hold a part of a standard one, or say whether their row counts. */
+const OTHER_COLUMNS = {
+  registrants: ['first_name', 'last_name', 'status'],
+  sessions: ['date', 'end_date', 'time', 'duration', 'time_zone', 'status'],
   exhibitors: [],
   sponsors: [],
 } as const;
 
-export const columnsOf = (kind: ImportKind) => [...STANDARD_COLUMNS[kind], ...PART_COLUMNS[kind]];
+export const columnsOf = (kind: ImportKind) => [...STANDARD_COLUMNS[kind], ...OTHER_COLUMNS[kind]];
 
 const columnSchema = z.enum(IMPORT_KINDS.flatMap(columnsOf));
 export type Column = z.infer<typeof columnSchema>;

@@ -15,7 +15,7 @@ async function previewRevision(page: Page, { withProblems }: { withProblems: boo
   const [, ...rows] = Papa.parse<Record<string, string>>(current, { header: true }).data;
   const revised = rows.flatMap((row) => {
     if (row.title?.startsWith('Whole blood')) return [{ ...row, stage: 'Room 1.04', hall: '' }];
-    if (row !== rows[40]) return [row];
+    if (row !== rows[90]) return [row];
     const added = { ...row, id: '', title: 'Damage control surgery in the Arctic' };
     const wrong = [
       { ...added, title: 'Night evacuation drill', end: '07:00' },

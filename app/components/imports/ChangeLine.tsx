@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Icon } from '../Icon';
-import { Column, Row } from '../Stack';
+import { Row } from '../Stack';
+import { Tag } from '../Tag';
 import { Txt } from '../Txt';
 
 const EXCERPT_LENGTH = 120;
@@ -27,27 +28,29 @@ export function ChangeLine({ label, before, after }: ChangeLineProps) {
   const from = excerpt(before, after) || t('imports.empty');
   const to = excerpt(after, before) || t('imports.empty');
   return (
-    <Column accessible role="group" aria-label={t('imports.change', { field: label, from, to })}>
-      <Txt size="caption" weight="semibold" colour="navy">
-        {label}
+    <Row
+      wrap
+      accessible
+      role="group"
+      aria-label={t('imports.change', { field: label, from, to })}
+      style={styles.values}
+    >
+      <Tag label={label} tone="navy" />
+      <Txt size="small" colour="muted" style={[styles.shrink, styles.struck]}>
+        {from}
       </Txt>
-      <Row wrap style={styles.values}>
-        <Txt size="small" colour="muted" style={[styles.shrink, styles.struck]}>
-          {from}
+      <Row style={styles.shrink}>
+        <Icon name="arrow-right" size={16} />
+        <Txt size="small" weight="semibold" style={styles.shrink}>
+          {to}
         </Txt>
-        <Row gap="xs" style={styles.shrink}>
-          <Icon name="arrow-right" size={16} />
-          <Txt size="small" weight="semibold" style={styles.shrink}>
-            {to}
-          </Txt>
-        </Row>
       </Row>
-    </Column>
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  values: { rowGap: 0 },
+  values: { rowGap: 2 },
   shrink: { flexShrink: 1, maxWidth: '100%' },
   struck: { textDecorationLine: 'line-through' },
 });

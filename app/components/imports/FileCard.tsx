@@ -1,8 +1,9 @@
+import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../IconButton';
 import { ListGroup, ListRow } from '../ListRow';
 
-interface FileCardProps {
+interface FileCardProps extends PropsWithChildren {
   name: string;
   /** Unknown until the file has been read. */
   rows?: number;
@@ -10,7 +11,7 @@ interface FileCardProps {
   onPick(): unknown;
 }
 
-export function FileCard({ name, rows, timeZone, onPick }: FileCardProps) {
+export function FileCard({ name, rows, timeZone, onPick, children }: FileCardProps) {
   const { t } = useTranslation();
   const facts = [
     t('imports.file.rows', { count: rows ?? 0 }),
@@ -25,13 +26,14 @@ export function FileCard({ name, rows, timeZone, onPick }: FileCardProps) {
         detail={rows === undefined ? undefined : facts.filter(Boolean).join(' · ')}
         trailing={
           <IconButton
-            icon="file-replace-outline"
+            icon="swap-horizontal"
             colour="plum"
             label={t('imports.file.another')}
             onPress={onPick}
           />
         }
       />
+      {children}
     </ListGroup>
   );
 }

@@ -17,13 +17,10 @@ interface ReadingChoicesProps {
 }
 
 /** What a file leaves open. Most files leave nothing. */
-export function ReadingChoices({
-  layout: { sheet, sheets },
-  dateOrder,
-  onSheet,
-  onDateOrder,
-}: ReadingChoicesProps) {
+export function ReadingChoices({ layout, dateOrder, onSheet, onDateOrder }: ReadingChoicesProps) {
   const { t } = useTranslation();
+  const { sheet, sheets } = layout;
+  const missing = layout.missingColumns.map((column) => t(`imports.fields.${column}`));
   const aboutSheets = t('imports.reading.sheets', { sheets: sheets.length });
   const aboutDates = t(dateOrder === 'ambiguous' ? 'imports.reading.ambiguous' : 'imports.reading.dates');
   return (
@@ -42,6 +39,13 @@ export function ReadingChoices({
             ))}
           </Row>
         </Callout>
+      )}
+      {missing.length > 0 && (
+        <Callout
+          tone="amber"
+          title={t('imports.columns.missing', { count: missing.length, columns: missing.join(', ') })}
+          message={t('imports.columns.howToAssign')}
+        />
       )}
       {dateOrder && (
         <Callout

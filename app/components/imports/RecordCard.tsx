@@ -40,6 +40,7 @@ export const RecordCard = memo(function RecordCard({ record, time, isRemoving }:
   const span = spanOf(values.start, values.end);
   const oldSpan = spanOf(changeOf('start')?.inApp ?? values.start, changeOf('end')?.inApp ?? values.end);
   const isRetimed = span !== oldSpan;
+  const alreadySaid = [...(isRetimed ? ['start', 'end'] : []), changeOf('stage') && 'hall'];
   const facts = SUMMARY_FIELDS.filter((field) => !changeOf(field)).map((field) =>
     textOf(field, values[field]),
   );
@@ -66,7 +67,7 @@ export const RecordCard = memo(function RecordCard({ record, time, isRemoving }:
       </Row>
       {isRetimed && <ChangeLine label={t('imports.values.when')} before={oldSpan} after={span} />}
       {changes
-        .filter(({ field }) => !isRetimed || (field !== 'start' && field !== 'end'))
+        .filter(({ field }) => !alreadySaid.includes(field))
         .map(({ field, inApp, inFile }) => (
           <ChangeLine
             key={field}

@@ -34,12 +34,13 @@ export const readCmeHours: CellReader = (cell) => {
     : asText(result);
 };
 
-export const readCapacity: CellReader = (cell) => {
+export const readCapacity: CellReader = (cell, heading) => {
   const text = plain(cell);
   if (/^(unlimited|no limit|none|illimitee?)$/.test(text)) return '';
   const seats = decimal(IN_THOUSANDS.test(text) ? text.replace(/\D/g, '') : text);
   if (!Number.isInteger(seats)) return problem('wholeNumber');
-  if (seats === 0) return problem('noSeats');
+  // Exports with a "seats" column fill it with 0 wherever there is no limit.
+  if (seats === 0) return /seats/i.test(heading) ? '' : problem('noSeats');
   return asText(checked(sessionSchema.shape.capacity, seats));
 };
 

@@ -12,10 +12,9 @@ const DESCRIPTION = 'description, abstract, summary, about, profile, synopsis, d
 const HALL = 'hall, hall name, hall number, building, pavilion, bâtiment, pavillon';
 
 const FIRM_SUBJECT = 'exhibitor exhibition sponsor sponsorship company exposant société entreprise';
+const FIRM = `company name, company, organisation, organization, organisation name, organization name, firm,
+  firm name, société, entreprise, raison sociale, name, nom`;
 const FIRM_NAMES = {
-  name: `exhibitor name, sponsor name, company name, company, exhibitor, organisation, organization,
-    organisation name, organization name, firm, firm name, exposant, société, entreprise, raison sociale,
-    name, nom, sponsor, exhibitors, sponsors, partner, partenaire`,
   description: DESCRIPTION,
   website: 'website, website url, url, web, web address, homepage, site web, site internet, site, link',
   sponsor_tier: 'sponsor tier, sponsor level, sponsorship level, tier, sponsorship, niveau de partenariat',
@@ -36,14 +35,15 @@ export const HEADINGS: Record<ImportKind, Headings> = {
       organisation: `organisation, organization, organisation name, organization name, company, company name,
         affiliation, institution, employer, org, organisme, société, entreprise`,
       country: COUNTRY,
+      status: 'status, registration status, order status, statut',
       exhibitor: 'exhibitor, exhibitor name, exhibiting company, represents, exposant',
     },
   },
   sessions: {
     subject: 'session event talk proposal submission local séance',
     names: {
-      id: 'id, code, key, unique id, reference, ref, identifiant',
-      title: 'title, titre, intitulé, name, session, event, talk, subject, nom',
+      id: 'session id, session code, id, code, key, unique id, reference, ref, identifiant',
+      title: 'title, titre, intitulé, session name, name, session, event, talk, subject, nom',
       description: DESCRIPTION,
       start: `start, start date time, start time, time start, starts, starts at, starting time, begin, begins,
         begin time, from, début, heure de début, date et heure de début`,
@@ -64,6 +64,7 @@ export const HEADINGS: Record<ImportKind, Headings> = {
       cme_hours:
         'cme hours, cme, cme credits, cme credit, cme points, cpd hours, cpd, credit hours, credits, heures fmc, fmc',
       capacity: 'capacity, max capacity, seats, max attendees, max participants, places, capacité',
+      status: 'status, state, active, statut',
       series: 'series, series name, série',
     },
   },
@@ -71,6 +72,7 @@ export const HEADINGS: Record<ImportKind, Headings> = {
     subject: FIRM_SUBJECT,
     names: {
       ...FIRM_NAMES,
+      name: `exhibitor name, exhibitor, exposant, ${FIRM}, exhibitors`,
       id: 'id, reference, ref, identifiant',
       booth: `booth, booth number, booth code, booth id, booths, booth numbers, stand, stand number, stand code,
         stands, numéro de stand`,
@@ -82,9 +84,10 @@ export const HEADINGS: Record<ImportKind, Headings> = {
   },
   sponsors: {
     subject: FIRM_SUBJECT,
-    // In a list of stands, "Level" could as well be the floor.
     names: {
       ...FIRM_NAMES,
+      name: `sponsor name, ${FIRM}, sponsor, sponsors, partner, partenaire, exhibitor`,
+      // In a list of stands, "Level" could as well be the floor.
       sponsor_tier: `${FIRM_NAMES.sponsor_tier}, level, niveau, package, category, type`,
     },
   },

@@ -31,7 +31,8 @@ export const columnMatcher = remembered((kind: ImportKind): ((headings: string[]
       const telling = words.filter((word) => !subjectWords.includes(word));
       const found =
         known.get(words.join('')) ?? known.get(telling.join('')) ?? known.get(telling.reverse().join(''));
-      if (found) return found;
+      // A column's own name, as a template has it, outranks every other wording.
+      if (found) return heading === found.column ? { ...found, rank: -1 } : found;
     }
     return undefined;
   }

@@ -37,3 +37,7 @@ export function highest<Item>(items: readonly Item[], score: (item: Item) => num
   const scores = items.map(score);
   return items[scores.indexOf(Math.max(...scores))];
 }
+
+/** A, B … Z, AA, as a spreadsheet names its columns. */
+export const columnLetters = (index: number): string =>
+  (index >= 26 ? columnLetters(Math.floor(index / 26) - 1) : '') + String.fromCharCode(65 + (index % 26));

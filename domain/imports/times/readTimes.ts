@@ -1,7 +1,7 @@
 import type { CongressSummary } from '../../congress/schemas';
 import { remembered } from '../../remembered';
 import { toIso } from '../../time/clock';
-import { congressDays } from '../../time/days';
+import { addDays, congressDays } from '../../time/days';
 import { DAY, HOUR, MINUTE } from '../../time/durations';
 import { PROGRAMME_DAY_START_HOUR, venueTime } from '../../time/venueTime';
 import { readMinutes } from '../cells/numbers';
@@ -27,7 +27,7 @@ export function readTimes(
 ): ImportReport['dateOrder'] {
   const venue = venueTime(congress.timeZone);
   const calendar = congressCalendar(congressDays(congress));
-  const toInstant = instantReader(congress.timeZone, Number(congress.firstDay?.slice(0, 4)));
+  const toInstant = instantReader(congress.timeZone);
   const gather = timeGatherer();
   const gathered = rows.map(gather).filter((times) => times !== undefined);
 
@@ -35,7 +35,11 @@ export function readTimes(
   const order = chosenOrder ?? calendar.orderOf([...dates].filter((date) => date !== undefined));
   const midnightOf = remembered((date: WrittenDate) => {
     const day = calendar.dayOf(date, order);
-    return isRemark(day) ? day : Date.parse(day);
+    if (isRemark(day)) return day;
+    // An offset or the small hours can put a session on the date beside a congress day.
+    return [-1, 0, 1].some((shift) => calendar.fits(addDays(day, shift)))
+      ? Date.parse(day)
+      : calendar.outside;
   });
   const isoOf = remembered(toIso);
   const isInCongress = (instant: number) =>

@@ -8,6 +8,16 @@ const OFFSET = /^(?:z|utc|gmt)? ?(?:([+-])(0?\d|1[0-4])(?::?([0-5]\d))?)?$/i;
 /** Each of these knows the abbreviations of its own part of the world. */
 const ENGLISH_LOCALES = ['en-US', 'en-GB', 'en-AU', 'en-IN', 'en-SG', 'en-ZA'];
 
+const WINTER_AND_SUMMER = [Date.UTC(2026, 0), Date.UTC(2026, 6)];
+
+const abbreviationsOf = remembered((timeZone: string) =>
+  ENGLISH_LOCALES.flatMap((locale) =>
+    WINTER_AND_SUMMER.map((season) =>
+      IANAZone.create(timeZone).offsetName(season, { format: 'short', locale }),
+    ),
+  ),
+);
+
 const formatOffset = (minutes = 0) => (minutes < 0 ? 'UTC-' : 'UTC+') + formatMinuteOfDay(Math.abs(minutes));
 
 /** `wall` is what the clocks show, counted as if it were UTC. */
@@ -26,25 +36,15 @@ export function instantIn(zone: VenueTime, wall: number): number | Remark {
 }
 
 /** Returns a function that turns a time on the clocks of a written zone, or else the venue's, into an instant. */
-export function instantReader(
-  timeZone: string,
-  year: number,
-): (wall: number, zone?: string) => number | Remark {
-  const abbreviatesVenueZone = (written: string) =>
-    ENGLISH_LOCALES.some((locale) =>
-      [Date.UTC(year, 0), Date.UTC(year, 6)].some(
-        (season) =>
-          IANAZone.create(timeZone).offsetName(season, { format: 'short', locale }) === written.toUpperCase(),
-      ),
-    );
-
+export function instantReader(timeZone: string): (wall: number, zone?: string) => number | Remark {
   const readerFor = remembered((written: string): ((wall: number) => number | Remark) => {
     const [isOffset, sign, hours = 0, minutes = 0] = OFFSET.exec(written) ?? [];
     if (isOffset)
       return (wall) => wall - (sign === '-' ? -1 : 1) * (Number(hours) * 60 + Number(minutes)) * MINUTE;
     if (written.includes('/') && IANAZone.isValidZone(written))
       return (wall) => instantIn(venueTime(written), wall);
-    if (!written || abbreviatesVenueZone(written)) return (wall) => instantIn(venueTime(timeZone), wall);
+    if (!written || abbreviationsOf(timeZone).includes(written.toUpperCase()))
+      return (wall) => instantIn(venueTime(timeZone), wall);
     return () => problem('timeZone', { zone: written.toUpperCase() });
   });
 

@@ -52,6 +52,20 @@ test('a list of one column may have a title', async () => {
   expect(await read('exhibitors', ['Exhibitors', '', 'Company', 'Halden'])).toEqual([{ name: 'Halden' }]);
 });
 
+test('refunded orders and inactive sessions are left out, and the preview says so', async () => {
+  const orders = [
+    'Email,Name,Attendee Status',
+    'a@example.org,Ada,Attending',
+    'b@example.org,Bo,Not Attending',
+  ];
+  const talks = ['name,event_start,event_end,seats,active', 'A,2037-05-12 09:00,10:00,0,Y', 'B,,,0,N'];
+  const leftOut = { created: 1, errors: [], notes: [{ row: 3 }] };
+  expect([await preview('registrants', orders), await preview('sessions', talks)]).toMatchObject([
+    leftOut,
+    leftOut,
+  ]);
+});
+
 describe('headings', () => {
   const TRIAGE = {
     title: 'Triage',
@@ -125,9 +139,10 @@ describe('headings', () => {
     expect(people.map(({ name }) => name)).toEqual(['Zoé Martin', 'Li Wei']);
   });
 
-  test('"Company" is the firm even beside a contact’s "Name"', async () => {
+  test('"Company" is the firm even beside a contact’s "Name", but not beside the template’s', async () => {
     const file = ['Name,Company,Booth Number', 'Hana Takeda,Halden,C12'];
     expect(await read('exhibitors', file)).toEqual([{ name: 'Halden', booth: 'C12' }]);
+    expect(await read('exhibitors', ['name,Company', 'Halden,Parent Group'])).toEqual([{ name: 'Halden' }]);
   });
 
   test('that are unknown are refused with the layout, and can then be assigned', async () => {

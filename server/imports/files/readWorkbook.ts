@@ -58,12 +58,16 @@ function shownRows(data: SheetData, { cells, merges }: SheetDetails): string[][]
 
 function refuseIfVast(sheets: SheetDetails[]): void {
   let area = 0;
-  for (const { cells, lastRow } of sheets) {
+  for (const { cells, merges, lastRow } of sheets) {
     const height = cells.reduce((most, { row }) => Math.max(most, row + 1), 0);
     const width = cells.reduce((most, { column }) => Math.max(most, column + 1), 0);
     if (height > MAX_SHEET_ROWS || lastRow > LAST_ROW_IN_EXCEL) throw new UnreadableFile('too_many_rows');
     if (width > MAX_IMPORT_COLUMNS) throw new UnreadableFile('too_many_columns');
-    area += height * width;
+    const merged = merges.reduce(
+      (sum, merge) => sum + Math.min(height, Math.abs(merge.lastRow - merge.row)),
+      0,
+    );
+    area += Math.max(height * width, merged, lastRow);
   }
   if (area > MAX_CELLS) throw new UnreadableFile('workbook_too_large');
 }

@@ -1,4 +1,5 @@
 import { posix } from 'node:path';
+import { UnreadableFile } from '@brassard/domain/imports/findings';
 
 /** The opening tags of one element. Only attributes that never hold `<` or `>` are read from them. */
 const tagsOf = (xml = '', name: string): string[] =>
@@ -47,9 +48,15 @@ export function readSheetDetails(parts: Map<string, string>) {
       .map((tag) => [attribute(tag, 'Id'), posix.resolve('/xl', attribute(tag, 'Target')).slice(1)]),
   );
 
+  const seen = new Set<string>();
+
   return tagsOf(parts.get('xl/workbook.xml'), 'sheet').flatMap((sheet, index) => {
-    const xml = parts.get(paths.get(attribute(sheet.replace(/\w+:id=/, 'id='), 'id')) ?? '');
+    const path = paths.get(attribute(sheet.replace(/\b\w+:id=/, 'id='), 'id')) ?? '';
+    const xml = parts.get(path);
     if (!xml) return [];
+    // Sheets that share a part would multiply its size past the limit.
+    if (seen.has(path)) throw new UnreadableFile('broken_workbook');
+    seen.add(path);
     const cells = tagsOf(xml, 'c')
       .filter((tag) => !tag.endsWith('/'))
       .map((tag) => ({

@@ -9,6 +9,7 @@ import { ListGroup, ListRow } from '~/components/ListRow';
 import { Screen } from '~/components/Screen';
 import { Txt } from '~/components/Txt';
 import { useIsWide } from '~/components/staff/useIsWide';
+import { useGo } from '~/navigation/hooks';
 import { toastError } from '~/screens/errors';
 import { watchFileDrops } from '~/services/fileDrop';
 import { useCongress } from '~/store/api/congress';
@@ -42,6 +43,7 @@ interface ChooseStepProps {
 export function ChooseStep({ kind, isDragging, onPick }: ChooseStepProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const go = useGo();
   const isOnline = useIsOnline();
   const needsSetup = useCongress().firstDay === null && kind === 'sessions';
   const takesDrops = useIsWide() && watchFileDrops;
@@ -49,7 +51,13 @@ export function ChooseStep({ kind, isDragging, onPick }: ChooseStepProps) {
   return (
     <Screen title={t(`imports.titles.${kind}`)}>
       {!isOnline && <Callout tone="amber" message={t('common.needsConnection')} />}
-      {needsSetup && <Callout tone="amber" message={t('imports.choose.needsSetup')} />}
+      {needsSetup && (
+        <Callout
+          tone="amber"
+          message={t('imports.choose.needsSetup')}
+          action={{ label: t('imports.choose.setUp'), onPress: () => go('StaffCongress') }}
+        />
+      )}
       <Card style={[styles.target, isDragging && styles.hovered]}>
         <IconTile icon="file-upload-outline" size={64} round />
         <Txt size="heading" weight="bold" centred>

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Callout } from '~/components/Callout';
-import { ColumnsCard } from '~/components/imports/ColumnsCard';
+import { ColumnList } from '~/components/imports/ColumnList';
 import { FileCard } from '~/components/imports/FileCard';
 import { ReadingChoices } from '~/components/imports/ReadingChoices';
 import { ReportList } from '~/components/imports/ReportList';
@@ -39,29 +39,30 @@ export function PreviewStep({ kind, file, onPick, onDone }: PreviewStepProps) {
 
   const aboutFile = (
     <>
+      {layout && (
+        <ReadingChoices
+          layout={layout}
+          dateOrder={choices.dateOrder ?? report?.dateOrder}
+          onSheet={(sheet) => setChoices({ sheet })}
+          onDateOrder={(dateOrder) => choose({ dateOrder })}
+        />
+      )}
       <FileCard
         name={file.name}
         rows={layout?.rows}
         timeZone={kind === 'sessions' ? time.timeZone : undefined}
         onPick={onPick}
-      />
-      {layout && (
-        <>
-          <ReadingChoices
-            layout={layout}
-            dateOrder={choices.dateOrder ?? report?.dateOrder}
-            onSheet={(sheet) => setChoices({ sheet })}
-            onDateOrder={(dateOrder) => choose({ dateOrder })}
-          />
-          <ColumnsCard
+      >
+        {layout && (
+          <ColumnList
             kind={kind}
             layout={layout}
             chosen={choices.columns}
             startsOpen={isWide || !report}
             onChange={(columns) => choose({ columns })}
           />
-        </>
-      )}
+        )}
+      </FileCard>
     </>
   );
 

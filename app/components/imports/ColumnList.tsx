@@ -7,11 +7,9 @@ import {
 } from '@brassard/domain/imports/schemas';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { size, space } from '~/theme';
-import { Callout } from '../Callout';
+import { size, space, themedStyles } from '~/theme';
 import { Icon } from '../Icon';
-import { ListGroup, ListRow } from '../ListRow';
+import { ListRow } from '../ListRow';
 import { OptionSheet } from '../OptionSheet';
 import { Column, Row } from '../Stack';
 import { Tag } from '../Tag';
@@ -20,6 +18,7 @@ import { Txt } from '../Txt';
 
 function ColumnRow({ header, sample, column, onPress }: Layout['columns'][number] & { onPress(): void }) {
   const { t } = useTranslation();
+  const styles = useStyles();
   return (
     <Tappable onPress={onPress} style={styles.row}>
       <Column grow>
@@ -41,7 +40,7 @@ function ColumnRow({ header, sample, column, onPress }: Layout['columns'][number
   );
 }
 
-interface ColumnsCardProps {
+interface ColumnListProps {
   kind: ImportKind;
   layout: Layout;
   /** Staff's corrections, which show before the server has answered them. */
@@ -51,7 +50,7 @@ interface ColumnsCardProps {
 }
 
 /** How each column was understood, with the way to correct it. */
-export function ColumnsCard({ kind, layout, chosen, startsOpen, onChange }: ColumnsCardProps) {
+export function ColumnList({ kind, layout, chosen, startsOpen, onChange }: ColumnListProps) {
   const { t } = useTranslation();
   const [isOpen, setOpen] = useState(startsOpen);
   const [editing, setEditing] = useState<number>();
@@ -59,7 +58,6 @@ export function ColumnsCard({ kind, layout, chosen, startsOpen, onChange }: Colu
   const skipped = layout.columns
     .filter(({ sample }, index) => sample && !mapping[index])
     .map(({ header }) => header);
-  const missing = layout.missingColumns.map((column) => t(`imports.fields.${column}`));
 
   function assign(column: ImportColumn | null) {
     onChange(mapping.map((other, index) => (index === editing ? column : other === column ? null : other)));
@@ -67,39 +65,30 @@ export function ColumnsCard({ kind, layout, chosen, startsOpen, onChange }: Colu
 
   return (
     <>
-      {missing.length > 0 && (
-        <Callout
-          tone="amber"
-          title={t('imports.columns.missing', { count: missing.length, columns: missing.join(', ') })}
-          message={t('imports.columns.howToAssign')}
-        />
-      )}
-      <ListGroup>
-        <ListRow
-          icon="table-column"
-          tone={missing.length + skipped.length > 0 ? 'amber' : 'green'}
-          title={t('imports.columns.understood', { count: mapping.filter(Boolean).length })}
-          detail={
-            skipped.length > 0 && !isOpen
-              ? t('imports.columns.notRead', {
-                  columns: skipped.slice(0, 5).join(', ') + (skipped.length > 5 ? '…' : ''),
-                })
-              : t('imports.columns.headerRow', { row: layout.headerRow })
-          }
-          aria-expanded={isOpen}
-          trailing={<Icon name={isOpen ? 'chevron-up' : 'chevron-down'} colour="muted" />}
-          onPress={() => setOpen(!isOpen)}
-        />
-        {isOpen &&
-          layout.columns.map((column, index) => (
-            <ColumnRow
-              key={index}
-              {...column}
-              column={mapping[index] ?? null}
-              onPress={() => setEditing(index)}
-            />
-          ))}
-      </ListGroup>
+      <ListRow
+        icon="table-column"
+        tone={layout.missingColumns.length + skipped.length > 0 ? 'amber' : 'green'}
+        title={t('imports.columns.understood', { count: mapping.filter(Boolean).length })}
+        detail={
+          skipped.length > 0 && !isOpen
+            ? t('imports.columns.notRead', {
+                columns: skipped.slice(0, 5).join(', ') + (skipped.length > 5 ? '…' : ''),
+              })
+            : t('imports.columns.headerRow', { row: layout.headerRow })
+        }
+        aria-expanded={isOpen}
+        trailing={<Icon name={isOpen ? 'chevron-up' : 'chevron-down'} colour="muted" />}
+        onPress={() => setOpen(!isOpen)}
+      />
+      {isOpen &&
+        layout.columns.map((column, index) => (
+          <ColumnRow
+            key={index}
+            {...column}
+            column={mapping[index] ?? null}
+            onPress={() => setEditing(index)}
+          />
+        ))}
       {editing !== undefined && (
         <OptionSheet<ImportColumn | ''>
           title={t('imports.columns.question', { header: layout.columns[editing]?.header })}
@@ -120,13 +109,15 @@ export function ColumnsCard({ kind, layout, chosen, startsOpen, onChange }: Colu
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colours) => ({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.xs,
     minHeight: size.target,
     paddingVertical: 6,
+    borderTopWidth: 1,
+    borderTopColor: colours.line,
   },
   meaning: { maxWidth: '50%' },
-});
+}));
