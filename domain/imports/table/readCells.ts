@@ -50,9 +50,14 @@ export function forEachRepeat(
   }
 }
 
-export const rejectRepeats = (rows: Row[], column: Column): void =>
+export function rejectRepeats(rows: Row[], column: 'id' | 'email' | 'badge_number'): void {
   forEachRepeat(
     rows,
     ({ values }) => values[column],
-    (row, first) => row.reject(column, problem('repeated', { row: first.number })),
+    (row, first) => {
+      row.reject(column, problem('repeated', { row: first.number }));
+      // The record belongs to the first row, so the later one must have nothing to be matched by.
+      if (column !== 'badge_number') row.values = {};
+    },
   );
+}

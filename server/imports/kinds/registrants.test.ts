@@ -11,7 +11,7 @@ const canSignIn = async (email) => (await as().post('/auth/request-code', { emai
 
 test('a registrant is known by email, and one that comes twice is a problem on the later row', async () => {
   await load('Ada,ada@example.org');
-  expect(await load('Ada Sample, ADA@Example.org ', 'Twin,ada@example.org')).toMatchObject({
+  expect(await load('Ada Sample, ADA@Example.org ', 'Ada,ada@example.org')).toMatchObject({
     created: 0,
     updated: 1,
     errors: [{ row: 3, column: 'email' }],
