@@ -7,9 +7,9 @@ import { prepareQrDecoder } from './qrDecoder';
 export type CameraAccess = 'granted' | 'refused' | 'blocked';
 
 export async function openCamera(mayAsk: boolean): Promise<CameraAccess> {
-  const { granted, canAskAgain } = await (mayAsk
-    ? Camera.requestCameraPermissionsAsync()
-    : Camera.getCameraPermissionsAsync());
+  const known = await Camera.getCameraPermissionsAsync();
+  const { granted, canAskAgain } =
+    mayAsk && !known.granted ? await Camera.requestCameraPermissionsAsync() : known;
   if (!granted) return canAskAgain ? 'refused' : 'blocked';
   await prepareQrDecoder();
   return 'granted';

@@ -5,6 +5,7 @@ import { raiseBrightness } from './brightness';
 /** A code can be read off a dim screen too. */
 const ignore = () => {};
 
+let holders = 0;
 let restoreBrightness: (() => Promise<void>) | undefined;
 /** Changes run in turn, or a quick return would take our own full brightness for the user's. */
 let lastChange = Promise.resolve();
@@ -26,10 +27,11 @@ function setReadable(readable: boolean): void {
 
 /** Keeps the screen awake and at full brightness while the app is in front. Returns how to let go. */
 export function holdScreenReadable(): () => void {
+  holders++;
   setReadable(true);
   const watching = AppState.addEventListener('change', (state) => setReadable(state === 'active'));
   return () => {
     watching.remove();
-    setReadable(false);
+    setReadable(--holders > 0);
   };
 }

@@ -79,7 +79,10 @@ export function rejectionOf(door: Door, { now, scannedAt, confirmedCount }: Scan
   return isFull(door, confirmedCount) ? 'full' : null;
 }
 
-/** The scan reached the server after the door had closed, so only the phone's clock vouches for it. */
-export const arrivedLate = (
-  attendance: Timed & Pick<Attendance, 'source'> & { receivedAt: string },
-): boolean => attendance.source === 'queued' && doorState(attendance, attendance.receivedAt) === 'closed';
+type Received = Timed & Pick<Attendance, 'source' | 'scannedAt'> & { receivedAt: string };
+
+/** The scan reached the server too long after it was made for anything but the phone's clock to vouch for it. */
+export const arrivedLate = (scan: Received): boolean =>
+  scan.source === 'queued' &&
+  (doorState(scan, scan.receivedAt) === 'closed' ||
+    toMillis(scan.receivedAt) - toMillis(scan.scannedAt) > CLOCK_TOLERANCE);

@@ -3,6 +3,7 @@ import { expect, test } from 'vitest';
 import { toIso } from '../time/clock';
 import { MINUTE } from '../time/durations';
 import { overlaps } from '../time/spans';
+import { arrivedLate } from './checkIn';
 import { DOOR_CODE_ALPHABET, doorLink, readDoor } from './doorCodes';
 import { summariseHours } from './hours';
 import { expectedHours, pendingScans } from './pending';
@@ -85,3 +86,16 @@ test('a door scanned several times offline is pending once, and not at all once 
   expect(pendingScans(held, [{ sessionId: SESSION_ID, rejection: 'full' }])).toEqual([held[1]]);
   expect(pendingScans(held, [{ sessionId: SESSION_ID, rejection: null }])).toEqual([]);
 });
+
+test.each([
+  ['queued', '09:50', '09:55', false],
+  ['queued', '09:50', '09:56', true],
+  ['queued', '10:29', '10:31', true],
+  ['staff', '16:00', '16:00', false],
+])(
+  'at a 10:00 workshop, a %s scan made at %s and received at %s is late: %s',
+  (source, made, received, late) => {
+    const [start, scannedAt, receivedAt] = ['10:00', made, received].map((time) => `2037-05-12T${time}:00Z`);
+    expect(arrivedLate({ source, start, checkInWindowMin: 15, scannedAt, receivedAt })).toBe(late);
+  },
+);

@@ -5,13 +5,19 @@ import type { TFunction } from 'i18next';
 import { readCongressSummary } from '../congress/queries';
 import type { Db } from '../database/connect';
 import { withReason } from './attendanceQueries';
-import { readAllRecords, readTotals } from './totals';
+import { mapAllRecords, totalOf, type ContactRecord } from './totals';
 
 /** Scripts read these files too, so the headings are the same in every language. */
 type Columns<Row> = Record<string, (row: Row) => string | number | null>;
 
-const table = <Row>(rows: Row[], columns: NoInfer<Columns<Row>>) =>
-  toCsv([Object.keys(columns), ...rows.map((row) => Object.values(columns).map((cell) => cell(row)))]);
+async function table<Row>(
+  db: Db,
+  rowsOf: (record: ContactRecord[]) => Row[],
+  columns: NoInfer<Columns<Row>>,
+) {
+  const cellsOf = (row: Row) => Object.values(columns).map((cell) => cell(row));
+  return toCsv([Object.keys(columns), ...(await mapAllRecords(db, (record) => rowsOf(record).map(cellsOf)))]);
+}
 
 const yesOrNo = (value: boolean) => (value ? 'yes' : 'no');
 
@@ -25,7 +31,7 @@ const PERSON: Columns<Record<'name' | 'email' | 'badgeNumber' | 'organisation' |
 
 /** One row for each person. */
 export const totalsCsv = async (db: Db): Promise<string> =>
-  table(await readTotals(db), {
+  table(db, totalOf, {
     ...PERSON,
     workshops: (row) => row.workshops,
     total_hours: (row) => row.totalHours,
@@ -38,7 +44,7 @@ export const totalsCsv = async (db: Db): Promise<string> =>
 export async function attendanceCsv(db: Db, t: TFunction): Promise<string> {
   const { calendarDay, clock } = venueTime((await readCongressSummary(db)).timeZone);
   const wallTime = (instant: string) => `${calendarDay(instant)} ${clock(instant)}`;
-  return table((await readAllRecords(db)).flat(), {
+  return table(db, (record) => record, {
     ...PERSON,
     workshop: (row) => row.title,
     start: (row) => wallTime(row.start),

@@ -1,0 +1,66 @@
+import { arrivedLate } from '@brassard/domain/cme/checkIn';
+import type { StaffAttendance } from '@brassard/domain/cme/staffSchemas';
+import { useTranslation } from 'react-i18next';
+import { Callout } from '~/components/Callout';
+import { overlapTags, statusTag } from '~/components/cme/wording';
+import { EmptyState } from '~/components/EmptyState';
+import { Screen } from '~/components/Screen';
+import { SectionHeading } from '~/components/SectionHeading';
+import { Row } from '~/components/Stack';
+import { Tag } from '~/components/Tag';
+import { useGo, useParams } from '~/navigation/hooks';
+import { Loaded } from '~/screens/Loaded';
+import { useCmeRecord } from '~/store/api/cmeStaff';
+import { useMoment } from '../parts/useMoment';
+import { WorkshopSummary } from '../parts/WorkshopSummary';
+import { AttendeeCard } from './parts/AttendeeCard';
+import { DecisionForm } from './parts/DecisionForm';
+import { History } from './parts/History';
+
+export function AttendanceScreen() {
+  const { t } = useTranslation();
+  const { sessionId, registrantId } = useParams<'StaffAttendance'>();
+  return (
+    <Screen title={t('cme.staff.attendance')}>
+      <Loaded from={useCmeRecord(registrantId)}>
+        {(record) => {
+          const attendance = record.find((one) => one.sessionId === sessionId);
+          return attendance ? (
+            <Review attendance={attendance} />
+          ) : (
+            <EmptyState icon="school-outline" title={t('cme.staff.noRecord')} />
+          );
+        }}
+      </Loaded>
+    </Screen>
+  );
+}
+
+function Review({ attendance }: { attendance: StaffAttendance }) {
+  const { t } = useTranslation();
+  const go = useGo();
+  const moment = useMoment();
+  const { id, registrantId, status, scannedAt, receivedAt } = attendance;
+  return (
+    <>
+      <AttendeeCard person={attendance} onPress={() => go('StaffCmeRecord', { id: registrantId })} />
+      <WorkshopSummary workshop={attendance}>
+        <Row wrap gap="xs">
+          {[statusTag(t, status), ...overlapTags(t, attendance)].map((tag, index) => (
+            <Tag key={index} {...tag} />
+          ))}
+        </Row>
+      </WorkshopSummary>
+      {arrivedLate(attendance) && (
+        <Callout
+          icon="cloud-clock-outline"
+          title={t('cme.staff.arrivedLate')}
+          message={t('cme.staff.lateDetail', { scanned: moment(scannedAt), received: moment(receivedAt) })}
+        />
+      )}
+      <DecisionForm attendance={attendance} />
+      <SectionHeading title={t('cme.staff.history')} />
+      <History attendanceId={id} />
+    </>
+  );
+}

@@ -1,0 +1,35 @@
+import { isFull } from '@brassard/domain/cme/checkIn';
+import type { Workshop } from '@brassard/domain/cme/staffSchemas';
+import type { TFunction } from 'i18next';
+import { useTranslation } from 'react-i18next';
+import { Column, Row } from '~/components/Stack';
+import { Meter } from '~/components/staff/Meter';
+import { Tag } from '~/components/Tag';
+import { Txt } from '~/components/Txt';
+import { useNow } from '~/store/useNow';
+import { doorTags } from './tags';
+
+export const seatsTaken = (t: TFunction, { confirmedCount: count, capacity }: Workshop): string =>
+  capacity === null ? t('cme.staff.checkedIn', { count }) : t('cme.staff.checkedInOf', { count, capacity });
+
+export function SeatCount({ workshop }: { workshop: Workshop }) {
+  const { t } = useTranslation();
+  const now = useNow();
+  const { confirmedCount, capacity } = workshop;
+  return (
+    <Column gap="xs">
+      <Row wrap>
+        <Txt size="heading" weight="bold" aria-live="polite">
+          {seatsTaken(t, workshop)}
+        </Txt>
+        {doorTags(t, workshop, now).map((tag) => tag && <Tag key={tag.label} {...tag} />)}
+      </Row>
+      {capacity !== null && (
+        <Meter
+          share={Math.min(1, confirmedCount / capacity)}
+          tone={isFull(workshop, confirmedCount) ? 'red' : 'green'}
+        />
+      )}
+    </Column>
+  );
+}
