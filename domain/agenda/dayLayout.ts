@@ -36,7 +36,7 @@ export function headingAt(headings: readonly StartHeading[], now: number): Start
   return latest && latest.end > instant ? latest : (headings[begun.length] ?? latest);
 }
 
-/** A column for each stage in use, and a last one for sessions that have no stage. */
+/** A column for each stage in use, the busiest first, and a last one for sessions that have no stage. */
 export function inStageColumns(sessions: readonly Session[], stages: readonly Stage[]) {
   const byStage = new Map<string | null, { session: Session; start: number; end: number }[]>();
   for (const session of sessions) {
@@ -44,7 +44,9 @@ export function inStageColumns(sessions: readonly Session[], stages: readonly St
     blocks.push({ session, start: toMillis(session.start), end: toMillis(session.end) });
     byStage.set(session.stageId, blocks);
   }
-  return [...stages, undefined].flatMap((stage) => {
+  const countOf = ({ id }: Stage) => byStage.get(id)?.length ?? 0;
+  const busiestFirst = [...stages].sort((a, b) => countOf(b) - countOf(a));
+  return [...busiestFirst, undefined].flatMap((stage) => {
     const blocks = byStage.get(stage?.id ?? null);
     return blocks ? { stage, blocks: placeInLanes(blocks) } : [];
   });

@@ -22,14 +22,15 @@ export interface Programme {
 
 const NO_SESSIONS: Session[] = [];
 
+export const byStart = (a: Session, b: Session): number =>
+  a.start === b.start ? 0 : a.start < b.start ? -1 : 1;
+
 /** Built once for each version of the programme. */
 export function indexProgramme(all: readonly Session[], congress: IndexedCongress): Programme {
   const { time, track, stage, hall } = congress;
   const byId = new Map<string, Session>();
   for (const session of all) byId.set(session.id, session);
-  const sessions = all
-    .filter((session) => !session.cancelled)
-    .sort((a, b) => (a.start === b.start ? 0 : a.start < b.start ? -1 : 1));
+  const sessions = all.filter((session) => !session.cancelled).sort(byStart);
 
   const byDay = new Map<string, Session[]>();
   let sameDay: Session[] = [];

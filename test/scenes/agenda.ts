@@ -34,7 +34,7 @@ async function search(page: Page, query: string) {
 }
 
 export const scenes: Scene[] = [
-  { name: 'Programme', path: 'agenda', act: sees('Live') },
+  { name: 'Programme', path: 'agenda', act: sees('Would clash') },
   {
     name: 'Clash toast',
     path: 'agenda',
@@ -54,7 +54,16 @@ export const scenes: Scene[] = [
   { name: 'Session search', path: 'agenda', act: (page) => search(page, 'turniquet') },
   { name: 'My timeline', path: 'agenda?show=mine', act: sees('min walk') },
   { name: 'My list', path: 'agenda?show=mine', act: after('Show as a list', 'Finished') },
-  { name: 'Nothing planned', as: 'staff', path: 'agenda?show=mine', act: sees('Nothing planned') },
+  {
+    name: 'Nothing planned',
+    as: 'staff',
+    path: 'agenda?show=mine',
+    async act(page, { url }) {
+      await page.route(`${url}/agenda`, (route) => route.fulfill({ json: [] }));
+      await page.reload();
+      await sees('Nothing planned')(page);
+    },
+  },
   { name: 'Resolve clashes', path: 'agenda/clashes', act: sees('Keep both') },
   { name: 'Free time', path: 'agenda?show=mine', act: after(/in your tracks fit/, 'Free time') },
   { name: 'Workshop', path: starred('Tourniquet conversion lab'), act: sees('Show on map') },

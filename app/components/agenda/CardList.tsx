@@ -25,7 +25,8 @@ export function CardList<Item>({ subject, ...props }: CardListProps<Item>) {
       maintainVisibleContentPosition={STAY_AT_OFFSET}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
-      ListHeaderComponentStyle={styles.header}
+      ListHeaderComponentStyle={styles.spaced}
+      ListFooterComponentStyle={styles.spaced}
       {...props}
     />
   );
@@ -33,5 +34,5 @@ export function CardList<Item>({ subject, ...props }: CardListProps<Item>) {
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: space.lg, paddingBottom: space.xs },
-  header: { paddingBottom: space.md },
+  spaced: { paddingBottom: space.md },
 });

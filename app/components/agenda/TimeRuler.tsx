@@ -4,7 +4,7 @@ import { useWindowDimensions, View, type ScrollView } from 'react-native';
 import { radius, themedStyles, typeScale } from '~/theme';
 import { Txt } from '../Txt';
 
-const LABELS_WIDTH = 56;
+export const LABELS_WIDTH = 56;
 /** How much of the time before now a day opens with. */
 const LEAD_IN = 96;
 
@@ -71,7 +71,7 @@ export function RulerLabels({ ticks, now }: Ruler) {
   );
 }
 
-/** Lines across the blocks that it holds. The now line is faint where it crosses one, so that text stays readable. */
+/** Lines across the blocks that it holds. The now line passes behind them, or it would seem to strike their text out. */
 export function RulerLines({ ticks, now, children }: PropsWithChildren<Ruler>) {
   const styles = useStyles();
   return (
@@ -81,7 +81,7 @@ export function RulerLines({ ticks, now, children }: PropsWithChildren<Ruler>) {
       ))}
       {now && <View style={[styles.line, styles.nowLine, { top: now.top }]} />}
       {children}
-      {now && <View style={[styles.line, styles.nowLine, styles.faint, { top: now.top }]} />}
+      {now && <View style={[styles.line, styles.nowLine, styles.stub, { top: now.top }]} />}
     </>
   );
 }
@@ -98,5 +98,5 @@ const useStyles = themedStyles((colours) => ({
     pointerEvents: 'none',
   },
   nowLine: { height: 2, marginTop: -1, backgroundColor: colours.red },
-  faint: { opacity: 0.25 },
+  stub: { width: 10 },
 }));

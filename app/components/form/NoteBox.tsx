@@ -1,11 +1,14 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import { EntryFrame } from './entry';
 import { TextBox } from './TextBox';
 
 const SAVE_AFTER_PAUSE_MS = 700;
 const SHOW_COUNT_FROM = 0.9;
+
+/** A phone's text box grows with its text unasked. */
+const growing = Platform.select<object>({ web: { fieldSizing: 'content' }, default: {} });
 
 interface NoteBoxProps {
   text: string;
@@ -53,6 +56,7 @@ export function NoteBox({ text, maxLength, onSave }: NoteBoxProps) {
         maxLength={maxLength}
         onChangeText={(typed) => setDraft((unsaved.current = typed))}
         onBlur={save}
+        style={growing}
       />
     </EntryFrame>
   );

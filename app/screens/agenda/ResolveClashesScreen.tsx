@@ -19,10 +19,10 @@ function CancelMeetingSheet({ meeting, onClose }: { meeting: MeetingEntry; onClo
   const answer = useAnswerMeeting();
   return (
     <ConfirmSheet
-      title={t('agenda.clash.cancelMeeting.title', { name: meeting.title })}
-      message={t('agenda.clash.cancelMeeting.message')}
-      confirmLabel={t('agenda.clash.cancelMeeting.confirm')}
-      cancelLabel={t('agenda.clash.cancelMeeting.keep')}
+      title={t('network.meetings.end.cancel.title')}
+      message={t('network.meetings.end.cancel.hint')}
+      confirmLabel={t('network.meetings.end.cancel.action')}
+      cancelLabel={t('network.meetings.keep')}
       onConfirm={() =>
         answer({ id: meeting.id, personId: meeting.personId, status: 'cancelled' }).then(onClose)
       }

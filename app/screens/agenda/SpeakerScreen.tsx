@@ -8,13 +8,15 @@ import { Txt } from '~/components/Txt';
 import { useParams } from '~/navigation/hooks';
 import { useProgramme } from '~/store/api/agenda';
 import { Loaded } from '../Loaded';
+import { DeviceTimeNote } from './parts/DeviceTimeNote';
 import { SessionList } from './parts/SessionList';
 
 function SpeakerSessions({ programme }: { programme: Programme }) {
   const { t } = useTranslation();
   const { name } = useParams<'Speaker'>();
   const sessions = sessionsOfSpeaker(programme, name);
-  if (sessions.length === 0)
+  const [first] = sessions;
+  if (!first)
     return (
       <EmptyState
         icon="account-outline"
@@ -30,6 +32,7 @@ function SpeakerSessions({ programme }: { programme: Programme }) {
           {name}
         </Txt>
         <Txt colour="muted">{t('agenda.speaker.sessions', { count: sessions.length })}</Txt>
+        <DeviceTimeNote asDifference at={first.start} />
       </Column>
     </Row>
   );

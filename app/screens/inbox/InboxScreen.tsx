@@ -1,16 +1,18 @@
 import { reminderTime } from '@brassard/domain/agenda/reminders';
 import type { InboxItem } from '@brassard/domain/inbox/schemas';
-import type { Instant } from '@brassard/domain/time/clock';
+import { toMillis } from '@brassard/domain/time/clock';
 import { CardList } from '~/components/agenda/CardList';
 import { NoticeCard, type NoticeCardProps } from '~/components/agenda/NoticeCard';
 import { EmptyState } from '~/components/EmptyState';
 import { Screen } from '~/components/Screen';
+import { Column } from '~/components/Stack';
 import { useGo } from '~/navigation/hooks';
 import { useMyAgenda } from '~/store/api/agenda';
 import { useInbox } from '~/store/api/inbox';
 import { reminderKey, seenReminders, useInboxReminders, useReminderChannel } from '~/store/api/reminders';
 import { useLocalValue } from '~/store/hooks';
 import { useNow } from '~/store/useNow';
+import { DeviceTimeNote } from '../agenda/parts/DeviceTimeNote';
 import { NotificationsOff } from '../agenda/parts/ReminderSettings';
 import { openEntry } from '../agenda/parts/entryLinks';
 import { reminderOf } from '../agenda/parts/useReminders';
@@ -19,7 +21,7 @@ import { Loaded } from '../Loaded';
 import { useNewItems, useNewOnThisVisit } from './useNewItems';
 import { wordNotice } from './wording';
 
-type Row = Omit<NoticeCardProps, 'caption'> & { id: string; at: Instant; isNew: boolean };
+type Row = Omit<NoticeCardProps, 'caption'> & { id: string; at: number; isNew: boolean };
 
 function useReminderRows(now: number): Row[] {
   const words = useWords();
@@ -60,16 +62,22 @@ function Items({ items }: { items: InboxItem[] }) {
   const notices = items.map(({ id, notice, createdAt }): Row => {
     const isCurrent = notice.kind === 'sessionChanged' && unmentioned.delete(notice.sessionId);
     const { open, ...wording } = wordNotice(notice, words, isCurrent ? entries : []);
-    return { ...wording, id, at: createdAt, isNew: newIds.has(id), onPress: open && (() => open(go)) };
+    return {
+      ...wording,
+      id,
+      at: toMillis(createdAt),
+      isNew: newIds.has(id),
+      onPress: open && (() => open(go)),
+    };
   });
-  const when = (at: Instant) =>
+  const when = (at: number) =>
     time.calendarDay(at) === time.calendarDay(now)
       ? `${t('common.today')}, ${time.clock(at)}`
       : words.dayAndClock(at);
 
   return (
     <CardList
-      data={[...useReminderRows(now), ...notices]}
+      data={[...useReminderRows(now), ...notices].sort((a, b) => b.at - a.at)}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => (
         <NoticeCard {...item} caption={when(item.at)} flag={item.isNew ? t('inbox.new') : undefined} />
@@ -77,7 +85,12 @@ function Items({ items }: { items: InboxItem[] }) {
       ListEmptyComponent={
         <EmptyState icon="bell-outline" title={t('inbox.none')} message={t('inbox.noneHint')} />
       }
-      ListFooterComponent={lacksPermission ? <NotificationsOff /> : null}
+      ListFooterComponent={
+        <Column gap="md">
+          {items.length > 0 && <DeviceTimeNote asDifference at={now} />}
+          {lacksPermission && <NotificationsOff />}
+        </Column>
+      }
     />
   );
 }

@@ -7,11 +7,14 @@ const CHANNEL_ID = 'reminders';
 const ANDROID_12 = 31;
 
 /** Android 13 reports "denied" before it has ever asked, so what counts is whether it may still ask. */
-const permissionOf = ({
+function permissionOf({
   status,
+  granted,
   canAskAgain,
-}: Notifications.NotificationPermissionsStatus): PushPermission =>
-  status === 'granted' ? 'granted' : canAskAgain ? 'undetermined' : 'denied';
+}: Notifications.NotificationPermissionsStatus): PushPermission {
+  if (status === 'granted') return 'granted';
+  return canAskAgain && !granted ? 'undetermined' : 'denied';
+}
 
 /** Schedules notifications on the phone itself. No push token is made and no vendor is called. */
 export function createDevicePush(): PushGateway {

@@ -14,6 +14,9 @@ import { useWords } from './useWords';
 
 const COUNT_DOWN_FROM_MINUTES = 60;
 
+/** Sessions added or moved above do not shift the list. Keys differ by subject, so no row is held across filters. */
+const HOLD_FIRST_ROW = { disabled: false };
+
 export interface DayProps {
   programme: Programme;
   day: string;
@@ -52,11 +55,11 @@ export function DayList({
   // Where to open is settled once for each subject, so that the passing of time never moves the list.
   const indexOfNow = () =>
     (day === programme.time.programmeDay(now) && headingAt(headings, now)?.index) || undefined;
-  const [opening, setOpening] = useState(() => ({ subject, key: 0, index: indexOfNow() }));
+  const [opening, setOpening] = useState(() => ({ subject, count: 0, key: 0, index: indexOfNow() }));
   if (opening.subject !== subject) {
     const index = indexOfNow();
     // Only a new list can open at a row. To open at the top, the rows already drawn are reused.
-    setOpening({ subject, key: opening.key + (index ? 1 : 0), index });
+    setOpening({ subject, count: opening.count + 1, key: opening.key + (index ? 1 : 0), index });
   }
 
   return (
@@ -67,7 +70,8 @@ export function DayList({
       initialScrollIndex={opening.index}
       stickyHeaderIndices={stickyIndices}
       getItemType={(row) => (isHeading(row) ? 'heading' : 'session')}
-      keyExtractor={(row) => (isHeading(row) ? row.start : row.id)}
+      maintainVisibleContentPosition={HOLD_FIRST_ROW}
+      keyExtractor={(row) => `${opening.count} ${isHeading(row) ? row.start : row.id}`}
       renderItem={({ item, target }) =>
         isHeading(item) ? (
           <TimeHeading start={item.start} now={now} isStuck={target === 'StickyHeader'} />

@@ -1,6 +1,7 @@
 import type { Gap, TightWalk } from '@brassard/domain/agenda/gaps';
 import type { MeetingEntry } from '@brassard/domain/agenda/myAgenda';
 import { progressOf } from '@brassard/domain/agenda/progress';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { CardList } from '~/components/agenda/CardList';
 import { EntryCard } from '~/components/agenda/EntryCard';
@@ -43,6 +44,8 @@ function GapRow({ gap, programme, now }: Omit<DayProps, 'day'> & { gap: Gap }) {
 
 export function MyList(props: MyDayProps) {
   const { programme, now } = props;
+  const items = useDayItems(props);
+  const [firstToCome] = useState(() => items.findIndex(({ end }) => end > now));
   const walks = useTightWalks(props.entries);
 
   function row(item: DayItem) {
@@ -54,7 +57,8 @@ export function MyList(props: MyDayProps) {
 
   return (
     <CardList
-      data={useDayItems(props)}
+      data={items}
+      initialScrollIndex={firstToCome > 0 ? firstToCome : undefined}
       keyExtractor={({ id }) => id}
       getItemType={({ kind }) => kind}
       renderItem={({ item }) => row(item)}

@@ -7,9 +7,10 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { BLOCK_GAP, TimeBlock, type BlockPlace } from '~/components/agenda/TimeBlock';
 import { RulerLabels, RulerLines, useOpenAtNow } from '~/components/agenda/TimeRuler';
 import { useTrackPaint } from '~/components/agenda/trackPaint';
+import { useAgendaSelection } from '~/store/api/agenda';
 import { size, space, useColours } from '~/theme';
 import type { DayProps } from './DayList';
-import { useMarks, walkTags } from './marks';
+import { overlapTags, useMarks, walkTags } from './marks';
 import { rulerOf } from './ruler';
 import { useDayItems, useGapIdeas, useTightWalks, type DayItem, type MyDayProps } from './useMyDay';
 import { useOpenEntry } from './entryLinks';
@@ -32,6 +33,9 @@ function EntryBlock({
   const colours = useColours();
   const marks = useMarks(entry, words);
   const trackPaint = useTrackPaint(entry.kind === 'session' ? programme.trackOf(entry.session) : undefined);
+  const overlap = useAgendaSelection(
+    ({ clashes }) => clashes.find(({ second }) => second.id === entry.id)?.minutes,
+  );
   const progress = progressOf(entry, now);
   const tone = entry.cancelled || progress === 'finished' ? 'muted' : entry.kind === 'meeting' && 'navy';
   return (
@@ -45,7 +49,7 @@ function EntryBlock({
           progress !== 'upcoming' && !entry.cancelled && words.t(`agenda.${progress}`),
         ),
       ]}
-      tags={[...marks, ...walkTags(walk, words)]}
+      tags={[...marks, ...overlapTags(overlap, words), ...walkTags(walk, words)]}
       paint={tone ? { ink: colours[tone], tint: colours[`${tone}Tint`] } : trackPaint}
       hasWarning={marks.some(({ icon }) => icon === 'alert')}
       isCancelled={entry.cancelled}

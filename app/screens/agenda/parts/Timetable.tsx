@@ -14,31 +14,41 @@ import {
   type NativeScrollEvent,
 } from 'react-native';
 import { BLOCK_GAP } from '~/components/agenda/TimeBlock';
-import { openingOffset, RulerLabels, RulerLines, useOpenAtNow } from '~/components/agenda/TimeRuler';
+import {
+  LABELS_WIDTH,
+  openingOffset,
+  RulerLabels,
+  RulerLines,
+  useOpenAtNow,
+} from '~/components/agenda/TimeRuler';
 import { Txt } from '~/components/Txt';
 import { size, space, themedStyles } from '~/theme';
 import type { DayProps } from './DayList';
 import { rulerOf } from './ruler';
 import { TimetableCell } from './TimetableCell';
 
-const LANE_WIDTH = 148;
-const POINTS_PER_MINUTE = 2;
+const MIN_LANE_WIDTH = 144;
+const POINTS_PER_MINUTE = 2.3;
 const MIN_CELL_HEIGHT = 52;
 const TICK_STEP = 30 * MINUTE;
 /** Only the cells within this distance of the window are drawn, and scrolling this far draws more. */
 const MARGIN = 160;
 
-function layOut(sessions: readonly Session[], stages: Stage[], fontScale: number) {
+function layOut(sessions: readonly Session[], stages: Stage[], windowWidth: number, fontScale: number) {
   const columns = inStageColumns(sessions, stages);
   const spans = columns.flatMap(({ blocks }) =>
     blocks.map(({ item }) => ({ ...item, minHeight: MIN_CELL_HEIGHT * fontScale })),
   );
   const scale = timeScale(spans, POINTS_PER_MINUTE * fontScale);
 
+  const laneWidth = Math.max(
+    MIN_LANE_WIDTH * fontScale,
+    (windowWidth - LABELS_WIDTH * fontScale - space.md) / columns.length,
+  );
   let right = 0;
   const placed = columns.map(({ stage, blocks }) => {
     const left = right;
-    const width = blocks.reduce((most, { lanes }) => Math.max(most, lanes), 1) * LANE_WIDTH * fontScale;
+    const width = blocks.reduce((most, { lanes }) => Math.max(most, lanes), 1) * laneWidth;
     right += width;
     const cells = blocks.map(({ item: { session, start, end }, lane, lanes }) => ({
       session,
@@ -62,8 +72,8 @@ export function Timetable({ programme, now, sessions }: DayProps & { sessions: r
   const styles = useStyles();
   const window = useWindowDimensions();
   const { columns, scale, width } = useMemo(
-    () => layOut(sessions, programme.stages, window.fontScale),
-    [sessions, programme, window.fontScale],
+    () => layOut(sessions, programme.stages, window.width, window.fontScale),
+    [sessions, programme, window.width, window.fontScale],
   );
   const ruler = rulerOf(scale, programme.time, now, TICK_STEP);
 

@@ -1,4 +1,6 @@
 import { filterSessions, type SessionFilters } from '@brassard/domain/agenda/filters';
+import { byStart } from '@brassard/domain/agenda/programme';
+import type { Session } from '@brassard/domain/agenda/schemas';
 import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '~/components/EmptyState';
@@ -15,6 +17,22 @@ interface DayViewProps extends DayProps {
   action: Action;
 }
 
+/** A cancelled session stays in its place for those who starred it. */
+function useSessionsOfDay({ programme, day }: DayProps): Session[] {
+  const held = programme.onDay(day);
+  const cancelled = useAgendaSelection(({ entries }) =>
+    entries.flatMap((entry) =>
+      entry.cancelled && entry.kind === 'session' && programme.time.programmeDay(entry.start) === day
+        ? entry.session
+        : [],
+    ),
+  );
+  return useMemo(
+    () => (cancelled.length > 0 ? [...held, ...cancelled].sort(byStart) : held),
+    [held, cancelled],
+  );
+}
+
 export const ProgrammeDay = memo(function ProgrammeDay({
   asList,
   action,
@@ -22,7 +40,7 @@ export const ProgrammeDay = memo(function ProgrammeDay({
   ...props
 }: DayViewProps & { filters: SessionFilters }) {
   const { t } = useTranslation();
-  const all = props.programme.onDay(props.day);
+  const all = useSessionsOfDay(props);
   const sessions = useMemo(() => filterSessions(all, filters), [all, filters]);
   const subject = JSON.stringify([props.day, filters]);
 

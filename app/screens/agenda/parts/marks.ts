@@ -51,6 +51,9 @@ export function progressTags(progress: Progress, { t }: Words): TagProps[] {
 export const cmeTags = ({ cmeHours: hours }: Session, { t }: Words): TagProps[] =>
   hours > 0 ? [{ label: t('agenda.cmeHours', { hours }), tone: 'green' }] : [];
 
+export const overlapTags = (minutes: number | undefined, { t, duration }: Words): TagProps[] =>
+  minutes ? [{ label: t('agenda.clash.overlap', { duration: duration(minutes) }), tone: 'amber' }] : [];
+
 export function walkTags(tight: TightWalk | undefined, { t }: Words): TagProps[] {
   if (!tight) return [];
   const { walkMinutes: walk, gapMinutes: gap } = tight;

@@ -32,7 +32,7 @@ export function useStarring({ t, time, titleOf, weekdayAndClock }: Words) {
     showToast({
       tone: 'amber',
       title: t('agenda.star.clashes'),
-      detail: dotted(...named, count > 0 && t('agenda.star.andMore', { count })),
+      detail: dotted(named.join('\n'), count > 0 && t('agenda.star.andMore', { count })),
       action: undo(() => writes.unstar(session)),
     });
   }
