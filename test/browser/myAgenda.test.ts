@@ -17,7 +17,7 @@ test('a crowded day is laid out, resolved, filled and taken along', async ({ con
   )('venue/confirm');
   const [amara, ingrid] = [
     await make.delegate({ interests: [burns.id] }),
-    await make.delegate({ name: 'Ingrid Solheim' }),
+    await make.delegate({ name: 'Ingrid Solheim', discoverable: true }),
   ];
   await befriend(db, amara, ingrid);
   await bookMeeting(db, ingrid, amara, at('15:00'));

@@ -6,7 +6,9 @@ import { createScheduler } from './scheduler';
 jest.mock('expo-notifications', () => {
   const pending = [];
   return {
-    ...jest.requireActual('expo-notifications'),
+    // jest-expo has no stand-in for Android's channel manager, so the real module cannot load.
+    AndroidImportance: { HIGH: 6 },
+    SchedulableTriggerInputTypes: { DATE: 'date' },
     pending,
     setNotificationHandler: jest.fn(),
     setNotificationChannelAsync: jest.fn(async () => null),
