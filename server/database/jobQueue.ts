@@ -3,7 +3,10 @@ import type { Db } from './connect';
 
 interface JobOptions {
   runAt?: Instant;
-  /** While a job with this key waits, adding another changes nothing. */
+  /**
+   * While a job with this key waits, adding another changes nothing. One added at the instant that a worker
+   * takes the first is dropped too, so use a key only where that is harmless.
+   */
   key?: string;
 }
 
