@@ -1,5 +1,6 @@
 // Photographs scenes in both themes at three widths, one sheet for each: npm run screenshots -- [area or scene]...
 import { mkdirSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import { parseArgs } from 'node:util';
 import { chromium, type Page } from '@playwright/test';
 import sharp from 'sharp';
@@ -54,15 +55,20 @@ const [stage, browser] = await Promise.all([
   chromium.launch(chromiumOptions('--use-fake-device-for-media-stream')),
 ]);
 
-for (const scene of scenes) {
-  const file = `${FOLDER}/${scene.area}-${scene.name.toLowerCase().replace(/\W+/g, '-')}.png`;
-  try {
-    await photograph(await stage.play(browser, scene), file);
-    console.log(file);
-  } catch (error) {
-    console.error(`${scene.name}: ${String(error)}`);
-    process.exitCode = 1;
+const waiting = scenes.values();
+async function work(): Promise<void> {
+  for (const scene of waiting) {
+    const file = `${FOLDER}/${scene.area}-${scene.name.toLowerCase().replace(/\W+/g, '-')}.png`;
+    try {
+      const page = await stage.play(browser, scene);
+      await photograph(page, file);
+      await page.close();
+      console.log(file);
+    } catch (error) {
+      console.error(`${scene.name}: ${String(error)}`);
+      process.exitCode = 1;
+    }
   }
-  await Promise.all(browser.contexts().map((context) => context.close()));
 }
+await Promise.all(Array.from({ length: Math.min(4, availableParallelism()) }, work));
 await Promise.all([browser.close(), stage.stop()]);

@@ -40,6 +40,7 @@ export async function buildStage() {
 
   async function play(browser: Browser, scene: Scene, options?: BrowserContextOptions): Promise<Page> {
     const page = await browser.newPage({ ...PHONE, reducedMotion: 'reduce', ...options });
+    page.setDefaultTimeout(15_000);
     const path = typeof scene.path === 'string' ? scene.path : await scene.path(congress);
     await openAs(page, congress.url, scene.as === 'nobody' ? {} : logins[scene.as ?? 'delegate'], path);
     if (scene.as === 'newcomer') {
