@@ -1,6 +1,6 @@
 import type { Session } from '@brassard/domain/agenda/schemas';
 import type { Workshop } from '@brassard/domain/cme/staffSchemas';
-import type { Congress } from '@brassard/domain/congress/schemas';
+import type { Congress, Track } from '@brassard/domain/congress/schemas';
 import type { Exhibitor } from '@brassard/domain/exhibitors/schemas';
 import { actAs, addPastSignIns, signInFirstStaff, type Target } from './accounts';
 import { sampleCalendar } from './calendar';
@@ -22,6 +22,13 @@ export interface Login {
 
 export type SampleLogins = Record<'delegate' | 'rep' | 'staff', Required<Login>> & { newcomer: Login };
 
+async function colourTracks(staff: Client, tracks: Track[]): Promise<void> {
+  const track = finder(tracks, ({ name }) => name);
+  for (const [name, colour] of Object.entries(congress.trackColours)) {
+    await staff.patch(`/staff/tracks/${track(name).id}`, { colour });
+  }
+}
+
 function uploadLogos(staff: Client, exhibitors: Exhibitor[]) {
   const exhibitor = finder(exhibitors, ({ name }) => name);
   return Promise.all(
@@ -38,18 +45,19 @@ export async function loadSample(target: Target): Promise<SampleLogins> {
   const staff = await signInFirstStaff(target, logins.staff);
   await staff.put('/staff/congress', { name, venueName, ...calendar.dates });
   await importFiles(staff, calendar);
-  const { tracks, stages } = await staff.get<Congress>('/congress');
+  const { tracks, stages, halls } = await staff.get<Congress>('/congress');
   const sessions = await staff.get<Session[]>('/sessions');
   const exhibitors = await staff.get<Exhibitor[]>('/exhibitors');
   const workshops = await staff.get<Workshop[]>('/staff/workshops');
   const finished = workshops.filter(({ end }) => end <= calendar.historyEnds);
 
+  await colourTracks(staff, tracks);
   await addPastSignIns(target, tracks);
   await Promise.all([
     uploadLogos(staff, exhibitors),
     addPastStars(db, sessions),
     addPastAttendance(db, finished),
-    playNetworking(target, calendar),
+    playNetworking(target, calendar, halls),
   ]);
 
   const colleague = await db('registrants').where({ name: story.colleague }).first<{ id: string }>('id');

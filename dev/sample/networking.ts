@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import type { Hall } from '@brassard/domain/congress/schemas';
 import type { Thread } from '@brassard/domain/network/schemas';
 import { toMillis } from '@brassard/domain/time/clock';
 import { storeMessage } from '../../server/network/chat/storeMessage';
@@ -13,7 +14,7 @@ interface Approach {
   answer?: string;
 }
 
-export async function playNetworking(target: Target, calendar: SampleCalendar): Promise<void> {
+export async function playNetworking(target: Target, calendar: SampleCalendar, halls: Hall[]): Promise<void> {
   const both = ({ from, to }: Approach) => Promise.all([actAs(target, from), actAs(target, to)]);
 
   async function approach(path: string, step: Approach, bodyFor: (otherId: string) => object): Promise<void> {
@@ -29,6 +30,7 @@ export async function playNetworking(target: Target, calendar: SampleCalendar): 
     await approach('/meetings', meeting, (inviteeId) => ({
       ...meeting,
       inviteeId,
+      hallId: halls.find(({ name }) => name === meeting.place)?.id,
       start: calendar.at(meeting.at),
     }));
   }
