@@ -1,36 +1,52 @@
-import type { ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions } from 'react-native';
 import { TabView } from 'react-native-tab-view';
 import { size, space, themedStyles } from '~/theme';
+import { CountDot } from './CountDot';
 import { useReducedMotion } from './motion/reducedMotion';
 import { Offstage } from './Offstage';
 import { Tappable } from './Tappable';
 import { Txt } from './Txt';
 
 interface SegmentsProps<Key> {
-  segments: { key: Key; title: string }[];
+  /** `count` is how many new things wait in a segment. */
+  segments: { key: Key; title: string; count?: number }[];
   selected: Key;
   onSelect(key: Key): void;
   /** Called for a segment once it has been opened. Its state is then kept. */
   children(key: Key): ReactNode;
 }
 
-/** Underlined pages that can be swiped. */
-export function Segments<Key extends string>({ segments, selected, onSelect, children }: SegmentsProps<Key>) {
+function SegmentBar<Key extends string>({
+  segments,
+  selected,
+  onSelect,
+}: Omit<SegmentsProps<Key>, 'children'>) {
+  const { t } = useTranslation();
   const styles = useStyles();
-  const { width } = useWindowDimensions();
-  const tabs = (
+  const bar = useRef<ScrollView>(null);
+  // Long titles can overflow a narrow screen.
+  const isInFarHalf = segments.findIndex(({ key }) => key === selected) >= segments.length / 2;
+  useEffect(() => {
+    if (isInFarHalf) bar.current?.scrollToEnd({ animated: false });
+    else bar.current?.scrollTo({ x: 0, animated: false });
+  }, [isInFarHalf]);
+
+  return (
     <ScrollView
+      ref={bar}
       horizontal
       role="tablist"
       showsHorizontalScrollIndicator={false}
       style={styles.bar}
       contentContainerStyle={styles.tabs}
     >
-      {segments.map(({ key, title }) => (
+      {segments.map(({ key, title, count = 0 }) => (
         <Tappable
           key={key}
           role="tab"
+          aria-label={count > 0 ? t('common.withCount', { label: title, count }) : undefined}
           aria-selected={key === selected}
           onPress={() => onSelect(key)}
           style={[styles.tab, key === selected && styles.selected]}
@@ -42,10 +58,16 @@ export function Segments<Key extends string>({ segments, selected, onSelect, chi
           >
             {title}
           </Txt>
+          {count > 0 && <CountDot count={count} />}
         </Tappable>
       ))}
     </ScrollView>
   );
+}
+
+/** Underlined pages that can be swiped. */
+export function Segments<Key extends string>({ segments, selected, onSelect, children }: SegmentsProps<Key>) {
+  const { width } = useWindowDimensions();
   return (
     <TabView
       lazy
@@ -59,7 +81,7 @@ export function Segments<Key extends string>({ segments, selected, onSelect, chi
         ),
       }}
       onIndexChange={(index) => onSelect(segments[index]?.key ?? selected)}
-      renderTabBar={() => tabs}
+      renderTabBar={() => <SegmentBar segments={segments} selected={selected} onSelect={onSelect} />}
       renderScene={({ route }) => <Offstage when={route.key !== selected}>{children(route.key)}</Offstage>}
     />
   );
@@ -69,6 +91,8 @@ const useStyles = themedStyles((colours) => ({
   bar: { flexGrow: 0, flexShrink: 0, borderBottomWidth: 1, borderBottomColor: colours.line },
   tabs: { flexGrow: 1 },
   tab: {
+    flexDirection: 'row',
+    gap: space.xs,
     flexGrow: 1,
     minHeight: size.target,
     alignItems: 'center',
