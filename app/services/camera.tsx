@@ -1,7 +1,6 @@
 import { Camera, CameraView, type BarcodeScanningResult, type BarcodeSettings } from 'expo-camera';
 import { useEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
-import { prepareQrDecoder } from './qrDecoder';
 
 /** When `blocked`, only the phone's settings can allow it again. */
 export type CameraAccess = 'granted' | 'refused' | 'blocked';
@@ -11,7 +10,6 @@ export async function openCamera(mayAsk: boolean): Promise<CameraAccess> {
   const { granted, canAskAgain } =
     mayAsk && !known.granted ? await Camera.requestCameraPermissionsAsync() : known;
   if (!granted) return canAskAgain ? 'refused' : 'blocked';
-  await prepareQrDecoder();
   return 'granted';
 }
 

@@ -1,3 +1,4 @@
+import { scanSchema } from '@brassard/domain/cme/schemas';
 import type { Page } from '@playwright/test';
 import type { ReleaseServer } from '../support/releaseServer';
 import type { Scene } from './scene';
@@ -8,10 +9,9 @@ const doors = ({ db }: ReleaseServer) =>
   db('doorCodes')
     .join('sessions', 'sessions.id', 'sessionId')
     .first<{ id: string; code: string }>('id', 'code');
+/** The workshop whose window has its middle nearest to now. */
 const openDoor = (congress: ReleaseServer) =>
-  doors(congress)
-    .where('title', 'like', 'Field ultrasound%')
-    .orderByRaw('abs(extract(epoch from start - now()))');
+  doors(congress).orderByRaw(`abs(extract(epoch from start + interval '7.5 minutes' - now()))`);
 const firstAttendance = ({ db }: ReleaseServer) =>
   db('attendances')
     .where({ rejection: 'full' })
@@ -24,7 +24,7 @@ const doorLink = async (congress: ReleaseServer) => {
 };
 
 async function checkInOffline(page: Page): Promise<void> {
-  await page.getByText('Field ultrasound').first().waitFor();
+  await page.getByText(/^Check-in \d/).waitFor();
   await page.context().setOffline(true);
   await page.getByText('Offline — showing saved data').waitFor();
   await press(page, 'Check in');
@@ -58,9 +58,15 @@ export const scenes: Scene[] = [
     name: 'Check-in confirmed',
     as: 'staff',
     path: doorLink,
-    async act(page) {
-      await press(page, 'Check in');
+    async act(page, { db }) {
+      const [scan] = await Promise.all([
+        page.waitForRequest((request) => request.method() === 'POST'),
+        press(page, 'Check in'),
+      ]);
       await page.getByRole('button', { name: 'Done' }).waitFor();
+      await db('attendances')
+        .where({ id: scanSchema.parse(scan.postDataJSON()).id })
+        .delete();
     },
   },
   { name: 'Check-in pending', path: doorLink, act: checkInOffline },

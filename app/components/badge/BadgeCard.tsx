@@ -18,14 +18,17 @@ export const CATEGORY_TONES: Record<Category, Tone> = {
   press: 'red',
 };
 
-/** Each is a whole number of points for every module of a usual badge's code. */
-const QR_SIZES = { small: 174, usual: 232, tall: 261 };
+/** A usual badge's code and its margin. Sized in whole multiples of this, its edges stay sharp. */
+const QR_MODULES = 29;
+const QR_SHARE_OF_HEIGHT = 0.35;
 
 export function BadgeCard({ holder, congress }: { holder: Delegate; congress: CongressSummary }) {
   const { t } = useTranslation();
   const format = useFormat();
   const styles = useStyles();
-  const { height } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
+  const room = Math.min(width - 2 * space.xl, height * QR_SHARE_OF_HEIGHT);
+  const moduleSize = Math.max(6, Math.min(10, Math.floor(room / QR_MODULES)));
   const whenAndWhere = [formatCongressDates(congress, format.language), congress.venueName];
   const origin = [holder.organisation, format.country(holder.country)].filter(Boolean).join(' · ');
 
@@ -49,7 +52,7 @@ export function BadgeCard({ holder, congress }: { holder: Delegate; congress: Co
         <QrCode
           value={holder.badgeNumber}
           label={t('badge.qr', { number: holder.badgeNumber })}
-          size={QR_SIZES[height < 660 ? 'small' : height < 800 ? 'usual' : 'tall']}
+          size={moduleSize * QR_MODULES}
         />
       </View>
       <Column gap="xs" style={styles.holder}>
@@ -93,8 +96,8 @@ const useStyles = themedStyles((colours) => ({
     backgroundColor: colours.page,
   },
   mark: { width: 72, height: 72, marginVertical: -space.lg },
-  code: { alignItems: 'center', paddingTop: space.md },
-  holder: { padding: space.lg, paddingTop: space.xs },
+  code: { alignItems: 'center', paddingTop: space.lg },
+  holder: { padding: space.lg, paddingTop: space.sm },
   band: { padding: space.md, borderBottomLeftRadius: radius.hero, borderBottomRightRadius: radius.hero },
   category: { textTransform: 'uppercase', letterSpacing: 3 },
 }));

@@ -2,6 +2,7 @@ import type { CmeSummary } from '@brassard/domain/cme/schemas';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { useFormat } from '~/locales/useFormat';
+import { schemes, useColours } from '~/theme';
 import { Card } from '../Card';
 import { Column, Row } from '../Stack';
 import { Txt } from '../Txt';
@@ -9,10 +10,13 @@ import { StackedBar } from './StackedBar';
 
 /** A full bar is never less than this, so that a first short workshop does not look like a whole day. */
 const SHORTEST_SCALE = 4;
+/** The light theme's amber is made for text, and is too dark to tell from green. */
+const PENDING = schemes.dark.amber;
 
 export function HoursByDay({ days }: Pick<CmeSummary, 'days'>) {
   const { t } = useTranslation();
   const format = useFormat();
+  const { green } = useColours();
   const minWidth = 56 * useWindowDimensions().fontScale;
   const scale = Math.max(SHORTEST_SCALE, ...days.map(({ hours, pendingHours }) => hours + pendingHours));
 
@@ -34,8 +38,8 @@ export function HoursByDay({ days }: Pick<CmeSummary, 'days'>) {
           <Column grow>
             <StackedBar
               fills={[
-                { share: (hours + pendingHours) / scale, tone: 'amber' },
-                { share: hours / scale, tone: 'green' },
+                { share: (hours + pendingHours) / scale, colour: PENDING },
+                { share: hours / scale, colour: green },
               ]}
             />
           </Column>

@@ -34,12 +34,15 @@ export const checkIn: WriteKind<HeldScan, Attendance | null> = {
   kind: 'cme.checkIn',
   records: ({ code }) => [`door ${code}`],
   async send({ id, code, scannedAt }, { client, isLive }) {
-    if (isLive) return client.post<Attendance>('/attendance', { id, code }, { patienceMs: LIVE_PATIENCE });
     try {
-      return await client.post<Attendance>('/attendance', { id, code, scannedAt });
+      return await (isLive
+        ? client.post<Attendance>('/attendance', { id, code }, { patienceMs: LIVE_PATIENCE })
+        : client.post<Attendance>('/attendance', { id, code, scannedAt }));
     } catch (error) {
-      if (error instanceof ServerError && error.code === 'already_checked_in') return null;
-      throw error;
+      if (!(error instanceof ServerError)) throw error;
+      if (error.code === 'already_checked_in') return null;
+      // The outbox would quietly try a 429 again, but someone at a door needs to hear why they must wait.
+      throw isLive && error.code === 'too_many_wrong_codes' ? new ServerError(403, error.body) : error;
     }
   },
   effects: (_scan, { answer }) =>

@@ -19,7 +19,7 @@ interface CmeRecordProps extends PropsWithChildren {
 /** One person's hours, as they and staff see them. Its children head the list of workshops. */
 export function CmeRecord({ summary, attendances, onOpen, children }: CmeRecordProps) {
   const { t } = useTranslation();
-  const moment = useMoment();
+  const { moment } = useMoment();
   return (
     <>
       <HoursHero {...summary} />

@@ -8,7 +8,7 @@ import { useMoment } from './useMoment';
 
 export function PendingCard({ scan }: { scan: PendingScan }) {
   const { t } = useTranslation();
-  const moment = useMoment();
+  const { moment } = useMoment();
   const door = expectedDoor(scan) ?? 'open';
   return (
     <AttendanceCard

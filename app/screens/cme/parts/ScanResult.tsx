@@ -16,13 +16,14 @@ const WORTH_ANOTHER_TRY: OutcomeName[] = ['tooEarly', 'full', 'codeReplaced', 'n
 export function ScanResult({ sent, onAgain }: { sent: SentScan | null; onAgain(): void }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const moment = useMoment();
+  const { when } = useMoment();
   const { goBack } = useNavigation();
   const cme = useCme().data;
   const latest = useFollowedScan(sent);
   const outcome = outcomeOf(latest);
   const workshop = latest && outcome !== 'notOurs' ? workshopOf(latest) : null;
   const hours = outcome === 'confirmed' || outcome === 'pending' ? (workshop?.cmeHours ?? 0) : 0;
+  const [rival] = cme?.attendances.find(({ id }) => id === sent?.scan.id)?.overlapsWith ?? [];
   const mayRetry = WORTH_ANOTHER_TRY.includes(outcome);
 
   const footer = (
@@ -33,7 +34,7 @@ export function ScanResult({ sent, onAgain }: { sent: SentScan | null; onAgain()
   );
   return (
     <Screen title={t('cme.checkIn')} footer={footer}>
-      <Outcome {...describeScan(latest, t, moment)}>
+      <Outcome {...describeScan(latest, t, when)}>
         {workshop && <WorkshopSummary workshop={workshop} />}
         {hours > 0 && (
           <StatTiles>
@@ -44,6 +45,13 @@ export function ScanResult({ sent, onAgain }: { sent: SentScan | null; onAgain()
             />
             {cme && <StatTile value={format.number(cme.totalHours)} label={t('cme.yourTotal')} tone="plum" />}
           </StatTiles>
+        )}
+        {cme && rival && (
+          <Callout
+            tone="amber"
+            title={t('cme.overlaps', { title: rival.title })}
+            message={t('cme.overlap.message', { hours: cme.certificateHours })}
+          />
         )}
         {latest?.verdict.outcome === 'queued' && outcome !== 'pending' && (
           <Callout icon="cloud-clock-outline" message={t('cme.keptAnyway')} />

@@ -1,12 +1,9 @@
 import type { Session } from '@brassard/domain/agenda/schemas';
-import { checkInWindow } from '@brassard/domain/cme/checkIn';
 import type { PropsWithChildren } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Card } from '~/components/Card';
 import { IconTile } from '~/components/IconTile';
 import { Column, Row } from '~/components/Stack';
 import { Txt } from '~/components/Txt';
-import { useCongress } from '~/store/api/congress';
 import { useMoment } from './useMoment';
 
 interface WorkshopSummaryProps extends PropsWithChildren {
@@ -14,10 +11,7 @@ interface WorkshopSummaryProps extends PropsWithChildren {
 }
 
 export function WorkshopSummary({ workshop, children }: WorkshopSummaryProps) {
-  const { t } = useTranslation();
-  const { time } = useCongress();
-  const moment = useMoment();
-  const { opensAt, closesAt } = checkInWindow(workshop);
+  const { doorHours } = useMoment();
   return (
     <Card>
       <Row gap="md">
@@ -27,7 +21,7 @@ export function WorkshopSummary({ workshop, children }: WorkshopSummaryProps) {
             {workshop.title}
           </Txt>
           <Txt size="small" colour="muted">
-            {t('cme.window', { opens: moment(opensAt), closes: time.clock(closesAt) })}
+            {doorHours(workshop)}
           </Txt>
         </Column>
       </Row>

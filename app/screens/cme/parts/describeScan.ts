@@ -21,7 +21,6 @@ const LOOKS = {
 export type OutcomeName = keyof typeof LOOKS;
 
 const REFUSALS: Record<string, OutcomeName> = {
-  already_checked_in: 'already',
   rejected_by_staff: 'byStaff',
   unknown_code: 'notOurs',
 };
@@ -52,11 +51,11 @@ export const workshopOf = ({ scan, verdict }: SentScan) =>
 export function describeScan(
   sent: SentScan | null,
   t: TFunction,
-  moment: (instant: Instant) => string,
+  when: (instant: Instant) => string,
 ): OutcomeProps {
   const name = outcomeOf(sent);
   const workshop = sent && workshopOf(sent);
-  const opens = workshop ? moment(checkInWindow(workshop).opensAt) : '';
+  const opens = workshop ? when(checkInWindow(workshop).opensAt) : '';
   return {
     ...LOOKS[name],
     title: t(`cme.outcomes.${name}.title`),

@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useState, type ComponentType } from 'react';
 import { AppState, Linking } from 'react-native';
 import type { CameraAccess, QrCameraProps } from '~/services/camera';
+import { loadCamera } from '~/services/loadCamera';
 import { useLocalValue } from '~/store/hooks';
 import type { LocalValue } from '~/store/localValues';
 
@@ -21,7 +22,7 @@ export function useCamera(isWanted: boolean) {
   const fail = () => setState({ trouble: 'failed' });
 
   async function open(mayAsk: boolean): Promise<void> {
-    const { openCamera, QrCamera } = await import('~/services/camera');
+    const { openCamera, QrCamera } = await loadCamera();
     const access = await openCamera(mayAsk);
     setRefused(access !== 'granted');
     setState(access === 'granted' ? { QrCamera } : { trouble: access });

@@ -39,7 +39,7 @@ export function AttendanceScreen() {
 function Review({ attendance }: { attendance: StaffAttendance }) {
   const { t } = useTranslation();
   const go = useGo();
-  const moment = useMoment();
+  const { when } = useMoment();
   const { id, registrantId, status, scannedAt, receivedAt } = attendance;
   return (
     <>
@@ -55,7 +55,7 @@ function Review({ attendance }: { attendance: StaffAttendance }) {
         <Callout
           icon="cloud-clock-outline"
           title={t('cme.staff.arrivedLate')}
-          message={t('cme.staff.lateDetail', { scanned: moment(scannedAt), received: moment(receivedAt) })}
+          message={t('cme.staff.lateDetail', { scanned: when(scannedAt), received: when(receivedAt) })}
         />
       )}
       <DecisionForm attendance={attendance} />

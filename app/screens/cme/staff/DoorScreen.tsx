@@ -1,4 +1,3 @@
-import { checkInWindow } from '@brassard/domain/cme/checkIn';
 import type { Workshop } from '@brassard/domain/cme/staffSchemas';
 import { useFocusEffect, useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
@@ -13,7 +12,6 @@ import { useParams } from '~/navigation/hooks';
 import { Loaded } from '~/screens/Loaded';
 import { holdScreenReadable } from '~/services/readableScreen';
 import { useWorkshop } from '~/store/api/cmeStaff';
-import { useCongress } from '~/store/api/congress';
 import { radius, SchemeContext, space } from '~/theme';
 import { DownloadButton } from '../parts/DownloadButton';
 import { useMoment } from '../parts/useMoment';
@@ -34,9 +32,8 @@ export function DoorScreen() {
 
 function Door({ workshop }: { workshop: Workshop }) {
   const { t } = useTranslation();
-  const { time } = useCongress();
   const { width, height } = useWindowDimensions();
-  const moment = useMoment();
+  const { doorHours } = useMoment();
   const isWide = useIsWide();
   const side = Math.floor(
     isWide ? Math.min(width * 0.48, height * 0.68) : Math.min(width - 2 * space.lg - 2, height * 0.5),
@@ -47,7 +44,6 @@ function Door({ workshop }: { workshop: Workshop }) {
     letterSpacing: side / 45,
     marginTop: -side / 14,
   };
-  const { opensAt, closesAt } = checkInWindow(workshop);
 
   return (
     <Column style={[styles.door, isWide && styles.sideBySide]}>
@@ -70,7 +66,7 @@ function Door({ workshop }: { workshop: Workshop }) {
           </Txt>
           <Txt size={isWide ? 'heading' : 'small'} colour="muted">
             {workshop.stageName ? `${workshop.stageName} · ` : ''}
-            {t('cme.window', { opens: moment(opensAt), closes: time.clock(closesAt) })}
+            {doorHours(workshop)}
           </Txt>
         </Column>
         <SeatCount workshop={workshop} />

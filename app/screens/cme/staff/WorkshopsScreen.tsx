@@ -22,7 +22,7 @@ export function WorkshopsScreen() {
   const { t } = useTranslation();
   const { time } = useCongress();
   const format = useFormat();
-  const moment = useMoment();
+  const { moment } = useMoment();
   const go = useGo();
   const now = useNow();
   const workshops = useWorkshops(useIsFocused());

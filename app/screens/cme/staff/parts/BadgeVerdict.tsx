@@ -11,7 +11,7 @@ import { AttendeeCard } from './AttendeeCard';
 
 export function BadgeVerdict({ holder, error }: { holder: BadgeHolder | undefined; error: unknown }) {
   const { t } = useTranslation();
-  const moment = useMoment();
+  const { when } = useMoment();
 
   if (!holder) {
     return isRefusal(error) ? (
@@ -36,7 +36,7 @@ export function BadgeVerdict({ holder, error }: { holder: BadgeHolder | undefine
         tone: 'red',
         icon: 'account-cancel',
         title: t('cme.staff.badge.void'),
-        message: t('cme.staff.badge.withdrawnOn', { moment: moment(withdrawnAt) }),
+        message: t('cme.staff.badge.withdrawnOn', { moment: when(withdrawnAt) }),
       }
     : { tone: 'green', icon: 'check-decagram', title: t('cme.staff.badge.valid') };
 

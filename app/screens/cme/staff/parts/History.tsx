@@ -16,7 +16,7 @@ const ICONS: Record<AttendanceChange['action'], IconName> = {
 
 export function History({ attendanceId }: { attendanceId: string }) {
   const { t } = useTranslation();
-  const moment = useMoment();
+  const { moment } = useMoment();
   return (
     <Loaded from={useAttendanceHistory(attendanceId)}>
       {(changes) => (

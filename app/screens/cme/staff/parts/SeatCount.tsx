@@ -7,6 +7,7 @@ import { Meter } from '~/components/staff/Meter';
 import { Tag } from '~/components/Tag';
 import { Txt } from '~/components/Txt';
 import { useNow } from '~/store/useNow';
+import { space } from '~/theme';
 import { doorTags } from './tags';
 
 export const seatsTaken = (t: TFunction, { confirmedCount: count, capacity }: Workshop): string =>
@@ -17,7 +18,7 @@ export function SeatCount({ workshop }: { workshop: Workshop }) {
   const now = useNow();
   const { confirmedCount, capacity } = workshop;
   return (
-    <Column gap="xs">
+    <Column gap="sm" style={{ paddingBottom: space.sm }}>
       <Row wrap>
         <Txt size="heading" weight="bold" aria-live="polite">
           {seatsTaken(t, workshop)}

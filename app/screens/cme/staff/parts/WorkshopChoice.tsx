@@ -17,7 +17,7 @@ interface WorkshopChoiceProps {
 /** Offers the workshops nearest in time first. */
 export function WorkshopChoice({ workshops, chosen, onChoose }: WorkshopChoiceProps) {
   const { t } = useTranslation();
-  const moment = useMoment();
+  const { moment } = useMoment();
   const now = useNow();
   const [isOpen, setOpen] = useState(false);
   const distance = ({ start }: Workshop) => Math.abs(toMillis(start) - now);

@@ -9,6 +9,7 @@ export const isOpen = (workshop: Workshop, now: number): boolean =>
 export const doorTags = (t: TFunction, workshop: Workshop, now: number): (TagProps | false)[] => [
   workshop.cancelled && { tone: 'red', icon: 'calendar-remove', label: t('cme.staff.cancelled') },
   isOpen(workshop, now) && { tone: 'green', icon: 'door-open', label: t('cme.staff.doorOpen') },
+  doorState(workshop, now) === 'closed' && { tone: 'muted', label: t('cme.staff.doorClosed') },
   isFull(workshop, workshop.confirmedCount) && { tone: 'red', label: t('cme.outcomes.full.title') },
 ];
 

@@ -4,7 +4,7 @@ import decoder from 'zxing-wasm/reader/zxing_reader.wasm';
 const overrides = { locateFile: () => Asset.fromModule(decoder).uri };
 
 /** Left alone, the library behind expo-camera fetches its decoder from a CDN. This gives it the copy that we serve. */
-export async function prepareQrDecoder(): Promise<void> {
+async function prepareQrDecoder(): Promise<void> {
   const { prepareZXingModule, purgeZXingModule } = await import('barcode-detector');
   try {
     await prepareZXingModule({ overrides, fireImmediately: true });
@@ -13,4 +13,16 @@ export async function prepareQrDecoder(): Promise<void> {
     purgeZXingModule();
     throw error;
   }
+}
+
+export async function loadCamera() {
+  const { openCamera, QrCamera } = await import('./camera');
+  return {
+    QrCamera,
+    async openCamera(mayAsk: boolean) {
+      const access = await openCamera(mayAsk);
+      if (access === 'granted') await prepareQrDecoder();
+      return access;
+    },
+  };
 }
