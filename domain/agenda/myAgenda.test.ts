@@ -48,6 +48,8 @@ test('a free gap starts when everything before it has ended, and suggests what f
   const gaps = freeGaps(entries);
   expect(gaps).toEqual([{ start: berlin('12:00'), end: berlin('13:00') }]);
 
+  expect(freeGaps(entries, berlin('12:30'))).toEqual([{ start: berlin('12:30'), end: berlin('13:00') }]);
+
   const candidates = [
     sessionAt('fits', '12:00', '13:00', { trackId: 'burns' }),
     sessionAt('too long', '12:30', '13:01', { trackId: 'burns' }),

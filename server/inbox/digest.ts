@@ -1,13 +1,16 @@
 import type { CongressSummary } from '@brassard/domain/congress/schemas';
 import type { InboxItem } from '@brassard/domain/inbox/schemas';
+import { meetingSpan } from '@brassard/domain/network/meetings';
 import { toIso } from '@brassard/domain/time/clock';
 import { DAY, MINUTE } from '@brassard/domain/time/durations';
 import type { FastifyInstance } from 'fastify';
 import type { Db } from '../database/connect';
 import { addJob } from '../database/jobQueue';
 import { readCongressSummary } from '../congress/queries';
+import { translator } from '../locales';
 import { sendLetter } from '../mail/sendLetter';
-import { digestLetter, MAILED_KINDS, type Reader, type StarredSession } from './digestLetter';
+import { readMeetings } from '../network/meetings/queries';
+import { digestLetter, MAILED_KINDS, type Reader, type Plan } from './digestLetter';
 
 declare global {
   namespace GraphileWorker {
@@ -66,6 +69,21 @@ const claimItems = (db: Db, delegateId: string, now: number) =>
     .from('claimed')
     .orderBy('arrival', 'desc');
 
+async function readPlans(db: Db, { id: delegateId, language }: Reader): Promise<Plan[]> {
+  const starred = await db('sessions')
+    .whereIn('id', db('agendaItems').where({ delegateId }).select('sessionId'))
+    .select<Plan[]>('id', 'title', 'start', 'end', 'cancelled')
+    .orderBy('start');
+  const meetings = (await readMeetings(db, delegateId))
+    .filter(({ status }) => status === 'accepted')
+    .map((meeting) => ({
+      id: meeting.id,
+      title: translator(language)('inbox.mail.meeting', { name: meeting.person.name }),
+      ...meetingSpan(meeting),
+    }));
+  return [...starred, ...meetings];
+}
+
 /** Says whether the reader has been dealt with. */
 async function mailDigest(
   server: FastifyInstance,
@@ -74,11 +92,8 @@ async function mailDigest(
 ): Promise<boolean> {
   const { db, clock, settings } = server;
   const items = await claimItems(db, reader.id, clock.now());
-  const starred = await db('sessions')
-    .whereIn('id', db('agendaItems').where({ delegateId: reader.id }).select('sessionId'))
-    .select<StarredSession[]>('id', 'title', 'start', 'end', 'cancelled')
-    .orderBy('start');
-  const letter = digestLetter({ reader, items, starred, congress, publicUrl: settings.PUBLIC_URL });
+  const plans = await readPlans(db, reader);
+  const letter = digestLetter({ reader, items, plans, congress, publicUrl: settings.PUBLIC_URL });
   if (letter && !(await sendLetter(server, letter))) return false;
 
   const ids = items.map(({ id }) => id);

@@ -1,7 +1,6 @@
 import type { Delegate } from '@brassard/domain/account/schemas';
 import { differences, unseenChanges, type SessionChange } from '@brassard/domain/agenda/changes';
-import { clashesWith } from '@brassard/domain/agenda/clashes';
-import type { Session } from '@brassard/domain/agenda/schemas';
+import { clashesWith, type Commitment } from '@brassard/domain/agenda/clashes';
 import type { CongressSummary } from '@brassard/domain/congress/schemas';
 import type { InboxItem, Notice, SessionSlot } from '@brassard/domain/inbox/schemas';
 import { formatDay } from '@brassard/domain/time/formatDay';
@@ -12,19 +11,20 @@ import type { Letter } from '../mail/letter';
 export const MAILED_KINDS: Notice['kind'][] = ['sessionChanged', 'meetingRequested', 'announcement'];
 
 export type Reader = Pick<Delegate, 'id' | 'email' | 'language'>;
-export type StarredSession = Pick<Session, 'id' | 'title' | 'start' | 'end' | 'cancelled'>;
+/** A starred session or an accepted meeting. */
+export type Plan = Commitment & { title: string };
 
 interface Digest {
   reader: Reader;
   /** Newest first. */
   items: InboxItem[];
-  starred: StarredSession[];
+  plans: Plan[];
   congress: CongressSummary;
   publicUrl: string;
 }
 
 /** Null when there is nothing to say, as when a session has moved and moved back. */
-export function digestLetter({ reader, items, starred, congress, publicUrl }: Digest): Letter | null {
+export function digestLetter({ reader, items, plans, congress, publicUrl }: Digest): Letter | null {
   const t = translator(reader.language);
   const { clock, calendarDay } = venueTime(congress.timeZone);
   const dayAndClock = (instant: string) =>
@@ -40,7 +40,7 @@ export function digestLetter({ reader, items, starred, congress, publicUrl }: Di
       t(`inbox.mail.changed.${difference}`, { title }),
       !after.cancelled && t('inbox.mail.now', { slot: slotText(after) }),
       !before.cancelled && t('inbox.mail.was', { slot: slotText(before) }),
-      ...clashesWith({ ...after, id: sessionId }, starred).map((other) =>
+      ...clashesWith({ ...after, id: sessionId }, plans).map((other) =>
         t('inbox.mail.clash', { title: other.title }),
       ),
     ];

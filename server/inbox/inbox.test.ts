@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { toIso } from '@brassard/domain/time/clock';
 import { DAY, HOUR, MINUTE } from '@brassard/domain/time/durations';
 import { afterAll, beforeEach, expect, test, vi } from 'vitest';
+import { befriend, bookMeeting } from '../../test/support/acquaintances';
 import { at, startTestServer } from '../../test/support/testServer';
 import { announceSessionChanges } from '../agenda/announceChanges';
 import { deliverNotices } from './deliver';
@@ -72,6 +73,9 @@ test('what stays unseen for 10 minutes is mailed once, in one digest that names 
   const moved = await make.session({ title: 'Burn care', start: at('14:00') });
   await make.star(amara, moved);
   await make.star(amara, await make.session({ title: 'Surgery at sea', start: at('14:30') }));
+  const omar = await make.delegate({ name: 'Omar Haddad', discoverable: true, mailDigest: false });
+  await befriend(db, amara, omar);
+  await bookMeeting(db, amara, omar, at('14:00'));
   await change(moved, slot('10:00'), slot('11:00'));
   await change(moved, slot('11:00'), slot('14:00', 'Stage B'));
   await deliver([amara], ANNOUNCEMENT);
@@ -91,6 +95,7 @@ test('what stays unseen for 10 minutes is mailed once, in one digest that names 
       'Now: Tuesday 12 May, 14:00–15:00 · Stage B',
       'Was: Tuesday 12 May, 10:00–11:00 · Stage A',
       'It clashes with “Surgery at sea” in your agenda.',
+      'It clashes with “Meeting with Omar Haddad” in your agenda.',
     ].join('\n'),
   );
   expect(text).toContain('Ingrid Solheim asks to meet you on Tuesday 12 May, 12:00.');

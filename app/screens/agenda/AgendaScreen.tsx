@@ -14,13 +14,14 @@ import { useProgramme } from '~/store/api/agenda';
 import { useNow } from '~/store/useNow';
 import { space } from '~/theme';
 import { Loaded } from '../Loaded';
-import { AgendaHeader } from './parts/AgendaHeader';
-import { ClashBar } from './parts/ClashBar';
-import { MyDay, ProgrammeDay } from './parts/dayViews';
+import { AgendaHeader } from './browse/AgendaHeader';
+import { FilterChips } from './browse/FilterChips';
+import { ProgrammeDay } from './browse/ProgrammeDay';
+import { SearchResults } from './browse/SearchResults';
+import { useAgendaView } from './browse/useAgendaView';
+import { ClashBar } from './mine/ClashBar';
+import { MyDay } from './mine/MyDay';
 import { DeviceTimeNote } from './parts/DeviceTimeNote';
-import { FilterChips } from './parts/FilterChips';
-import { SearchResults } from './parts/SearchResults';
-import { useAgendaView } from './parts/useAgendaView';
 
 function PublishedAgenda({ programme }: { programme: Programme }) {
   const { t } = useTranslation();

@@ -10,8 +10,8 @@ import { useGo, useParams } from '~/navigation/hooks';
 import { useProgramme } from '~/store/api/agenda';
 import { useNow } from '~/store/useNow';
 import { Loaded } from '../Loaded';
+import { useGapIdeas } from './mine/useMyDay';
 import { SessionList } from './parts/SessionList';
-import { useGapIdeas } from './parts/useMyDay';
 import { useWords } from './parts/useWords';
 
 function NothingFits() {

@@ -3,7 +3,7 @@ import type { Programme } from '@brassard/domain/agenda/programme';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CardList } from '~/components/agenda/CardList';
+import { CardList } from '~/components/CardList';
 import { ConfirmSheet } from '~/components/ConfirmSheet';
 import { EmptyState } from '~/components/EmptyState';
 import { Screen } from '~/components/Screen';
@@ -12,7 +12,7 @@ import { useMyAgenda, useProgramme } from '~/store/api/agenda';
 import { useAnswerMeeting } from '~/store/api/network/meetings';
 import { useNow } from '~/store/useNow';
 import { Loaded } from '../Loaded';
-import { ClashCard } from './parts/ClashCard';
+import { ClashCard } from './mine/ClashCard';
 
 function CancelMeetingSheet({ meeting, onClose }: { meeting: MeetingEntry; onClose(): void }) {
   const { t } = useTranslation();

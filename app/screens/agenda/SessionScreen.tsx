@@ -14,12 +14,13 @@ import { useNow } from '~/store/useNow';
 import { CheckInButton } from '../cme/parts/CheckInButton';
 import { Loaded } from '../Loaded';
 import { SessionLocator } from '../venue/parts/Locator';
-import { ClashCallout, type SessionProps } from './parts/ClashCallout';
 import { DeviceTimeNote } from './parts/DeviceTimeNote';
 import { cmeTags, progressTags } from './parts/marks';
-import { ChangeCallout, OtherRuns, PrivateNote, Speakers } from './parts/sessionSections';
+import type { SessionProps } from './parts/props';
 import { StarButton } from './parts/StarButton';
 import { useWords } from './parts/useWords';
+import { ClashCallout } from './session/ClashCallout';
+import { ChangeCallout, OtherRuns, PrivateNote, Speakers } from './session/sessionSections';
 
 function SessionDetail(props: SessionProps) {
   const { session, programme, now } = props;

@@ -1,8 +1,8 @@
 import { reminderTime } from '@brassard/domain/agenda/reminders';
 import type { InboxItem } from '@brassard/domain/inbox/schemas';
 import { toMillis } from '@brassard/domain/time/clock';
-import { CardList } from '~/components/agenda/CardList';
 import { NoticeCard, type NoticeCardProps } from '~/components/agenda/NoticeCard';
+import { CardList } from '~/components/CardList';
 import { EmptyState } from '~/components/EmptyState';
 import { Screen } from '~/components/Screen';
 import { Column } from '~/components/Stack';
@@ -13,8 +13,8 @@ import { reminderKey, seenReminders, useInboxReminders, useReminderChannel } fro
 import { useLocalValue } from '~/store/hooks';
 import { useNow } from '~/store/useNow';
 import { DeviceTimeNote } from '../agenda/parts/DeviceTimeNote';
-import { NotificationsOff } from '../agenda/parts/ReminderSettings';
 import { openEntry } from '../agenda/parts/entryLinks';
+import { NotificationsOff } from '../agenda/parts/ReminderSettings';
 import { reminderOf } from '../agenda/parts/useReminders';
 import { useWords } from '../agenda/parts/useWords';
 import { Loaded } from '../Loaded';

@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 import { createDevicePush } from './devicePush';
 import { createScheduler } from './scheduler';
 
+jest.mock('expo-intent-launcher', () => ({}));
 jest.mock('expo-notifications', () => {
   const pending = [];
   return {

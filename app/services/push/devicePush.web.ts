@@ -1,8 +1,11 @@
-import { SECOND } from '@brassard/domain/time/durations';
+import { MINUTE, SECOND } from '@brassard/domain/time/durations';
 import { pushPayloadSchema, type PushGateway, type PushPayload, type PushPermission } from './pushGateway';
 
 /** A long timer stands still while the device sleeps, so the clock is looked at instead. */
 const CHECK_INTERVAL = 10 * SECOND;
+
+/** A device that wakes later than this does not show what it slept through. */
+const STALE_AFTER = 10 * MINUTE;
 
 const isSupported = () => 'Notification' in globalThis;
 const permissionOf = (state: NotificationPermission): PushPermission =>
@@ -29,7 +32,7 @@ export function createDevicePush(): PushGateway {
     for (const { at, payload } of pending.values()) {
       if (at > Date.now()) continue;
       pending.delete(payload.id);
-      if (Notification.permission === 'granted') void show(payload);
+      if (Date.now() - at < STALE_AFTER && Notification.permission === 'granted') void show(payload);
     }
   }
 

@@ -1,18 +1,14 @@
 import type { TightWalk } from '@brassard/domain/agenda/gaps';
-import type { Programme } from '@brassard/domain/agenda/programme';
 import { progressOf } from '@brassard/domain/agenda/progress';
-import type { Session } from '@brassard/domain/agenda/schemas';
 import { memo } from 'react';
 import { EntryCard } from '~/components/agenda/EntryCard';
 import { useGo } from '~/navigation/hooks';
 import { cmeTags, progressTags, useMarks, walkTags } from './marks';
+import type { SessionProps } from './props';
 import { StarButton } from './StarButton';
 import { dotted, useWords } from './useWords';
 
-interface SessionCardProps {
-  session: Session;
-  programme: Programme;
-  now: number;
+interface SessionCardProps extends SessionProps {
   /** For a list that spans several days. */
   withDay?: boolean;
   walk?: TightWalk;

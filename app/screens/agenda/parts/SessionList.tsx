@@ -1,6 +1,6 @@
 import type { Programme } from '@brassard/domain/agenda/programme';
 import type { Session } from '@brassard/domain/agenda/schemas';
-import { CardList, type CardListProps } from '~/components/agenda/CardList';
+import { CardList, type CardListProps } from '~/components/CardList';
 import { useNow } from '~/store/useNow';
 import { SessionCard } from './SessionCard';
 

@@ -16,8 +16,8 @@ import { useNow } from '~/store/useNow';
 import { space } from '~/theme';
 import { ErrorCallout } from '../../errors';
 import { DeviceTimeNote } from './DeviceTimeNote';
-import { useMarks } from './marks';
 import { useOpenEntry } from './entryLinks';
+import { useMarks } from './marks';
 import { dotted, useWords, type Words } from './useWords';
 
 function eyebrowOf({ start, end }: AgendaEntry, now: number, { t, time, day, duration }: Words): string {

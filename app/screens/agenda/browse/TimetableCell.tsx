@@ -1,6 +1,4 @@
-import type { Programme } from '@brassard/domain/agenda/programme';
 import { progressOf } from '@brassard/domain/agenda/progress';
-import type { Session } from '@brassard/domain/agenda/schemas';
 import { memo } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useTrackPaint } from '~/components/agenda/trackPaint';
@@ -12,17 +10,14 @@ import { Txt } from '~/components/Txt';
 import { useGo } from '~/navigation/hooks';
 import { useIsStarred } from '~/store/api/agenda';
 import { radius, space, typeScale, useColours } from '~/theme';
-import { progressTags, useMarks } from './marks';
-import { dotted, useWords } from './useWords';
+import { progressTags, useMarks } from '../parts/marks';
+import type { SessionProps } from '../parts/props';
+import { dotted, useWords } from '../parts/useWords';
 
 const BORDER = 1.5;
 const PADDING = 6;
 
-interface TimetableCellProps extends Record<'left' | 'top' | 'width' | 'height', number> {
-  session: Session;
-  programme: Programme;
-  now: number;
-}
+type TimetableCellProps = SessionProps & Record<'left' | 'top' | 'width' | 'height', number>;
 
 export const TimetableCell = memo(function TimetableCell({
   session,

@@ -7,7 +7,7 @@ import { Chip } from '~/components/Chip';
 import type { Option } from '~/components/options';
 import { OptionSheet } from '~/components/OptionSheet';
 import { useCongress } from '~/store/api/congress';
-import { dotted } from './useWords';
+import { dotted } from '../parts/useWords';
 
 const FACETS = ['track', 'stage'] as const;
 type Facet = (typeof FACETS)[number];

@@ -3,16 +3,16 @@ import type { MeetingEntry } from '@brassard/domain/agenda/myAgenda';
 import { progressOf } from '@brassard/domain/agenda/progress';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { CardList } from '~/components/agenda/CardList';
 import { EntryCard } from '~/components/agenda/EntryCard';
+import { CardList } from '~/components/CardList';
 import { ListRow } from '~/components/ListRow';
 import { radius, space, themedStyles } from '~/theme';
-import type { DayProps } from './DayList';
-import { progressTags, useMarks, walkTags } from './marks';
-import { SessionCard } from './SessionCard';
+import { useOpenEntry } from '../parts/entryLinks';
+import { progressTags, useMarks, walkTags } from '../parts/marks';
+import type { ProgrammeProps } from '../parts/props';
+import { SessionCard } from '../parts/SessionCard';
+import { dotted, useWords } from '../parts/useWords';
 import { useDayItems, useGapIdeas, useTightWalks, type DayItem, type MyDayProps } from './useMyDay';
-import { useOpenEntry } from './entryLinks';
-import { dotted, useWords } from './useWords';
 
 function MeetingCard({ entry, now, walk }: { entry: MeetingEntry; now: number; walk?: TightWalk }) {
   const words = useWords();
@@ -33,7 +33,7 @@ function MeetingCard({ entry, now, walk }: { entry: MeetingEntry; now: number; w
   );
 }
 
-function GapRow({ gap, programme, now }: Omit<DayProps, 'day'> & { gap: Gap }) {
+function GapRow({ gap, programme, now }: ProgrammeProps & { gap: Gap }) {
   const { title, lines, open } = useGapIdeas(gap, programme, now);
   return (
     <View style={useStyles().gap}>

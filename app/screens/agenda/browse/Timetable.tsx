@@ -23,8 +23,8 @@ import {
 } from '~/components/agenda/TimeRuler';
 import { Txt } from '~/components/Txt';
 import { size, space, themedStyles } from '~/theme';
-import type { DayProps } from './DayList';
-import { rulerOf } from './ruler';
+import type { DayProps } from '../parts/props';
+import { rulerOf } from '../parts/ruler';
 import { TimetableCell } from './TimetableCell';
 
 const MIN_LANE_WIDTH = 144;

@@ -13,11 +13,11 @@ import { Column } from '~/components/Stack';
 import { useGo } from '~/navigation/hooks';
 import { useIsStarred } from '~/store/api/agenda';
 import { useSaveSessionNote, useSessionNotes } from '~/store/api/sessionNotes';
-import { changeLines } from '../../inbox/wording';
 import { useNewItems } from '../../inbox/useNewItems';
-import type { SessionProps } from './ClashCallout';
-import { useMarks } from './marks';
-import { dotted, useWords } from './useWords';
+import { changeLines } from '../../inbox/wording';
+import { useMarks } from '../parts/marks';
+import type { SessionProps } from '../parts/props';
+import { dotted, useWords } from '../parts/useWords';
 
 const RUNS_SHOWN = 5;
 

@@ -1,27 +1,21 @@
 import { headingAt, underHeadings, type StartHeading } from '@brassard/domain/agenda/dayLayout';
-import type { Programme } from '@brassard/domain/agenda/programme';
 import { minutesBetween } from '@brassard/domain/agenda/progress';
 import type { Session } from '@brassard/domain/agenda/schemas';
 import { toMillis } from '@brassard/domain/time/clock';
 import { useMemo, useState } from 'react';
-import { CardList } from '~/components/agenda/CardList';
+import { CardList } from '~/components/CardList';
 import { Row } from '~/components/Stack';
 import { Tag } from '~/components/Tag';
 import { Txt } from '~/components/Txt';
 import { space, themedStyles } from '~/theme';
-import { SessionCard } from './SessionCard';
-import { useWords } from './useWords';
+import type { DayProps } from '../parts/props';
+import { SessionCard } from '../parts/SessionCard';
+import { useWords } from '../parts/useWords';
 
 const COUNT_DOWN_FROM_MINUTES = 60;
 
 /** Sessions added or moved above do not shift the list. Keys differ by subject, so no row is held across filters. */
 const HOLD_FIRST_ROW = { disabled: false };
-
-export interface DayProps {
-  programme: Programme;
-  day: string;
-  now: number;
-}
 
 const isHeading = (row: StartHeading | Session) => 'index' in row;
 

@@ -9,9 +9,9 @@ import { Tag } from '~/components/Tag';
 import { Tappable } from '~/components/Tappable';
 import { Txt } from '~/components/Txt';
 import { space, themedStyles } from '~/theme';
-import { useOpenEntry } from './entryLinks';
-import { useStarring } from './useStarring';
-import { dotted, useWords } from './useWords';
+import { useOpenEntry } from '../parts/entryLinks';
+import { useStarring } from '../parts/useStarring';
+import { dotted, useWords } from '../parts/useWords';
 
 interface Context {
   programme: Programme;

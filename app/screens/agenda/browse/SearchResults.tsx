@@ -9,7 +9,7 @@ import { Txt } from '~/components/Txt';
 import { useSearch } from '~/hooks/useSearch';
 import { searchOfSessions } from '~/store/api/agenda';
 import { useColours } from '~/theme';
-import { SessionList } from './SessionList';
+import { SessionList } from '../parts/SessionList';
 
 interface SearchResultsProps {
   programme: Programme;

@@ -6,8 +6,8 @@ import { Txt } from '~/components/Txt';
 import { useGo } from '~/navigation/hooks';
 import { useAgendaSelection } from '~/store/api/agenda';
 import { radius, size, space, themedStyles } from '~/theme';
-import type { DayProps } from './DayList';
-import { useWords } from './useWords';
+import type { DayProps } from '../parts/props';
+import { useWords } from '../parts/useWords';
 
 /** Counts the clashes that want a decision, and leads to them. */
 export function ClashBar({ programme, day, now }: DayProps) {

@@ -8,8 +8,8 @@ import { useGo } from '~/navigation/hooks';
 import { useMe } from '~/store/api/account';
 import { useFirmsToVisit } from '~/store/api/exhibitors';
 import { useRouter, useVenue } from '~/store/api/venue';
-import type { DayProps } from './DayList';
-import { useWords } from './useWords';
+import type { DayProps } from '../parts/props';
+import { useWords } from '../parts/useWords';
 
 export interface MyDayProps extends DayProps {
   entries: AgendaEntry[];

@@ -9,18 +9,18 @@ import { RulerLabels, RulerLines, useOpenAtNow } from '~/components/agenda/TimeR
 import { useTrackPaint } from '~/components/agenda/trackPaint';
 import { useAgendaSelection } from '~/store/api/agenda';
 import { size, space, useColours } from '~/theme';
-import type { DayProps } from './DayList';
-import { overlapTags, useMarks, walkTags } from './marks';
-import { rulerOf } from './ruler';
+import { useOpenEntry } from '../parts/entryLinks';
+import { overlapTags, useMarks, walkTags } from '../parts/marks';
+import type { ProgrammeProps } from '../parts/props';
+import { rulerOf } from '../parts/ruler';
+import { dotted, useWords } from '../parts/useWords';
 import { useDayItems, useGapIdeas, useTightWalks, type DayItem, type MyDayProps } from './useMyDay';
-import { useOpenEntry } from './entryLinks';
-import { dotted, useWords } from './useWords';
 
 const POINTS_PER_MINUTE = 1.5;
 /** When more overlap than fit at this width, the timeline scrolls sideways. */
 const MIN_LANE_WIDTH = 104;
 
-type BlockProps = BlockPlace & Omit<DayProps, 'day'>;
+type BlockProps = BlockPlace & ProgrammeProps;
 
 function EntryBlock({
   entry,

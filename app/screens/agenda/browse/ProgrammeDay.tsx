@@ -4,18 +4,10 @@ import type { Session } from '@brassard/domain/agenda/schemas';
 import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '~/components/EmptyState';
-import type { Action } from '~/components/form/ActionButton';
 import { useAgendaSelection } from '~/store/api/agenda';
-import { DayList, type DayProps } from './DayList';
-import { MyList } from './MyList';
-import { MyTimeline } from './MyTimeline';
+import type { DayProps, DayViewProps } from '../parts/props';
+import { DayList } from './DayList';
 import { Timetable } from './Timetable';
-
-interface DayViewProps extends DayProps {
-  asList: boolean;
-  /** The way out of an empty view. */
-  action: Action;
-}
 
 /** A cancelled session stays in its place for those who starred it. */
 function useSessionsOfDay({ programme, day }: DayProps): Session[] {
@@ -68,22 +60,3 @@ export const ProgrammeDay = memo(function ProgrammeDay({
     <Timetable key={subject} {...props} sessions={sessions} />
   );
 });
-
-export function MyDay({ asList, action, ...props }: DayViewProps) {
-  const { t } = useTranslation();
-  const { programme, day } = props;
-  const entries = useAgendaSelection((agenda) =>
-    agenda.entries.filter(({ start }) => programme.time.programmeDay(start) === day),
-  );
-  if (entries.length === 0)
-    return (
-      <EmptyState
-        icon="star-outline"
-        title={t('agenda.empty.mine')}
-        message={t('agenda.empty.mineHint')}
-        action={action}
-      />
-    );
-  const Layout = asList ? MyList : MyTimeline;
-  return <Layout key={day} {...props} entries={entries} />;
-}

@@ -1,21 +1,14 @@
 import { clashesWith } from '@brassard/domain/agenda/clashes';
 import { clashMarkOf, freeRuns } from '@brassard/domain/agenda/myAgenda';
-import type { Programme } from '@brassard/domain/agenda/programme';
-import type { Session } from '@brassard/domain/agenda/schemas';
 import { overlapMinutes } from '@brassard/domain/time/spans';
 import { Callout } from '~/components/Callout';
 import { useGo, useGoInstead } from '~/navigation/hooks';
 import { useMyAgenda } from '~/store/api/agenda';
-import { useStarring } from './useStarring';
-import { useWords } from './useWords';
+import type { SessionProps } from '../parts/props';
+import { useStarring } from '../parts/useStarring';
+import { useWords } from '../parts/useWords';
 
 const CLASHES_NAMED = 3;
-
-export interface SessionProps {
-  session: Session;
-  programme: Programme;
-  now: number;
-}
 
 /** Names what a session overlaps in the agenda, and offers the best way out. */
 export function ClashCallout({ session, programme, now }: SessionProps) {

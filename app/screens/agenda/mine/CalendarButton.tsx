@@ -7,8 +7,8 @@ import { useMyAgenda } from '~/store/api/agenda';
 import { useCongress } from '~/store/api/congress';
 import { useServices } from '~/store/context';
 import { toastError } from '../../errors';
-import { pathOfEntry } from './entryLinks';
-import { useWords } from './useWords';
+import { pathOfEntry } from '../parts/entryLinks';
+import { useWords } from '../parts/useWords';
 
 /** Hands over the whole agenda as an .ics file. Private notes stay out of it. */
 export function CalendarButton() {

@@ -7,7 +7,7 @@ import { IconButton } from '~/components/IconButton';
 import { ScreenHeader } from '~/components/ScreenHeader';
 import { Column, Row } from '~/components/Stack';
 import { space } from '~/theme';
-import { CalendarButton } from './CalendarButton';
+import { CalendarButton } from '../mine/CalendarButton';
 import type { AgendaView } from './useAgendaView';
 
 const LAYOUT_ICONS = {
