@@ -17,6 +17,13 @@ export interface Stand {
 export const standsOf = (firms: readonly Exhibitor[], links: PlaceLinks): Stand[] =>
   firms.flatMap((firm) => firm.booths.map((booth) => ({ firm, booth, place: links.booth(booth) })));
 
+/** One stand for each firm: the first that is drawn, or else its first. */
+export const mainStandsOf = (firms: readonly Exhibitor[], links: PlaceLinks): Stand[] =>
+  firms.flatMap((firm) => {
+    const stands = standsOf([firm], links);
+    return stands.find(({ place }) => place) ?? stands[0] ?? [];
+  });
+
 export function firmsByPlace(stands: Stand[]): Map<Place, Exhibitor[]> {
   const grouped = new Map<Place, Exhibitor[]>();
   for (const { firm, place } of stands) {

@@ -73,7 +73,8 @@ canvas {
   width: max-content;
   color: var(--ink);
   text-align: center;
-  overflow-wrap: anywhere;
+  overflow-wrap: break-word;
+  word-break: keep-all;
 
   svg {
     width: 1.1em;
@@ -107,7 +108,7 @@ canvas {
   font-size: 1.17em;
 
   &.small {
-    max-width: 5.4em;
+    width: min-content;
     font-size: 0.92em;
   }
 
@@ -203,6 +204,11 @@ canvas {
   svg + b {
     padding: 0 0.3em;
   }
+
+  &.level {
+    padding: 0 0.7em;
+    background: var(--plum);
+  }
 }
 
 .pin {
@@ -230,11 +236,5 @@ canvas {
     height: 9px;
     background: inherit;
     clip-path: polygon(0 0, 100% 0, 50% 100%);
-  }
-
-  &.level {
-    background: var(--plum);
-    font-size: 1em;
-    box-shadow: none;
   }
 }

@@ -43,7 +43,7 @@ export function createViewer(canvas: HTMLCanvasElement) {
     if (!shown) return;
     overlays.setScale(lens.scaleAt(rig.pose.target));
     renderer.render(world, lens.camera);
-    labels.arrange();
+    labels.arrange(shown.scene.insets.top);
     canvas.ariaBusy = String(moving);
     if (!everDrawn) tellApp({ type: 'drawn' });
     everDrawn = true;
@@ -55,11 +55,9 @@ export function createViewer(canvas: HTMLCanvasElement) {
   function aim(fly: boolean, focus = shown?.scene.focus) {
     if (!shown || !focus) return;
     const { scene, layout } = shown;
-    const whole = overview(scene, layout, lens.screen);
     rig.limits = {
       outlines: layout.storeysOf(scene.level).flatMap((storey) => storey.outlines),
-      elevation: whole.target.y,
-      farthest: whole.distance * 1.5,
+      farthest: overview(scene, layout, lens.screen).distance * 1.5,
     };
     if (fly)
       rig.flyTo(framing({ ...scene, focus }, layout, lens.screen, everDrawn ? rig.pose.bearing : undefined));

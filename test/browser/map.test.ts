@@ -48,7 +48,13 @@ test('Acceptance 12: Map deep link', async ({ congress, open }) => {
     expect(roof.y).toBeLessThan((await middleOf(heading(page, 'Halden Haemostatics'))).y - 100);
     return roof;
   }
-  const roof = await showBooth();
+  await showBooth();
+
+  const roof = await test.step('Back returns to the firm, and the link works again from another level', async () => {
+    await page.getByRole('radio', { name: 'Level 2' }).click();
+    await button(page, 'Back').click();
+    return showBooth();
+  });
 
   await test.step('closing takes the highlight away, and a tap on the booth shows every firm on it', async () => {
     await button(page, 'Close').click();
@@ -63,12 +69,6 @@ test('Acceptance 12: Map deep link', async ({ congress, open }) => {
     const { x, y } = await roofOf(map, 'C13');
     await page.mouse.click(x, y);
     await expect(map.pin).toHaveText(MARKUP);
-  });
-
-  await test.step('Back returns to the firm, and the same link works again from another level', async () => {
-    await page.getByRole('radio', { name: 'Level 2' }).click();
-    await button(page, 'Back').click();
-    await showBooth();
   });
 });
 
@@ -217,7 +217,7 @@ test('without WebGL, a list leads to written steps from the last agenda item', a
   await button(page, 'Halden Haemostatics').click();
   await page.getByRole('checkbox', { name: 'Halden Haemostatics' }).click();
   await button(page, /\d+ min · \d+ m from Sim Lab/).click();
-  await expect(shown(page, /Take the stairs down/)).toBeVisible();
+  await expect(shown(page, /Take the stairs down to the ground floor/)).toBeVisible();
 
   await test.step('a booth that is ticked off stays on the tour', async () => {
     await button(page, 'Close').click();

@@ -28,7 +28,7 @@ export function mapOn(page: Page) {
     canvas,
     frames,
     labels: frame.locator('.label'),
-    pin: frame.locator('.pin:not(.level)'),
+    pin: frame.locator('.pin'),
     label: (text: string) => frame.getByText(text, { exact: true }),
 
     async atRest() {

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { size, space, themedStyles } from '~/theme';
 import { Offstage } from '../Offstage';
 import { CONTROLS_HEIGHT } from './MapControls';
-import { SheetRoom } from './MapSheet';
+import { SHARES, SheetRoom } from './MapSheet';
 
 /** From this width, a screen has the panel beside the picture rather than over it. */
 const WIDE = { upright: 760, onItsSide: 560 };
@@ -44,7 +44,9 @@ export function MapLayout({ picture, controls, bar, panel, panelCovers }: MapLay
   const [sheetHeight, measureSheet] = useHeight();
 
   const top = isBeside ? safe.top + space.lg : barHeight;
-  const covered = isBeside ? 0 : sheetHeight;
+  // A raised sheet slides over the picture and its controls, which would be of no use in the strip that is left.
+  const covered = isBeside ? 0 : Math.min(sheetHeight, Math.ceil((room - barHeight) * SHARES.low));
+  const isRaised = !isBeside && sheetHeight > covered;
   const side = isBeside ? space.lg : 0;
   const insets = useMemo(
     () => ({ top, right: side, bottom: covered + CONTROLS_HEIGHT, left: side }),
@@ -72,7 +74,7 @@ export function MapLayout({ picture, controls, bar, panel, panelCovers }: MapLay
       {picture && (
         <Offstage when={panelCovers && !isBeside}>
           {picture(insets)}
-          <View style={[styles.controls, { bottom: covered }]}>{controls}</View>
+          {!isRaised && <View style={[styles.controls, { bottom: covered }]}>{controls}</View>}
         </Offstage>
       )}
     </View>

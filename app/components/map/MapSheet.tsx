@@ -7,7 +7,8 @@ import { ActionButton } from '../form/ActionButton';
 import { DragPanel } from '../motion/DragPanel';
 import { SheetHandle } from '../Sheet';
 
-const SHARES = { low: 0.52, raised: 0.68 };
+/** How much of its room the sheet takes at most. */
+export const SHARES = { low: 0.52, raised: 0.68 };
 
 /** The height that the sheet shares with the picture, or null where the sheet has a column to itself. */
 export const SheetRoom = createContext<number | null>(null);
@@ -16,29 +17,32 @@ interface MapSheetProps<Item> {
   header: ReactNode;
   children?: ReactNode;
   rows?: readonly Item[];
-  renderRow?: (item: Item, index: number) => ReactElement;
-  /** How many rows show until the sheet is raised. */
+  /** `sheet.isLow` says that this is one of the few rows of the lowered sheet. */
+  renderRow?: (item: Item, sheet: { isLow: boolean; lower(): void }) => ReactElement;
+  /** How many rows show until the sheet is raised, and from which one. */
   peek?: number;
+  peekFrom?: number;
   moreLabel?: string;
   onDismiss?: () => void;
 }
 
 /** A sheet that leaves the map usable. It shows its first rows, and all of them once raised. */
 export function MapSheet<Item>(props: MapSheetProps<Item>) {
-  const { header, children, rows = [], renderRow, peek = 2, moreLabel, onDismiss } = props;
+  const { header, children, rows = [], renderRow, peek = 2, peekFrom = 0, moreLabel, onDismiss } = props;
   const { t } = useTranslation();
   const styles = useStyles();
   const room = use(SheetRoom);
   const [wasRaised, setRaised] = useState(false);
   const hasMore = rows.length > peek;
   const isRaised = wasRaised && hasMore;
+  const lower = () => setRaised(false);
 
   const top = <View style={styles.header}>{header}</View>;
   const summary = children ? <View style={styles.summary}>{children}</View> : null;
   const list = (
     <FlashList
       data={rows}
-      renderItem={({ item, index }) => renderRow?.(item, index) ?? null}
+      renderItem={({ item }) => renderRow?.(item, { isLow: false, lower }) ?? null}
       ListHeaderComponent={summary}
       contentContainerStyle={styles.content}
     />
@@ -70,8 +74,8 @@ export function MapSheet<Item>(props: MapSheetProps<Item>) {
       ) : (
         <ScrollView contentContainerStyle={[styles.content, hasMore && styles.flush]}>
           {summary}
-          {rows.slice(0, peek).map((item, index) => (
-            <View key={index}>{renderRow?.(item, index)}</View>
+          {rows.slice(peekFrom, peekFrom + peek).map((item, index) => (
+            <View key={index}>{renderRow?.(item, { isLow: true, lower })}</View>
           ))}
         </ScrollView>
       )}

@@ -8,8 +8,9 @@ import { useReducedMotion } from '../motion/reducedMotion';
 import type { MapPageProps } from './MapPage';
 import { levelName } from './placeNames';
 
-// Its own download: two screens show it, and what they share would otherwise load with the first screen.
-const MapPage = lazy(async () => ({ default: (await import('./MapPage')).MapPage }));
+/** Its own download: two screens show it, and what they share would otherwise load with the first screen. */
+const download = import('./MapPage');
+const MapPage = lazy(async () => ({ default: (await download).MapPage }));
 
 /** Larger labels would leave room for few. The list of places has every name at full size. */
 const LARGEST_TEXT_SCALE = 1.4;

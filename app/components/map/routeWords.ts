@@ -34,7 +34,9 @@ export function stepWords(t: TFunction, step: RouteStep): { icon: IconName; titl
       const way = step.kind === 'lift' ? 'lift' : step.toLevel > step.level ? 'stairsUp' : 'stairsDown';
       return {
         icon: PLACE_LOOKS[step.kind].icon,
-        title: t(`map.step.${way}`, { level: levelName(t, step.toLevel) }),
+        title: t(`map.step.${way}`, {
+          level: step.toLevel === 0 ? t('map.step.ground') : levelName(t, step.toLevel),
+        }),
         detail: step.name,
       };
     }

@@ -51,8 +51,8 @@ function VenueMap({ venue, models }: { venue: Venue; models: ReturnType<typeof u
 
   function tap(place: string | null) {
     Keyboard.dismiss();
-    // A stray tap must not cost someone their directions.
-    if (!place) return isWalking ? undefined : steering.close();
+    // A stray tap must not cost someone their directions or their way back.
+    if (!place) return steering.hasWayBack ? undefined : steering.close();
     haptics.tick();
     (isWalking ? steering.open : steering.swap)({ kind: 'link', link: { place } });
   }

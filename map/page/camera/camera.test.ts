@@ -19,7 +19,7 @@ function startRig({ screen, insets }) {
   const lens = new Lens(screen);
   const rig = new Rig(lens, Object.assign(createMotion(vi.fn()), { instant: true }));
   const whole = overview({ level: 0, insets }, layout, screen);
-  rig.limits = { outlines: plan.levels[0].outlines, elevation: 0, farthest: whole.distance * 1.5 };
+  rig.limits = { outlines: plan.levels[0].outlines, farthest: whole.distance * 1.5 };
   rig.flyTo(whole);
   return { lens, rig };
 }

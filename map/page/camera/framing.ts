@@ -1,6 +1,7 @@
+import type { RouteLeg } from '@brassard/domain/venue/plan';
 import { Box2, Box3, MathUtils, Vector2, Vector3 } from 'three';
 import type { MapScene } from '../../messages';
-import type { Layout } from '../layout';
+import type { Layout, Storey } from '../layout';
 import { Lens, type Pose } from './lens';
 
 const { degToRad } = MathUtils;
@@ -60,38 +61,47 @@ function liesAcross(building: Vector2, screen: Vector2): boolean {
   return (screen.x < screen.y ? wideness : 1 / wideness) > ELONGATED;
 }
 
+const edgesOf = (storeys: Storey[], layout: Layout) =>
+  storeys.flatMap(({ number, outlines }) => outlines.flat().map((point) => layout.spot(number, point)));
+
+const stackOf = (storeys: Storey[], { insets }: View, layout: Layout, screen: Vector2) =>
+  fit(edgesOf(storeys, layout), screen, clearArea(screen, withHeadroom(insets), 2), BEARING, TILTS.stack);
+
 /** The whole of what is shown. */
-export function overview({ level, insets }: View, layout: Layout, screen: Vector2): Pose {
-  const spots = layout
-    .storeysOf(level)
-    .flatMap((storey) => storey.outlines.flat().map((point) => layout.spot(storey.number, point)));
-  if (level === 'all')
-    return fit(spots, screen, clearArea(screen, withHeadroom(insets), 2), BEARING, TILTS.stack);
+export function overview(view: View, layout: Layout, screen: Vector2): Pose {
+  const storeys = layout.storeysOf(view.level);
+  if (view.level === 'all') return stackOf(storeys, view, layout, screen);
   const bearing = liesAcross(layout.size, screen) ? SIDEWAYS_BEARING : BEARING;
-  return fit(spots, screen, clearArea(screen, insets, 2), bearing, TILTS.level);
+  return fit(edgesOf(storeys, layout), screen, clearArea(screen, view.insets, 2), bearing, TILTS.level);
+}
+
+type Focused = View & Pick<MapScene, 'focus' | 'route' | 'pin'>;
+
+function shapesInFocus({ focus, route, pin }: Focused, layout: Layout): RouteLeg[] {
+  const outlinesOf = (ids: string[]) =>
+    ids.flatMap((id) => layout.place(id) ?? []).map(({ level, outline }) => ({ level, points: outline }));
+  if (focus.on === 'places') return outlinesOf(focus.placeIds);
+  if (focus.on !== 'route' || !route) return [];
+  return [...route.legs, ...outlinesOf(pin ? [pin.placeId] : route.stopIds)];
 }
 
 /** Where the scene's focus asks the camera to be. Places and routes keep the bearing that the person has. */
-export function framing(
-  scene: View & Pick<MapScene, 'focus' | 'route'>,
-  layout: Layout,
-  screen: Vector2,
-  bearing?: number,
-): Pose {
-  const { focus, route, level, insets } = scene;
+export function framing(scene: Focused, layout: Layout, screen: Vector2, bearing?: number): Pose {
+  const { focus, level, insets } = scene;
   const whole = overview(scene, layout, screen);
-  if (focus.on === 'level' || focus.on === 'nothing' || level === 'all') return whole;
-
-  const shapes =
-    focus.on === 'places'
-      ? focus.placeIds
-          .flatMap((id) => layout.place(id) ?? [])
-          .map((place) => ({ level: place.level, points: place.outline }))
-      : (route?.legs ?? []);
-  const spots = shapes
-    .filter((shape) => shape.level === level)
-    .flatMap((shape) => shape.points.map((point) => layout.spot(level, point)));
-  if (!spots.length) return whole;
+  const shapes = shapesInFocus(scene, layout).filter((shape) => level === 'all' || shape.level === level);
+  if (!shapes.length) return whole;
+  if (level === 'all') {
+    const used = layout.storeys.filter(({ number }) => shapes.some((shape) => shape.level === number));
+    return stackOf(used, scene, layout, screen);
+  }
+  const spots = shapes.flatMap((shape) => shape.points.map((point) => layout.spot(level, point)));
   const area = clearArea(screen, withHeadroom(insets), 28);
-  return fit(spots, screen, area, bearing ?? whole.bearing, TILTS[focus.on]);
+  return fit(
+    spots,
+    screen,
+    area,
+    bearing ?? whole.bearing,
+    focus.on === 'route' ? TILTS.route : TILTS.places,
+  );
 }

@@ -20,7 +20,6 @@ export interface Move {
 
 interface Limits {
   outlines: Point[][];
-  elevation: number;
   farthest: number;
 }
 
@@ -36,9 +35,10 @@ function nearestOnFloor(target: Vector3, outlines: Point[][]): Vector3 {
 /** Moves the camera, and keeps the building under the middle of the view whatever a person does. */
 export class Rig {
   pose: Pose = { target: new Vector3(), anchor: new Vector2(), distance: 1, bearing: 0, tilt: 0 };
-  limits: Limits = { outlines: [], elevation: 0, farthest: Infinity };
+  limits: Limits = { outlines: [], farthest: Infinity };
   /** Whether the person has moved the map since it last flew. */
   movedByHand = false;
+  private elevation = 0;
 
   constructor(
     private readonly lens: Lens,
@@ -49,6 +49,7 @@ export class Rig {
     const start = this.pose;
     const turn = euclideanModulo(end.bearing - start.bearing + Math.PI, 2 * Math.PI) - Math.PI;
     this.movedByHand = false;
+    this.elevation = end.target.y;
     this.motion.animate('camera', FLIGHT_MILLIS, (progress) => {
       this.pose = {
         target: start.target.clone().lerp(end.target, progress),
@@ -95,7 +96,7 @@ export class Rig {
     const { lens, pose, limits } = this;
     this.movedByHand = true;
     // A flight between levels may have been cut short.
-    pose.target.y = limits.elevation;
+    pose.target.y = this.elevation;
     lens.aim(pose);
     const held = lens.floorUnder(from, pose.target.y);
     pose.distance = clamp(pose.distance / zoom, lens.distanceFor(CLOSEST_PIXELS_A_METRE), limits.farthest);

@@ -19,7 +19,8 @@ function facesOf(
   caption: string | undefined,
   hasBooths: boolean,
 ): Face[] {
-  const title = place.name;
+  // "Room 1.01" may take two lines, but "Stage A" leaves no letter alone on one.
+  const title = place.name.replace(/ (?=\S{1,2}$)/, '\u00a0');
   const style = `${place.service ? 'service' : place.kind} ${mark ?? ''}`;
   const icon = mark === 'found' ? undefined : mark;
   if (place.service) {
@@ -131,7 +132,7 @@ function levelLabels({ level, wording }: MapScene, layout: Layout, { number, out
   return [
     {
       spot: layout.spot(number, farLeft),
-      faces: [{ style: 'pin level', title: wording.levelNames[number], hangs: 'byFoot' }],
+      faces: [{ style: 'badge level', title: wording.levelNames[number], hangs: 'bySide' }],
       tapped: { type: 'levelTapped', level: number },
     },
   ];

@@ -13,7 +13,7 @@ export interface Face {
   from?: number;
   until?: number;
   /** What lies on the label's spot, if not its middle. */
-  hangs?: 'byFoot' | 'byIcon';
+  hangs?: 'byFoot' | 'bySide' | 'byIcon';
 }
 
 export interface Label {
@@ -65,9 +65,10 @@ export function createLabelLayer(lens: Lens) {
 
   function boxFor({ hangs }: Face, size: Vector2, pixel: Vector2): Box2 {
     const rise = hangs === 'byFoot' ? size.y + STEM : hangs === 'byIcon' ? ICON_SIZE / 2 : size.y / 2;
-    const corner = new Vector2(pixel.x - size.x / 2, pixel.y - rise).round();
-    // A pin slides along its stem to stay on the screen.
-    if (hangs === 'byFoot') corner.x = MathUtils.clamp(corner.x, 4, lens.screen.x - size.x - 4);
+    const corner = new Vector2(pixel.x - size.x / (hangs === 'bySide' ? 1 : 2), pixel.y - rise).round();
+    // A pin or a level's name slides to stay on the screen, where other labels give way.
+    if (hangs === 'byFoot' || hangs === 'bySide')
+      corner.x = MathUtils.clamp(corner.x, 4, lens.screen.x - size.x - 4);
     return new Box2(corner, corner.clone().add(size));
   }
 
@@ -91,7 +92,9 @@ export function createLabelLayer(lens: Lens) {
       labels = next;
     },
 
-    arrange() {
+    /** No label shows above `top`, where it would mix with the status bar and the search box. */
+    arrange(top: number) {
+      screen.min.y = top;
       const inView = labels.flatMap((label) => {
         const scale = lens.scaleAt(label.spot);
         const faces = label.faces.filter(({ from = 0, until = Infinity }) => scale > from && scale <= until);

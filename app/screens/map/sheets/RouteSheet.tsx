@@ -1,73 +1,94 @@
-import { firmsByPlace, standsOf } from '@brassard/domain/venue/guide';
 import type { RouteStep } from '@brassard/domain/venue/plan';
+import { useState, type PropsWithChildren, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Callout } from '~/components/Callout';
+import { IconButton } from '~/components/IconButton';
 import { ListRow } from '~/components/ListRow';
 import { MapSheet } from '~/components/map/MapSheet';
 import { routeLength, stepWords } from '~/components/map/routeWords';
 import { SheetHeader } from '~/components/map/SheetHeader';
-import { Column } from '~/components/Stack';
+import { Column, Row } from '~/components/Stack';
 import { useLocalValue } from '~/store/hooks';
 import { stepFreeChoice } from '~/store/preferences';
 import { RouteEnds, StepFreeChip } from '../parts/RouteEnds';
-import { TourStop } from '../parts/TourStop';
 import type { SheetProps } from './sheetProps';
 
-/** The written steps to one place, or round the saved booths. Pressing a step shows its level. */
-export function RouteSheet({
-  guide,
-  spotlight,
-  steering,
-  onLevel,
-}: SheetProps & { onLevel(level: number): void }) {
+export interface WalkProps extends SheetProps {
+  onLevel(level: number): void;
+}
+
+interface RouteSheetProps extends WalkProps, PropsWithChildren {
+  detail?: string;
+  /** The step that shows until the person picks another. */
+  firstStep?: number;
+  /** In place of a step's usual row. */
+  renderStep?: (step: RouteStep) => ReactElement | undefined;
+}
+
+/** The written steps: one at a time, or all of them once the sheet is raised. The picture follows their level. */
+export function RouteSheet(props: RouteSheetProps) {
+  const { guide, spotlight, steering, onLevel, detail, firstStep = 0, renderStep, children } = props;
   const { t } = useTranslation();
   const [stepFree] = useLocalValue(stepFreeChoice);
   const { route, pin } = spotlight;
-  const stops = route && 'stops' in route ? route.stops : [];
-  const isTour = steering.subject.kind === 'tour';
-  const wanted = isTour ? standsOf(guide.tourFirms, guide.links) : [];
-  const firmsAt = firmsByPlace(wanted);
-  const leftOut = wanted.filter(({ place }) => !place || !stops.includes(place)).length;
+  const steps = route?.steps ?? [];
+  const walk = [route?.from.id, route?.metres, steps.length, firstStep].join();
+  const [picked, setPicked] = useState({ walk, index: firstStep });
+  const current = picked.walk === walk ? picked.index : firstStep;
+  const next = steps[current + 1];
 
-  function whyNone(): string {
-    if (guide.provisional) return t('map.provisional');
-    if (isTour && firmsAt.size === 0) return t('map.tour.done');
-    return t(stepFree ? 'map.route.noneStepFree' : 'map.route.noneAtAll');
+  function goTo(step: RouteStep) {
+    setPicked({ walk, index: steps.indexOf(step) });
+    onLevel(step.level);
   }
 
-  const row = (step: RouteStep) => (
-    <Column>
-      <ListRow
-        {...stepWords(t, step)}
-        tone={step.kind === 'arrive' ? 'plum' : 'navy'}
-        trailing={false}
-        onPress={() => onLevel(step.level)}
-      />
-      {step.kind === 'arrive' &&
-        firmsAt
-          .get(step.place)
-          ?.map((firm) => <TourStop key={firm.id} firm={firm} number={stops.indexOf(step.place) + 1} />)}
-    </Column>
-  );
-
+  const whyNone = guide.provisional
+    ? 'map.provisional'
+    : stepFree
+      ? 'map.route.noneStepFree'
+      : 'map.route.noneAtAll';
   return (
     <MapSheet
       header={
         <SheetHeader
           title={route ? routeLength(t, route) : t('map.route.none')}
-          detail={stops.length > 0 ? t('map.tour.stops', { count: stops.length }) : undefined}
+          detail={detail}
           trailing={guide.router && <StepFreeChip />}
         />
       }
-      rows={route?.steps}
-      renderRow={row}
+      rows={steps}
+      renderRow={(step, { isLow, lower }) =>
+        renderStep?.(step) ?? (
+          <Row gap="xs">
+            <Column grow aria-live={isLow ? 'polite' : 'off'}>
+              <ListRow
+                {...stepWords(t, step)}
+                tone={step.kind === 'arrive' ? 'plum' : 'navy'}
+                trailing={false}
+                onPress={() => {
+                  lower();
+                  goTo(step);
+                }}
+              />
+            </Column>
+            {isLow && next && (
+              <IconButton
+                icon="arrow-right-circle"
+                colour="navy"
+                label={t('map.step.next')}
+                onPress={() => goTo(next)}
+              />
+            )}
+          </Row>
+        )
+      }
       peek={1}
-      moreLabel={t('map.route.steps', { count: route?.steps.length ?? 0 })}
+      peekFrom={current}
+      moreLabel={t('map.route.steps', { count: steps.length })}
       onDismiss={steering.close}
     >
       {guide.router && <RouteEnds guide={guide} steering={steering} to={pin?.place} />}
-      {!route && <Callout tone="amber" message={whyNone()} />}
-      {route && leftOut > 0 && <Callout tone="amber" message={t('map.tour.leftOut', { count: leftOut })} />}
+      {route ? children : <Callout tone="amber" message={t(whyNone)} />}
     </MapSheet>
   );
 }

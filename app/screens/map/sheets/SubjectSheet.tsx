@@ -4,17 +4,13 @@ import { BoothSheet } from './BoothSheet';
 import { DaySheet } from './DaySheet';
 import { HallSheet } from './HallSheet';
 import { LevelSheet } from './LevelSheet';
-import { RouteSheet } from './RouteSheet';
+import { RouteSheet, type WalkProps } from './RouteSheet';
 import { SavedSheet } from './SavedSheet';
 import { ServiceSheet } from './ServiceSheet';
-import type { SheetProps } from './sheetProps';
+import { TourSheet } from './TourSheet';
 import { UnknownSheet } from './UnknownSheet';
 
-interface SubjectSheetProps extends SheetProps, Pick<MapScene, 'level'> {
-  onLevel(level: number): void;
-}
-
-export function SubjectSheet({ level, onLevel, ...sheet }: SubjectSheetProps) {
+export function SubjectSheet({ level, onLevel, ...sheet }: WalkProps & Pick<MapScene, 'level'>) {
   const { subject, close } = sheet.steering;
   const { destination } = sheet.spotlight;
   switch (subject.kind) {
@@ -26,8 +22,9 @@ export function SubjectSheet({ level, onLevel, ...sheet }: SubjectSheetProps) {
       return <SavedSheet {...sheet} />;
     case 'service':
       return <ServiceSheet {...sheet} service={subject.service} />;
-    case 'route':
     case 'tour':
+      return <TourSheet {...sheet} onLevel={onLevel} />;
+    case 'route':
       return <RouteSheet {...sheet} onLevel={onLevel} />;
     case 'link': {
       if (!destination) return <UnknownSheet target={targetOf(subject.link)} onDismiss={close} />;

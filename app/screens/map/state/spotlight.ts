@@ -1,4 +1,4 @@
-import { placeOfEntry, standsOf } from '@brassard/domain/venue/guide';
+import { mainStandsOf, placeOfEntry } from '@brassard/domain/venue/guide';
 import type { Place, Route, Tour } from '@brassard/domain/venue/plan';
 import type { TFunction } from 'i18next';
 import { dotted, placeName } from '~/components/map/placeNames';
@@ -32,7 +32,7 @@ export function spotlightOf(subject: Subject, guide: Guide, t: TFunction): Spotl
     case 'saved':
       return { title: t('map.savedBooths'), places: guide.saved.flatMap(({ place }) => place ?? []) };
     case 'tour': {
-      const stops = standsOf(guide.tourFirms, links).flatMap(({ place }) => place ?? []);
+      const stops = mainStandsOf(guide.tourFirms, links).flatMap(({ place }) => place ?? []);
       return { title: t('map.tour.title'), places: [], route: start && router?.tour(start, stops) };
     }
     case 'service': {

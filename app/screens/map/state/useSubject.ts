@@ -67,6 +67,8 @@ export function useSubject() {
   return {
     subject: subjects[subjects.length - 1] ?? WHOLE_LEVEL,
     startId,
+    /** Whether Back leads to somewhere other than the plain map. */
+    hasWayBack: cameByLink || subjects.length > 1,
     back,
     close,
     /** Shows a subject in place of all before it. */
