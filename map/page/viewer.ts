@@ -30,6 +30,8 @@ function dress(canvas: HTMLCanvasElement, { look, wording }: MapScene) {
 export function createViewer(canvas: HTMLCanvasElement) {
   const renderer = new WebGLRenderer({ canvas, antialias: true, alpha: true });
   renderer.outputColorSpace = LinearSRGBColorSpace;
+  // Each check waits for the graphics process.
+  renderer.debug.checkShaderErrors = false;
   const lens = new Lens(new Vector2(1, 1));
   const motion = createMotion(draw);
   const rig = new Rig(lens, motion);
@@ -42,8 +44,8 @@ export function createViewer(canvas: HTMLCanvasElement) {
   function draw(moving: boolean) {
     if (!shown) return;
     overlays.setScale(lens.scaleAt(rig.pose.target));
-    renderer.render(world, lens.camera);
     labels.arrange(shown.scene.insets.top);
+    renderer.render(world, lens.camera);
     canvas.ariaBusy = String(moving);
     if (!everDrawn) tellApp({ type: 'drawn' });
     everDrawn = true;

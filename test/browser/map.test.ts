@@ -50,11 +50,12 @@ test('Acceptance 12: Map deep link', async ({ congress, open }) => {
   }
   await showBooth();
 
-  const roof = await test.step('Back returns to the firm, and the link works again from another level', async () => {
-    await page.getByRole('radio', { name: 'Level 2' }).click();
-    await button(page, 'Back').click();
-    return showBooth();
-  });
+  const roof =
+    await test.step('Back returns to the firm, and the link works again from another level', async () => {
+      await page.getByRole('radio', { name: 'Level 2' }).click();
+      await button(page, 'Back').click();
+      return showBooth();
+    });
 
   await test.step('closing takes the highlight away, and a tap on the booth shows every firm on it', async () => {
     await button(page, 'Close').click();

@@ -9,9 +9,6 @@ export const levelName = (t: TFunction, level: number): string =>
 export const placeName = (t: TFunction, { kind, name }: Pick<Place, 'kind' | 'name'>): string =>
   kind === 'booth' ? t('map.booth', { code: name }) : name;
 
-export const dotted = (...parts: (string | false | null | undefined)[]): string =>
-  parts.filter(Boolean).join(' · ');
-
 /** First aid has a pulse, since a cross is a protected emblem. */
 export const PLACE_LOOKS: Record<Service | Place['kind'], { icon: IconName; tone: Tone }> = {
   hall: { icon: 'door-open', tone: 'navy' },

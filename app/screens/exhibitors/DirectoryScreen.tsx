@@ -1,8 +1,8 @@
 import type { Directory } from '@brassard/domain/exhibitors/directory';
+import { dotted } from '@brassard/domain/text/dotted';
 import { CommonActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '~/components/EmptyState';
-import { dotted } from '~/components/map/placeNames';
 import { Screen } from '~/components/Screen';
 import { Segments } from '~/components/Segments';
 import { useParams } from '~/navigation/hooks';

@@ -1,5 +1,6 @@
 import type { Directory } from '@brassard/domain/exhibitors/directory';
 import { MAX_DESCRIPTION_LENGTH, type Exhibitor } from '@brassard/domain/exhibitors/schemas';
+import { dotted } from '@brassard/domain/text/dotted';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
@@ -9,7 +10,6 @@ import { CategoriesEntry } from '~/components/exhibitors/CategoriesEntry';
 import { ActionButton } from '~/components/form/ActionButton';
 import { LeaveGuard } from '~/components/form/LeaveGuard';
 import { TextEntry } from '~/components/form/TextEntry';
-import { dotted } from '~/components/map/placeNames';
 import { Screen } from '~/components/Screen';
 import { Segments } from '~/components/Segments';
 import { useMe } from '~/store/api/account';

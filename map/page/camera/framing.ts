@@ -14,6 +14,7 @@ const TILTS = { level: degToRad(32), stack: degToRad(58), places: degToRad(42), 
 const CLOSEST_FLIGHT = 12;
 /** Room for the pin above what is framed. */
 const HEADROOM = 44;
+const MARGINS = { whole: 10, part: 28 };
 const SMALLEST_VIEW = 96;
 
 type View = Pick<MapScene, 'level' | 'insets'>;
@@ -65,14 +66,26 @@ const edgesOf = (storeys: Storey[], layout: Layout) =>
   storeys.flatMap(({ number, outlines }) => outlines.flat().map((point) => layout.spot(number, point)));
 
 const stackOf = (storeys: Storey[], { insets }: View, layout: Layout, screen: Vector2) =>
-  fit(edgesOf(storeys, layout), screen, clearArea(screen, withHeadroom(insets), 2), BEARING, TILTS.stack);
+  fit(
+    edgesOf(storeys, layout),
+    screen,
+    clearArea(screen, withHeadroom(insets), MARGINS.whole),
+    BEARING,
+    TILTS.stack,
+  );
 
 /** The whole of what is shown. */
 export function overview(view: View, layout: Layout, screen: Vector2): Pose {
   const storeys = layout.storeysOf(view.level);
   if (view.level === 'all') return stackOf(storeys, view, layout, screen);
   const bearing = liesAcross(layout.size, screen) ? SIDEWAYS_BEARING : BEARING;
-  return fit(edgesOf(storeys, layout), screen, clearArea(screen, view.insets, 2), bearing, TILTS.level);
+  return fit(
+    edgesOf(storeys, layout),
+    screen,
+    clearArea(screen, view.insets, MARGINS.whole),
+    bearing,
+    TILTS.level,
+  );
 }
 
 type Focused = View & Pick<MapScene, 'focus' | 'route' | 'pin'>;
@@ -96,7 +109,7 @@ export function framing(scene: Focused, layout: Layout, screen: Vector2, bearing
     return stackOf(used, scene, layout, screen);
   }
   const spots = shapes.flatMap((shape) => shape.points.map((point) => layout.spot(level, point)));
-  const area = clearArea(screen, withHeadroom(insets), 28);
+  const area = clearArea(screen, withHeadroom(insets), MARGINS.part);
   return fit(
     spots,
     screen,

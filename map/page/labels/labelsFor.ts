@@ -6,8 +6,9 @@ import { standingHeight } from '../scene/highlights';
 import type { Face, Label } from './layer';
 
 /** How many pixels across a booth must be to carry its code, and its firm too. */
-const BOOTH_PIXELS = { code: 25, firm: 52 };
+const BOOTH_PIXELS = { code: 23, firm: 52 };
 const LARGE_HALL_PIXELS = 80;
+const NAMED_SERVICE_PIXELS = 44;
 /** Pixels a metre from which these show. */
 const SCALES = { serviceName: 5.5, hallCaption: 4.5, boothsOnly: 8 };
 
@@ -15,6 +16,7 @@ const widthOf = (place: Place) => Math.sqrt(area(place.outline));
 
 function facesOf(
   place: Place,
+  width: number,
   mark: Mark | undefined,
   caption: string | undefined,
   hasBooths: boolean,
@@ -30,36 +32,37 @@ function facesOf(
         icon: place.service,
         title,
         hangs: 'byIcon',
-        from: Math.min(SCALES.serviceName, 44 / widthOf(place)),
+        from: Math.min(SCALES.serviceName, NAMED_SERVICE_PIXELS / width),
       },
       { style, icon: place.service },
     ];
   }
   if (place.kind === 'booth') {
     return [
-      { style, icon, title, caption, from: BOOTH_PIXELS.firm / widthOf(place) },
-      { style, icon, title, from: BOOTH_PIXELS.code / widthOf(place) },
+      { style, icon, title, caption, from: BOOTH_PIXELS.firm / width },
+      { style, icon, title, from: BOOTH_PIXELS.code / width },
     ];
   }
   const until = hasBooths ? SCALES.boothsOnly : undefined;
   return [
     ...(caption ? [{ style, icon, title, caption, from: SCALES.hallCaption, until }] : []),
-    { style, icon, title, from: LARGE_HALL_PIXELS / widthOf(place), until },
+    { style, icon, title, from: LARGE_HALL_PIXELS / width, until },
     { style: `${style} small`, icon, title, until },
   ];
 }
 
 function placeLabels({ marks, wording, pin, level }: MapScene, layout: Layout, { places }: Storey): Label[] {
   const withBooths = new Set(places.filter(({ kind }) => kind === 'booth').map(({ parentId }) => parentId));
-  const rank = (place: Place) =>
+  const rankOf = (place: Place) =>
     place.id === pin?.placeId
       ? 0
       : (marks[place.id] ? 1 : 4) + ['hall', 'service', 'booth'].indexOf(place.kind);
 
   return places
     .filter((place) => level !== 'all' || place.kind === 'hall' || marks[place.id])
-    .sort((a, b) => rank(a) - rank(b) || widthOf(b) - widthOf(a))
-    .map((place) => {
+    .map((place) => ({ place, rank: rankOf(place), width: widthOf(place) }))
+    .sort((a, b) => a.rank - b.rank || b.width - a.width)
+    .map(({ place, width }) => {
       const selected = place.id === pin?.placeId;
       const isBooth = place.kind === 'booth';
       const spot = layout.spot(place.level, place.centre, isBooth ? standingHeight(place, selected) : 1.5);
@@ -67,12 +70,12 @@ function placeLabels({ marks, wording, pin, level }: MapScene, layout: Layout, {
         return {
           spot,
           faces: isBooth
-            ? [{ style: 'booth selected', title: place.name, from: BOOTH_PIXELS.code / widthOf(place) }]
+            ? [{ style: 'booth selected', title: place.name, from: BOOTH_PIXELS.code / width }]
             : [],
         };
       return {
         spot,
-        faces: facesOf(place, marks[place.id], wording.captions[place.id], withBooths.has(place.id)),
+        faces: facesOf(place, width, marks[place.id], wording.captions[place.id], withBooths.has(place.id)),
         // A booth is tapped by its block, which its neighbour's label may overhang.
         tapped: isBooth ? undefined : { type: 'placeTapped', placeId: place.id },
       };

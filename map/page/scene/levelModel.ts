@@ -43,11 +43,19 @@ export async function loadLevelModel(
   }
 
   const bounds = footprint.clone().expandByScalar(SHADOW_MARGIN);
+  const ground = groundUnder(bounds);
   // Floors come last among the solids, so that what furniture hides is never shaded.
-  const building = merged(solid.reverse());
-  const relief = bakeRelief(renderer, building, bounds);
-  building.dispose();
-  const geometry = merged([building, painted(groundUnder(bounds), 'ground', 0.2), ...glass]);
+  const geometry = merged([...solid.reverse(), painted(ground, 'ground', 0.2), ...glass]);
+  // The ground reaches past all else, and has four corners to measure rather than fifty thousand.
+  ground.computeBoundingSphere();
+  geometry.boundingSphere = ground.boundingSphere;
+  // Only the solids cast shadows.
+  geometry.setDrawRange(
+    0,
+    solid.reduce((count, part) => count + (part.index?.count ?? 0), 0),
+  );
+  const relief = bakeRelief(renderer, geometry, bounds);
+  geometry.setDrawRange(0, Infinity);
   const material = paintMaterial(relief, opacity);
 
   return {

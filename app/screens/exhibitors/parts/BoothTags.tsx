@@ -1,7 +1,7 @@
 import type { IndexedCongress } from '@brassard/domain/congress/indexCongress';
 import type { Booth } from '@brassard/domain/exhibitors/schemas';
+import { dotted } from '@brassard/domain/text/dotted';
 import { useTranslation } from 'react-i18next';
-import { dotted } from '~/components/map/placeNames';
 import { Tag } from '~/components/Tag';
 import { useCongress } from '~/store/api/congress';
 

@@ -1,10 +1,10 @@
 import type { Exhibitor } from '@brassard/domain/exhibitors/schemas';
+import { dotted } from '@brassard/domain/text/dotted';
 import { useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card } from '~/components/Card';
 import { Icon } from '~/components/Icon';
-import { dotted } from '~/components/map/placeNames';
 import { Column } from '~/components/Stack';
 import { Txt } from '~/components/Txt';
 import { useGo } from '~/navigation/hooks';

@@ -1,9 +1,9 @@
 import { progressOf } from '@brassard/domain/agenda/progress';
+import { dotted } from '@brassard/domain/text/dotted';
 import type { Span } from '@brassard/domain/time/spans';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { dotted } from '~/components/map/placeNames';
 import { Column, Row } from '~/components/Stack';
 import { Tag } from '~/components/Tag';
 import { Tappable } from '~/components/Tappable';

@@ -13,14 +13,14 @@ export function DirectionsButton({
   guide,
   spotlight: { pin },
   steering,
-  grow,
-}: SheetProps & { grow?: boolean }) {
+  large,
+}: SheetProps & { large?: boolean }) {
   const { t } = useTranslation();
   if (!guide.router || !pin) return null;
   return (
     <ActionButton
-      compact
-      grow={grow}
+      compact={!large}
+      grow={large}
       icon="navigation-variant"
       label={t('map.directions')}
       onPress={() => steering.open({ kind: 'route', toId: pin.place.id })}

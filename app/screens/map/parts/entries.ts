@@ -1,12 +1,13 @@
 import { sortByName } from '@brassard/domain/exhibitors/alphabet';
 import type { Exhibitor } from '@brassard/domain/exhibitors/schemas';
 import { createSearch } from '@brassard/domain/search/createSearch';
+import { dotted } from '@brassard/domain/text/dotted';
 import type { Stand } from '@brassard/domain/venue/guide';
 import { nameKey } from '@brassard/domain/venue/names';
 import type { Place } from '@brassard/domain/venue/plan';
 import type { TFunction } from 'i18next';
 import memoizeOne from 'memoize-one';
-import { dotted, levelName, placeName } from '~/components/map/placeNames';
+import { levelName, placeName } from '~/components/map/placeNames';
 import type { MapLink } from '../params';
 import type { Guide } from '../state/useGuide';
 

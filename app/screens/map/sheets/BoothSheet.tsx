@@ -1,16 +1,18 @@
 import { sortByName } from '@brassard/domain/exhibitors/alphabet';
 import type { Exhibitor } from '@brassard/domain/exhibitors/schemas';
+import { dotted } from '@brassard/domain/text/dotted';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '~/components/form/ActionButton';
 import { ListRow } from '~/components/ListRow';
 import { MapSheet } from '~/components/map/MapSheet';
-import { dotted, levelName } from '~/components/map/placeNames';
+import { levelName } from '~/components/map/placeNames';
 import { SheetHeader } from '~/components/map/SheetHeader';
 import { Column, Row } from '~/components/Stack';
 import { Txt } from '~/components/Txt';
 import { useGo } from '~/navigation/hooks';
 import { FirmLogo } from '~/screens/exhibitors/parts/FirmLogo';
 import { SaveButton } from '~/screens/exhibitors/parts/SaveButton';
+import { RequestMeetingButton } from '~/screens/network/parts/RequestMeetingButton';
 import { DirectionsButton, WayThere } from '../parts/WayThere';
 import type { Destination } from '../state/destination';
 import type { SheetProps } from './sheetProps';
@@ -68,12 +70,15 @@ export function BoothSheet({ destination, ...sheet }: SheetProps & { destination
         <Row wrap>
           <ActionButton
             look="outlined"
-            compact
             grow
             label={t('map.details')}
             onPress={() => go('Exhibitor', { id: firm.id })}
           />
-          <DirectionsButton {...sheet} grow />
+          {firm.reps.length > 0 ? (
+            <RequestMeetingButton exhibitor={firm} />
+          ) : (
+            <DirectionsButton {...sheet} large />
+          )}
         </Row>
       )}
       {note && (

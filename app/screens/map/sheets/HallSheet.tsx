@@ -1,11 +1,12 @@
 import type { Session } from '@brassard/domain/agenda/schemas';
 import { sortByName } from '@brassard/domain/exhibitors/alphabet';
+import { dotted } from '@brassard/domain/text/dotted';
 import { endedLast, sessionsIn, standsIn } from '@brassard/domain/venue/guide';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '~/components/Chip';
 import { MapSheet } from '~/components/map/MapSheet';
-import { dotted, levelName } from '~/components/map/placeNames';
+import { levelName } from '~/components/map/placeNames';
 import { SheetHeader } from '~/components/map/SheetHeader';
 import { Row } from '~/components/Stack';
 import { useGo } from '~/navigation/hooks';
@@ -68,6 +69,7 @@ export function HallSheet({ destination, ...sheet }: SheetProps & { destination:
       }
       rows={showsSessions ? sessions : firms}
       renderRow={row}
+      moreLabel={showsSessions && today < sessions.length ? t('map.showAllDays') : undefined}
       peek={hasBoth && !showsSessions ? 1 : 2}
       onDismiss={sheet.steering.close}
     >

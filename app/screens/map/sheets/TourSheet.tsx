@@ -1,10 +1,10 @@
+import { dotted } from '@brassard/domain/text/dotted';
 import { firmsByPlace, mainStandsOf } from '@brassard/domain/venue/guide';
 import type { RouteStep } from '@brassard/domain/venue/plan';
 import { useTranslation } from 'react-i18next';
 import { Callout } from '~/components/Callout';
 import { ListRow } from '~/components/ListRow';
 import { MapSheet } from '~/components/map/MapSheet';
-import { dotted } from '~/components/map/placeNames';
 import { stepWords } from '~/components/map/routeWords';
 import { SheetHeader } from '~/components/map/SheetHeader';
 import { Column } from '~/components/Stack';

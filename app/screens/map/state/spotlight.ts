@@ -1,7 +1,8 @@
+import { dotted } from '@brassard/domain/text/dotted';
 import { mainStandsOf, placeOfEntry } from '@brassard/domain/venue/guide';
 import type { Place, Route, Tour } from '@brassard/domain/venue/plan';
 import type { TFunction } from 'i18next';
-import { dotted, placeName } from '~/components/map/placeNames';
+import { placeName } from '~/components/map/placeNames';
 import { destinationOf, type Destination } from './destination';
 import type { Guide } from './useGuide';
 import type { Subject } from './useSubject';

@@ -10,7 +10,8 @@ import { useTodaysEntries, useWalkStart } from '~/store/api/whereabouts';
 function useTourFirms(isTouring: boolean) {
   const toVisit = useFirmsToVisit();
   const [firms, setFirms] = useState(toVisit);
-  if (isTouring ? toVisit.some((firm) => !firms.includes(firm)) : firms !== toVisit) setFirms(toVisit);
+  if (isTouring ? toVisit.some((firm) => !firms.some(({ id }) => id === firm.id)) : firms !== toVisit)
+    setFirms(toVisit);
   return firms;
 }
 

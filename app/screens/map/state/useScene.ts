@@ -1,3 +1,4 @@
+import { dotted } from '@brassard/domain/text/dotted';
 import { placeOfEntry } from '@brassard/domain/venue/guide';
 import type { MapScene } from '@brassard/map/messages';
 import { replaceEqualDeep } from '@tanstack/react-query';
@@ -57,18 +58,19 @@ export function useCamera(subject: Subject, spotlight: Spotlight, { plan, entran
 /** What is drawn on the building for this delegate and this subject. */
 export function useOverlays(subject: Subject, { pin, route }: Spotlight, guide: Guide) {
   const { t } = useTranslation();
-  const { plan, links, firmsOn, saved, today } = guide;
+  const { plan, links, firmsOn, saved, today, congress } = guide;
 
-  const captions = useMemo(
-    () =>
-      Object.fromEntries(
-        [...firmsOn].map(([{ id }, [firm, ...others]]) => [
-          id,
-          firm && others.length === 0 ? firm.name : t('map.firms', { count: others.length + 1 }),
-        ]),
-      ),
-    [firmsOn, t],
-  );
+  const captions = useMemo(() => {
+    const byPlace: Record<string, string> = {};
+    for (const [{ id }, [firm, ...others]] of firmsOn) {
+      byPlace[id] = firm && others.length === 0 ? firm.name : t('map.firms', { count: others.length + 1 });
+    }
+    for (const entry of today) {
+      const id = placeOfEntry(entry, links)?.id;
+      if (id) byPlace[id] = dotted(byPlace[id], congress.time.clock(entry.start));
+    }
+    return byPlace;
+  }, [firmsOn, today, links, congress, t]);
 
   const marks: MapScene['marks'] = {};
   const marked = {

@@ -1,12 +1,13 @@
 import type { Session } from '@brassard/domain/agenda/schemas';
 import type { Booth, Exhibitor } from '@brassard/domain/exhibitors/schemas';
+import { dotted } from '@brassard/domain/text/dotted';
 import type { PlaceLinks } from '@brassard/domain/venue/links';
 import type { Place } from '@brassard/domain/venue/plan';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Card } from '~/components/Card';
 import { ActionButton, type Action } from '~/components/form/ActionButton';
-import { dotted, levelName } from '~/components/map/placeNames';
+import { levelName } from '~/components/map/placeNames';
 import { Column, Row } from '~/components/Stack';
 import { Txt } from '~/components/Txt';
 import { PlaceSketch, SKETCH_HEIGHT } from '~/components/venue/PlaceSketch';

@@ -1,8 +1,9 @@
+import { dotted } from '@brassard/domain/text/dotted';
 import type { Place } from '@brassard/domain/venue/plan';
 import { placeOf, type Placeable } from '@brassard/domain/venue/unlinked';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { dotted, levelName, placeName } from '~/components/map/placeNames';
+import { levelName, placeName } from '~/components/map/placeNames';
 import { OptionSheet } from '~/components/OptionSheet';
 import type { Venue } from '~/store/api/venue';
 

@@ -1,4 +1,5 @@
 import { createSearch } from '@brassard/domain/search/createSearch';
+import { dotted } from '@brassard/domain/text/dotted';
 import type { PlaceLinks } from '@brassard/domain/venue/links';
 import { placeOf, type Placeable } from '@brassard/domain/venue/unlinked';
 import { FlashList } from '@shopify/flash-list';
@@ -9,7 +10,7 @@ import { Chip } from '~/components/Chip';
 import { EmptyState } from '~/components/EmptyState';
 import { SearchBox } from '~/components/form/SearchBox';
 import { ListRow } from '~/components/ListRow';
-import { dotted, levelName, placeName } from '~/components/map/placeNames';
+import { levelName, placeName } from '~/components/map/placeNames';
 import { Column, Row } from '~/components/Stack';
 import { useSearch } from '~/hooks/useSearch';
 import { useCongress } from '~/store/api/congress';
