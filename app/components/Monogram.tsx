@@ -15,7 +15,9 @@ const initialsOf = (name: string) =>
     .flatMap((word) => word.match(/[\p{L}\p{N}]/u) ?? [])
     .slice(0, 2)
     .join('')
-    .toUpperCase();
+    .toUpperCase()
+    // Among soldiers, these two letters are nobody's initials.
+    .replace('SS', 'S');
 
 export function Monogram({ name, size = 44, shape = 'round' }: MonogramProps) {
   const tone = toneOfName(name);

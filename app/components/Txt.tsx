@@ -19,7 +19,17 @@ export function Txt({
 }: TxtProps) {
   const inks = useInks();
   return (
-    <Text {...props} style={[sizes[size], weights[weight], inks[colour], centred && styles.centred, style]} />
+    <Text
+      {...props}
+      style={[
+        styles.shrinkable,
+        sizes[size],
+        weights[weight],
+        inks[colour],
+        centred && styles.centred,
+        style,
+      ]}
+    />
   );
 }
 
@@ -29,7 +39,11 @@ const weights = StyleSheet.create({
   semibold: typeface('semibold'),
   bold: typeface('bold'),
 });
-const styles = StyleSheet.create({ centred: { textAlign: 'center' } });
+const styles = StyleSheet.create({
+  // In a browser, one long word would otherwise push text out of its row.
+  shrinkable: { minWidth: 0 },
+  centred: { textAlign: 'center' },
+});
 const useInks = themedStyles((colours) =>
   Object.fromEntries(Object.entries(colours).map(([name, color]) => [name, { color }])),
 );
