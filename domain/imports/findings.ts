@@ -20,6 +20,7 @@ type Problem =
   | 'badgeTaken'
   | 'samePerson'
   | 'idOfAnother'
+  | 'severalFirms'
   | 'sameSession'
   | 'dateOrTime'
   | 'noDate'
@@ -43,6 +44,7 @@ type Note =
   | 'atNight'
   | 'totalsRow'
   | 'otherSheet'
+  | 'secondStage'
   | 'inactive';
 
 export type MessageKey = `rules.${BrokenRule}` | `imports.problems.${Problem}` | `imports.notes.${Note}`;

@@ -5,7 +5,7 @@ import { expect, onTestFinished, test } from 'vitest';
 import { openImportDesk } from '../../test/support/importDesk';
 import { startTestServer } from '../../test/support/testServer';
 
-const { db, settings, make, organiser, send, apply, get } = await openImportDesk();
+const { server, db, settings, make, organiser, send, apply, get } = await openImportDesk();
 
 const programme = (version) =>
   [
@@ -24,6 +24,8 @@ test('an import killed halfway leaves nothing changed', async () => {
   await apply('sessions', programme('First'));
   await make.star(await make.delegate(), (await get('/sessions'))[0]);
   const before = await everything();
+  server.log.level = 'silent';
+  onTestFinished(() => void (server.log.level = settings.LOG_LEVEL));
 
   // The import has written its sessions by the time it waits for this table.
   const obstacle = await db.transaction();

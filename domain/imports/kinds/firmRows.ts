@@ -4,6 +4,7 @@ import { readTier } from '../cells/choices';
 import { readCountry } from '../cells/country';
 import { line, list, paragraphs, readId, readName } from '../cells/text';
 import { isRemark, note, problem } from '../findings';
+import type { StoredRecord } from '../matchRecords';
 import { readCells, type CellReaders } from '../table/readCells';
 import type { Table } from '../table/readTable';
 import type { Row } from '../table/row';
@@ -90,4 +91,16 @@ export function readFirmRows(kind: FirmKind, table: Table) {
     return [first];
   });
   return { rows, besideBadRows };
+}
+
+/** A row without an id cannot say which of two firms of one name it means. */
+export function rejectNamesakes(matches: Map<Row, StoredRecord>, records: StoredRecord[]): void {
+  const matched = new Set(matches.values());
+  const otherNames = new Set(
+    records.filter((record) => !matched.has(record)).map(({ values }) => nameKey(values.name)),
+  );
+  for (const row of matches.keys()) {
+    if (!row.values.id && otherNames.has(nameKey(row.values.name)))
+      row.reject('name', problem('severalFirms'));
+  }
 }

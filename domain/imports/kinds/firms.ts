@@ -7,7 +7,7 @@ import type { Table } from '../table/readTable';
 import { joinList, nameKey, splitList } from '../text';
 import { boothsIn, boothValues, completeBooths } from './booths';
 import type { FirmKind, FirmName } from './firmNames';
-import { readFirmRows } from './firmRows';
+import { readFirmRows, rejectNamesakes } from './firmRows';
 
 export type ImportedFirm = FirmName &
   Pick<Exhibitor, 'description' | 'website' | 'country' | 'categories' | 'booths'> & { sponsorTier: string };
@@ -54,6 +54,7 @@ export function planFirms(kind: FirmKind, table: Table, directory: Directory, ne
     ]),
   );
 
+  rejectNamesakes(matches, records);
   for (const row of besideBadRows) {
     const { booth, hall, categories, ...complete } = row.values;
     if (matches.has(row)) row.values = complete;

@@ -48,18 +48,15 @@ export function readSessionRows(table: Table, congress: CongressSummary, chosenO
   return dateOrder;
 }
 
-export function countBy<Item, Key>(items: Item[], keyOf: (item: Item) => Key): Map<Key, number> {
-  const counts = new Map<Key, number>();
-  for (const item of items) {
-    const key = keyOf(item);
-    counts.set(key, (counts.get(key) ?? 0) + 1);
-  }
+function countTitles(sessions: Values[]): Map<string, number> {
+  const counts = new Map<string, number>();
+  for (const key of sessions.map(({ title }) => nameKey(title))) counts.set(key, (counts.get(key) ?? 0) + 1);
   return counts;
 }
 
 export function matchSessions(rows: Row[], records: StoredRecord[]): Map<Row, StoredRecord> {
   const listed = records.filter(({ lastImport }) => !lastImport?.removed);
-  const titleCounts = remembered((side: Values[]) => countBy(side, ({ title }) => nameKey(title)));
+  const titleCounts = remembered(countTitles);
   const titleIfUniqueIn = (side: Values[]) => (values: Values) => {
     const title = nameKey(values.title);
     return titleCounts(side).get(title) === 1 && title;
@@ -75,7 +72,8 @@ export function matchSessions(rows: Row[], records: StoredRecord[]): Map<Row, St
 
   return matchRecords(
     rows,
-    records,
+    // Of two that fit alike, the one that is still in the programme is meant.
+    [...new Set([...listed, ...records])],
     byIdOr([
       ...thenOrNow(titleStartAndPlace),
       ...thenOrNow(titleAndStart),

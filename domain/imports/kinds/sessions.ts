@@ -8,7 +8,7 @@ import { namedThings, type Named } from '../namedThings';
 import type { DateOrder, Values } from '../schemas';
 import type { Table } from '../table/readTable';
 import { joinList, splitList } from '../text';
-import { countBy, matchSessions, readSessionRows } from './sessionRows';
+import { matchSessions, readSessionRows } from './sessionRows';
 import { placeOnStages, type ImportedStage } from './stages';
 
 export type ImportedSession = Omit<Session, 'checkInWindowMin'> & Provenance;
@@ -48,15 +48,35 @@ export function sessionRecords({ sessions, tracks, halls, stages }: Programme): 
   }));
 }
 
-function placeOf({ row, stored, values, kept }: Entry) {
-  const { stage = '', hall = '' } = values;
-  const before = stored?.values;
-  // The file's hall is that of the file's stage, and says nothing about one that staff chose.
-  if (kept.some(({ field, inFile }) => field === 'stage' && inFile)) return { stage, hall: '' };
-  if (!stage) return { stage: row.values.hall ?? '', hall: row.values.hall ?? '' };
-  if (stage !== before?.stage) return { stage, hall: row.values.hall ?? '' };
-  // A session that was given only a hall is on a stage named after it.
-  return { stage: !row.values.stage && stage === before.hall ? hall : stage, hall };
+/** A start from the file and an end from staff, or the reverse, may not make a session. The file's pair does. */
+function keepTimesInOrder(entry: Entry): void {
+  const { row, values } = entry;
+  if (String(values.start) < String(values.end)) return;
+  Object.assign(values, { start: row.values.start, end: row.values.end });
+  entry.kept = entry.kept.filter(({ field }) => field !== 'start' && field !== 'end');
+}
+
+function toSession(entry: Entry, trackId: string | null, stageId: string | null = null): ImportedSession {
+  const { id, stored, values } = entry;
+  const { title = '', description = '', start = '', end = '' } = values;
+  return {
+    id,
+    title,
+    description,
+    start,
+    end,
+    trackId,
+    stageId,
+    speakerNames: splitList(values.speakers),
+    isWorkshop: values.is_workshop === 'yes',
+    cmeHours: Number(values.cme_hours ?? 0),
+    capacity: Number(values.capacity) || null,
+    series: values.series || null,
+    cancelled: Boolean(values.removed),
+    importKey: importKeyOf(entry),
+    lastImport: cellsToRemember(entry),
+    madeByImport: stored?.isRemovable ?? true,
+  };
 }
 
 export function planSessions(
@@ -74,68 +94,13 @@ export function planSessions(
     pair: ['start', 'end'],
     spell: { track: tracks.spell, hall: halls.spell, stage: namedThings(programme.stages, newId).spell },
   });
+  plan.entries.forEach(keepTimesInOrder);
+  const { stageIds, stages } = placeOnStages(plan.entries, programme, halls, newId);
 
-  const stageIds = new Map(programme.sessions.map(({ id, stageId }) => [id, stageId]));
-  const sessionCounts = countBy(
-    programme.sessions,
-    ({ stageId, lastImport }) => !lastImport?.removed && stageId,
-  );
-  const placements = plan.entries.map((entry) => ({
-    ...placeOf(entry),
-    currentStageId: stageIds.get(entry.id),
-  }));
-  const placed = placeOnStages(
-    placements,
-    programme.stages,
-    (id) => sessionCounts.get(id) ?? 0,
-    halls,
-    newId,
-  );
-
-  const sessions = plan.entries.flatMap((entry, index): ImportedSession[] => {
-    const { id, row, stored, values } = entry;
-    const stage = placed.stages[index];
-    values.stage = stage?.name ?? '';
-    values.hall = halls.nameOf(stage?.hallId);
-    if (String(values.start) >= String(values.end))
-      Object.assign(values, { start: row.values.start, end: row.values.end });
-    entry.kept = entry.kept.filter(({ field, inApp, inFile }) => {
-      const isImplied = !inFile && (field === 'hall' || (field === 'stage' && inApp === values.hall));
-      return values[field] === inApp && !isImplied;
-    });
-    if (!needsSaving(entry)) return [];
-
-    const { title = '', description = '', start = '', end = '' } = values;
-    return [
-      {
-        id,
-        title,
-        description,
-        start,
-        end,
-        trackId: tracks.idOf(values.track),
-        stageId: stage?.id ?? null,
-        speakerNames: splitList(values.speakers),
-        isWorkshop: values.is_workshop === 'yes',
-        cmeHours: Number(values.cme_hours ?? 0),
-        capacity: Number(values.capacity) || null,
-        series: values.series || null,
-        cancelled: Boolean(values.removed),
-        importKey: importKeyOf(entry),
-        lastImport: cellsToRemember(entry),
-        madeByImport: stored?.isRemovable ?? true,
-      },
-    ];
-  });
-
-  return {
-    ...plan,
-    dateOrder,
-    sessions,
-    tracks: [...tracks.added],
-    halls: [...halls.added],
-    stages: [...placed.toSave],
-  };
+  const sessions = plan.entries
+    .filter(needsSaving)
+    .map((entry) => toSession(entry, tracks.idOf(entry.values.track), stageIds.get(entry.id)));
+  return { ...plan, dateOrder, sessions, stages, tracks: [...tracks.added], halls: [...halls.added] };
 }
 
 const slotOf = ({ start = '', end = '', stage, removed }: Values): SessionSlot => ({

@@ -11,6 +11,7 @@ test('an exhibitor is known by its id, else by its name', async () => {
   expect(
     await load('id,name', '1,Halden Haemostatics', ',MEDICA  SUD', '3,Halden Haemostatics'),
   ).toMatchObject({ created: 1, updated: 2 });
+  expect((await load('name', 'Halden Haemostatics')).errors[0].message).toMatch(/several firms/);
   expect((await load('id,name', '1,Halden', '1,Kestrel')).errors).toMatchObject([{ row: 3, column: 'id' }]);
 });
 

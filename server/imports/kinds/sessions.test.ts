@@ -129,7 +129,8 @@ describe('tracks, stages and halls', () => {
 
   test('two halls can each have a room of one name', async () => {
     await load('stage,hall', 'A,9h-10h,Room 1,North', 'B,9h-10h,Room 1,South');
-    await load('stage,hall', 'C,9h-10h,Room 1,East', 'D,10h-11h,Room 1,South');
+    const { notes } = await load('stage,hall', 'C,9h-10h,Room 1,East', 'D,10h-11h,Room 1,South');
+    expect(notes).toMatchObject([{ row: 2, message: expect.stringContaining('makes a second one') }]);
     expect(await names('stages')).toEqual(['Room 1', 'Room 1', 'Room 1']);
   });
 
