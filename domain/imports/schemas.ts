@@ -52,7 +52,7 @@ const OTHER_COLUMNS = {
 
 export const columnsOf = (kind: ImportKind) => [...STANDARD_COLUMNS[kind], ...OTHER_COLUMNS[kind]];
 
-const columnSchema = z.enum(IMPORT_KINDS.flatMap(columnsOf));
+export const columnSchema = z.enum(IMPORT_KINDS.flatMap(columnsOf));
 export type Column = z.infer<typeof columnSchema>;
 
 /** Each required column, followed by those that can stand in for it. */

@@ -1,4 +1,4 @@
-import type { ReportedFinding } from '@brassard/domain/imports/schemas';
+import { columnSchema, type ReportedFinding } from '@brassard/domain/imports/schemas';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../Card';
@@ -16,12 +16,13 @@ export const FindingCard = memo(function FindingCard({
   isProblem,
 }: FindingCardProps) {
   const { t } = useTranslation();
+  const { data: templateColumn } = columnSchema.safeParse(column);
   return (
     <Card>
       <Row wrap>
         <Tag label={t('imports.row', { row })} tone={isProblem ? 'red' : 'amber'} />
         <Txt size="small" weight="bold">
-          {column}
+          {templateColumn ? t(`imports.fields.${templateColumn}`) : column}
         </Txt>
       </Row>
       <Txt size="small">{message}</Txt>

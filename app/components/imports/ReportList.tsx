@@ -57,7 +57,7 @@ export function ReportList({
               {only && (
                 <Chip
                   kind="button"
-                  icon="close"
+                  icon="arrow-left"
                   label={t('imports.sections.summary')}
                   onPress={() => show()}
                 />
@@ -80,7 +80,7 @@ export function ReportList({
       case 'more':
         return (
           <ActionButton
-            label={t('imports.sections.showAll', { total: item.total })}
+            label={t(`imports.sections.${item.isWhole ? 'showAll' : 'showFirst'}`, { total: item.listed })}
             look="plain"
             compact
             onPress={() => show(item.section)}

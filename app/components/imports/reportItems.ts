@@ -13,7 +13,7 @@ export type ReportItem =
   | { type: 'heading'; section: Section }
   | { type: 'finding'; finding: ReportedFinding; isProblem: boolean }
   | { type: 'record'; record: ReportedRecord }
-  | { type: 'more'; section: Section; total: number }
+  | { type: 'more'; section: Section; listed: number; isWhole: boolean }
   | { type: 'unlisted'; count: number };
 
 const SHOWN_IN_SUMMARY = 3;
@@ -47,7 +47,7 @@ export function reportItems(report: ImportReport, only?: Section): ReportItem[] 
     const shown = only ? items : items.slice(0, SHOWN_IN_SUMMARY);
     const rest: ReportItem = only
       ? { type: 'unlisted', count: total - shown.length }
-      : { type: 'more', section, total };
+      : { type: 'more', section, listed: items.length, isWhole: items.length === total };
     return [{ type: 'heading', section }, ...shown, ...(total > shown.length ? [rest] : [])];
   });
 }

@@ -82,7 +82,8 @@ export function readTimes(
     const endsAt = endOf(times, startsAt);
     if (endsAt === undefined) return;
     if (end && endsAt <= startsAt) {
-      return row.reject(end.clockColumn, problem('endNotAfterStart', { start: row.text(start.clockColumn) }));
+      const shownStart = end.date || start.zone ? row.text(start.clockColumn) : venue.clock(startsAt);
+      return row.reject(end.clockColumn, problem('endNotAfterStart', { start: shownStart }));
     }
     if (end && endsAt - startsAt > DAY && !isInCongress(endsAt))
       return row.reject(end.dateColumn, calendar.outside);
