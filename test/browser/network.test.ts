@@ -65,7 +65,7 @@ test('Acceptance 6: Chat after connecting', async ({ congress, open }) => {
   await button(adas, 'Message Ben Díaz').click();
   await write(adas, 'Coffee at noon?');
   await expect(shown(adas, '· Delivered')).toBeVisible();
-  await segment(bens, 'Chats · 1').click();
+  await segment(bens, 'Chats, 1 new').click();
   await button(bens, /Ada Sample, 1 new. Coffee at noon/).click();
   await expect(shown(adas, '· Read')).toBeVisible();
 
@@ -88,30 +88,29 @@ test('Acceptance 6: Chat after connecting', async ({ congress, open }) => {
     await button(bens, 'Send report').click();
     await expect(shown(adas, 'You can no longer write in this chat.')).toBeVisible();
 
-    const console = await open(
-      await congress.make.delegate({ name: 'Olga', isStaff: true }),
-      'staff/reports',
-    );
-    await expect(shown(console, 'Coffee at noon?')).toBeVisible();
-    await button(console, 'Decide').click();
-    await confirm(console, /Close with no action/);
-    await expect(shown(console, 'Closed by Olga')).toBeVisible();
+    const olgas = await open(await congress.make.delegate({ name: 'Olga', isStaff: true }), 'staff/reports');
+    await expect(shown(olgas, 'Coffee at noon?')).toBeVisible();
+    await button(olgas, 'Decide').click();
+    await confirm(olgas, /Close with no action/);
+    await expect(shown(olgas, 'Closed by Olga')).toBeVisible();
   });
 });
 
 test('Acceptance 7: Offline message', async ({ congress, open }) => {
   const [ada, ben] = await cast(congress, 'Ada Sample', 'Ben Example');
   const { threadId, say } = await befriend(congress.db, ada, ben);
-  for (let line = 1; line <= 60; line++) await say(ben, `Line ${line}`);
+  for (let line = 1; line <= 60; line++) await say(ada, `Line ${line}`);
   const adas = await open(ada, `chats/${threadId}`);
-  await expect(button(adas, 'Line 60')).toBeInViewport();
+  await expect(button(adas, 'You: Line 60')).toBeInViewport();
 
   await test.step('earlier messages load above, without moving the view', async () => {
-    await button(adas, 'Line 60').hover();
-    await adas.mouse.wheel(0, -10_000);
+    await button(adas, 'You: Line 60').hover();
+    const scrollUp = () =>
+      adas.mouse.wheel(0, -3000).then(() => button(adas, 'Show earlier messages').count());
+    await expect.poll(scrollUp).toBe(1);
     await button(adas, 'Show earlier messages').click();
-    await expect(button(adas, 'Line 10')).toBeInViewport();
-    await expect(button(adas, 'Line 20')).toBeInViewport();
+    await expect(button(adas, 'You: Line 10')).toBeInViewport();
+    await expect(button(adas, 'You: Line 20')).toBeInViewport();
   });
 
   await adas.context().setOffline(true);
@@ -199,5 +198,5 @@ test('a visitor asks the booth team for a meeting, and can chat once the rep acc
   await button(visitors, /^Hana Takeda/).click();
   await expect(shown(visitors, 'Accepted')).toBeVisible();
   await write(visitors, 'See you there');
-  await expect(segment(reps, 'Chats · 1')).toBeVisible();
+  await expect(segment(reps, 'Chats, 1 new')).toBeVisible();
 });

@@ -1,7 +1,7 @@
 import { stateOf, type MessageState, type ShownMessage } from '@brassard/domain/network/chats';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { radius, size, space, themedStyles, type Tone } from '~/theme';
+import { radius, size, space, themedStyles, useScheme, type Tone } from '~/theme';
 import { ActionButton } from '../form/ActionButton';
 import { Icon, type IconName } from '../Icon';
 import { Row } from '../Stack';
@@ -30,7 +30,8 @@ export function Bubble({ message, isOwn, time, onOptions, onRetry }: BubbleProps
   const styles = useStyles();
   const state = isOwn && !message.deleted ? stateOf(message) : undefined;
   const refusal = 'refusal' in message ? message.refusal : undefined;
-  const shape = [styles.bubble, isOwn ? styles.own : styles.theirs];
+  const theirs = [styles.theirs, useScheme() === 'dark' && styles.theirsInDark];
+  const shape = [styles.bubble, isOwn ? styles.own : theirs];
   const caption = ['position' in message && time, state && t(`network.chat.states.${state}`), refusal];
 
   return (
@@ -76,7 +77,9 @@ const useStyles = themedStyles((colours) => ({
     borderRadius: radius.hero,
   },
   own: { borderBottomRightRadius: space.xs, backgroundColor: colours.bar },
-  theirs: { borderBottomLeftRadius: space.xs, backgroundColor: colours.mutedTint },
+  theirs: { borderBottomLeftRadius: space.xs, backgroundColor: colours.plumTint },
+  // In the dark, the plum tint is too close to one's own bubbles.
+  theirsInDark: { backgroundColor: colours.mutedTint },
   deleted: { borderWidth: 1, borderColor: colours.line, backgroundColor: 'transparent' },
   caption: { maxWidth: '100%', paddingBottom: space.sm },
   words: { flexShrink: 1 },

@@ -6,4 +6,6 @@ export const nameOf = ({ name }: Pick<Person, 'name'>, firm?: string | null): st
   name ?? i18n.t(firm ? 'network.person.boothTeam' : 'network.person.private');
 
 export const roleAndOrganisation = ({ profile, organisation }: Person): string =>
-  [profile && i18n.t(`common.roles.${profile.role}`), organisation].filter(Boolean).join(' · ');
+  [profile && profile.role !== 'other' && i18n.t(`common.roles.${profile.role}`), organisation]
+    .filter(Boolean)
+    .join(' · ');

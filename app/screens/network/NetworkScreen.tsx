@@ -44,7 +44,8 @@ export function NetworkScreen() {
       <Segments
         segments={SECTIONS.map((key) => ({
           key,
-          title: [t(`network.sections.${key}`), waiting[key]].filter(Boolean).join(' · '),
+          title: t(`network.sections.${key}`),
+          count: waiting[key],
         }))}
         selected={SECTIONS.find((section) => section === asked) ?? 'matches'}
         onSelect={(section) => navigation.dispatch(CommonActions.setParams({ section }))}

@@ -14,7 +14,7 @@ import { useAllChats, useChatActions, useDraft } from '~/store/api/network/chats
 import { useIsBlocked } from '~/store/api/network/people';
 import { space, themedStyles } from '~/theme';
 import { Loaded } from '../../Loaded';
-import { useInvitees } from '../meetings/useInvitees';
+import { useMayInvite } from '../meetings/useInvitees';
 import { BlockedNotice } from '../people/BlockedNotice';
 import { PersonMenu } from '../people/PersonMenu';
 import { History } from './History';
@@ -24,7 +24,7 @@ function Header({ chat: { person, open } }: { chat: Chat }) {
   const { t } = useTranslation();
   const go = useGo();
   const navigation = useNavigation();
-  const mayInvite = useInvitees().data?.some((invitee) => invitee.person.id === person.id);
+  const mayInvite = useMayInvite(person.id);
   return (
     <Row gap="xs" style={useStyles().header}>
       <IconButton icon="arrow-left" label={t('common.back')} onPress={navigation.goBack} />

@@ -1,7 +1,7 @@
-import { chatLines, type ChatLine } from '@brassard/domain/network/chatLines';
-import { hasEarlier, latestOf, unreadIn, type Chat, type ShownMessage } from '@brassard/domain/network/chats';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { chatLines } from '@brassard/domain/network/chatLines';
+import { hasEarlier, unreadIn, type Chat, type ShownMessage } from '@brassard/domain/network/chats';
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { EmptyState } from '~/components/EmptyState';
@@ -13,6 +13,7 @@ import { space } from '~/theme';
 import { ChatStart } from './ChatStart';
 import { HistoryLine } from './HistoryLine';
 import { MessageMenu } from './MessageMenu';
+import { useScrollPlace } from './useScrollPlace';
 
 const FOLLOW_NEWEST = {
   startRenderingFromBottom: true,
@@ -27,7 +28,6 @@ export function History({ chat }: { chat: Chat }) {
   const meetings = useMeetings().data;
   const refused = useRefusedMessages(chat.id);
   const earlier = useEarlierMessages(chat);
-  const list = useRef<FlashListRef<ChatLine | typeof START>>(null);
   const [firstUnreadId] = useState(() => unreadIn(chat)[0]?.id);
   const [chosen, setChosen] = useState<ShownMessage>();
 
@@ -36,14 +36,7 @@ export function History({ chat }: { chat: Chat }) {
     return [START, ...chatLines({ ...chat, unsent }, meetings ?? [], time, firstUnreadId)];
   }, [chat, refused, meetings, time, firstUnreadId]);
 
-  // Sending returns to the end, however far back the user had scrolled.
-  const latest = latestOf(chat);
-  const justSentId = latest?.senderId === chat.person.id ? undefined : latest?.id;
-  const followedId = useRef(justSentId);
-  useEffect(() => {
-    if (justSentId && justSentId !== followedId.current) list.current?.scrollToEnd({ animated: false });
-    followedId.current = justSentId;
-  }, [justSentId]);
+  const list = useScrollPlace(chat, lines);
 
   if (lines.length === 1) {
     return (

@@ -1,9 +1,9 @@
 import type { ShownMessage } from '@brassard/domain/network/chats';
-import { setStringAsync } from 'expo-clipboard';
 import { useTranslation } from 'react-i18next';
 import { MenuSheet } from '~/components/MenuSheet';
 import { showToast } from '~/components/toast';
 import { useGo } from '~/navigation/hooks';
+import { copyText } from '~/services/clipboard';
 import { useMe } from '~/store/api/account';
 import { useChatActions } from '~/store/api/network/chats';
 import { useWhen } from '../useWhen';
@@ -16,7 +16,7 @@ export function MessageMenu({ message, onClose }: { message: ShownMessage; onClo
   const isOwn = useMe().id === message.senderId;
 
   async function copy(): Promise<void> {
-    if (await setStringAsync(message.body)) showToast({ title: t('network.chat.copied') });
+    if (await copyText(message.body)) showToast({ title: t('network.chat.copied') });
   }
 
   return (

@@ -36,18 +36,20 @@ export function MeetingSummary(props: MeetingSummaryProps) {
     <Row gap="md" style={styles.top}>
       <IconTile {...LOOKS[state]} size={44} />
       <Column grow>
-        <Txt weight="bold">{when.meeting(meeting)}</Txt>
+        <Row wrap gap="xs" style={styles.apart}>
+          <Txt weight="bold" style={styles.time}>
+            {when.meeting(meeting)}
+          </Txt>
+          <Tag tone={LOOKS[state].tone} label={t(`network.meetings.states.${state}`)} />
+        </Row>
         {!withoutPerson && (
           <Txt size="small" weight="semibold" numberOfLines={3}>
             {who.filter(Boolean).join(' · ')}
           </Txt>
         )}
-        <Row wrap gap="xs" style={styles.apart}>
-          <Txt size="small" colour="muted" style={styles.place}>
-            {place}
-          </Txt>
-          <Tag tone={LOOKS[state].tone} label={t(`network.meetings.states.${state}`)} />
-        </Row>
+        <Txt size="small" colour="muted">
+          {place}
+        </Txt>
       </Column>
     </Row>
   );
@@ -56,5 +58,5 @@ export function MeetingSummary(props: MeetingSummaryProps) {
 const styles = StyleSheet.create({
   top: { alignItems: 'flex-start' },
   apart: { justifyContent: 'space-between' },
-  place: { maxWidth: '100%' },
+  time: { maxWidth: '100%' },
 });

@@ -46,3 +46,6 @@ export function useInvitees() {
     refetch: refreshAll,
   };
 }
+
+export const useMayInvite = (personId: string): boolean =>
+  useInvitees().data?.some(({ person }) => person.id === personId) ?? false;

@@ -1,3 +1,4 @@
+import { relationOf } from '@brassard/domain/network/connections';
 import type { Match } from '@brassard/domain/network/schemas';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -20,7 +21,7 @@ export const MatchCard = memo(function MatchCard({ match }: { match: Match }) {
   const { tracks } = useCongress();
   const { person } = match;
   const { hide } = useAvoiding(person);
-  const request = useConnectionWith(person.id);
+  const awaitsAnswer = relationOf(useConnectionWith(person.id)) === 'incoming';
   return (
     <Card style={{ gap: space.md }}>
       <Row>
@@ -29,7 +30,7 @@ export const MatchCard = memo(function MatchCard({ match }: { match: Match }) {
       </Row>
       <ReasonTags grounds={match} tracks={tracks} brief />
       <Row wrap>
-        {!request && (
+        {!awaitsAnswer && (
           <ActionButton
             label={t('network.matches.hide')}
             aria-label={t('network.matches.hideNamed', { name: person.name })}

@@ -14,6 +14,7 @@ import { useMeetings } from '~/store/api/network/meetings';
 import { useIsBlocked } from '~/store/api/network/people';
 import { useNow } from '~/store/useNow';
 import { MeetingCard } from '../meetings/MeetingCard';
+import { useMayInvite } from '../meetings/useInvitees';
 import { BlockedNotice } from './BlockedNotice';
 import { ConnectButtons } from './ConnectButtons';
 import { PersonMenu } from './PersonMenu';
@@ -24,11 +25,12 @@ function NextSteps({ person, isConnected }: { person: Person; isConnected: boole
   const { t } = useTranslation();
   const go = useGo();
   const chatId = useOpenChatIdWith(person.id);
+  const mayInvite = useMayInvite(person.id);
   if (useIsBlocked(person.id)) return <BlockedNotice person={person} />;
   return (
     <Row wrap>
       <ConnectButtons person={person} />
-      {isConnected && (
+      {mayInvite && (
         <ActionButton
           label={t('network.meetings.request')}
           look="outlined"

@@ -94,7 +94,7 @@ export function ReportCard({ report }: { report: Report }) {
       <Quote label={t('network.staff.note')} text={report.note} />
       <Quote label={t('network.staff.bio')} text={reported.bio} />
       <Txt size="caption" colour="muted" selectable>
-        {`${t('network.staff.reportedBy', reporter)} · ${when.moment(report.createdAt)}`}
+        {`${t('network.staff.reportedBy', reporter)}\n${when.moment(report.createdAt)}`}
       </Txt>
       {!outcome && <Decision key={report.id} report={report} />}
     </Card>
