@@ -1,4 +1,5 @@
 import { stateOf, type MessageState, type ShownMessage } from '@brassard/domain/network/chats';
+import { dotted } from '@brassard/domain/text/dotted';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { radius, size, space, themedStyles, useScheme, type Tone } from '~/theme';
@@ -54,7 +55,7 @@ export function Bubble({ message, isOwn, time, onOptions, onRetry }: BubbleProps
       {time ? (
         <Row gap="xs" style={styles.caption}>
           <Txt size="caption" colour={state === 'failed' ? 'red' : 'muted'} style={styles.words}>
-            {caption.filter(Boolean).join(' · ')}
+            {dotted(...caption)}
           </Txt>
           {state && <Icon {...STATE_ICONS[state]} size={16} />}
           {state === 'failed' && !refusal && (

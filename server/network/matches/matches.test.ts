@@ -103,8 +103,18 @@ test('in a rush of saved profiles, everyone gets a list', async () => {
 });
 
 test('the nightly job makes everyone’s list in the venue’s night', async () => {
-  await crowd(5);
+  await db.raw(
+    `with registered as (
+       insert into registrants (email, name, "badgeNumber") select n, n, n from generate_series(1, 2100) as n
+       returning id, name)
+     insert into delegates ("registrantId", name, interests, discoverable, "profileComplete")
+     select id, name, ?, true, true from registered`,
+    [[blood]],
+  );
   clock.set(at('04:05', '2037-05-13'));
   await addJob(db, 'matchNightly', {});
-  await vi.waitFor(async () => expect(await db('shortlists')).toHaveLength(5), { timeout: 20_000 });
+  await vi.waitFor(
+    async () => expect(await db('shortlists').where('cutoff', '>', 0).count()).toEqual([{ count: 2100 }]),
+    { timeout: 20_000 },
+  );
 });

@@ -1,6 +1,7 @@
+import { dotted } from '@brassard/domain/text/dotted';
 import { Callout } from '~/components/Callout';
 import { Column } from '~/components/Stack';
-import { dotted, useWords } from '../../agenda/parts/useWords';
+import { useWords } from '../../agenda/parts/useWords';
 import { useClashes, type Slot } from './useClashes';
 
 export function ClashWarning({ slot }: { slot: Slot }) {

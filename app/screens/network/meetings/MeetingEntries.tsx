@@ -1,4 +1,5 @@
 import { MAX_MEETING_NOTE_LENGTH, MEETING_DURATIONS } from '@brassard/domain/network/schemas';
+import { dotted } from '@brassard/domain/text/dotted';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '~/components/Chip';
@@ -95,7 +96,7 @@ export function MeetingEntries({ form, invitees }: { form: MeetingForm; invitees
     () =>
       invitees.map(({ person, firm }) => ({
         value: person.id,
-        label: [nameOf(person, firm?.name), firm?.name ?? person.organisation].filter(Boolean).join(' · '),
+        label: dotted(nameOf(person, firm?.name), firm?.name ?? person.organisation),
       })),
     [invitees],
   );

@@ -1,3 +1,4 @@
+import { dotted } from '@brassard/domain/text/dotted';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { IconName } from '~/components/Icon';
@@ -44,7 +45,7 @@ export function MeetingSummary(props: MeetingSummaryProps) {
         </Row>
         {!withoutPerson && (
           <Txt size="small" weight="semibold" numberOfLines={3}>
-            {who.filter(Boolean).join(' · ')}
+            {dotted(...who)}
           </Txt>
         )}
         <Txt size="small" colour="muted">
