@@ -10,7 +10,7 @@ const NUMBER_WIDTH = 10;
 /** A name's words, without case, accents or punctuation. "O’Neil S.A." has two. */
 export const wordsOfName = (name: string): string[] =>
   fold(name)
-    .replace(/['’.]/g, '')
+    .replace(/['’]|\.(?!\d)/g, '')
     .match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
 
 const sortKey = (name: string): string =>

@@ -58,7 +58,7 @@ describe('the order of names', () => {
       'Only',
       'Ørsted',
       'Theatre Kit',
-      'Unit 9',
+      'Unit 9.2',
       'Unit 10',
       '&why',
       'Zeta',

@@ -48,6 +48,10 @@ test('a rep keeps their booth current and answers its requests', async ({ congre
     const visitor = await open(await congress.make.delegate({ name: 'Amara Okonjo' }), `exhibitors/${id}`);
     await expect(shown(visitor, 'Our own words.')).toBeVisible();
     await visitor.getByRole('button', { name: 'Request meeting' }).click();
+    await visitor
+      .getByRole('radio', { name: /^\d\d:\d\d$/ })
+      .last()
+      .click();
     await visitor.getByRole('button', { name: 'Send request' }).click();
 
     await page.getByRole('tab', { name: 'Requests · 1' }).click();

@@ -139,7 +139,7 @@ test('a visit planned offline reaches another phone, a spreadsheet and the map',
   await expect(shown(other, '=40 units')).toBeVisible();
 
   await test.step('the walk leaves out what is visited', async () => {
-    await button(other, 'Walk your saved booths').click();
+    await button(other, /Walk your saved booths 1 to visit · about \d+ min/).click();
     await expect(other).toHaveURL(/map\?tour=saved/);
     await expect(shown(other, 'Aldermoor').first()).toBeVisible();
     await expect(shown(other, 'Corvane')).toHaveCount(0);

@@ -34,13 +34,16 @@ const EXHIBITORS = [
 ].join('\n');
 const SPONSORS = 'name,sponsor_tier\nFjordvik Institute,silver\nHalden Haemostatics,platinum';
 
-/** Publishes 206 firms through the real importer. */
+/** Publishes 206 firms through the real importer, on the bundled floor plan. */
 export async function publishExhibition({ url, db, make }: ReleaseServer) {
   const staff = await make.delegate({ isStaff: true });
 
-  async function send(method: string, path: string, content: string | Buffer): Promise<void> {
-    const headers = { authorization: `Bearer ${staff.token}`, 'content-type': 'application/octet-stream' };
-    const reply = await fetch(url + path, { method, headers, body: Buffer.from(content) });
+  async function send(method: string, path: string, content?: string | Buffer): Promise<void> {
+    const headers = {
+      authorization: `Bearer ${staff.token}`,
+      ...(content && { 'content-type': 'application/octet-stream' }),
+    };
+    const reply = await fetch(url + path, { method, headers, body: content && Buffer.from(content) });
     if (!reply.ok) throw new Error(await reply.text());
   }
   async function importFiles(): Promise<void> {
@@ -51,6 +54,7 @@ export async function publishExhibition({ url, db, make }: ReleaseServer) {
     (await db('exhibitors').whereLike('name', `${start}%`).first('id')).id;
 
   await importFiles();
+  await send('POST', '/staff/venue/confirm');
   return {
     staff,
     idOf,

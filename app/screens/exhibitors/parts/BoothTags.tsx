@@ -6,6 +6,11 @@ import { Tag } from '~/components/Tag';
 import { useCongress } from '~/store/api/congress';
 
 const SHOWN_BOOTHS = 2;
+const SHOWN_CODE_LENGTH = 20;
+
+/** Some venues spell out a whole path in a code. The firm's page has it in full. */
+const shortened = (code: string) =>
+  code.length > SHOWN_CODE_LENGTH ? `…${code.slice(2 - SHOWN_CODE_LENGTH)}` : code;
 
 /** A code means nothing without its hall, since halls repeat them. */
 export const boothLabel = ({ code, hallId }: Booth, congress: IndexedCongress): string =>
@@ -14,7 +19,9 @@ export const boothLabel = ({ code, hallId }: Booth, congress: IndexedCongress): 
 export function BoothTags({ booths }: { booths: Booth[] }) {
   const { t } = useTranslation();
   const congress = useCongress();
-  const labels = booths.map((booth) => boothLabel(booth, congress)).filter(Boolean);
+  const labels = booths
+    .map((booth) => boothLabel({ ...booth, code: shortened(booth.code) }, congress))
+    .filter(Boolean);
   const more = labels.length - SHOWN_BOOTHS;
   return (
     <>

@@ -78,11 +78,12 @@ export const ExhibitorList = memo(function ExhibitorList({ directory, hallId }: 
         {!isSearching && <LetterJump sorted={shown} onJump={(index) => list.current?.jumpTo(index)} />}
       </SearchBar>
       <FilterChips facets={facets} found={results} filters={filters} onChange={setFilters} />
+      {/* Keyed by position, the rows of a search keep their order for the Tab key and screen readers. */}
       <CardList
         ref={list}
         question={JSON.stringify([query, filters])}
         data={shown}
-        keyExtractor={({ id }) => id}
+
         renderItem={row}
         ListHeaderComponent={
           <>

@@ -1,5 +1,6 @@
 import type { Exhibitor } from '@brassard/domain/exhibitors/schemas';
 import { dotted } from '@brassard/domain/text/dotted';
+import { mainStandsOf } from '@brassard/domain/venue/guide';
 import { useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -10,6 +11,7 @@ import { Txt } from '~/components/Txt';
 import { useGo } from '~/navigation/hooks';
 import { useFirmsToVisit } from '~/store/api/exhibitors';
 import { useRouter, useVenue } from '~/store/api/venue';
+import { useWalkStart } from '~/store/api/whereabouts';
 import { space } from '~/theme';
 
 /** A longer walk is left for the map to work out, so that each bookmark stays instant. */
@@ -21,11 +23,12 @@ function useWalk(toVisit: Exhibitor[]) {
   const firms = useDeferredValue(toVisit, NO_FIRMS);
   const venue = useVenue().data;
   const router = useRouter();
+  const start = useWalkStart(venue);
   return useMemo(() => {
-    if (!venue?.entrance || firms.length === 0 || firms.length > MEASURED_UP_TO) return null;
-    const stops = firms.flatMap(({ booths }) => booths.map(venue.links.booth).find(Boolean) ?? []);
-    return router?.tour(venue.entrance, stops);
-  }, [firms, venue, router]);
+    if (!venue || !start || firms.length === 0 || firms.length > MEASURED_UP_TO) return null;
+    const stops = mainStandsOf(firms, venue.links).flatMap(({ place }) => place ?? []);
+    return router?.tour(start, stops);
+  }, [firms, venue, router, start]);
 }
 
 function Banner({ toVisit }: { toVisit: Exhibitor[] }) {
