@@ -1,6 +1,6 @@
 import type { FlashListProps } from '@shopify/flash-list';
 import { useMemo, type ReactElement } from 'react';
-import { CardList } from './CardList';
+import { CardList } from '../CardList';
 import { ListHeading } from './ListHeading';
 
 export interface Group<Item> {
@@ -13,7 +13,7 @@ interface GroupedListProps<Item> extends Pick<
   'ListHeaderComponent' | 'ListEmptyComponent'
 > {
   groups: Group<Item>[];
-  question?: string;
+  subject?: string;
   children(item: Item): ReactElement;
 }
 
@@ -33,6 +33,7 @@ export function GroupedList<Item extends { id: string }>({
   return (
     <CardList
       {...props}
+      ListHeaderComponentStyle={null}
       data={rows}
       keyExtractor={({ group, item }) => item?.id ?? group.title}
       getItemType={({ item }) => (item ? 'card' : 'heading')}

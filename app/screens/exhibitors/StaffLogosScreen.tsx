@@ -72,7 +72,7 @@ function LogoUploader({ directory }: { directory: Directory }) {
 
   return (
     <Screen title={t('exhibitors.logos.title')} scroll={false} footer={footer}>
-      <GroupedList groups={groups} question={batch.files[0]?.id} ListHeaderComponent={header}>
+      <GroupedList groups={groups} subject={batch.files[0]?.id} ListHeaderComponent={header}>
         {(item) =>
           'state' in item ? (
             <LogoFileRow file={item} batch={batch} onChooseFirm={() => setAssigning(item)} />

@@ -3,11 +3,12 @@ import type { Directory } from '@brassard/domain/exhibitors/directory';
 import { applyFilters, facetsInUse, facetsOf, NO_FILTERS } from '@brassard/domain/exhibitors/filters';
 import type { Exhibitor } from '@brassard/domain/exhibitors/schemas';
 import { summaryOf } from '@brassard/domain/exhibitors/summary';
+import type { FlashListRef } from '@shopify/flash-list';
 import { memo, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { CardList } from '~/components/CardList';
 import { EmptyState } from '~/components/EmptyState';
-import { CardList, type CardListHandle } from '~/components/exhibitors/CardList';
 import { LetterJump, letterName } from '~/components/exhibitors/LetterJump';
 import { ListHeading } from '~/components/exhibitors/ListHeading';
 import { NoMatch, SearchBar } from '~/components/exhibitors/SearchBar';
@@ -29,7 +30,7 @@ interface ExhibitorListProps {
 export const ExhibitorList = memo(function ExhibitorList({ directory, hallId }: ExhibitorListProps) {
   const { t } = useTranslation();
   const hall = useCongress().hall(hallId);
-  const list = useRef<CardListHandle>(null);
+  const list = useRef<FlashListRef<Exhibitor>>(null);
   const [query, setQuery] = useState('');
   const [filters, setFilters] = useState(hall ? { ...NO_FILTERS, hall: [hall.id] } : NO_FILTERS);
   const { results, isComplete } = useSearch(directory.search, query);
@@ -75,16 +76,22 @@ export const ExhibitorList = memo(function ExhibitorList({ directory, hallId }: 
   return (
     <>
       <SearchBar label={t('exhibitors.search')} value={query} onChange={setQuery}>
-        {!isSearching && <LetterJump sorted={shown} onJump={(index) => list.current?.jumpTo(index)} />}
+        {!isSearching && (
+          <LetterJump
+            sorted={shown}
+            onJump={(index) => list.current?.scrollToIndex({ index, animated: false })}
+          />
+        )}
       </SearchBar>
       <FilterChips facets={facets} found={results} filters={filters} onChange={setFilters} />
       {/* Keyed by position, the rows of a search keep their order for the Tab key and screen readers. */}
       <CardList
         ref={list}
-        question={JSON.stringify([query, filters])}
+        subject={JSON.stringify([query, filters])}
         data={shown}
 
         renderItem={row}
+        ListHeaderComponentStyle={null}
         ListHeaderComponent={
           <>
             {!isSearching && <WalkBanner />}

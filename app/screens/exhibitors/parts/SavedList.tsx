@@ -62,7 +62,7 @@ export function SavedList({ listed, onBrowse }: { listed: ListedVisit[]; onBrows
       <SearchBar label={t('exhibitors.searchSaved')} value={query} onChange={setQuery} />
       <GroupedList
         groups={groups}
-        question={query}
+        subject={query}
         ListHeaderComponent={query.trim() === '' ? header : null}
         ListEmptyComponent={<NoMatch onClear={() => setQuery('')} />}
       >

@@ -62,7 +62,7 @@ export const SponsorList = memo(function SponsorList({ directory }: { directory:
       <SearchBar label={t('exhibitors.searchSponsors')} value={query} onChange={setQuery} />
       <GroupedList
         groups={groups}
-        question={query}
+        subject={query}
         ListEmptyComponent={isComplete ? <NoMatch onClear={() => setQuery('')} /> : null}
       >
         {(firm) => <SponsorCard firm={firm} />}
