@@ -1,0 +1,42 @@
+import { pavilion, rect } from '../support/drawings';
+import { starVenue } from '../support/starVenue';
+import { uploadDrawings } from '../support/uploadDrawings';
+import type { Scene } from './scene';
+
+const floorPlan = { as: 'staff', path: 'staff/floor-plan' } as const;
+const links = { as: 'staff', path: 'staff/floor-plan/links' } as const;
+const drawn = (page, label) =>
+  page.frameLocator('iframe').getByText(label).filter({ visible: true }).first().waitFor();
+
+export const scenes: Scene[] = [
+  { ...floorPlan, name: 'Floor plan', act: (page) => drawn(page, 'Hall 1') },
+  {
+    ...floorPlan,
+    name: 'Floor plan preview',
+    async act(page) {
+      await uploadDrawings(page, starVenue());
+      await drawn(page, 'Wing');
+    },
+  },
+  {
+    ...floorPlan,
+    name: 'Floor plan problems',
+    async act(page) {
+      await uploadDrawings(page, [
+        pavilion({ Booths: [rect('A01', 30, 13, 4, 4), rect('A02', 40, 1, 4, 4)] }),
+      ]);
+      await page.getByText('2 problems to fix').waitFor();
+    },
+  },
+  { ...links, name: 'All linked', act: (page) => page.getByText('To move one').waitFor() },
+  { ...links, name: 'Linked places', act: (page) => page.getByRole('radio', { name: /^Linked/ }).click() },
+  {
+    ...links,
+    name: 'Choosing a place',
+    async act(page) {
+      await page.getByRole('radio', { name: /^Linked/ }).click();
+      await page.getByRole('button', { name: /^Hall 1/ }).click();
+      await page.getByText('Link by name').waitFor();
+    },
+  },
+];
