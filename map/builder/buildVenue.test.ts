@@ -25,6 +25,10 @@ test('the manual’s example builds', async () => {
 describe('reading shapes', () => {
   test.each([
     ['a polygon', '<polygon inkscape:label="X1" points="30,9 34,9 34,13 30,13"/>'],
+    [
+      'a symbol',
+      '<symbol id="stand"><rect width="4" height="4"/></symbol><use data-name="X1" href="#stand" x="30" y="9"/>',
+    ],
     ['a circle', '<circle inkscape:label="X1" cx="32" cy="11" r="2"/>'],
     [
       'a rounded rectangle named by its title',
@@ -70,6 +74,11 @@ describe('reading shapes', () => {
   test('keeps a place’s id when it is redrawn', async () => {
     const moved = await placeIn({ Booths: rect('p-1', 50, 17, 6, 3) }, 'p-1');
     expect(moved.id).toBe((await placeIn({}, 'P1')).id);
+  });
+
+  test('lets a group have the name of its layer', async () => {
+    const Toilets = `<g inkscape:label="Toilets">${rect('', 6, 6, 5, 5)}<text>WC</text></g>`;
+    expect(await placeIn({ Toilets }, 'Toilets')).toMatchObject({ service: 'toilets' });
   });
 
   test('lets services share a name', async () => {
@@ -118,6 +127,7 @@ describe('problems', () => {
     ['noArea', 'Flat', { Booths: path('Flat', 'M30 9 H34') }],
     ['badShape', 'Torn', { Booths: path('Torn', 'M30 9 L') }],
     ['badShape', 'Wide', { Booths: rect('Wide', 30, 9, '50%', 4) }],
+    ['innerViewport', 'inset', { Booths: `<svg id="inset" x="9">${rect('P1', 30, 9, 4, 4)}</svg>` }],
     ['tooFar', 'Endless', { Walls: path('Endless', 'M0 0 C1e300 0 0 1e300 5 5') }],
     ['noScale', undefined, { Scale: path('0 m', 'M0 0 H10') }],
     ['noFloor', undefined, { Floor: [] }],

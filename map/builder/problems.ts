@@ -22,6 +22,7 @@ export type ProblemCode =
   | 'noFloor'
   | 'noEntrance'
   | 'badShape'
+  | 'innerViewport'
   | 'tooFar'
   | 'noArea'
   | 'unnamed'

@@ -1,3 +1,4 @@
+import type { Hall, Stage } from '@brassard/domain/congress/schemas';
 import type { Exhibitor } from '@brassard/domain/exhibitors/schemas';
 import { linkPlaces } from '@brassard/domain/venue/links';
 import { findUnlinked, placeablesOf } from '@brassard/domain/venue/unlinked';
@@ -15,15 +16,17 @@ export async function readLinks(db: Db) {
 /** Saves the shape that each hall and stage has by its name, so that the link outlives the name. */
 export async function saveLinksByName(db: Db): Promise<void> {
   const { halls, stages, links } = await readLinks(db);
+  // A link that someone has changed since it was read is left as they made it.
+  const asRead = ({ id, floorPlanNodeId }: Hall | Stage) => ({ id, floorPlanNodeId });
   for (const hall of halls) {
     const shape = links.ownShape(hall);
     if (!shape || (shape.id === hall.floorPlanNodeId && shape.level === hall.level)) continue;
-    await db('halls').where({ id: hall.id }).update({ floorPlanNodeId: shape.id, level: shape.level });
+    await db('halls').where(asRead(hall)).update({ floorPlanNodeId: shape.id, level: shape.level });
   }
   for (const stage of stages) {
     const shape = links.ownShape(stage);
     if (!shape || shape.id === stage.floorPlanNodeId) continue;
-    await db('stages').where({ id: stage.id }).update({ floorPlanNodeId: shape.id });
+    await db('stages').where(asRead(stage)).update({ floorPlanNodeId: shape.id });
   }
 }
 

@@ -27,10 +27,15 @@ const AUTOMATIC_ID = /^(rect|path|circle|ellipse|polygon|polyline|line|use|g|lay
 const childrenOf = (parent: Element): Element[] =>
   [...parent.childNodes].filter((node): node is Element => node.nodeType === node.ELEMENT_NODE);
 
+/** A drawing within the drawing, whose shapes lie elsewhere than their numbers say. */
+const opensViewport = (element: Element): boolean =>
+  element.localName !== 'g' && ['viewBox', 'x', 'y'].some((attribute) => element.hasAttribute(attribute));
+
 function nameOf(element: Element): string {
   const id = element.getAttribute('id') ?? '';
   const title = childrenOf(element).find(({ localName }) => localName === 'title')?.textContent;
-  const name = element.getAttribute('inkscape:label') || title || (AUTOMATIC_ID.test(id) ? '' : id);
+  const label = element.getAttribute('inkscape:label') || element.getAttribute('data-name');
+  const name = label || title || (AUTOMATIC_ID.test(id) ? '' : id);
   return name.replace(/[\s\p{Cc}\p{Cs}]+/gu, ' ').trim();
 }
 
@@ -60,11 +65,10 @@ export function readElements({ name: file, svg }: Drawing): DrawnElement[] {
     const original = originals.get(clone.getAttribute('href') ?? clone.getAttribute('xlink:href') ?? '');
     if (!original) return [];
     const transform = `${context.transform} translate(${lengthOf(clone, 'x')} ${lengthOf(clone, 'y')})`;
-    const parts = original.localName === 'symbol' ? childrenOf(original) : [original];
-    return parts.flatMap((part) => visit(part, { ...context, transform }));
+    return visit(original, { ...context, transform }, original.localName === 'symbol');
   }
 
-  function visit(element: Element, outer: Context): DrawnElement[] {
+  function visit(element: Element, outer: Context, isUsedSymbol = false): DrawnElement[] {
     // Clones of clones can multiply a small file without end.
     if (++visited > LIMITS.elements) throw refusal('tooManyElements', LIMITS.elements);
     if (outer.depth > LIMITS.nesting) throw refusal('tooDeep', LIMITS.nesting);
@@ -77,13 +81,16 @@ export function readElements({ name: file, svg }: Drawing): DrawnElement[] {
       const found = visitClone(element, context);
       return found.length === 1 ? found.map((only) => ({ ...only, ...own })) : found;
     }
-    if (GROUPS.includes(tag)) {
+    if (isUsedSymbol || GROUPS.includes(tag)) {
       const layer = layerNamed(own.name);
       if (layer === 'Background') return [];
       const inner = { ...context, layer: layer ?? outer.layer };
       const found = childrenOf(element).flatMap((child) => visit(child, inner));
+      if (found.length > 0 && element !== root && opensViewport(element)) {
+        throw new DrawingError([{ file, code: 'innerViewport', shape: own.name || own.id }]);
+      }
       // A shape is often grouped with its caption, and the group is given the name.
-      return found.length === 1 && !layer
+      return found.length === 1 && inner.layer === outer.layer
         ? found.map((only) => ({ ...only, name: only.name || own.name }))
         : found;
     }

@@ -45,7 +45,8 @@ function addLevel({ graph, nodeAt, join }: GraphInProgress, level: PlacedLevel, 
   const solid = shapesIn(level, 'Booths', 'Walls', 'Glass', 'Railings', 'Partitions', 'Columns', 'Voids');
   const obstacles = sidesOfShapes([...solid, ...courtyards]);
   const roomWalls = sidesOfShapes(level.shapes.filter(({ layer }) => PLACE_STYLES[layer]?.doorMetres));
-  const barriersNear = indexSegments([...obstacles, ...roomWalls]);
+  const shafts = sidesOfShapes(shapesIn(level, 'Stairs', 'Lifts'));
+  const barriersNear = indexSegments([...obstacles, ...roomWalls, ...shafts]);
   const stairs = level.places.filter(({ service }) => service === 'stairs');
 
   for (const { shape, segment } of obstacles) {
