@@ -1,7 +1,7 @@
 import type { Hall, Stage } from '@brassard/domain/congress/schemas';
 import type { Exhibitor } from '@brassard/domain/exhibitors/schemas';
 import { linkPlaces } from '@brassard/domain/venue/links';
-import { findUnlinked, placeablesOf } from '@brassard/domain/venue/unlinked';
+import { findUnlinked, placeablesOf, type Unlinked } from '@brassard/domain/venue/unlinked';
 import { readCongress } from '../congress/queries';
 import type { Db } from '../database/connect';
 import { readPlan } from './plans';
@@ -30,9 +30,8 @@ export async function saveLinksByName(db: Db): Promise<void> {
   }
 }
 
-export async function readUnlinked(db: Db) {
+export async function readUnlinked(db: Db): Promise<Unlinked> {
   const { links, ...congress } = await readLinks(db);
   const exhibitors = await db<Exhibitor>('exhibitors').select('name', 'booths').orderBy('name');
-  const unlinked = findUnlinked(links, placeablesOf(congress, exhibitors));
-  return { ...unlinked, booths: unlinked.booths.map((booth) => ({ ...booth, code: booth.name })) };
+  return findUnlinked(links, placeablesOf(congress, exhibitors));
 }

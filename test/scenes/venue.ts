@@ -12,6 +12,17 @@ export const scenes: Scene[] = [
   { ...floorPlan, name: 'Floor plan', act: (page) => drawn(page, 'Hall 1') },
   {
     ...floorPlan,
+    name: 'Provisional floor plan',
+    async act(page) {
+      const json = { version: null, provisional: true, decidedAt: null, boothLinks: [] };
+      await page.route('**/venue', (route) => route.fulfill({ json }));
+      await page.reload();
+      await page.getByRole('button', { name: 'Confirm this plan' }).waitFor();
+      await drawn(page, 'Hall 1');
+    },
+  },
+  {
+    ...floorPlan,
     name: 'Floor plan preview',
     async act(page) {
       await uploadDrawings(page, starVenue());

@@ -29,7 +29,7 @@ export function PlaceLinksScreen() {
   }
 
   return (
-    <Screen title={t('venue.links.title')} scroll={false}>
+    <Screen title={t('venue.links.title')} scroll={false} width="wide">
       <Loaded from={venue} padded>
         {({ links }) => (
           <Loaded from={placeables} padded>

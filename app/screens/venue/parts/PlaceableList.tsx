@@ -5,13 +5,14 @@ import { placeOf, type Placeable } from '@brassard/domain/venue/unlinked';
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Chip } from '~/components/Chip';
 import { EmptyState } from '~/components/EmptyState';
 import { SearchBox } from '~/components/form/SearchBox';
-import { ListRow } from '~/components/ListRow';
+import { IconTile } from '~/components/IconTile';
 import { levelName, placeName } from '~/components/map/placeNames';
 import { Column, Row } from '~/components/Stack';
+import { ConsoleRow } from '~/components/staff/ConsoleRow';
 import { useSearch } from '~/hooks/useSearch';
 import { useCongress } from '~/store/api/congress';
 import { space } from '~/theme';
@@ -48,17 +49,17 @@ export function PlaceableList({ placeables, links, onChoose }: PlaceableListProp
     const { kind, name, hallId, firms } = item;
     const place = placeOf(links, item);
     const tenants = firms.length > 1 ? t('map.firms', { count: firms.length }) : firms[0];
-    const what = dotted(t(`venue.links.kinds.${kind}`), congress.hall(hallId)?.name, tenants);
-    const where =
-      place && t('venue.links.shownAt', { place: dotted(placeName(t, place), levelName(t, place.level)) });
+    const label = place && dotted(placeName(t, place), levelName(t, place.level));
     return (
-      <ListRow
-        icon={ICONS[kind]}
-        tone={place ? 'green' : 'amber'}
-        title={name}
-        detail={where ? `${what}\n${where}` : what}
-        onPress={() => onChoose(item)}
-      />
+      <View style={styles.row}>
+        <ConsoleRow
+          leading={<IconTile icon={ICONS[kind]} tone={place ? 'plum' : 'amber'} />}
+          title={name}
+          facts={[dotted(t(`venue.links.kinds.${kind}`), congress.hall(hallId)?.name, tenants)]}
+          tags={[label !== null && { label, icon: 'map-marker', tone: 'green' }]}
+          onPress={() => onChoose(item)}
+        />
+      </View>
     );
   }
 
@@ -109,4 +110,7 @@ export function PlaceableList({ placeables, links, onChoose }: PlaceableListProp
   );
 }
 
-const styles = StyleSheet.create({ padded: { paddingHorizontal: space.lg } });
+const styles = StyleSheet.create({
+  padded: { paddingHorizontal: space.lg },
+  row: { paddingVertical: space.xs },
+});
