@@ -3,7 +3,7 @@ import { PALETTES } from '@brassard/map/palettes';
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
-import { useColours, useScheme } from '~/theme';
+import { themedStyles, useScheme } from '~/theme';
 import { sketchAround, type SketchedPlace } from './sketch';
 import { SketchLabels } from './SketchLabels';
 
@@ -18,16 +18,17 @@ interface PlaceSketchProps {
 /** A still picture of where a place is, which needs no WebGL. */
 export function PlaceSketch({ plan, target, saved }: PlaceSketchProps) {
   const palette = PALETTES[useScheme()];
+  const styles = useStyles();
   const [width, setWidth] = useState(0);
   const sketch = useMemo(
     () => (width > 0 ? sketchAround(plan, target, width, SKETCH_HEIGHT) : null),
     [plan, target, width],
   );
 
-  function paint({ place, base, nearSides, farSides, top }: SketchedPlace) {
+  function paint({ place, solid, base, nearSides, farSides, top }: SketchedPlace) {
     const usual = place.floor ?? (place.kind === 'booth' ? 'booth' : 'stairs');
     const fill = palette[place === target ? 'selected' : saved?.has(place) ? 'saved' : usual];
-    if (!place.floor) {
+    if (solid) {
       return (
         <G key={place.id}>
           <Path d={nearSides} fill={fill} />
@@ -51,10 +52,7 @@ export function PlaceSketch({ plan, target, saved }: PlaceSketchProps) {
   }
 
   return (
-    <View
-      style={{ height: SKETCH_HEIGHT, backgroundColor: useColours().mutedTint }}
-      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-    >
+    <View style={styles.frame} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
       {sketch && (
         <>
           <Svg width="100%" height={SKETCH_HEIGHT}>
@@ -70,3 +68,13 @@ export function PlaceSketch({ plan, target, saved }: PlaceSketchProps) {
     </View>
   );
 }
+
+const useStyles = themedStyles((colours) => ({
+  frame: {
+    height: SKETCH_HEIGHT,
+    overflow: 'hidden',
+    borderBottomWidth: 1,
+    borderColor: colours.line,
+    backgroundColor: colours.mutedTint,
+  },
+}));

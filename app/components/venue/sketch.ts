@@ -6,8 +6,9 @@ const BEARING = (24 * Math.PI) / 180;
 const DEPTH_SHARE = 0.72;
 const HEIGHT_SHARE = 0.8;
 const SLAB_METRES = 1.2;
+const RAISED_METRES = 1.6;
 /** The target takes about this share of the picture's height, within these pixels to a metre. */
-const TARGET_SHARE = 0.55;
+const TARGET_SHARE = 0.5;
 const CLOSEST = 6.5;
 
 /** An outline and the sides under it, as SVG paths. */
@@ -20,6 +21,8 @@ export interface Block {
 
 export interface SketchedPlace extends Block {
   place: Place;
+  /** A block, and not a floor that one looks into. */
+  solid: boolean;
   /** Where its label goes. */
   at: Point;
 }
@@ -69,21 +72,25 @@ export function sketchAround(plan: VenuePlan, target: Place, width: number, heig
       [0, 0, width, height],
     );
   const inView = plan.places.filter(isInView);
+  const holdsOthers = plan.places.some(({ parentId }) => parentId === target.id);
+  const isSolid = (place: Place) => !place.floor || (place === target && !holdsOthers);
   const floors = inView
-    .filter(({ floor }) => floor)
+    .filter((place) => !isSolid(place))
     .sort((one, other) => area(other.outline) - area(one.outline));
   const solids = inView
-    .filter(({ floor }) => !floor)
+    .filter(isSolid)
     .sort((one, other) => slanted(one.centre)[1] - slanted(other.centre)[1]);
   const outlines = plan.levels.find(({ number }) => number === target.level)?.outlines ?? [];
 
   return {
     slabs: outlines.map((outline) => blockOf(outline, -SLAB_METRES, 0)),
     places: [...floors, ...solids].map((place): SketchedPlace => {
-      const metresUp = place === target && !place.floor ? place.height + 1.6 : place.height;
+      const solid = isSolid(place);
+      const metresUp = place.height + (place === target && solid ? RAISED_METRES : 0);
       return {
         place,
-        at: project(place.centre, place.floor ? metresUp / 2 : metresUp),
+        solid,
+        at: project(place.centre, solid ? metresUp : metresUp / 2),
         ...blockOf(place.outline, 0, metresUp),
       };
     }),

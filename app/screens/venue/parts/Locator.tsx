@@ -31,7 +31,8 @@ function Locator({ title, hallId, find, saved = [], action }: LocatorProps) {
   const hall = useCongress().hall(hallId);
   const exact = venue && find(venue.links);
   const target = exact ?? venue?.links.hall(hallId);
-  const whereabouts = dotted(hall?.name !== title && hall?.name, target && levelName(t, target.level));
+  const around = hall && hall.name !== title ? hall : exact && venue.links.place(exact.parentId);
+  const whereabouts = dotted(around?.name, target && levelName(t, target.level));
   const caveat = venue && (exact ? venue.provisional && t('venue.locator.provisional') : t('map.notOnPlan'));
 
   return (
