@@ -1,3 +1,4 @@
+import type { Page } from '@playwright/test';
 import { pavilion, rect } from '../support/drawings';
 import { starVenue } from '../support/starVenue';
 import { uploadDrawings } from '../support/uploadDrawings';
@@ -5,7 +6,7 @@ import type { Scene } from './scene';
 
 const floorPlan = { as: 'staff', path: 'staff/floor-plan' } as const;
 const links = { as: 'staff', path: 'staff/floor-plan/links' } as const;
-const drawn = (page, label) =>
+const drawn = (page: Page, label: string) =>
   page.frameLocator('iframe').getByText(label).filter({ visible: true }).first().waitFor();
 
 export const scenes: Scene[] = [

@@ -25,7 +25,7 @@ interface LocatorProps {
 }
 
 /** Shows the hall in place of something that is not drawn, and no picture when the hall is not drawn either. */
-function Locator({ title, hallId, find, saved = [], action }: LocatorProps) {
+export function Locator({ title, hallId, find, saved = [], action }: LocatorProps) {
   const { t } = useTranslation();
   const { data: venue, error } = useVenue();
   const hall = useCongress().hall(hallId);
