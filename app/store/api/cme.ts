@@ -1,5 +1,4 @@
 import type { Session } from '@brassard/domain/agenda/schemas';
-import type { PassLink, Wallet } from '@brassard/domain/badge/schemas';
 import type { DoorReading } from '@brassard/domain/cme/doorCodes';
 import { summariseHours } from '@brassard/domain/cme/hours';
 import {
@@ -14,13 +13,11 @@ import type { Attendance } from '@brassard/domain/cme/schemas';
 import { toIso } from '@brassard/domain/time/clock';
 import { SECOND } from '@brassard/domain/time/durations';
 import { useMemo } from 'react';
-import { openPass } from '~/services/wallet';
 import type { Area } from '../account';
 import { useAccount } from '../context';
 import { wholeDocument } from '../documents';
 import { ServerError } from '../errors';
 import { useDocument, useSelection, useWrite, useWritesOf } from '../hooks';
-import { useLiveAction } from '../live';
 import { effect, progressOf, type Verdict, type WriteKind } from '../writes';
 import { useCongress } from './congress';
 
@@ -134,9 +131,3 @@ export function useCme() {
 
   return { data, error, refetch };
 }
-
-export const useAddToWallet = () =>
-  useLiveAction(async (client, wallet: Wallet) => {
-    const { url } = await client.post<PassLink>(`/wallets/${wallet}/link`);
-    await openPass(wallet, url);
-  });

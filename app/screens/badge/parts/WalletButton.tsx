@@ -6,7 +6,7 @@ import { ListGroup, ListRow } from '~/components/ListRow';
 import { Sheet } from '~/components/Sheet';
 import { ErrorCallout } from '~/screens/errors';
 import { deviceWallet } from '~/services/wallet';
-import { useAddToWallet } from '~/store/api/cme';
+import { useAddToWallet } from '~/store/api/badge';
 
 export function WalletButton() {
   const { t } = useTranslation();
