@@ -220,6 +220,15 @@ test('without WebGL, a list leads to written steps from the last agenda item', a
   await button(page, /\d+ min · \d+ m from Sim Lab/).click();
   await expect(shown(page, /Take the stairs down to the ground floor/)).toBeVisible();
 
+  await test.step('the way to that item itself starts from the place before, and can be reversed', async () => {
+    await button(page, /^To/).click();
+    await page.getByRole('searchbox').fill('sim lab');
+    await page.getByRole('dialog').getByRole('button', { name: 'Sim Lab' }).click();
+    await expect(button(page, /^From/)).toContainText('Main entrance');
+    await button(page, 'Swap start and destination').click();
+    await expect(button(page, /^(From|To)/)).toContainText(['Sim Lab', 'Main entrance']);
+  });
+
   await test.step('a booth that is ticked off stays on the tour', async () => {
     await button(page, 'Close').click();
     await button(page, 'Saved').click();

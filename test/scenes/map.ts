@@ -27,7 +27,7 @@ export const scenes: Scene[] = [
   onMap('Level 1', 'map', press('Level 1', 'radio')),
   onMap('Level 2', 'map', press('Level 2', 'radio')),
   onMap('Show booth', halden),
-  onMap('Written steps', halden, press('Directions'), press('Show all')),
+  onMap('Written steps', halden, press('min ·'), press('Show all')),
   onMap('Hall with sessions', 'map', press('Auditorium')),
   onMap('Hall with booths', 'map', press('Hall 2')),
   onMap('Route across levels', 'map', press('Level 2', 'radio'), press('Boardroom'), press('Directions')),

@@ -1,5 +1,5 @@
 import type { AgendaEntry } from '@brassard/domain/agenda/myAgenda';
-import { lastPlaceOf } from '@brassard/domain/venue/guide';
+import { lastPlaceOf, placeOfEntry } from '@brassard/domain/venue/guide';
 import type { Place } from '@brassard/domain/venue/plan';
 import { useNow } from '../useNow';
 import { useAgendaSelection } from './agenda';
@@ -15,8 +15,10 @@ export function useTodaysEntries(): AgendaEntry[] {
 }
 
 /** Where a walk starts unless the delegate says otherwise: today's last agenda item, or else the entrance. */
-export function useWalkStart(venue: Venue | undefined): Place | null {
+export function useWalkStart(venue: Venue | undefined, otherThan?: Place | null): Place | null {
   const today = useTodaysEntries();
   const now = useNow();
-  return venue ? (lastPlaceOf(today, venue.links, now) ?? venue.entrance) : null;
+  if (!venue) return null;
+  const elsewhere = today.filter((entry) => placeOfEntry(entry, venue.links) !== otherThan);
+  return lastPlaceOf(elsewhere, venue.links, now) ?? venue.entrance;
 }

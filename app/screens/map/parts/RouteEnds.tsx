@@ -12,6 +12,7 @@ import { useLocalValue } from '~/store/hooks';
 import { stepFreeChoice } from '~/store/preferences';
 import { radius, size, space, themedStyles } from '~/theme';
 import type { SheetProps } from '../sheets/sheetProps';
+import { startFor } from '../state/spotlight';
 import { PlacePicker } from './PlaceList';
 
 export function StepFreeChip() {
@@ -32,7 +33,7 @@ export function RouteEnds({ guide, steering, to }: Omit<SheetProps, 'spotlight'>
   const { t } = useTranslation();
   const styles = useStyles();
   const [choosing, setChoosing] = useState<'from' | 'to'>();
-  const { start } = guide;
+  const start = startFor(to, guide);
   const choose = { from: steering.startAt, to: (toId: string) => steering.swap({ kind: 'route', toId }) };
 
   function reverse() {

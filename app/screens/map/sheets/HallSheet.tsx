@@ -30,7 +30,7 @@ export function HallSheet({ destination, ...sheet }: SheetProps & { destination:
 
   const sessions = useMemo(() => {
     const here = place && programme ? endedLast(sessionsIn(place, programme, links), now) : [];
-    return linked ? [linked, ...here.filter((session) => session !== linked)] : here;
+    return linked && !linked.cancelled ? [linked, ...here.filter((session) => session !== linked)] : here;
   }, [place, programme, links, now, linked]);
   const firms = useMemo(
     () =>

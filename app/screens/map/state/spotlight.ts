@@ -17,9 +17,16 @@ export interface Spotlight {
   destination?: Destination;
 }
 
+/** Someone who asks the way to where their agenda puts them is late for it, and still on the way. */
+export const startFor = (to: Place | undefined, { start, earlierStart }: Guide): Place | null =>
+  to === start ? earlierStart : start;
+
 export function spotlightOf(subject: Subject, guide: Guide, t: TFunction): Spotlight {
   const { links, router, start } = guide;
-  const routeTo = (place: Place) => start && router?.route(start, place);
+  function routeTo(place: Place) {
+    const from = startFor(place, guide);
+    return from && router?.route(from, place);
+  }
   const pinOn = (place: Place, text = placeName(t, place)) => ({ place, text });
 
   switch (subject.kind) {

@@ -26,11 +26,13 @@ export function useGuide(venue: Venue, startId: string | null, isTouring: boolea
   const router = useRouter();
   const today = useTodaysEntries();
   const usualStart = useWalkStart(venue);
+  const startBefore = useWalkStart(venue, usualStart);
 
   const stands = useMemo(() => standsOf(directory?.all ?? [], links), [directory, links]);
   const firmsOn = useMemo(() => firmsByPlace(stands), [stands]);
   const saved = useMemo(() => stands.filter(({ firm }) => visits.get(firm.id)?.saved), [stands, visits]);
   const start = links.place(startId) ?? usualStart;
+  const earlierStart = links.place(startId) ?? startBefore;
 
   return useMemo(
     () => ({
@@ -45,8 +47,22 @@ export function useGuide(venue: Venue, startId: string | null, isTouring: boolea
       saved,
       tourFirms,
       start,
+      earlierStart,
     }),
-    [venue, congress, programme, directory, router, today, stands, firmsOn, saved, tourFirms, start],
+    [
+      venue,
+      congress,
+      programme,
+      directory,
+      router,
+      today,
+      stands,
+      firmsOn,
+      saved,
+      tourFirms,
+      start,
+      earlierStart,
+    ],
   );
 }
 
