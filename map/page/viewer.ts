@@ -26,6 +26,19 @@ function dress(canvas: HTMLCanvasElement, { look, wording }: MapScene) {
   canvas.ariaLabel = wording.description;
 }
 
+/** Resolves at the first size. A new frame can start with none, and get it without a resize event. */
+const watchSize = (element: Element, onSize: (size: Vector2) => void) =>
+  new Promise<void>((resolve) => {
+    function report() {
+      // A frame in a hidden tab has no size either, and comes back as it was.
+      if (!element.clientWidth || !element.clientHeight) return;
+      onSize(new Vector2(element.clientWidth, element.clientHeight));
+      resolve();
+    }
+    report();
+    new ResizeObserver(report).observe(element);
+  });
+
 /** Throws where there is no WebGL. */
 export function createViewer(canvas: HTMLCanvasElement) {
   const renderer = new WebGLRenderer({ canvas, antialias: true, alpha: true });
@@ -65,10 +78,7 @@ export function createViewer(canvas: HTMLCanvasElement) {
       rig.flyTo(framing({ ...scene, focus }, layout, lens.screen, everDrawn ? rig.pose.bearing : undefined));
   }
 
-  function resize() {
-    const screen = new Vector2(innerWidth, innerHeight);
-    // A frame in a hidden tab has no size, and comes back as it was.
-    if (!screen.x || !screen.y) return;
+  function resize(screen: Vector2) {
     motion.redraw();
     if (screen.equals(lens.screen)) return;
     rig.pose.anchor.multiply(screen).divide(lens.screen);
@@ -78,8 +88,7 @@ export function createViewer(canvas: HTMLCanvasElement) {
     aim(isFollowing());
   }
 
-  resize();
-  window.addEventListener('resize', resize);
+  const hasSize = watchSize(canvas, resize);
   listenForKeys(canvas, rig, () => aim(true, { on: 'level' }));
   listenForGestures(canvas, rig, (pixel) => {
     if (!shown) return;
@@ -97,7 +106,7 @@ export function createViewer(canvas: HTMLCanvasElement) {
         parts.some((part) => scene[part] !== kept?.scene[part]);
       const layout = kept?.layout ?? layOut(scene.venue);
       const building = kept?.building ?? createBuilding(renderer, motion, layout, scene.venue.models);
-      await building.load(scene.level);
+      await Promise.all([building.load(scene.level), hasSize]);
       if (!kept) {
         shown?.building.dispose();
         world.add(building.group);

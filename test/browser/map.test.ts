@@ -1,5 +1,5 @@
 import { expect, openTab, shown, test } from '../support/browserTest';
-import { mapOn, middleOf, takeWebGlAway } from '../support/map';
+import { mapOn, middleOf, reloadWithoutWebGl } from '../support/map';
 import { signInByMail } from '../support/signIn';
 
 const PLUM = [0x86, 0x30, 0x5f];
@@ -169,8 +169,14 @@ test('the first ever opening works offline, with search, sessions and a step-fre
   await page.context().setOffline(true);
   const map = mapOn(page);
 
-  await openTab(page, 'Map');
-  await expect(map.label('Hall 2')).toBeVisible();
+  await test.step('a page that starts with no size draws once it has one', async () => {
+    const noSize = await page.addStyleTag({ content: 'iframe { max-height: 0 }' });
+    await openTab(page, 'Map');
+    await map.canvas.waitFor({ state: 'attached' });
+    await noSize.evaluate((style) => style.remove());
+    await expect(map.label('Hall 2')).toBeVisible();
+  });
+
   await page.getByRole('searchbox').fill('sim lab');
   await button(page, 'Sim Lab').click();
   await expect(map.pin).toHaveText('Sim Lab');
@@ -210,7 +216,7 @@ test('without WebGL, a list leads to written steps from the last agenda item', a
   const { delegate, inLab } = await exhibition(congress);
   await congress.make.star(delegate, await inLab('Dawn drill', '07:00'));
   const page = await open(delegate, 'more', STILL);
-  await takeWebGlAway(page);
+  await reloadWithoutWebGl(page);
   await openTab(page, 'Map');
 
   await expect(shown(page, 'The 3D map cannot be shown on this device')).toBeVisible();

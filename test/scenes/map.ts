@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { mapOn, takeWebGlAway } from '../support/map';
+import { mapOn, reloadWithoutWebGl } from '../support/map';
 import type { ReleaseServer } from '../support/releaseServer';
 import type { Scene } from './scene';
 
@@ -47,8 +47,7 @@ export const scenes: Scene[] = [
     name: 'Without WebGL',
     path: 'map',
     async act(page) {
-      await takeWebGlAway(page);
-      await page.reload();
+      await reloadWithoutWebGl(page);
       await page.getByText('The 3D map cannot be shown').waitFor();
     },
   },

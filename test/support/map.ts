@@ -83,10 +83,14 @@ export function mapOn(page: Page) {
   };
 }
 
-export const takeWebGlAway = (page: Page) =>
-  page.addInitScript(`{
-    const getContext = HTMLCanvasElement.prototype.getContext;
-    HTMLCanvasElement.prototype.getContext = function (kind, options) {
-      return kind.includes('webgl') ? null : getContext.call(this, kind, options);
+/** An init script can reach a sandboxed frame too late, so this one goes into the frame's own HTML. */
+export async function reloadWithoutWebGl(page: Page): Promise<void> {
+  await page.addInitScript(`{
+    const { setAttribute } = Element.prototype;
+    const noContext = '<body><script>HTMLCanvasElement.prototype.getContext = () => null</script>';
+    HTMLIFrameElement.prototype.setAttribute = function (name, value) {
+      setAttribute.call(this, name, String(value).replace('<body>', noContext));
     };
   }`);
+  await page.reload();
+}
