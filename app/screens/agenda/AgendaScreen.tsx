@@ -12,7 +12,7 @@ import { SideScroller } from '~/components/SideScroller';
 import { Column, Row } from '~/components/Stack';
 import { useProgramme } from '~/store/api/agenda';
 import { useNow } from '~/store/useNow';
-import { space } from '~/theme';
+import { size, space } from '~/theme';
 import { Loaded } from '../Loaded';
 import { AgendaHeader } from './browse/AgendaHeader';
 import { FilterChips } from './browse/FilterChips';
@@ -58,7 +58,7 @@ function PublishedAgenda({ programme }: { programme: Programme }) {
             onSelect={view.setDay}
           />
         )}
-        {isMine && !isSearching ? (
+        {isMine ? (
           <Row wrap style={styles.padded}>
             {mineChip}
             <ClashBar {...shown} />
@@ -75,6 +75,7 @@ function PublishedAgenda({ programme }: { programme: Programme }) {
           </SideScroller>
         )}
         <DeviceTimeNote
+          maxFontSizeMultiplier={1.3}
           asDifference
           at={programme.onDay(day)[0]?.start ?? now}
           style={[styles.padded, styles.note]}
@@ -120,7 +121,7 @@ export function AgendaScreen() {
 }
 
 const styles = StyleSheet.create({
-  controls: { paddingVertical: space.xs },
+  controls: { maxWidth: size.column, paddingVertical: space.xs },
   padded: { paddingHorizontal: space.lg },
   note: { marginTop: -space.xs },
 });

@@ -22,6 +22,9 @@ import { useWords } from './parts/useWords';
 import { ClashCallout } from './session/ClashCallout';
 import { ChangeCallout, OtherRuns, PrivateNote, Speakers } from './session/sessionSections';
 
+/** In the large size, a longer title would fill a small phone. */
+const LONG_TITLE = 80;
+
 function SessionDetail(props: SessionProps) {
   const { session, programme, now } = props;
   const words = useWords();
@@ -51,7 +54,13 @@ function SessionDetail(props: SessionProps) {
     >
       <Column gap="sm">
         <Tags track={programme.trackOf(session)} tags={tags} />
-        <Txt role="heading" aria-level={2} size="title" weight="bold" selectable>
+        <Txt
+          role="heading"
+          aria-level={2}
+          size={session.title.length > LONG_TITLE ? 'heading' : 'title'}
+          weight="bold"
+          selectable
+        >
           {session.title}
         </Txt>
         <Row gap="md">

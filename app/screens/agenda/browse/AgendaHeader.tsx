@@ -44,8 +44,11 @@ export function AgendaHeader(view: AgendaView) {
   const other = !view.asList ? 'list' : view.isMine ? 'timeline' : 'timetable';
   const actions = (
     <>
-      {view.isMine && <CalendarButton />}
-      <IconButton icon="magnify" label={t('agenda.search.open')} onPress={() => view.setQuery('')} />
+      {view.isMine ? (
+        <CalendarButton />
+      ) : (
+        <IconButton icon="magnify" label={t('agenda.search.open')} onPress={() => view.setQuery('')} />
+      )}
       <IconButton
         icon={LAYOUT_ICONS[other]}
         label={t(`agenda.views.${other}`)}

@@ -28,7 +28,7 @@ import { rulerOf } from '../parts/ruler';
 import { TimetableCell } from './TimetableCell';
 
 const MIN_LANE_WIDTH = 144;
-const POINTS_PER_MINUTE = 2.3;
+const POINTS_PER_MINUTE = 2.4;
 const MIN_CELL_HEIGHT = 52;
 const TICK_STEP = 30 * MINUTE;
 /** Only the cells within this distance of the window are drawn, and scrolling this far draws more. */
