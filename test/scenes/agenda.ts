@@ -1,3 +1,4 @@
+import { SERVER_HEADER } from '@brassard/domain/sync/documents';
 import type { Page } from '@playwright/test';
 import { shown } from '../support/browserTest';
 import type { ReleaseServer } from '../support/releaseServer';
@@ -50,16 +51,18 @@ export const scenes: Scene[] = [
     },
   },
   { name: 'Track filter', path: 'agenda', act: after(/^Track$/, 'Done') },
-  { name: 'Timetable', path: 'agenda', act: after('Show as a timetable', /^Auditorium$/) },
+  { name: 'Timetable', path: 'agenda', act: after('Show as a timetable', /^\d\d:\d\d–\d\d:\d\d$/) },
   { name: 'Session search', path: 'agenda', act: (page) => search(page, 'turniquet') },
   { name: 'My timeline', path: 'agenda?show=mine', act: sees('min walk') },
-  { name: 'My list', path: 'agenda?show=mine', act: after('Show as a list', 'Finished') },
+  { name: 'My list', path: 'agenda?show=mine', act: after('Show as a list', 'CME h') },
   {
     name: 'Nothing planned',
     as: 'staff',
     path: 'agenda?show=mine',
     async act(page, { url }) {
-      await page.route(`${url}/agenda`, (route) => route.fulfill({ json: [] }));
+      await page.route(`${url}/agenda`, (route) =>
+        route.fulfill({ json: [], headers: { [SERVER_HEADER]: '1' } }),
+      );
       await page.reload();
       await sees('Nothing planned')(page);
     },

@@ -2,9 +2,10 @@ import { differences, type SessionChange } from '@brassard/domain/agenda/changes
 import { clashesWith } from '@brassard/domain/agenda/clashes';
 import type { AgendaEntry } from '@brassard/domain/agenda/myAgenda';
 import type { Notice, SessionSlot } from '@brassard/domain/inbox/schemas';
+import { dotted } from '@brassard/domain/text/dotted';
 import type { NoticeCardProps } from '~/components/agenda/NoticeCard';
 import type { Go } from '~/navigation/hooks';
-import { dotted, type Words } from '../agenda/parts/useWords';
+import { type Words } from '../agenda/parts/useWords';
 
 export interface Wording extends Pick<NoticeCardProps, 'icon' | 'tone' | 'title' | 'text'> {
   open?: (go: Go) => void;

@@ -1,13 +1,13 @@
 import { filterSessions, hasFilters, NO_FILTERS, type SessionFilters } from '@brassard/domain/agenda/filters';
 import type { Programme } from '@brassard/domain/agenda/programme';
 import type { Session } from '@brassard/domain/agenda/schemas';
+import { dotted } from '@brassard/domain/text/dotted';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '~/components/Chip';
 import type { Option } from '~/components/options';
 import { OptionSheet } from '~/components/OptionSheet';
 import { useCongress } from '~/store/api/congress';
-import { dotted } from '../parts/useWords';
 
 const FACETS = ['track', 'stage'] as const;
 type Facet = (typeof FACETS)[number];

@@ -1,4 +1,5 @@
 import { progressOf } from '@brassard/domain/agenda/progress';
+import { dotted } from '@brassard/domain/text/dotted';
 import { memo } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useTrackPaint } from '~/components/agenda/trackPaint';
@@ -12,7 +13,7 @@ import { useIsStarred } from '~/store/api/agenda';
 import { radius, space, typeScale, useColours } from '~/theme';
 import { progressTags, useMarks } from '../parts/marks';
 import type { SessionProps } from '../parts/props';
-import { dotted, useWords } from '../parts/useWords';
+import { useWords } from '../parts/useWords';
 
 const BORDER = 1.5;
 const PADDING = 6;

@@ -1,6 +1,7 @@
 import type { Clash } from '@brassard/domain/agenda/clashes';
 import { freeRuns, type AgendaEntry, type MeetingEntry } from '@brassard/domain/agenda/myAgenda';
 import type { Programme } from '@brassard/domain/agenda/programme';
+import { dotted } from '@brassard/domain/text/dotted';
 import { OverlapBar } from '~/components/agenda/OverlapBar';
 import { Card } from '~/components/Card';
 import { ActionButton } from '~/components/form/ActionButton';
@@ -11,7 +12,7 @@ import { Txt } from '~/components/Txt';
 import { space, themedStyles } from '~/theme';
 import { useOpenEntry } from '../parts/entryLinks';
 import { useStarring } from '../parts/useStarring';
-import { dotted, useWords } from '../parts/useWords';
+import { useWords } from '../parts/useWords';
 
 interface Context {
   programme: Programme;

@@ -1,6 +1,7 @@
 import type { Gap, TightWalk } from '@brassard/domain/agenda/gaps';
 import type { MeetingEntry } from '@brassard/domain/agenda/myAgenda';
 import { progressOf } from '@brassard/domain/agenda/progress';
+import { dotted } from '@brassard/domain/text/dotted';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { EntryCard } from '~/components/agenda/EntryCard';
@@ -11,7 +12,7 @@ import { useOpenEntry } from '../parts/entryLinks';
 import { progressTags, useMarks, walkTags } from '../parts/marks';
 import type { ProgrammeProps } from '../parts/props';
 import { SessionCard } from '../parts/SessionCard';
-import { dotted, useWords } from '../parts/useWords';
+import { useWords } from '../parts/useWords';
 import { useDayItems, useGapIdeas, useTightWalks, type DayItem, type MyDayProps } from './useMyDay';
 
 function MeetingCard({ entry, now, walk }: { entry: MeetingEntry; now: number; walk?: TightWalk }) {

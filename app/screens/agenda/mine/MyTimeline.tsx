@@ -2,6 +2,7 @@ import type { Gap, TightWalk } from '@brassard/domain/agenda/gaps';
 import type { AgendaEntry } from '@brassard/domain/agenda/myAgenda';
 import { progressOf } from '@brassard/domain/agenda/progress';
 import { placeInLanes, timeScale, type Placed } from '@brassard/domain/agenda/timeline';
+import { dotted } from '@brassard/domain/text/dotted';
 import { useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { BLOCK_GAP, TimeBlock, type BlockPlace } from '~/components/agenda/TimeBlock';
@@ -13,7 +14,7 @@ import { useOpenEntry } from '../parts/entryLinks';
 import { overlapTags, useMarks, walkTags } from '../parts/marks';
 import type { ProgrammeProps } from '../parts/props';
 import { rulerOf } from '../parts/ruler';
-import { dotted, useWords } from '../parts/useWords';
+import { useWords } from '../parts/useWords';
 import { useDayItems, useGapIdeas, useTightWalks, type DayItem, type MyDayProps } from './useMyDay';
 
 const POINTS_PER_MINUTE = 1.5;

@@ -3,6 +3,7 @@ import type { AgendaEntry } from '@brassard/domain/agenda/myAgenda';
 import type { Programme } from '@brassard/domain/agenda/programme';
 import { minutesBetween } from '@brassard/domain/agenda/progress';
 import { toIso } from '@brassard/domain/time/clock';
+import { placeOfEntry } from '@brassard/domain/venue/guide';
 import { useMemo } from 'react';
 import { useGo } from '~/navigation/hooks';
 import { useMe } from '~/store/api/account';
@@ -23,10 +24,9 @@ export function useTightWalks(entries: readonly AgendaEntry[]) {
   const router = useRouter();
   return useMemo(() => {
     // A meeting's place is free text, which may still be the name of something on the plan.
-    const placeOf = ({ id, stageId, hallId, place }: AgendaEntry) =>
-      links?.stage(stageId) ??
-      links?.hall(hallId) ??
-      links?.ownShape({ id, name: place, hallId, floorPlanNodeId: null });
+    const placeOf = (entry: AgendaEntry) =>
+      links &&
+      (placeOfEntry(entry, links) ?? links.ownShape({ ...entry, name: entry.place, floorPlanNodeId: null }));
     return tightWalks(entries, (earlier, later) => {
       const [from, to] = [placeOf(earlier), placeOf(later)];
       return from && to && router ? router.walkMinutes(from, to) : null;

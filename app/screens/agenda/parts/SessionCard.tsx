@@ -1,12 +1,13 @@
 import type { TightWalk } from '@brassard/domain/agenda/gaps';
 import { progressOf } from '@brassard/domain/agenda/progress';
+import { dotted } from '@brassard/domain/text/dotted';
 import { memo } from 'react';
 import { EntryCard } from '~/components/agenda/EntryCard';
 import { useGo } from '~/navigation/hooks';
 import { cmeTags, progressTags, useMarks, walkTags } from './marks';
 import type { SessionProps } from './props';
 import { StarButton } from './StarButton';
-import { dotted, useWords } from './useWords';
+import { useWords } from './useWords';
 
 interface SessionCardProps extends SessionProps {
   /** For a list that spans several days. */

@@ -1,6 +1,7 @@
 import type { AgendaEntry } from '@brassard/domain/agenda/myAgenda';
 import type { Programme } from '@brassard/domain/agenda/programme';
 import { minutesBetween, nextEntries, programmePhase } from '@brassard/domain/agenda/progress';
+import { dotted } from '@brassard/domain/text/dotted';
 import { addDays } from '@brassard/domain/time/days';
 import { StyleSheet } from 'react-native';
 import { Hero } from '~/components/agenda/Hero';
@@ -18,7 +19,7 @@ import { ErrorCallout } from '../../errors';
 import { DeviceTimeNote } from './DeviceTimeNote';
 import { useOpenEntry } from './entryLinks';
 import { useMarks } from './marks';
-import { dotted, useWords, type Words } from './useWords';
+import { useWords, type Words } from './useWords';
 
 function eyebrowOf({ start, end }: AgendaEntry, now: number, { t, time, day, duration }: Words): string {
   if (start <= now) return t('agenda.upNext.now', { duration: duration(minutesBetween(now, end)) });

@@ -4,10 +4,11 @@ import type { TightWalk } from '@brassard/domain/agenda/gaps';
 import { clashMarkOf } from '@brassard/domain/agenda/myAgenda';
 import type { Progress } from '@brassard/domain/agenda/progress';
 import type { Session } from '@brassard/domain/agenda/schemas';
+import { dotted } from '@brassard/domain/text/dotted';
 import type { TagProps } from '~/components/Tag';
 import { useAgendaSelection } from '~/store/api/agenda';
 import { useUnseenChange } from '~/store/api/inbox';
-import { dotted, type Words } from './useWords';
+import { type Words } from './useWords';
 
 const CLASH_LOOKS = {
   open: { tone: 'amber', icon: 'alert' },

@@ -1,5 +1,6 @@
 import type { AgendaEntry } from '@brassard/domain/agenda/myAgenda';
 import { entriesToRemind, reminderTime } from '@brassard/domain/agenda/reminders';
+import { dotted } from '@brassard/domain/text/dotted';
 import { useEffect, useMemo, useReducer } from 'react';
 import type { PushPayload } from '~/services/push/pushGateway';
 import { createScheduler } from '~/services/push/scheduler';
@@ -7,7 +8,7 @@ import { useMyAgenda, useProgramme } from '~/store/api/agenda';
 import { refreshPushPermission, useReminderChannel } from '~/store/api/reminders';
 import { useAccount } from '~/store/context';
 import { pathOfEntry } from './entryLinks';
-import { dotted, useWords, type Words } from './useWords';
+import { useWords, type Words } from './useWords';
 
 export const reminderOf = (entry: AgendaEntry, { t, time, titleOf }: Words): PushPayload => ({
   id: entry.id,

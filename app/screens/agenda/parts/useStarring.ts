@@ -1,12 +1,13 @@
 import { clashesWith, type Clash } from '@brassard/domain/agenda/clashes';
 import { keepingBoth, type AgendaEntry } from '@brassard/domain/agenda/myAgenda';
 import type { Session } from '@brassard/domain/agenda/schemas';
+import { dotted } from '@brassard/domain/text/dotted';
 import { hideToast, showToast } from '~/components/toast';
 import { haptics } from '~/services/haptics';
 import { readMyAgenda, starWrites } from '~/store/api/agenda';
 import { askForPushOnce } from '~/store/api/reminders';
 import { useAccount } from '~/store/context';
-import { dotted, type Words } from './useWords';
+import { type Words } from './useWords';
 
 const CLASHES_NAMED = 2;
 

@@ -8,9 +8,6 @@ import { i18n } from '~/locales/i18n';
 import { useFormat, type Format } from '~/locales/useFormat';
 import { useCongress } from '~/store/api/congress';
 
-export const dotted = (...parts: (string | null | undefined | false)[]): string =>
-  parts.filter(Boolean).join(' · ');
-
 const wordsFor = memoizeOne((format: Format, time: VenueTime) => {
   const t = i18n.getFixedT(format.language);
   const day = (instant: Instant, style: DayStyle = 'short') => format.day(time.calendarDay(instant), style);

@@ -2,6 +2,7 @@ import { differences, unseenChanges } from '@brassard/domain/agenda/changes';
 import { otherRuns, sessionsOfSpeaker } from '@brassard/domain/agenda/programme';
 import { progressOf } from '@brassard/domain/agenda/progress';
 import { MAX_SESSION_NOTE_LENGTH } from '@brassard/domain/agenda/schemas';
+import { dotted } from '@brassard/domain/text/dotted';
 import { useMemo } from 'react';
 import { View } from 'react-native';
 import { Callout } from '~/components/Callout';
@@ -17,7 +18,7 @@ import { useNewItems } from '../../inbox/useNewItems';
 import { changeLines } from '../../inbox/wording';
 import { useMarks } from '../parts/marks';
 import type { SessionProps } from '../parts/props';
-import { dotted, useWords } from '../parts/useWords';
+import { useWords } from '../parts/useWords';
 
 const RUNS_SHOWN = 5;
 
