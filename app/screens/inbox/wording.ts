@@ -5,7 +5,7 @@ import type { Notice, SessionSlot } from '@brassard/domain/inbox/schemas';
 import { dotted } from '@brassard/domain/text/dotted';
 import type { NoticeCardProps } from '~/components/agenda/NoticeCard';
 import type { Go } from '~/navigation/hooks';
-import { type Words } from '../agenda/parts/useWords';
+import type { Words } from '../agenda/parts/useWords';
 
 export interface Wording extends Pick<NoticeCardProps, 'icon' | 'tone' | 'title' | 'text'> {
   open?: (go: Go) => void;

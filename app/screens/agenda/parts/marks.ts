@@ -8,7 +8,7 @@ import { dotted } from '@brassard/domain/text/dotted';
 import type { TagProps } from '~/components/Tag';
 import { useAgendaSelection } from '~/store/api/agenda';
 import { useUnseenChange } from '~/store/api/inbox';
-import { type Words } from './useWords';
+import type { Words } from './useWords';
 
 const CLASH_LOOKS = {
   open: { tone: 'amber', icon: 'alert' },

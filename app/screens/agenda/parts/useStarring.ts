@@ -7,7 +7,7 @@ import { haptics } from '~/services/haptics';
 import { readMyAgenda, starWrites } from '~/store/api/agenda';
 import { askForPushOnce } from '~/store/api/reminders';
 import { useAccount } from '~/store/context';
-import { type Words } from './useWords';
+import type { Words } from './useWords';
 
 const CLASHES_NAMED = 2;
 
