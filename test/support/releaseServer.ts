@@ -65,6 +65,7 @@ export async function startReleaseServer(settings: Record<string, string> = {}) 
 
   return {
     url: server.url,
+    child: server.child,
     databaseUrl: database.url,
     mails: inbox.mails,
     db,
