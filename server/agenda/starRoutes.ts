@@ -1,4 +1,5 @@
 import { agendaItemSchema } from '@brassard/domain/agenda/schemas';
+import { toIso } from '@brassard/domain/time/clock';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import * as z from 'zod';
 import { notFound } from '../refusal';
@@ -19,8 +20,7 @@ export const starRoutes: FastifyPluginAsyncZod = async (server) => {
   server.get('/agenda', { config, schema: { response } }, ({ caller }) => readAgenda(db, caller.id));
 
   server.put('/agenda/:sessionId', { config, schema }, async ({ caller, params: { sessionId } }) => {
-    await addStar(db, caller.id, sessionId, clock.now());
-    const items = await announceAndRead(caller.id);
+    const items = await addStar(db, { delegateId: caller.id, sessionId, addedAt: toIso(clock.now()) });
     if (!items.some((item) => item.sessionId === sessionId)) throw notFound();
     return items;
   });

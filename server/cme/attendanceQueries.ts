@@ -1,47 +1,46 @@
 import { assess, standing, type Assessed, type KeptAttendance } from '@brassard/domain/cme/record';
 import type { AttendanceChange, Attendee } from '@brassard/domain/cme/staffSchemas';
+import { groupBy } from '@brassard/domain/groupBy';
 import type { TFunction } from 'i18next';
 import type { Knex } from 'knex';
 import type { Db } from '../database/connect';
-import { notFound } from '../refusal';
 import { selectAttendees } from './attendees';
 
 type AttendanceRow = KeptAttendance & Attendee;
 export type AttendanceRecord = Assessed<AttendanceRow>;
 
+/** What an attendance takes from its workshop. */
+export const WORKSHOP_FACTS = ['title', 'start', 'end', 'cmeHours', 'checkInWindowMin'] as const;
+
 /** Narrow it by person, never by workshop: overlaps show only among all of someone's attendances. */
-export const selectAttendances = (db: Db): Knex.QueryBuilder =>
+const selectAttendances = (db: Db): Knex.QueryBuilder =>
   selectAttendees(db)
     .join('attendances', 'attendances.registrantId', 'registrants.id')
     .join('sessions', 'sessions.id', 'attendances.sessionId')
     .select('attendances.*', 'delegates.id as delegateId')
-    .select('title', 'start', 'end', 'cmeHours', 'checkInWindowMin');
+    .select(WORKSHOP_FACTS);
 
-/** The attendances that stand, as one list for each person. */
-export function recordsByPerson<Row extends AttendanceRow>(rows: Row[]): Assessed<Row>[][] {
-  const byPerson = new Map<string, Row[]>();
-  for (const row of rows) byPerson.set(row.registrantId, [...(byPerson.get(row.registrantId) ?? []), row]);
-  return [...byPerson.values()].map((tries) => standing(assess(tries)));
+export const byPerson = <Row extends { registrantId: string }>(rows: Row[]): Map<string, Row[]> =>
+  groupBy(rows, ({ registrantId }) => registrantId);
+
+/** Gives every try of each of these people, those that a later one replaced too. */
+export async function readTries(db: Db, registrantIds: string[]) {
+  const tries = byPerson<AttendanceRow>(
+    await selectAttendances(db).whereRaw('attendances."registrantId" = any(?)', [registrantIds]),
+  );
+  return (registrantId: string): AttendanceRecord[] => assess(tries.get(registrantId) ?? []);
 }
-
-/** Every try of one person, those that a later one replaced too. */
-const readTries = async (db: Db, registrantId: string): Promise<AttendanceRecord[]> =>
-  assess<AttendanceRow>(await selectAttendances(db).where('registrants.id', registrantId));
 
 export const readRecord = async (db: Db, registrantId: string): Promise<AttendanceRecord[]> =>
-  standing(await readTries(db, registrantId));
-
-export async function readAttendance(db: Db, registrantId: string, id: string): Promise<AttendanceRecord> {
-  const attendance = (await readTries(db, registrantId)).find((one) => one.id === id);
-  if (!attendance) throw notFound();
-  return attendance;
-}
+  standing((await readTries(db, [registrantId]))(registrantId));
 
 export async function readAttendanceList(db: Db, sessionId: string): Promise<AttendanceRecord[]> {
   const rows: AttendanceRow[] = await selectAttendances(db)
     .whereIn('registrants.id', db('attendances').where({ sessionId }).select('registrantId'))
     .orderBy('registrants.name');
-  return recordsByPerson(rows).flatMap((record) => record.filter((one) => one.sessionId === sessionId));
+  return [...byPerson(rows).values()].flatMap((tries) =>
+    standing(assess(tries)).filter((one) => one.sessionId === sessionId),
+  );
 }
 
 /** All that happened between one person and one workshop, oldest first, whichever try it happened to. */
@@ -68,7 +67,10 @@ export async function writeWithHistory(trx: Db, write: Knex.QueryBuilder, change
     });
 }
 
+export const reasonFor = (t: TFunction, { rejection, staffNote }: KeptAttendance): string | null =>
+  rejection && t(`cme.rejections.${rejection}`, { note: staffNote });
+
 export const withReason = (t: TFunction, attendance: AttendanceRecord) => ({
   ...attendance,
-  reason: attendance.rejection && t(`cme.rejections.${attendance.rejection}`, { note: attendance.staffNote }),
+  reason: reasonFor(t, attendance),
 });

@@ -9,11 +9,36 @@ import { isFinal } from '@brassard/domain/cme/record';
 import type { Scan } from '@brassard/domain/cme/schemas';
 import { toIso, toMillis } from '@brassard/domain/time/clock';
 import { MINUTE, SECOND } from '@brassard/domain/time/durations';
+import { batched } from '../database/batched';
 import type { Db } from '../database/connect';
-import { Refusal } from '../refusal';
-import { readAttendance, readRecord, writeWithHistory, type AttendanceRecord } from './attendanceQueries';
-import { holdDoor, readPrecedents, type Arrival, type HeldDoor } from './scanQueries';
+import { notFound, Refusal } from '../refusal';
+import { readRecord, readTries, type AttendanceRecord } from './attendanceQueries';
+import {
+  holdDoors,
+  saveScans,
+  withPrecedents,
+  type Arrival,
+  type HeldDoor,
+  type JudgedScan,
+  type Precedents,
+} from './scanQueries';
 import { tellAttendance, tellResult } from './tellAttendee';
+
+interface ReceivedScan {
+  arrival: Arrival;
+  scan: Scan;
+  now: number;
+}
+
+interface Case extends ReceivedScan {
+  door: HeldDoor | undefined;
+  precedents: Precedents;
+}
+
+/** A refusal is returned, not thrown, so that its trace is committed. `told` is a scan whose sender has its result. */
+type Verdict = Refusal | 'judged' | 'told';
+
+const refusedAs = (refusal: ScanRefusal) => new Refusal(REFUSAL_STATUS[refusal], `cme.errors.${refusal}`);
 
 function tooManyWrongCodes(since: string, now: number): Refusal {
   const wait = toMillis(since) + WRONG_CODE_WINDOW - now;
@@ -23,18 +48,12 @@ function tooManyWrongCodes(since: string, now: number): Refusal {
   });
 }
 
-async function keepRefusal(
-  trx: Db,
-  arrival: Arrival,
-  door: HeldDoor | undefined,
-  refusal: ScanRefusal,
-  now: number,
-): Promise<ScanRefusal> {
+async function keepRefusal(trx: Db, { arrival, door, now }: Case, refusal: ScanRefusal): Promise<Refusal> {
   const [isNews] = await trx('refusedScans')
     .insert({ ...arrival, refusal, at: toIso(now) }, ['id'])
     .onConflict()
     .ignore();
-  if (!isNews || arrival.source === 'live') return refusal;
+  if (!isNews || arrival.source === 'live') return refusedAs(refusal);
 
   const record = await readRecord(trx, arrival.registrantId);
   const settled = record.find((one) => one.sessionId === door?.sessionId && isFinal(one));
@@ -53,48 +72,78 @@ async function keepRefusal(
       now,
     );
   }
-  return refusal;
+  return refusedAs(refusal);
 }
 
-/** A refusal is returned, not thrown, so that its trace is committed. */
-async function decide(trx: Db, registrantId: string, scan: Scan, now: number): Promise<ScanRefusal | null> {
-  const { id, code, scannedAt } = scan;
-  const queued = Boolean(scannedAt);
-  const arrival: Arrival = { id, registrantId, source: queued ? 'queued' : 'live' };
-  const door = await holdDoor(trx, code);
-  const { made, refusedAs, limitedSince, ...known } = await readPrecedents(
-    trx,
-    arrival,
-    door?.sessionId ?? null,
-    now,
-  );
-  if (made && (made.toldInInbox || !queued)) return null;
-
-  if (made && isFinal(made)) await trx('attendances').where({ id }).update({ toldInInbox: true });
-  else {
-    if (refusedAs) return refusedAs;
-    // A right code is turned away too, or guessing could simply go on.
-    if (limitedSince) throw tooManyWrongCodes(limitedSince, now);
-    if (!door) return keepRefusal(trx, arrival, door, 'unknown_code', now);
-    const facts = { ...known, now, scannedAt };
-    const refusal = refusalOf(facts);
-    if (refusal) return keepRefusal(trx, arrival, door, refusal, now);
-
-    const row = {
-      ...arrival,
-      sessionId: door.sessionId,
-      scannedAt: toIso(scannedAt ?? now),
-      receivedAt: toIso(now),
-      rejection: rejectionOf(door, facts),
-      toldInInbox: queued,
-    };
-    // A live scan that was held up on its way here is judged afresh when it comes again with the phone's time.
-    const write = made ? trx('attendances').where({ id }).update(row) : trx('attendances').insert(row);
-    await writeWithHistory(trx, write, { action: 'scan', at: toIso(now) });
+/** A new attendance is added to `unsaved`, and takes its seat from those judged after it. */
+async function decide(trx: Db, scanCase: Case, unsaved: JudgedScan[]): Promise<Verdict> {
+  const { arrival, scan, door, precedents, now } = scanCase;
+  const { id, scannedAt } = scan;
+  const { made, earlier, limitedSince } = precedents;
+  const queued = arrival.source === 'queued';
+  if (made && (made.toldInInbox || !queued)) return 'told';
+  if (made && isFinal(made)) {
+    await trx('attendances').where({ id }).update({ toldInInbox: true });
+    return 'judged';
   }
-  if (queued) await tellAttendance(trx, await readAttendance(trx, registrantId, id), now);
-  return null;
+
+  if (precedents.refusedAs) return refusedAs(precedents.refusedAs);
+  // A right code is turned away too, or guessing could simply go on.
+  if (limitedSince) return tooManyWrongCodes(limitedSince, now);
+  if (!door) return keepRefusal(trx, scanCase, 'unknown_code');
+  const refusal = refusalOf({ now, scannedAt, earlier });
+  if (refusal) return keepRefusal(trx, scanCase, refusal);
+
+  const { sessionId } = door;
+  const justSeated = unsaved.filter((one) => one.sessionId === sessionId && one.rejection === null);
+  const confirmedCount = precedents.confirmedCount + justSeated.length;
+  unsaved.push({
+    ...arrival,
+    sessionId,
+    scannedAt: toIso(scannedAt ?? now),
+    receivedAt: toIso(now),
+    rejection: rejectionOf(door, { now, scannedAt, earlier, confirmedCount }),
+    toldInInbox: queued,
+    // A live scan that was held up on its way here is judged afresh when it comes again with the phone's time.
+    isRetrial: made !== null,
+  });
+  return 'judged';
 }
+
+async function decideAll(trx: Db, scans: ReceivedScan[]) {
+  const doors = await holdDoors(
+    trx,
+    scans.map(({ scan }) => scan.code),
+  );
+  const cases = await withPrecedents(
+    trx,
+    scans.map((one) => ({ ...one, door: doors.get(one.scan.code) })),
+  );
+  const unsaved: JudgedScan[] = [];
+  const verdicts = new Map<Arrival, Verdict>();
+  for (const one of cases) verdicts.set(one.arrival, await decide(trx, one, unsaved));
+  await saveScans(trx, unsaved);
+
+  const triesOf = await readTries(
+    trx,
+    scans.map(({ arrival }) => arrival.registrantId),
+  );
+  const attendanceOf = ({ registrantId, id }: Arrival) => triesOf(registrantId).find((one) => one.id === id);
+  for (const { arrival, now } of scans) {
+    const untold = arrival.source === 'queued' && verdicts.get(arrival) === 'judged' && attendanceOf(arrival);
+    if (untold) await tellAttendance(trx, untold, now);
+  }
+  return ({ arrival }: ReceivedScan) => {
+    const verdict = verdicts.get(arrival);
+    return verdict instanceof Refusal ? verdict : (attendanceOf(arrival) ?? notFound());
+  };
+}
+
+// A crowd at the doors shares one transaction. One person's scans depend on each other, so they take turns.
+const decideWithOthers = batched(
+  (db, scans: ReceivedScan[]) => db.transaction((trx) => decideAll(trx, scans)),
+  ({ arrival }) => arrival.registrantId,
+);
 
 /** Decides a scan, once however often it is sent. The result of a queued one also goes to the inbox. */
 export async function checkIn(
@@ -103,7 +152,8 @@ export async function checkIn(
   scan: Scan,
   now: number,
 ): Promise<AttendanceRecord> {
-  const refusal = await db.transaction((trx) => decide(trx, registrantId, scan, now));
-  if (refusal) throw new Refusal(REFUSAL_STATUS[refusal], `cme.errors.${refusal}`);
-  return readAttendance(db, registrantId, scan.id);
+  const arrival: Arrival = { id: scan.id, registrantId, source: scan.scannedAt ? 'queued' : 'live' };
+  const outcome = await decideWithOthers(db, { arrival, scan, now });
+  if (outcome instanceof Refusal) throw outcome;
+  return outcome;
 }

@@ -8,6 +8,7 @@ import {
 import type { Rejection } from '@brassard/domain/cme/schemas';
 import { toIso } from '@brassard/domain/time/clock';
 import type { Db } from '../database/connect';
+import { prepared } from '../database/prepared';
 
 export interface HeldDoor extends Door {
   sessionId: string;
@@ -21,7 +22,7 @@ export interface Arrival {
   source: 'live' | 'queued';
 }
 
-interface Precedents extends Pick<ScanFacts, 'earlier' | 'confirmedCount'> {
+export interface Precedents extends Pick<ScanFacts, 'earlier' | 'confirmedCount'> {
   /** The attendance that a scan with this id already made. */
   made: { rejection: Rejection | null; toldInInbox: boolean } | null;
   refusedAs: ScanRefusal | null;
@@ -29,37 +30,85 @@ interface Precedents extends Pick<ScanFacts, 'earlier' | 'confirmedCount'> {
   limitedSince: string | null;
 }
 
-/** Holds the workshop until the transaction ends, so that its seats are given out one by one. */
-export async function holdDoor(trx: Db, code: string): Promise<HeldDoor | undefined> {
-  const { rows } = await trx.raw<{ rows: HeldDoor[] }>(
-    `select "sessionId", title, start, "checkInWindowMin", capacity, cancelled, "inForceFrom", "replacedAt"
-     from "doorCodes" join sessions on sessions.id = "sessionId"
-     where code = ? and "isWorkshop" for no key update of sessions`,
-    [code],
-  );
-  return rows[0];
+export interface JudgedScan extends Arrival {
+  sessionId: string;
+  scannedAt: string;
+  receivedAt: string;
+  rejection: Rejection | null;
+  toldInInbox: boolean;
+  /** Replaces the attendance that has its id. */
+  isRetrial: boolean;
 }
 
-/** A statement sees only what was committed before it began, so this cannot be part of `holdDoor`. */
-export async function readPrecedents(
+// In one order, so that two processes cannot deadlock.
+const lockDoors = prepared<HeldDoor & { code: string }>(`
+  select code, workshop.*, "sessionId", "inForceFrom", "replacedAt"
+  from (select * from "doorCodes" where code = any(:codes) order by "sessionId") as door,
+  lateral (
+    select title, start, "checkInWindowMin", capacity, cancelled from sessions
+    where id = "sessionId" and "isWorkshop" for no key update
+  ) as workshop`);
+
+/** Holds the workshops until the transaction ends, so that their seats are given out one by one. */
+export async function holdDoors(trx: Db, codes: string[]): Promise<Map<string, HeldDoor>> {
+  return new Map((await lockDoors(trx, { codes })).map((door) => [door.code, door]));
+}
+
+const selectPrecedents = prepared<Precedents & { registrantId: string }>(`
+  select "registrantId",
+    (select json_build_object('rejection', rejection, 'toldInInbox', "toldInInbox") from attendances
+      where id = scan.id and "registrantId" = scan."registrantId") as made,
+    array(select rejection from attendances
+      where "sessionId" = scan."sessionId" and "registrantId" = scan."registrantId") as earlier,
+    (select count(*) from attendances
+      where "hasCapacity" and "sessionId" = scan."sessionId" and rejection is null) as "confirmedCount",
+    (select refusal from "refusedScans"
+      where "registrantId" = scan."registrantId" and id = scan.id and source = scan.source) as "refusedAs",
+    (select at from "refusedScans"
+      where "registrantId" = scan."registrantId" and refusal = 'unknown_code' and at > since
+      order by at desc offset ${MAX_WRONG_CODES - 1} limit 1) as "limitedSince"
+  from json_to_recordset(:scans) as scan (
+    id uuid, "registrantId" uuid, source text, "sessionId" uuid, "hasCapacity" boolean, since timestamptz)`);
+
+/**
+ * Adds them to each arrival, of which a person may have only one. Seats are counted only where they are limited.
+ * A statement sees only what was committed before it began, so this cannot be part of `holdDoors`.
+ */
+export async function withPrecedents<AtDoor extends { arrival: Arrival; door?: HeldDoor; now: number }>(
   trx: Db,
-  arrival: Arrival,
-  sessionId: string | null,
-  now: number,
-): Promise<Precedents> {
-  const { rows } = await trx.raw<{ rows: [Precedents] }>(
-    `select
-       (select json_build_object('rejection', rejection, 'toldInInbox', "toldInInbox") from attendances
-         where id = :id and "registrantId" = :registrantId) as made,
-       array(select rejection from attendances
-         where "sessionId" = :sessionId and "registrantId" = :registrantId) as earlier,
-       (select count(*) from attendances where "sessionId" = :sessionId and rejection is null) as "confirmedCount",
-       (select refusal from "refusedScans"
-         where "registrantId" = :registrantId and id = :id and source = :source) as "refusedAs",
-       (select at from "refusedScans"
-         where "registrantId" = :registrantId and refusal = 'unknown_code' and at > :since
-         order by at desc offset :spare limit 1) as "limitedSince"`,
-    { ...arrival, sessionId, since: toIso(now - WRONG_CODE_WINDOW), spare: MAX_WRONG_CODES - 1 },
-  );
-  return rows[0];
+  arrivals: AtDoor[],
+): Promise<(AtDoor & { precedents: Precedents })[]> {
+  const scans = arrivals.map(({ arrival, door, now }) => ({
+    ...arrival,
+    sessionId: door?.sessionId,
+    hasCapacity: Boolean(door?.capacity),
+    since: toIso(now - WRONG_CODE_WINDOW),
+  }));
+  const rows = await selectPrecedents(trx, { scans: JSON.stringify(scans) });
+  const byPerson = new Map(rows.map((row) => [row.registrantId, row]));
+  return arrivals.flatMap((atDoor) => {
+    const precedents = byPerson.get(atDoor.arrival.registrantId);
+    return precedents ? { ...atDoor, precedents } : [];
+  });
+}
+
+const SCAN_COLUMNS =
+  'id, "registrantId", "sessionId", source, "scannedAt", "receivedAt", rejection, "toldInInbox"';
+
+const writeScans = prepared(`
+  with scans as (
+    select * from json_to_recordset(:scans) as scan (
+      id uuid, "registrantId" uuid, "sessionId" uuid, source text, "scannedAt" timestamptz,
+      "receivedAt" timestamptz, rejection text, "toldInInbox" boolean, "isRetrial" boolean)
+  ), added as (
+    insert into attendances (${SCAN_COLUMNS}) select ${SCAN_COLUMNS} from scans where not "isRetrial"
+  ), replaced as (
+    update attendances set (${SCAN_COLUMNS}) = (select ${SCAN_COLUMNS} from scans where id = attendances.id)
+    where id = any(array(select id from scans where "isRetrial"))
+  )
+  insert into "attendanceChanges" ("attendanceId", rejection, at, action)
+  select id, rejection, "receivedAt", 'scan' from scans`);
+
+export async function saveScans(trx: Db, scans: JudgedScan[]): Promise<void> {
+  if (scans.length > 0) await writeScans(trx, { scans: JSON.stringify(scans) });
 }

@@ -24,7 +24,7 @@ import {
 } from './attendanceQueries';
 import { selectBadgeHolder } from './attendees';
 import { addAttendance, decideAttendance } from './decisions';
-import { mapAllRecords, totalOf } from './totals';
+import { readTotals } from './totals';
 import { readWorkshop, readWorkshops, retireCode } from './workshops';
 
 const wordedFor = (request: FastifyRequest) => (attendance: AttendanceRecord) =>
@@ -101,7 +101,7 @@ export const staffRoutes: FastifyPluginAsyncZod = async (server) => {
   );
 
   server.get('/staff/cme', { config, schema: { response: { 200: z.array(cmeTotalSchema) } } }, () =>
-    mapAllRecords(db, totalOf),
+    readTotals(db),
   );
 
   server.get('/staff/cme/:id', { config, schema: { params, response: attendances } }, async (request) =>

@@ -1,53 +1,78 @@
 import { arrivedLate } from '@brassard/domain/cme/checkIn';
 import { countHours, summariseHours } from '@brassard/domain/cme/hours';
-import type { CmeTotal } from '@brassard/domain/cme/staffSchemas';
+import { assess, standing, type Assessed, type KeptAttendance } from '@brassard/domain/cme/record';
+import type { Attendee, CmeTotal } from '@brassard/domain/cme/staffSchemas';
 import { venueTime } from '@brassard/domain/time/venueTime';
 import { readCongressSummary } from '../congress/queries';
 import type { Db } from '../database/connect';
-import { recordsByPerson, selectAttendances, type AttendanceRecord } from './attendanceQueries';
+import { byPerson, WORKSHOP_FACTS } from './attendanceQueries';
+import { selectAttendees } from './attendees';
 
-interface Contact {
+export interface Contact extends Attendee {
   email: string;
   country: string;
 }
 
-export type ContactRecord = AttendanceRecord & Contact;
+export type Counted = Assessed<KeptAttendance>;
+type Try = KeptAttendance & { registrantId: string };
+type WorkshopFacts = Pick<Try, 'sessionId' | (typeof WORKSHOP_FACTS)[number]>;
 
 /** Few enough that scans at the doors do not wait for a large congress's export. */
 const PEOPLE_AT_A_TIME = 400;
 
-/** Turns the record of everyone who ever tried a door into rows, in the order of their names. */
-export async function mapAllRecords<Row>(db: Db, rowsOf: (record: ContactRecord[]) => Row[]): Promise<Row[]> {
-  const order = ['registrants.name', 'registrants.id'];
-  const ids = await db('registrants')
-    .whereIn('id', db('attendances').select('registrantId'))
-    .orderBy(order)
-    .pluck<string[]>('id');
-  const rows: Row[] = [];
-  for (let from = 0; from < ids.length; from += PEOPLE_AT_A_TIME) {
-    const tries = selectAttendances(db)
-      .select('email', db.raw(`coalesce(nullif(delegates.country, ''), registrants.country) as country`))
-      .whereIn('attendances.registrantId', ids.slice(from, from + PEOPLE_AT_A_TIME))
-      .orderBy(order);
-    rows.push(...recordsByPerson<ContactRecord>(await tries).flatMap(rowsOf));
+/**
+ * The record of everyone who ever tried a door, in the order of their names, a few hundred at a time.
+ * People and workshops are read once, and not again with each attendance.
+ */
+export async function* readAllRecords(db: Db): AsyncGenerator<{ person: Contact; record: Counted[] }[]> {
+  const [people, workshops] = await Promise.all([
+    selectAttendees(db)
+      .whereIn('registrants.id', db('attendances').select('registrantId'))
+      .orderBy(['registrants.name', 'registrants.id'])
+      .select<Contact[]>(
+        'email',
+        db.raw(`coalesce(nullif(delegates.country, ''), registrants.country) as country`),
+      ),
+    db('sessions')
+      .whereIn('id', db('attendances').select('sessionId'))
+      .select<WorkshopFacts[]>('id as sessionId', ...WORKSHOP_FACTS),
+  ]);
+  const workshopOf = new Map(workshops.map((workshop) => [workshop.sessionId, workshop]));
+
+  for (let from = 0; from < people.length; from += PEOPLE_AT_A_TIME) {
+    const some = people.slice(from, from + PEOPLE_AT_A_TIME);
+    const rows = await db('attendances')
+      .whereRaw('"registrantId" = any(?)', [some.map(({ registrantId }) => registrantId)])
+      .select<Omit<Try, (typeof WORKSHOP_FACTS)[number]>[]>();
+    const tries = byPerson(
+      rows.flatMap((row) => {
+        // A workshop whose first scan came during the export is left for the next one.
+        const workshop = workshopOf.get(row.sessionId);
+        return workshop ? Object.assign(row, workshop) : [];
+      }),
+    );
+    yield some.map((person) => ({ person, record: standing(assess(tries.get(person.registrantId) ?? [])) }));
   }
-  return rows;
 }
 
-export function totalOf(record: ContactRecord[]): (CmeTotal & Contact)[] {
+export function totalOf(record: Counted[]) {
   const confirmed = record.filter(({ status }) => status === 'confirmed');
-  return record.slice(0, 1).map(({ registrantId, name, organisation, badgeNumber, email, country }) => ({
-    id: registrantId,
-    name,
-    organisation,
-    badgeNumber,
-    email,
-    country,
+  return {
     workshops: confirmed.length,
     hasOverlap: confirmed.some(({ overlapsWith }) => overlapsWith.length > 0),
     lateScans: confirmed.filter(arrivedLate).length,
     ...countHours(record),
-  }));
+  };
+}
+
+export async function readTotals(db: Db): Promise<CmeTotal[]> {
+  const totals: CmeTotal[] = [];
+  for await (const records of readAllRecords(db)) {
+    totals.push(
+      ...records.map(({ person, record }) => ({ id: person.registrantId, ...person, ...totalOf(record) })),
+    );
+  }
+  return totals;
 }
 
 /** Everyone's confirmed hours and attendances together, for each day of the congress. */

@@ -8,9 +8,15 @@ export type Db = Knex;
 const { builtins, getTypeParser } = pg.types;
 const parseTimestamp: (text: string) => Date = getTypeParser(builtins.TIMESTAMPTZ);
 
+/** An instant that is already in UTC needs no date arithmetic, which would be most of the cost of a long list. */
+function toInstant(text: string): string {
+  if (!text.endsWith('+00') || text[10] !== ' ') return parseTimestamp(text).toISOString();
+  return `${text.slice(0, 10)}T${text.slice(11, 19)}.${text.slice(20, -3).padEnd(3, '0').slice(0, 3)}Z`;
+}
+
 /** Rows arrive in the shape that the API sends: ISO instants, plain days and numbers. */
 const parsers: Record<number, (text: string) => unknown> = {
-  [builtins.TIMESTAMPTZ]: (text) => parseTimestamp(text).toISOString(),
+  [builtins.TIMESTAMPTZ]: toInstant,
   [builtins.DATE]: String,
   [builtins.NUMERIC]: Number,
   [builtins.INT8]: Number,

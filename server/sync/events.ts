@@ -1,5 +1,6 @@
 import type { ChangedFrame, Frame } from '@brassard/domain/sync/documents';
 import type { Db } from '../database/connect';
+import { prepared } from '../database/prepared';
 
 export const CHANNEL = 'brassard';
 
@@ -12,6 +13,10 @@ export interface BusEvents {
   frame: { delegateIds: string[]; frame: Frame };
 }
 
+const notify = prepared(
+  `select count(pg_notify('${CHANNEL}', event::text)) from json_array_elements(:events) as event`,
+);
+
 /** Reaches every process, this one too, once the transaction commits. Each event must stay under 8,000 bytes. */
 export async function publish<Topic extends keyof BusEvents>(
   db: Db,
@@ -19,8 +24,7 @@ export async function publish<Topic extends keyof BusEvents>(
   ...events: BusEvents[Topic][]
 ): Promise<void> {
   if (events.length === 0) return;
-  const payloads = events.map((event) => JSON.stringify([topic, event]));
-  await db.raw('select pg_notify(?, payload) from unnest(?::text[]) as payload', [CHANNEL, payloads]);
+  await notify(db, { events: JSON.stringify(events.map((event) => [topic, event])) });
 }
 
 const IDS_IN_AN_EVENT = 150;

@@ -6,7 +6,9 @@ import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { Knex } from 'knex';
 import { LRUCache } from 'lru-cache';
 import * as z from 'zod';
+import { batched } from '../database/batched';
 import type { Db } from '../database/connect';
+import { prepared } from '../database/prepared';
 import { notFound } from '../refusal';
 
 const CACHE_BYTES = 96 * 2 ** 20;
@@ -23,6 +25,10 @@ interface PreparedBody {
   plain: Buffer;
   gzipped: Buffer;
 }
+
+const selectRevision = prepared<{ max: number }>(
+  'select max(revision) from revisions where document = :name',
+);
 
 /**
  * Serves a table that every phone holds: whole, or as the changes since an earlier ETag. Thousands of phones
@@ -44,6 +50,11 @@ export function serveRecordsDocument(
     },
   });
 
+  const readRevision = batched(async (db) => {
+    const [latest] = await selectRevision(db, { name });
+    return () => latest?.max;
+  });
+
   async function readChanges(since: number) {
     if (!(await db('revisions').where({ document: name, revision: since }).first())) throw notFound();
     return {
@@ -62,10 +73,7 @@ export function serveRecordsDocument(
     key: string,
     read: () => PromiseLike<unknown>,
   ) {
-    const { max: revision } = await db('revisions')
-      .where({ document: name })
-      .max('revision')
-      .first<{ max: number }>();
+    const revision = await readRevision(db, name);
     const etag = `W/"${revision}"`;
     reply.header('etag', etag).header('vary', 'accept-encoding');
     if (request.headers['if-none-match'] === etag) return reply.code(304).send();
