@@ -28,8 +28,9 @@ export function ConsoleScreen() {
         {(data) => (
           <>
             {hasProgramme && <CongressFigures counts={data.counts} />}
+            {data.incidents.length > 0 && <Attention overview={data} />}
             <SetupChecklist done={data.done} />
-            <Attention overview={data} />
+            {data.incidents.length === 0 && <Attention overview={data} />}
           </>
         )}
       </Loaded>

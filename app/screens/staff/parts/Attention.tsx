@@ -11,6 +11,7 @@ import { Sheet } from '~/components/Sheet';
 import { Column } from '~/components/Stack';
 import { Txt } from '~/components/Txt';
 import { useGo } from '~/navigation/hooks';
+import { shortened } from './shortened';
 import { useMoment } from './useMoment';
 
 /** For trouble that only whoever runs the server can mend. */
@@ -21,7 +22,11 @@ interface Advice {
   evidence: string;
 }
 
-const listed = ({ count, examples }: Finding) => examples.join(' · ') + (count > examples.length ? ' …' : '');
+const LONGEST_EXAMPLE = 40;
+
+const listed = ({ count, examples }: Finding) =>
+  examples.map((name) => shortened(name, LONGEST_EXAMPLE)).join(' · ') +
+  (count > examples.length ? ' …' : '');
 
 /** The most urgent first. */
 function useConcerns(overview: Overview, advise: (advice: Advice) => void): ListRowProps[] {

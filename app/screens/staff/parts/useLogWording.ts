@@ -2,12 +2,11 @@ import type { LogEntry, LoggedValue } from '@brassard/domain/staff/log';
 import { useTranslation } from 'react-i18next';
 import type { WordedEntry } from '~/components/staff/LogCard';
 import { useFormat } from '~/locales/useFormat';
+import { shortened } from './shortened';
 import { useMoment } from './useMoment';
 
 const SAID_BY_THE_ACTION = ['cancelled', 'isStaff', 'withdrawnAt'];
 const LONGEST_VALUE = 160;
-
-const shortened = (text: string) => (text.length > LONGEST_VALUE ? `${text.slice(0, LONGEST_VALUE)}…` : text);
 
 export function useLogWording(): (entry: LogEntry) => WordedEntry {
   const { t } = useTranslation();
@@ -23,7 +22,7 @@ export function useLogWording(): (entry: LogEntry) => WordedEntry {
     if (field === 'start' || field === 'end') return moment(text);
     if (field === 'country') return format.country(text);
     if (field === 'category') return wordFor('common.categories', text);
-    return field === 'sponsorTier' ? wordFor('exhibitors.tiers', text) : shortened(text);
+    return field === 'sponsorTier' ? wordFor('exhibitors.tiers', text) : shortened(text, LONGEST_VALUE);
   }
 
   function noteOf({
