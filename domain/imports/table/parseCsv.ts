@@ -8,11 +8,13 @@ const DELIMITERS = [',', ';', '\t'];
 /** Excel obeys this line and does not show it, so it has no row number. */
 const SEPARATOR_LINE = /^"?sep=([,;\t|])"?[,;\t ]*\n/i;
 const HEADER_SEARCH_LENGTH = 64 * 1024;
+/** The bound is more than any cell may hold, and keeps the matcher within its stack. */
+const QUOTED_CELL = '"[^"]*(?:""[^"]*){0,50000}"';
 
 /** Papa Parse takes a quote for text when a space comes before it, as in `a, "b, c"`. */
 function closeUpQuotes(text: string, delimiter: string): string {
   if (!text.includes(`${delimiter} "`)) return text;
-  return text.replace(new RegExp(`(?<=^|[${delimiter}]) *("[^"]*(?:""[^"]*)*") *`, 'gm'), '$1');
+  return text.replace(new RegExp(`(?<=^|[${delimiter}]) *(${QUOTED_CELL}) *`, 'gm'), '$1');
 }
 
 const parse = (text: string, delimiter: string, rows: number) =>

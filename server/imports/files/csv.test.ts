@@ -218,3 +218,8 @@ test.each([
 test('empty rows down to the end of a sheet do not count against the limit', async () => {
   expect(await read('registrants', CLEAN + '\n,,'.repeat(1_000_000))).toEqual(PEOPLE);
 });
+
+test('a cell of millions of quotation marks is only too long', async () => {
+  const { errors } = await preview('registrants', `email,name\na@example.org, "${'""'.repeat(6_000_000)}"`);
+  expect(errors).toMatchObject([{ column: 'name', message: expect.stringContaining('at most 120') }]);
+});
