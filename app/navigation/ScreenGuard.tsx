@@ -10,6 +10,7 @@ import { Skeleton } from '~/components/Skeleton';
 import { Column } from '~/components/Stack';
 import { useMe } from '~/store/api/account';
 import { useServices } from '~/store/context';
+import { forgetFailedDownloads } from './screenTable';
 
 function Crashed({ resetErrorBoundary }: FallbackProps) {
   const { t } = useTranslation();
@@ -36,10 +37,16 @@ const loading = (
 export function ScreenGuard({ children }: PropsWithChildren) {
   const { crashes } = useServices();
   const isFocused = useIsFocused();
+
+  function onError(error: unknown) {
+    forgetFailedDownloads();
+    crashes.report(error);
+  }
+
   return (
     <Offstage when={Platform.OS === 'web' && !isFocused}>
       <Column grow role="main">
-        <ErrorBoundary FallbackComponent={Crashed} onError={(error) => crashes.report(error)}>
+        <ErrorBoundary FallbackComponent={Crashed} onError={onError}>
           <Suspense fallback={loading}>{children}</Suspense>
         </ErrorBoundary>
       </Column>

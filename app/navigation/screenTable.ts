@@ -1,4 +1,4 @@
-import { lazy, type ComponentType } from 'react';
+import { createElement, lazy, type ComponentType } from 'react';
 
 export interface ScreenEntry {
   /** Its link, after `brassard://` or `/app/`. Parameters that it does not name go in the query, as text. */
@@ -15,6 +15,24 @@ export type ScreenTable<Params> = Record<keyof Params, ScreenEntry>;
  * screen's, so an area loads all such screens from one module.
  */
 export function loadedLater(load: () => Promise<ComponentType>): ScreenEntry['screen'] {
-  const screen = lazy(async () => ({ default: await load() }));
-  return () => screen;
+  const download = () =>
+    lazy(async () => {
+      try {
+        return { default: await load() };
+      } catch (error) {
+        failedDownloads.add(() => (screen = download()));
+        throw error;
+      }
+    });
+  let screen: ComponentType = download();
+  const Latest = () => createElement(screen);
+  return () => Latest;
+}
+
+/** React remembers a failed download for good, so a new try needs a new component. */
+const failedDownloads = new Set<() => void>();
+
+export function forgetFailedDownloads(): void {
+  failedDownloads.forEach((renew) => renew());
+  failedDownloads.clear();
 }
