@@ -1,16 +1,16 @@
 import { ruleMessages } from '@brassard/domain/locales/rules';
-import account from './account.json';
-import agenda from './agenda.json';
-import auth from './auth.json';
-import badge from './badge.json';
-import cme from './cme.json';
-import common from './common.json';
-import exhibitors from './exhibitors.json';
-import imports from './imports.json';
-import inbox from './inbox.json';
-import network from './network.json';
-import staff from './staff.json';
-import venue from './venue.json';
+import account from './account.json' with { type: 'json' };
+import agenda from './agenda.json' with { type: 'json' };
+import auth from './auth.json' with { type: 'json' };
+import badge from './badge.json' with { type: 'json' };
+import cme from './cme.json' with { type: 'json' };
+import common from './common.json' with { type: 'json' };
+import exhibitors from './exhibitors.json' with { type: 'json' };
+import imports from './imports.json' with { type: 'json' };
+import inbox from './inbox.json' with { type: 'json' };
+import network from './network.json' with { type: 'json' };
+import staff from './staff.json' with { type: 'json' };
+import venue from './venue.json' with { type: 'json' };
 
 export const fr = {
   rules: ruleMessages.fr,
