@@ -1,6 +1,5 @@
 import { AgendaWatcher } from '~/screens/agenda/parts/AgendaWatcher';
 import { FirstLoadScreen } from '~/screens/auth/FirstLoadScreen';
-import { ProfileSetupScreen } from '~/screens/auth/ProfileSetupScreen';
 import { SignInFlow } from '~/screens/auth/SignInFlow';
 import { AccountWatcher } from '~/screens/more/parts/AccountWatcher';
 import { useMe } from '~/store/api/account';
@@ -9,7 +8,10 @@ import { useSignInState } from '~/store/api/signIn';
 import { AccountContext } from '~/store/context';
 import { OfflineFrame } from './OfflineFrame';
 import { RootStack } from './RootStack';
+import { loadedLater } from './screenTable';
 import { TabNavigator } from './TabNavigator';
+
+const ProfileSetupScreen = loadedLater('ProfileSetupScreen')();
 
 function SignedInStages() {
   const { profileComplete } = useMe();

@@ -1,4 +1,5 @@
 import { createElement, lazy, type ComponentType } from 'react';
+import type * as laterScreens from '~/screens/laterScreens';
 
 export interface ScreenEntry {
   /** Its link, after `brassard://` or `/app/`. Parameters that it does not name go in the query, as text. */
@@ -10,15 +11,12 @@ export interface ScreenEntry {
 
 export type ScreenTable<Params> = Record<keyof Params, ScreenEntry>;
 
-/**
- * For screens whose code is downloaded when first opened. Code that two downloads share is added to the first
- * screen's, so an area loads all such screens from one module.
- */
-export function loadedLater(load: () => Promise<ComponentType>): ScreenEntry['screen'] {
+/** For a screen whose code a browser downloads after the first screen's. */
+export function loadedLater(name: keyof typeof laterScreens): ScreenEntry['screen'] {
   const download = () =>
-    lazy(async () => {
+    lazy<ComponentType>(async () => {
       try {
-        return { default: await load() };
+        return { default: (await import('~/screens/laterScreens'))[name] };
       } catch (error) {
         failedDownloads.add(() => (screen = download()));
         throw error;

@@ -1,4 +1,5 @@
-import { APPLE_PASS_TYPE, type Wallet } from '@brassard/domain/badge/schemas';
+import type { Wallet } from '@brassard/domain/badge/wallets';
+import { APPLE_PASS_TYPE } from '@brassard/domain/badge/schemas';
 import { SECOND } from '@brassard/domain/time/durations';
 import { File } from 'expo-file-system';
 import { openURL } from 'expo-linking';

@@ -1,4 +1,4 @@
-import type { Wallet } from '@brassard/domain/badge/schemas';
+import type { Wallet } from '@brassard/domain/badge/wallets';
 
 export function deviceWallet(): Wallet | undefined {
   if (/iPhone/.test(navigator.userAgent)) return 'apple';

@@ -3,7 +3,8 @@ import { toMillis } from '../time/clock';
 import { overlapMinutes } from '../time/spans';
 import { clashesWith, findClashes, type Clash, type Commitment } from './clashes';
 import { otherRuns, type Programme } from './programme';
-import { MAX_KEPT_CLASHES, type AgendaItem, type KeptClashes, type Session } from './schemas';
+import { MAX_KEPT_CLASHES } from './limits';
+import type { AgendaItem, KeptClashes, Session } from './schemas';
 
 interface EntryFields {
   id: string;

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { idSchema, instantSchema, optionalText, requiredText } from '../fields';
+import { MAX_KEPT_CLASHES, MAX_SESSION_NOTE_LENGTH } from './limits';
 
 /** A session as delegates receive it: the door code is never part of it. */
 export const sessionSchema = z.object({
@@ -21,8 +22,6 @@ export const sessionSchema = z.object({
 });
 export type Session = z.infer<typeof sessionSchema>;
 
-export const MAX_KEPT_CLASHES = 100;
-
 /** Overlaps that the delegate has seen and chosen to live with. One that grows is raised again. */
 export const keptClashesSchema = z
   .array(z.object({ withId: idSchema, minutes: z.int().positive() }))
@@ -36,8 +35,6 @@ export const agendaItemSchema = z.object({
   keptClashes: keptClashesSchema,
 });
 export type AgendaItem = z.infer<typeof agendaItemSchema>;
-
-export const MAX_SESSION_NOTE_LENGTH = 10_000;
 
 /** Not trimmed, because a note is saved while it is being typed. A blank one is removed. */
 export const sessionNoteInputSchema = z.object({ text: z.string().max(MAX_SESSION_NOTE_LENGTH) });

@@ -1,8 +1,6 @@
 import * as z from 'zod';
 import { instantSchema } from '../fields';
-
-export const WALLETS = ['apple', 'google'] as const;
-export type Wallet = (typeof WALLETS)[number];
+import { WALLETS } from './wallets';
 
 const keyStateSchema = z.enum(['ready', 'missing', 'expired', 'invalid']);
 export type KeyState = z.infer<typeof keyStateSchema>;

@@ -1,7 +1,8 @@
 import { createSearch, type Search } from '../search/createSearch';
 import { boothKey } from '../venue/links';
 import { sortByName } from './alphabet';
-import { SPONSOR_TIERS, type Booth, type Exhibitor } from './schemas';
+import { SPONSOR_TIERS } from './tiers';
+import type { Booth, Exhibitor } from './schemas';
 
 export interface Directory {
   /** In no order. */

@@ -6,7 +6,8 @@ import { applyFilters, countValues, facetsOf, NO_FILTERS } from './filters';
 import { logoFileMatcher } from './matchLogoFile';
 import { summaryOf } from './summary';
 import { listVisits, withVisitChange } from './visits';
-import { websiteLabel, websiteSchema } from './website';
+import { websiteSchema } from './websiteSchema';
+import { websiteLabel } from './website';
 
 const firm = (name, fields = {}) => ({
   id: name,

@@ -1,14 +1,12 @@
 import * as z from 'zod';
 import { countrySchema } from '../account/schemas';
 import { idSchema, optionalText, requiredText } from '../fields';
-import { websiteSchema } from './website';
+import { websiteSchema } from './websiteSchema';
+import { SPONSOR_TIERS } from './tiers';
+import { MAX_VISIT_NOTE_LENGTH } from './limits';
 
 export const MAX_DESCRIPTION_LENGTH = 5000;
 export const MAX_CATEGORIES = 50;
-export const MAX_VISIT_NOTE_LENGTH = 5000;
-
-/** Highest first. */
-export const SPONSOR_TIERS = ['platinum', 'gold', 'silver', 'partner'] as const;
 export const sponsorTierSchema = z.enum([...SPONSOR_TIERS, 'none']);
 export type SponsorTier = z.infer<typeof sponsorTierSchema>;
 

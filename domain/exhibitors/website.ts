@@ -1,5 +1,3 @@
-import * as z from 'zod';
-
 /** No user name before the host: it would let one site pass for another. */
 const HOST_AND_PATH = /^[\p{L}\p{N}_-]+(\.[\p{L}\p{N}_-]+)+(:\d{1,5})?([/?#]\S*)?$/u;
 const WEB_SCHEME = /^https?:\/\//i;
@@ -9,19 +7,10 @@ export const isWebsite = (address: string): boolean =>
   WEB_SCHEME.test(address) && HOST_AND_PATH.test(address.replace(WEB_SCHEME, ''));
 
 /** People write "www.example.org", and Android finds no browser for "HTTPS:". */
-const withScheme = (address: string): string =>
+export const withScheme = (address: string): string =>
   HOST_AND_PATH.test(address)
     ? `https://${address}`
     : address.replace(WEB_SCHEME, (scheme) => scheme.toLowerCase());
-
-const MAX_WEBSITE_LENGTH = 500;
-
-export const websiteSchema = z
-  .string()
-  .trim()
-  .overwrite(withScheme)
-  .max(MAX_WEBSITE_LENGTH)
-  .refine((address) => address === '' || isWebsite(address), { params: { rule: 'website' } });
 
 /** An address as it would be printed on a stand. */
 export const websiteLabel = (address: string): string =>

@@ -1,6 +1,7 @@
 import type { MessageChangeFrame, NewMessageFrame } from './frames';
 import { changedMessage } from './messages';
-import { MAX_MESSAGES_IN_A_PAGE, MESSAGES_IN_A_PAGE, type Message, type Thread } from './schemas';
+import { MAX_MESSAGES_IN_A_PAGE, MESSAGES_IN_A_PAGE } from './limits';
+import type { Message, Thread } from './schemas';
 
 /** A message that the server does not have. */
 export type UnsentMessage = Omit<Message, 'position'> & {

@@ -1,6 +1,14 @@
 import * as z from 'zod';
 import { profileSchema } from '../account/schemas';
 import { daySchema, idSchema, instantSchema, optionalText, requiredText } from '../fields';
+import {
+  MAX_PEOPLE_QUERY_LENGTH,
+  MAX_MESSAGES_IN_A_PAGE,
+  MESSAGES_IN_A_PAGE,
+  MAX_MESSAGE_LENGTH,
+  MAX_MEETING_NOTE_LENGTH,
+  MAX_REPORT_NOTE_LENGTH,
+} from './limits';
 
 /** All that one delegate ever learns of another. */
 export const personSchema = z.object({
@@ -15,7 +23,7 @@ export const personSchema = z.object({
 });
 export type Person = z.infer<typeof personSchema>;
 
-export const peopleSearchSchema = z.object({ q: requiredText(100) });
+export const peopleSearchSchema = z.object({ q: requiredText(MAX_PEOPLE_QUERY_LENGTH) });
 
 /** How two people's goals fit, from the viewer's side. */
 export const GOAL_PAIRINGS = ['partners', 'youProcure', 'theyProcure', 'youRecruit', 'theyRecruit'] as const;
@@ -58,10 +66,6 @@ export const connectionSchema = connectionRequestSchema.extend({
   person: personSchema,
 });
 export type Connection = z.infer<typeof connectionSchema>;
-
-export const MAX_MESSAGE_LENGTH = 2000;
-export const MESSAGES_IN_A_PAGE = 50;
-export const MAX_MESSAGES_IN_A_PAGE = 500;
 
 export const messageDraftSchema = z.object({
   id: idSchema,
@@ -106,7 +110,6 @@ export const threadSchema = z.object({
 export type Thread = z.infer<typeof threadSchema>;
 
 export const MEETING_DURATIONS = [15, 30, 45, 60] as const;
-export const MAX_MEETING_NOTE_LENGTH = 1000;
 
 export const meetingRequestSchema = z.object({
   id: idSchema,
@@ -140,7 +143,6 @@ export const suggestionQuerySchema = z.object({
 export type SuggestionQuery = z.infer<typeof suggestionQuerySchema>;
 
 export const REPORT_REASONS = ['harassment', 'spam', 'impersonation', 'security', 'other'] as const;
-export const MAX_REPORT_NOTE_LENGTH = 1000;
 
 export const reportDraftSchema = z.object({
   id: idSchema,

@@ -1,4 +1,5 @@
-import { LOGO_FOLDER, logoPathSchema, LOGOS_IN_A_BATCH, logoSchema } from '@brassard/domain/exhibitors/logos';
+import { logoPathSchema, logoSchema } from '@brassard/domain/exhibitors/logoSchemas';
+import { LOGO_FOLDER, LOGOS_IN_A_BATCH } from '@brassard/domain/exhibitors/logos';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import * as z from 'zod';
 import { notFound } from '../refusal';

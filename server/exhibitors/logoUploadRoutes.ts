@@ -1,4 +1,5 @@
-import { logoChangeSchema, MAX_LOGO_BYTES } from '@brassard/domain/exhibitors/logos';
+import { logoChangeSchema } from '@brassard/domain/exhibitors/logoSchemas';
+import { MAX_LOGO_BYTES } from '@brassard/domain/exhibitors/logos';
 import { MINUTE } from '@brassard/domain/time/durations';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import type { Caller } from '../auth/tokens';

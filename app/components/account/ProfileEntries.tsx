@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '~/locales/useFormat';
 import { ChipsEntry } from '../form/ChipsEntry';
 import { PickerEntry } from '../form/PickerEntry';
-import { SwitchEntry } from '../form/SwitchRow';
+import { SwitchEntry } from '../form/SwitchEntry';
 import { TextEntry } from '../form/TextEntry';
 import { ListGroup } from '../ListRow';
 

@@ -1,8 +1,6 @@
-import { useController, type FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
 import { radius, themedStyles } from '~/theme';
 import { ListRow, type ListRowProps } from '../ListRow';
-import type { EntryProps } from './entry';
 
 interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'detail' | 'icon' | 'tone' | 'disabled'> {
   value: boolean;
@@ -20,16 +18,6 @@ export function SwitchRow({ value, onChange, ...row }: SwitchRowProps) {
   return (
     <ListRow {...row} role="switch" aria-checked={value} onPress={() => onChange(!value)} trailing={toggle} />
   );
-}
-
-export function SwitchEntry<Values extends FieldValues, Output>({
-  control,
-  name,
-  label,
-  hint,
-}: EntryProps<Values, Output>) {
-  const { field } = useController({ control, name });
-  return <SwitchRow title={label} detail={hint} value={Boolean(field.value)} onChange={field.onChange} />;
 }
 
 const useStyles = themedStyles((colours) => ({

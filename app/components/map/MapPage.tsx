@@ -1,7 +1,9 @@
-import html from '@brassard/map/bundled/page';
 import { readPageMessage, type AppMessage, type MapScene } from '@brassard/map/messages';
-import { useEffect, useImperativeHandle, useRef, useState, type Ref } from 'react';
+import { use, useEffect, useImperativeHandle, useRef, useState, type Ref } from 'react';
 import { PageFrame, type PageHandle } from '~/services/PageFrame';
+
+/** Its own download, because three.js is larger than all the screens around it. */
+let pageDownload: Promise<{ default: string }> | undefined;
 
 /** A page that dies this many times in a minute will go on dying. */
 const RESTARTS = { most: 3, withinMs: 60_000 };
@@ -30,6 +32,7 @@ const send = (frame: PageHandle | null, message: AppMessage) => frame?.post(JSON
 
 /** Keeps the three.js page showing the scene: whole each time that the page starts, and after that by changes. */
 export function MapPage({ title, scene, ref, onDrawn, onPlace, onLevel, onCannotDraw }: MapPageProps) {
+  const { default: html } = use((pageDownload ??= import('@brassard/map/bundled/page')));
   const frame = useRef<PageHandle>(null);
   /** What the running page has been sent. It is null until a page says that it is ready. */
   const page = useRef<{ scene?: MapScene }>(null);

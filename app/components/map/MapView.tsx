@@ -1,16 +1,12 @@
 import type { VenuePlan } from '@brassard/domain/venue/plan';
 import type { MapScene } from '@brassard/map/messages';
-import { lazy, Suspense, useMemo, useState } from 'react';
+import { Suspense, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useColours, useScheme } from '~/theme';
 import { useReducedMotion } from '../motion/reducedMotion';
-import type { MapPageProps } from './MapPage';
+import { MapPage, type MapPageProps } from './MapPage';
 import { levelName } from './placeNames';
-
-/** Its own download: two screens show it, and what they share would otherwise load with the first screen. */
-const download = import('./MapPage');
-const MapPage = lazy(async () => ({ default: (await download).MapPage }));
 
 /** Larger labels would leave room for few. The list of places has every name at full size. */
 const LARGEST_TEXT_SCALE = 1.4;

@@ -1,4 +1,4 @@
-import { MAX_MESSAGE_LENGTH, messageDraftSchema } from '@brassard/domain/network/schemas';
+import { MAX_MESSAGE_LENGTH } from '@brassard/domain/network/limits';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View, type TextInput, type TextInputKeyPressEvent } from 'react-native';
@@ -22,8 +22,8 @@ export function Composer({ text, onChange, onSend }: ComposerProps) {
   const { number } = useFormat();
   const styles = useStyles();
   const field = useRef<TextInput>(null);
-  const body = messageDraftSchema.shape.body.safeParse(text).data;
   const { length } = text.trim();
+  const body = length <= MAX_MESSAGE_LENGTH ? text.trim() : '';
 
   function send(): void {
     if (body) onSend(body);

@@ -4,16 +4,10 @@ import { ExhibitorScreen } from './ExhibitorScreen';
 import type { ExhibitorsParams } from './params';
 import { SharedStandScreen } from './SharedStandScreen';
 
-const editors = () => import('./editorScreens');
-
 export const exhibitorsScreens: ScreenTable<ExhibitorsParams> = {
   Exhibitors: { path: 'exhibitors', screen: () => DirectoryScreen },
   Exhibitor: { path: 'exhibitors/:id', screen: () => ExhibitorScreen, hidesTabs: true },
   SharedStand: { path: 'stand', screen: () => SharedStandScreen },
-  MyBooth: {
-    path: 'my-booth',
-    screen: loadedLater(async () => (await editors()).MyBoothScreen),
-    hidesTabs: true,
-  },
-  StaffLogos: { path: 'staff/logos', screen: loadedLater(async () => (await editors()).StaffLogosScreen) },
+  MyBooth: { path: 'my-booth', screen: loadedLater('MyBoothScreen'), hidesTabs: true },
+  StaffLogos: { path: 'staff/logos', screen: loadedLater('StaffLogosScreen') },
 };

@@ -2,5 +2,5 @@ import { loadedLater, type ScreenTable } from '~/navigation/screenTable';
 import type { MapParams } from './params';
 
 export const mapScreens: ScreenTable<MapParams> = {
-  Map: { path: 'map', screen: loadedLater(async () => (await import('./MapScreen')).MapScreen) },
+  Map: { path: 'map', screen: loadedLater('MapScreen') },
 };

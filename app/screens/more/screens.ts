@@ -1,5 +1,4 @@
-import type { ScreenTable } from '~/navigation/screenTable';
-import { EditProfileScreen } from './EditProfileScreen';
+import { loadedLater, type ScreenTable } from '~/navigation/screenTable';
 import { HelpScreen } from './HelpScreen';
 import { PrivacyNoticeScreen, TermsScreen } from './LegalScreens';
 import { MoreScreen } from './MoreScreen';
@@ -9,7 +8,7 @@ import { SettingsScreen } from './SettingsScreen';
 
 export const moreScreens: ScreenTable<MoreParams> = {
   More: { path: 'more', screen: () => MoreScreen },
-  EditProfile: { path: 'profile', screen: () => EditProfileScreen, hidesTabs: true },
+  EditProfile: { path: 'profile', screen: loadedLater('EditProfileScreen'), hidesTabs: true },
   Settings: { path: 'settings', screen: () => SettingsScreen },
   SavedData: { path: 'saved-data', screen: () => SavedDataScreen },
   Help: { path: 'help', screen: () => HelpScreen },

@@ -1,4 +1,5 @@
-import { SPONSOR_TIERS, type Exhibitor } from '@brassard/domain/exhibitors/schemas';
+import { SPONSOR_TIERS } from '@brassard/domain/exhibitors/tiers';
+import type { Exhibitor } from '@brassard/domain/exhibitors/schemas';
 import { onlyChanges } from '@brassard/domain/staff/changes';
 import { exhibitorEntriesOf, exhibitorFormSchema } from '@brassard/domain/staff/exhibitors';
 import { useTranslation } from 'react-i18next';

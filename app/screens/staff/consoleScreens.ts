@@ -1,4 +1,3 @@
-// One module, so that the whole console is one download.
 export { AnnouncementsScreen } from './AnnouncementsScreen';
 export { CongressScreen } from './CongressScreen';
 export { ConsoleScreen } from './ConsoleScreen';

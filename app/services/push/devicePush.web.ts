@@ -1,5 +1,5 @@
 import { MINUTE, SECOND } from '@brassard/domain/time/durations';
-import { pushPayloadSchema, type PushGateway, type PushPayload, type PushPermission } from './pushGateway';
+import type { PushGateway, PushPayload, PushPermission } from './pushGateway';
 
 /** A long timer stands still while the device sleeps, so the clock is looked at instead. */
 const CHECK_INTERVAL = 10 * SECOND;
@@ -37,10 +37,10 @@ export function createDevicePush(): PushGateway {
   }
 
   setInterval(showDue, CHECK_INTERVAL);
-  navigator.serviceWorker?.addEventListener('message', ({ data }) => {
-    const { data: payload } = pushPayloadSchema.safeParse(data);
-    if (payload) handOver(payload);
-  });
+  // Our service worker sends nothing but the payloads of tapped notifications.
+  navigator.serviceWorker?.addEventListener('message', ({ data }: MessageEvent<PushPayload>) =>
+    handOver(data),
+  );
 
   return {
     permission: async () => (isSupported() ? permissionOf(Notification.permission) : 'denied'),

@@ -1,4 +1,5 @@
-import type { PassLink, Wallet } from '@brassard/domain/badge/schemas';
+import type { Wallet } from '@brassard/domain/badge/wallets';
+import type { PassLink } from '@brassard/domain/badge/schemas';
 import { openPass } from '~/services/wallet';
 import { useLiveAction } from '../live';
 

@@ -1,5 +1,6 @@
 import type { Directory } from '@brassard/domain/exhibitors/directory';
-import { LOGO_FOLDER, LOGOS_IN_A_BATCH, type Logo } from '@brassard/domain/exhibitors/logos';
+import type { Logo } from '@brassard/domain/exhibitors/logoSchemas';
+import { LOGO_FOLDER, LOGOS_IN_A_BATCH } from '@brassard/domain/exhibitors/logos';
 import memoizeOne from 'memoize-one';
 import { useEffect, useSyncExternalStore } from 'react';
 import { createStore } from 'zustand/vanilla';

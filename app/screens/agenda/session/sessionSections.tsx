@@ -1,7 +1,7 @@
 import { differences, unseenChanges } from '@brassard/domain/agenda/changes';
 import { otherRuns, sessionsOfSpeaker } from '@brassard/domain/agenda/programme';
 import { progressOf } from '@brassard/domain/agenda/progress';
-import { MAX_SESSION_NOTE_LENGTH } from '@brassard/domain/agenda/schemas';
+import { MAX_SESSION_NOTE_LENGTH } from '@brassard/domain/agenda/limits';
 import { dotted } from '@brassard/domain/text/dotted';
 import { useMemo } from 'react';
 import { View } from 'react-native';

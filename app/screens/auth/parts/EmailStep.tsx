@@ -1,9 +1,9 @@
-import { codeRequestSchema } from '@brassard/domain/account/schemas';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Callout } from '~/components/Callout';
 import { ActionButton } from '~/components/form/ActionButton';
-import { TextEntry } from '~/components/form/TextEntry';
-import { useSchemaForm } from '~/components/form/useSchemaForm';
+import { EntryFrame } from '~/components/form/entry';
+import { TextBox } from '~/components/form/TextBox';
 import { Column } from '~/components/Stack';
 import { Txt } from '~/components/Txt';
 import { ErrorCallout } from '~/screens/errors';
@@ -16,11 +16,13 @@ interface EmailStepProps {
   onSent(sent: SentCode): void;
 }
 
+/** The server checks the address, which keeps the form libraries out of the first download. */
 export function EmailStep({ email, wasSignedOut, onSent }: EmailStepProps) {
   const { t } = useTranslation();
-  const { control, handleSubmit } = useSchemaForm(codeRequestSchema, { email });
+  const [typed, setTyped] = useState(email);
   const { mutate: requestCode, error, isPending } = useRequestCode();
-  const send = handleSubmit((form) => isPending || requestCode(form.email, { onSuccess: onSent }));
+  const send = () => isPending || requestCode(typed.trim(), { onSuccess: onSent });
+  const isMalformed = error instanceof ServerError && error.status === 400;
 
   return (
     <>
@@ -32,22 +34,25 @@ export function EmailStep({ email, wasSignedOut, onSent }: EmailStepProps) {
           {t(wasSignedOut ? 'auth.signedOut' : 'auth.introduction')}
         </Txt>
       </Column>
-      <TextEntry
-        control={control}
-        name="email"
-        label={t('auth.email')}
-        placeholder={t('auth.emailExample')}
-        inputMode="email"
-        autoComplete="email"
-        autoCapitalize="none"
-        autoCorrect={false}
-        enterKeyHint="send"
-        onSubmitEditing={() => send()}
-      />
+      <EntryFrame label={t('auth.email')} error={isMalformed ? t('rules.email') : undefined}>
+        <TextBox
+          value={typed}
+          onChangeText={setTyped}
+          invalid={isMalformed}
+          label={t('auth.email')}
+          placeholder={t('auth.emailExample')}
+          inputMode="email"
+          autoComplete="email"
+          autoCapitalize="none"
+          autoCorrect={false}
+          enterKeyHint="send"
+          onSubmitEditing={() => send()}
+        />
+      </EntryFrame>
       {error instanceof ServerError && error.code === 'not_registered' ? (
         <Callout tone="red" title={error.message} message={t('auth.notRegisteredAdvice')} />
       ) : (
-        <ErrorCallout error={error} onRetry={send} />
+        <ErrorCallout error={isMalformed ? null : error} onRetry={send} />
       )}
       <ActionButton label={t('auth.sendCode')} busy={isPending} onPress={send} />
     </>

@@ -1,4 +1,4 @@
-import { WALLETS, type Wallet } from '@brassard/domain/badge/schemas';
+import { WALLETS, type Wallet } from '@brassard/domain/badge/wallets';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '~/components/form/ActionButton';

@@ -1,5 +1,5 @@
 import type { Exhibitor } from '@brassard/domain/exhibitors/schemas';
-import { websiteSchema } from '@brassard/domain/exhibitors/website';
+import { websiteSchema } from '@brassard/domain/exhibitors/websiteSchema';
 import { useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Callout } from '~/components/Callout';

@@ -1,5 +1,6 @@
 import { SEARCHED_FIELDS, type Directory } from '@brassard/domain/exhibitors/directory';
-import { SPONSOR_TIERS, type Exhibitor, type SponsorTier } from '@brassard/domain/exhibitors/schemas';
+import { SPONSOR_TIERS } from '@brassard/domain/exhibitors/tiers';
+import type { Exhibitor, SponsorTier } from '@brassard/domain/exhibitors/schemas';
 import { createSearch } from '@brassard/domain/search/createSearch';
 import { memo, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';

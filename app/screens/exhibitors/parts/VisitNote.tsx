@@ -1,4 +1,4 @@
-import { MAX_VISIT_NOTE_LENGTH } from '@brassard/domain/exhibitors/schemas';
+import { MAX_VISIT_NOTE_LENGTH } from '@brassard/domain/exhibitors/limits';
 import type { NamedFirm } from '@brassard/domain/exhibitors/visits';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';

@@ -1,4 +1,5 @@
-import { MAX_MEETING_NOTE_LENGTH, MEETING_DURATIONS } from '@brassard/domain/network/schemas';
+import { MAX_MEETING_NOTE_LENGTH } from '@brassard/domain/network/limits';
+import { MEETING_DURATIONS } from '@brassard/domain/network/schemas';
 import { dotted } from '@brassard/domain/text/dotted';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';

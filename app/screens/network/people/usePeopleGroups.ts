@@ -1,5 +1,6 @@
 import { relationOf } from '@brassard/domain/network/connections';
-import { peopleSearchSchema, type Connection } from '@brassard/domain/network/schemas';
+import { MAX_PEOPLE_QUERY_LENGTH } from '@brassard/domain/network/limits';
+import type { Connection } from '@brassard/domain/network/schemas';
 import { searchPeople } from '@brassard/domain/network/searchPeople';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,7 +15,7 @@ const RELATIONS = ['incoming', 'accepted', 'outgoing'] as const;
 export function usePeopleGroups(connections: Connection[], query: string) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const wanted = peopleSearchSchema.shape.q.safeParse(query).data ?? '';
+  const wanted = query.trim().slice(0, MAX_PEOPLE_QUERY_LENGTH);
   const asked = useSettled(wanted);
   const remote = usePeopleSearch(isOnline ? asked : '');
 

@@ -1,9 +1,5 @@
-import {
-  MAX_REPORT_NOTE_LENGTH,
-  REPORT_REASONS,
-  reportDraftSchema,
-  type Person,
-} from '@brassard/domain/network/schemas';
+import { MAX_REPORT_NOTE_LENGTH } from '@brassard/domain/network/limits';
+import { REPORT_REASONS, reportDraftSchema, type Person } from '@brassard/domain/network/schemas';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
@@ -12,7 +8,7 @@ import { Card } from '~/components/Card';
 import { ActionButton } from '~/components/form/ActionButton';
 import { ChipsEntry } from '~/components/form/ChipsEntry';
 import { LeaveGuard } from '~/components/form/LeaveGuard';
-import { SwitchEntry } from '~/components/form/SwitchRow';
+import { SwitchEntry } from '~/components/form/SwitchEntry';
 import { TextEntry } from '~/components/form/TextEntry';
 import { useSchemaForm } from '~/components/form/useSchemaForm';
 import { ListGroup } from '~/components/ListRow';

@@ -1,4 +1,4 @@
-import { WALLETS } from '@brassard/domain/badge/schemas';
+import { WALLETS } from '@brassard/domain/badge/wallets';
 import { UNPLACED_KINDS, type Finding, type Overview } from '@brassard/domain/staff/overview';
 import { PROGRAMME_FAULTS } from '@brassard/domain/staff/programme';
 import { useState } from 'react';

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Callout } from '~/components/Callout';
 import { ChipsEntry } from '~/components/form/ChipsEntry';
 import { PickerEntry } from '~/components/form/PickerEntry';
-import { SwitchEntry } from '~/components/form/SwitchRow';
+import { SwitchEntry } from '~/components/form/SwitchEntry';
 import { TextEntry } from '~/components/form/TextEntry';
 import { ListGroup } from '~/components/ListRow';
 import { SideBySide } from '~/components/SideBySide';

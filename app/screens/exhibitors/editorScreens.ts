@@ -1,2 +1,0 @@
-export { MyBoothScreen } from './MyBoothScreen';
-export { StaffLogosScreen } from './StaffLogosScreen';

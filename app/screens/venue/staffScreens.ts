@@ -1,2 +1,0 @@
-export { FloorPlanScreen } from './FloorPlanScreen';
-export { PlaceLinksScreen } from './PlaceLinksScreen';

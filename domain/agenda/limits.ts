@@ -1,0 +1,3 @@
+export const MAX_KEPT_CLASHES = 100;
+
+export const MAX_SESSION_NOTE_LENGTH = 10_000;

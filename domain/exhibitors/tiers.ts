@@ -1,0 +1,2 @@
+/** Highest first. */
+export const SPONSOR_TIERS = ['platinum', 'gold', 'silver', 'partner'] as const;

@@ -1,0 +1,6 @@
+export const MAX_MESSAGE_LENGTH = 2000;
+export const MESSAGES_IN_A_PAGE = 50;
+export const MAX_MESSAGES_IN_A_PAGE = 500;
+export const MAX_MEETING_NOTE_LENGTH = 1000;
+export const MAX_REPORT_NOTE_LENGTH = 1000;
+export const MAX_PEOPLE_QUERY_LENGTH = 100;
