@@ -65,9 +65,9 @@ describe('reading shapes', () => {
     expect(boundsOf(outline)).toEqual([15, 4.5, 17, 6.5]);
   });
 
-  test('ignores the background, unknown layers and a byte-order mark', async () => {
+  test('ignores the background, a layer of text and a byte-order mark', async () => {
     const traced = `<g inkscape:label="Walls">${path('Across', 'M10 0 V30')}</g>`;
-    const { name, svg } = pavilion({ Background: traced, Notes: path('', 'not a path') });
+    const { name, svg } = pavilion({ Background: traced, Notes: '<text>Draft 3</text>' });
     expect(await problemsOf({ name, svg: `\uFEFF${svg}` })).toEqual([]);
   });
 
@@ -129,6 +129,7 @@ describe('problems', () => {
     ['badShape', 'Wide', { Booths: rect('Wide', 30, 9, '50%', 4) }],
     ['innerViewport', 'inset', { Booths: `<svg id="inset" x="9">${rect('P1', 30, 9, 4, 4)}</svg>` }],
     ['tooFar', 'Endless', { Walls: path('Endless', 'M0 0 C1e300 0 0 1e300 5 5') }],
+    ['unknownLayer', 'Booths copy', { 'Booths copy': group('', rect('P2', 40, 9, 4, 4)) }],
     ['noScale', undefined, { Scale: path('0 m', 'M0 0 H10') }],
     ['noFloor', undefined, { Floor: [] }],
     ['noEntrance', undefined, { Entrances: [] }],

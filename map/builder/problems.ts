@@ -18,6 +18,7 @@ export type ProblemCode =
   | 'tooManyShapes'
   | 'tooManyPoints'
   | 'tooDetailed'
+  | 'unknownLayer'
   | 'noScale'
   | 'noFloor'
   | 'noEntrance'

@@ -16,6 +16,8 @@ export interface DrawnElement {
 
 interface Context {
   layer?: Layer;
+  /** What Inkscape calls the layer, whether or not it is one of ours. */
+  layerLabel?: string;
   transform: string;
   depth: number;
 }
@@ -30,6 +32,8 @@ const childrenOf = (parent: Element): Element[] =>
 /** A drawing within the drawing, whose shapes lie elsewhere than their numbers say. */
 const opensViewport = (element: Element): boolean =>
   element.localName !== 'g' && ['viewBox', 'x', 'y'].some((attribute) => element.hasAttribute(attribute));
+
+const isInkscapeLayer = (element: Element): boolean => element.getAttribute('inkscape:groupmode') === 'layer';
 
 function nameOf(element: Element): string {
   const id = element.getAttribute('id') ?? '';
@@ -84,7 +88,8 @@ export function readElements({ name: file, svg }: Drawing): DrawnElement[] {
     if (isUsedSymbol || GROUPS.includes(tag)) {
       const layer = layerNamed(own.name);
       if (layer === 'Background') return [];
-      const inner = { ...context, layer: layer ?? outer.layer };
+      const layerLabel = isInkscapeLayer(element) ? own.name || own.id : outer.layerLabel;
+      const inner = { ...context, layer: layer ?? outer.layer, layerLabel };
       const found = childrenOf(element).flatMap((child) => visit(child, inner));
       if (found.length > 0 && element !== root && opensViewport(element)) {
         throw new DrawingError([{ file, code: 'innerViewport', shape: own.name || own.id }]);
@@ -95,6 +100,11 @@ export function readElements({ name: file, svg }: Drawing): DrawnElement[] {
         : found;
     }
     const path = pathOf(element);
+    // One slip in a layer's name would otherwise drop all its booths or walls without a word.
+    if (path && !outer.layer && outer.layerLabel) {
+      const shape = outer.layerLabel.slice(0, LIMITS.nameLength);
+      throw new DrawingError([{ file, code: 'unknownLayer', shape }]);
+    }
     return outer.layer && path ? [{ ...own, layer: outer.layer, path, transform }] : [];
   }
 
