@@ -25,6 +25,11 @@ describe.each([
     expect(shape(french)).toEqual(shape(english));
   });
 
+  test('has one French word for each thing, and no line can start with its punctuation', () => {
+    const strays = /participant|scène|société|organisme|parrainage|boîte de réception| [:;?!»]|« /i;
+    expect(entriesOf(french).filter(([, text]) => strays.test(text))).toEqual([]);
+  });
+
   test('has a singular for each plural, and no empty text', () => {
     const keys = Object.keys(shape(english));
     const stems = (suffix) =>

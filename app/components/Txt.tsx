@@ -1,8 +1,16 @@
 import { StyleSheet, Text, type TextProps } from 'react-native';
-import { themedStyles, typeface, typeScale, type ColourName } from '~/theme';
+import {
+  mostGrowth,
+  textSize,
+  themedStyles,
+  typeface,
+  typeScale,
+  type ColourName,
+  type TextSize,
+} from '~/theme';
 
 export interface TxtProps extends TextProps {
-  size?: keyof typeof typeScale;
+  size?: TextSize;
   weight?: keyof typeof weights;
   colour?: ColourName;
   centred?: boolean;
@@ -14,6 +22,7 @@ export function Txt({
   weight = 'medium',
   colour = 'ink',
   centred,
+  maxFontSizeMultiplier: most,
   style,
   ...props
 }: TxtProps) {
@@ -21,9 +30,10 @@ export function Txt({
   return (
     <Text
       {...props}
+      maxFontSizeMultiplier={most ?? mostGrowth[size]}
       style={[
         styles.shrinkable,
-        sizes[size],
+        most ? textSize(size, most) : sizes[size],
         weights[weight],
         inks[colour],
         centred && styles.centred,
@@ -33,7 +43,9 @@ export function Txt({
   );
 }
 
-const sizes = StyleSheet.create(typeScale);
+const sizes = StyleSheet.create(
+  Object.fromEntries((Object.keys(typeScale) as TextSize[]).map((size) => [size, textSize(size)])),
+);
 const weights = StyleSheet.create({
   medium: typeface('medium'),
   semibold: typeface('semibold'),

@@ -1,10 +1,12 @@
 import { createContext, use } from 'react';
 import { Platform, StyleSheet, type TextStyle } from 'react-native';
 import { schemes, type Colours, type Scheme } from './colours';
-import { fontFamily } from './measures';
+import { fontFamily, mostGrowth, typeScale, type TextSize } from './measures';
+import { textLength } from './textScale';
 
 export * from './colours';
 export * from './measures';
+export { useTextScale } from './textScale';
 
 /** Provide it to force one scheme on a part, as the badge's code does. */
 export const SchemeContext = createContext<Scheme>('light');
@@ -22,6 +24,11 @@ export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
     return (built[scheme] ??= StyleSheet.create(build(schemes[scheme])));
   };
 }
+
+export const textSize = (name: TextSize, most = mostGrowth[name]) => ({
+  fontSize: textLength(typeScale[name].fontSize, most),
+  lineHeight: textLength(typeScale[name].lineHeight, most),
+});
 
 export const typeface = (weight: keyof typeof fontFamily): TextStyle => ({
   // A browser would fall back to a serif for the scripts that Raleway lacks.

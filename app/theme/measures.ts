@@ -24,6 +24,11 @@ export const typeScale = {
   hero: { fontSize: 36, lineHeight: 48 },
 } as const;
 
+export type TextSize = keyof typeof typeScale;
+
+/** Text that is large already grows less than the rest, as both platforms' own does, so that its words still fit a line. */
+export const mostGrowth: Partial<Record<TextSize, number>> = { title: 1.6, display: 1.4, hero: 1.3 };
+
 export const fontFamily = {
   medium: 'Raleway-Medium',
   semibold: 'Raleway-SemiBold',

@@ -6,6 +6,9 @@ import { space, themedStyles } from '~/theme';
 import { Tappable } from '../Tappable';
 import { Txt } from '../Txt';
 
+/** The days stay above the list, and must leave it room. */
+const MOST_GROWTH = 1.4;
+
 interface DayPickerProps {
   days: string[];
   today: string;
@@ -43,10 +46,10 @@ export function DayPicker({ days, today, selected, onSelect }: DayPickerProps) {
             onLayout={({ nativeEvent }) => isSelected && centre(nativeEvent.layout)}
             style={[styles.day, isSelected && styles.selected]}
           >
-            <Txt size="caption" colour={colour}>
+            <Txt size="caption" colour={colour} maxFontSizeMultiplier={MOST_GROWTH}>
               {day === today ? t('common.today') : format.day(day, 'weekday')}
             </Txt>
-            <Txt weight="semibold" colour={colour}>
+            <Txt weight="semibold" colour={colour} maxFontSizeMultiplier={MOST_GROWTH}>
               {format.day(day, 'dayMonth')}
             </Txt>
           </Tappable>

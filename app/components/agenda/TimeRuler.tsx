@@ -1,7 +1,7 @@
 import { useLayoutEffect, useRef, useState, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View, type ScrollView } from 'react-native';
-import { radius, themedStyles, typeScale } from '~/theme';
+import { View, type ScrollView } from 'react-native';
+import { radius, themedStyles, typeScale, useTextScale } from '~/theme';
 import { Txt } from '../Txt';
 
 export const LABELS_WIDTH = 56;
@@ -37,7 +37,7 @@ export function useOpenAtNow(ruler: Ruler, isMeasured = true) {
 export function RulerLabels({ ticks, now }: Ruler) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useTextScale();
   const lineHeight = typeScale.caption.lineHeight * fontScale;
   const centredOn = ({ top }: TimeMark) => ({ top: top - lineHeight / 2 });
   return (

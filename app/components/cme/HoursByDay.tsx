@@ -1,8 +1,7 @@
 import type { CmeSummary } from '@brassard/domain/cme/schemas';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import { useFormat } from '~/locales/useFormat';
-import { schemes, useColours } from '~/theme';
+import { schemes, useColours, useTextScale } from '~/theme';
 import { Card } from '../Card';
 import { Column, Row } from '../Stack';
 import { Txt } from '../Txt';
@@ -17,7 +16,7 @@ export function HoursByDay({ days }: Pick<CmeSummary, 'days'>) {
   const { t } = useTranslation();
   const format = useFormat();
   const { green } = useColours();
-  const minWidth = 56 * useWindowDimensions().fontScale;
+  const minWidth = 56 * useTextScale();
   const scale = Math.max(SHORTEST_SCALE, ...days.map(({ hours, pendingHours }) => hours + pendingHours));
 
   return (

@@ -1,6 +1,6 @@
 import type { PropsWithChildren } from 'react';
 import type { Control, FieldPath, FieldValues } from 'react-hook-form';
-import { radius, size, space, themedStyles, typeface, typeScale } from '~/theme';
+import { radius, size, space, textSize, themedStyles, typeface } from '~/theme';
 import { Icon } from '../Icon';
 import { Column, Row } from '../Stack';
 import { Txt } from '../Txt';
@@ -70,7 +70,7 @@ export const useEntryStyles = themedStyles((colours) => ({
   // The box's own border shows the focus, in place of the browser's ring.
   text: {
     ...typeface('medium'),
-    fontSize: typeScale.body.fontSize,
+    fontSize: textSize('body').fontSize,
     color: colours.ink,
     outlineStyle: 'solid',
     outlineWidth: 0,

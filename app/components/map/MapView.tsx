@@ -2,11 +2,11 @@ import type { VenuePlan } from '@brassard/domain/venue/plan';
 import type { MapScene } from '@brassard/map/messages';
 import { Suspense, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useColours, useScheme } from '~/theme';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useColours, useScheme, useTextScale } from '~/theme';
 import { useReducedMotion } from '../motion/reducedMotion';
 import { MapPage, type MapPageProps } from './MapPage';
-import { levelName } from './placeNames';
+import { levelName, placeName } from './placeNames';
 
 /** Larger labels would leave room for few. The list of places has every name at full size. */
 const LARGEST_TEXT_SCALE = 1.4;
@@ -41,10 +41,15 @@ export function MapView(props: MapViewProps) {
   const theme = useScheme();
   const colours = useColours();
   const reduceMotion = useReducedMotion();
-  const textScale = Math.min(useWindowDimensions().fontScale, LARGEST_TEXT_SCALE);
+  const textScale = Math.min(useTextScale(), LARGEST_TEXT_SCALE);
   const [isDrawn, setDrawn] = useState(false);
 
-  const venue = useMemo(() => models && { levels: plan.levels, places: plan.places, models }, [plan, models]);
+  const venue = useMemo(() => {
+    const places = plan.places.map((place) =>
+      place.service ? { ...place, name: placeName(t, place) } : place,
+    );
+    return models && { levels: plan.levels, places, models };
+  }, [t, plan, models]);
   const look = useMemo(() => ({ theme, reduceMotion, textScale }), [theme, reduceMotion, textScale]);
   const wording = useMemo(
     () => ({

@@ -6,8 +6,14 @@ import type { IconName } from '../Icon';
 export const levelName = (t: TFunction, level: number): string =>
   level === 0 ? t('map.level.ground') : t('map.level.numbered', { level });
 
-export const placeName = (t: TFunction, { kind, name }: Pick<Place, 'kind' | 'name'>): string =>
-  kind === 'booth' ? t('map.booth', { code: name }) : name;
+/** A name that only says what the service is, is translated. Any other stays as the venue's signs have it. */
+export function placeName(t: TFunction, { kind, name, service }: Place): string {
+  if (kind === 'booth') return t('map.booth', { code: name });
+  if (!service) return name;
+  const plainNames = [`map.services.${service}`, 'map.mainEntrance'] as const;
+  const plain = plainNames.find((key) => t(key, { lng: 'en' }) === name);
+  return plain ? t(plain) : name;
+}
 
 /** First aid has a pulse, since a cross is a protected emblem. */
 export const PLACE_LOOKS: Record<Service | Place['kind'], { icon: IconName; tone: Tone }> = {

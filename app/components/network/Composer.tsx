@@ -3,7 +3,7 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View, type TextInput, type TextInputKeyPressEvent } from 'react-native';
 import { useFormat } from '~/locales/useFormat';
-import { radius, size, space, themedStyles, typeScale } from '~/theme';
+import { radius, size, space, textSize, themedStyles } from '~/theme';
 import { TextBox } from '../form/TextBox';
 import { IconButton } from '../IconButton';
 import { Column, Row } from '../Stack';
@@ -82,6 +82,6 @@ const useStyles = themedStyles((colours) => ({
   count: { textAlign: 'right' },
   row: { alignItems: 'flex-end' },
   gauge: { ...BOX, maxHeight: 146, overflow: 'hidden', opacity: 0 },
-  field: { ...BOX, ...typeScale.body, paddingTop: space.md, borderRadius: radius.hero },
+  field: { ...BOX, ...textSize('body'), paddingTop: space.md, borderRadius: radius.hero },
   send: { width: size.field, height: size.field, borderRadius: radius.round, backgroundColor: colours.plum },
 }));

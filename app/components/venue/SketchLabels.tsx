@@ -37,7 +37,7 @@ export function SketchLabels({ places, target, width, height }: SketchLabelsProp
     if (place === target) return <Icon name="map-marker" size={place.floor ? BADGE : 16} colour="onTone" />;
     if (place.kind === 'hall') {
       return (
-        <Txt size="caption" weight="semibold" numberOfLines={1} allowFontScaling={false}>
+        <Txt size="caption" weight="semibold" numberOfLines={1} maxFontSizeMultiplier={1}>
           {place.name}
         </Txt>
       );

@@ -22,7 +22,7 @@ import {
   useOpenAtNow,
 } from '~/components/agenda/TimeRuler';
 import { Txt } from '~/components/Txt';
-import { size, space, themedStyles } from '~/theme';
+import { size, space, themedStyles, useTextScale } from '~/theme';
 import type { DayProps } from '../parts/props';
 import { rulerOf } from '../parts/ruler';
 import { TimetableCell } from './TimetableCell';
@@ -71,9 +71,10 @@ export function Timetable({ programme, now, sessions }: DayProps & { sessions: r
   const { t } = useTranslation();
   const styles = useStyles();
   const window = useWindowDimensions();
+  const fontScale = useTextScale();
   const { columns, scale, width } = useMemo(
-    () => layOut(sessions, programme.stages, window.width, window.fontScale),
-    [sessions, programme, window.width, window.fontScale],
+    () => layOut(sessions, programme.stages, window.width, fontScale),
+    [sessions, programme, window.width, fontScale],
   );
   const ruler = rulerOf(scale, programme.time, now, TICK_STEP);
 
@@ -96,7 +97,7 @@ export function Timetable({ programme, now, sessions }: DayProps & { sessions: r
       (cell) =>
         isNear(cell.top, cell.height, y, window.height) && isNear(cell.left, cell.width, x, window.width),
     );
-  const namesHeight = size.target * window.fontScale;
+  const namesHeight = size.target * fontScale;
 
   return (
     <View style={styles.table}>

@@ -1,7 +1,7 @@
 import { progressOf } from '@brassard/domain/agenda/progress';
 import { dotted } from '@brassard/domain/text/dotted';
 import { memo } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useTrackPaint } from '~/components/agenda/trackPaint';
 import { Icon } from '~/components/Icon';
 import { Row } from '~/components/Stack';
@@ -10,7 +10,7 @@ import { Tappable } from '~/components/Tappable';
 import { Txt } from '~/components/Txt';
 import { useGo } from '~/navigation/hooks';
 import { useIsStarred } from '~/store/api/agenda';
-import { radius, space, typeScale, useColours } from '~/theme';
+import { radius, space, typeScale, useColours, useTextScale } from '~/theme';
 import { progressTags, useMarks } from '../parts/marks';
 import type { SessionProps } from '../parts/props';
 import { useWords } from '../parts/useWords';
@@ -29,7 +29,7 @@ export const TimetableCell = memo(function TimetableCell({
   const words = useWords();
   const colours = useColours();
   const go = useGo();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useTextScale();
   const isStarred = useIsStarred(session.id);
   const paint = useTrackPaint(programme.trackOf(session));
 

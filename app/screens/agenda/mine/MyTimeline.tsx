@@ -4,12 +4,12 @@ import { progressOf } from '@brassard/domain/agenda/progress';
 import { placeInLanes, timeScale, type Placed } from '@brassard/domain/agenda/timeline';
 import { dotted } from '@brassard/domain/text/dotted';
 import { useState } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { BLOCK_GAP, TimeBlock, type BlockPlace } from '~/components/agenda/TimeBlock';
 import { RulerLabels, RulerLines, useOpenAtNow } from '~/components/agenda/TimeRuler';
 import { useTrackPaint } from '~/components/agenda/trackPaint';
 import { useAgendaSelection } from '~/store/api/agenda';
-import { size, space, useColours } from '~/theme';
+import { size, space, useColours, useTextScale } from '~/theme';
 import { useOpenEntry } from '../parts/entryLinks';
 import { overlapTags, useMarks, walkTags } from '../parts/marks';
 import type { ProgrammeProps } from '../parts/props';
@@ -68,7 +68,7 @@ export function MyTimeline(props: MyDayProps) {
   const { programme, day, now, entries } = props;
   const items = useDayItems(props);
   const walks = useTightWalks(entries);
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useTextScale();
   const [width, setWidth] = useState(0);
   const [textHeights, setTextHeights] = useState<Record<string, number>>({});
 

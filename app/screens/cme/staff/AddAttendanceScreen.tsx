@@ -16,6 +16,7 @@ import { useRegistrants } from '~/store/api/staff';
 import { WorkshopSummary } from '../parts/WorkshopSummary';
 import { AddForm } from './parts/AddForm';
 import { AttendeeCard } from './parts/AttendeeCard';
+import { useReason } from './parts/useReason';
 
 /** It returns to the search after each person, because staff often work down a paper list. */
 export function AddAttendanceScreen() {
@@ -24,6 +25,7 @@ export function AddAttendanceScreen() {
   const [query, setQuery] = useState('');
   const [person, choose] = useState<Registrant>();
   const found = useRegistrants({ q: query });
+  const reason = useReason(t('cme.staff.addReasonHint'));
 
   function nextPerson() {
     choose(undefined);
@@ -47,7 +49,7 @@ export function AddAttendanceScreen() {
         {(loaded) => (
           <>
             <WorkshopSummary workshop={loaded} />
-            <AddForm workshop={loaded} registrantId={person.id} onAdded={nextPerson} />
+            <AddForm workshop={loaded} registrantId={person.id} reason={reason} onAdded={nextPerson} />
           </>
         )}
       </Loaded>

@@ -13,6 +13,7 @@ import { ScanOrType } from '../parts/ScanOrType';
 import { useCamera } from '../parts/useCamera';
 import { AddForm } from './parts/AddForm';
 import { BadgeVerdict } from './parts/BadgeVerdict';
+import { useReason } from './parts/useReason';
 import { WorkshopChoice } from './parts/WorkshopChoice';
 
 export function BadgeScanScreen() {
@@ -22,6 +23,7 @@ export function BadgeScanScreen() {
   const camera = useCamera(!isTyping);
   const lookUp = useBadgeLookUp();
   const { control, handleSubmit, reset } = useSchemaForm(badgeQuerySchema, { number: '' });
+  const reason = useReason(t('cme.staff.addReasonHint'), t('cme.staff.badge.reason'));
   const workshops = useWorkshops(useIsFocused()).data?.filter(({ cancelled }) => !cancelled) ?? [];
   const workshop = workshops.find(({ id }) => id === sessionId);
   const holder = lookUp.data;
@@ -71,7 +73,7 @@ export function BadgeScanScreen() {
             <AddForm
               workshop={workshop}
               registrantId={holder.registrantId}
-              suggestedReason={t('cme.staff.badge.reason')}
+              reason={reason}
               onAdded={nextBadge}
             />
           )}

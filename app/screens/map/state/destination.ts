@@ -33,7 +33,7 @@ const FINDERS: Record<LinkTarget, (link: MapLink, known: Known, t: TFunction) =>
     const drawn = booth && links.booth(booth);
     return {
       firm,
-      name: booth?.code ? placeName(t, { kind: 'booth', name: booth.code }) : firm.name,
+      name: booth?.code ? t('map.booth', { code: booth.code }) : firm.name,
       hallName: (congress.hall(booth?.hallId) ?? links.place(drawn?.parentId ?? null))?.name,
       isDrawn: Boolean(drawn),
       place: drawn ?? links.hall(booth?.hallId ?? null),

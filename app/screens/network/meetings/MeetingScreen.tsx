@@ -18,10 +18,10 @@ import { useNow } from '~/store/useNow';
 import { space } from '~/theme';
 import { DeviceTimeNote } from '../../agenda/parts/DeviceTimeNote';
 import { Loaded } from '../../Loaded';
+import { HallLocator } from '../../venue/parts/Locator';
 import { AnswerButtons } from './AnswerButtons';
 import { ClashWarning } from './ClashWarning';
 import { EndButton } from './EndButton';
-import { MapButton } from './MapButton';
 import { MeetingSummary } from './MeetingSummary';
 
 function Details({ meeting }: { meeting: HeldMeeting }) {
@@ -52,7 +52,6 @@ function Details({ meeting }: { meeting: HeldMeeting }) {
       <Card style={{ gap: space.md }}>
         <MeetingSummary meeting={meeting} withoutPerson />
         <DeviceTimeNote at={meeting.start} />
-        <MapButton hallId={meeting.hallId} />
       </Card>
       {isAhead && <ClashWarning slot={meeting} />}
       <Card style={{ gap: space.md }}>
@@ -68,6 +67,7 @@ function Details({ meeting }: { meeting: HeldMeeting }) {
         </Row>
         <Quote label={t('network.form.note')} text={meeting.note} />
       </Card>
+      <HallLocator hallId={meeting.hallId} />
       <Column gap="sm">
         {isAhead && judgeMeetingAnswer(meeting, myId, 'cancelled', now) === 'allowed' && (
           <EndButton meeting={meeting} how="cancel" tone="red" compact />

@@ -79,6 +79,22 @@ export function SessionLocator({ session }: { session: Pick<Session, 'id' | 'sta
   );
 }
 
+/** Shows nothing without a hall, as for a meeting whose place is free text. */
+export function HallLocator({ hallId }: { hallId: string | null }) {
+  const { t } = useTranslation();
+  const go = useGo();
+  const hall = useCongress().hall(hallId);
+  if (!hall) return null;
+  return (
+    <Locator
+      title={hall.name}
+      hallId={hall.id}
+      find={(links) => links.hall(hall.id)}
+      action={{ label: t('venue.locator.showOnMap'), onPress: () => go('Map', { hall: hall.id }) }}
+    />
+  );
+}
+
 interface BoothLocatorProps {
   firm: Pick<Exhibitor, 'id' | 'booths'>;
   /** Which of the firm's booths. */

@@ -7,24 +7,25 @@ import { showToast } from '~/components/toast';
 import { ErrorCallout } from '~/screens/errors';
 import { haptics } from '~/services/haptics';
 import { useAddAttendance, useCmeRecord } from '~/store/api/cmeStaff';
-import { useReason } from './useReason';
+import type { Reason } from './useReason';
 
 interface AddFormProps {
   workshop: Workshop;
   registrantId: string;
-  suggestedReason?: string;
+  /** The screen holds it, so that it outlasts a change of person. */
+  reason: Reason;
   onAdded(): void;
 }
 
-export function AddForm({ workshop, registrantId, suggestedReason, onAdded }: AddFormProps) {
+export function AddForm({ workshop, registrantId, reason, onAdded }: AddFormProps) {
   const { t } = useTranslation();
   const adding = useAddAttendance();
-  const reason = useReason(t('cme.staff.addReasonHint'), suggestedReason);
   const earlier = useCmeRecord(registrantId).data?.find(({ sessionId }) => sessionId === workshop.id);
 
   function onSuccess({ name }: { name: string }) {
     haptics.success();
     showToast({ title: t('cme.staff.added', { name }) });
+    reason.clear();
     onAdded();
   }
 

@@ -5,6 +5,8 @@ import { TextEntry } from '~/components/form/TextEntry';
 import { useSchemaForm } from '~/components/form/useSchemaForm';
 import { useServices } from '~/store/context';
 
+export type Reason = ReturnType<typeof useReason>;
+
 /** The reason that every change to an attendance needs. */
 export function useReason(hint: string, suggested = '') {
   const { t } = useTranslation();
