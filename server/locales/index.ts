@@ -10,9 +10,10 @@ declare module 'i18next' {
 }
 
 const i18n = createInstance();
-await i18n.init({
+void i18n.init({
   resources: { en: { translation: en }, fr: { translation: fr } },
   fallbackLng: 'en',
+  initAsync: false,
   // Messages are plain text. Whatever puts one into HTML escapes it there.
   interpolation: { escapeValue: false },
 });

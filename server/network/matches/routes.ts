@@ -1,23 +1,13 @@
 import type { Track } from '@brassard/domain/congress/schemas';
-import type { Language } from '@brassard/domain/fields';
-import { matchReasons } from '@brassard/domain/locales/matchReasons';
-import { matchSchema, type MatchGrounds } from '@brassard/domain/network/schemas';
+import { matchSchema } from '@brassard/domain/network/schemas';
 import { matchGrounds } from '@brassard/domain/network/score';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import * as z from 'zod';
-import { languageOf, translator } from '../../locales';
+import { languageOf } from '../../locales';
 import { withPeople } from '../people/queries';
 import { findBest } from './findBest';
+import { inWords } from './inWords';
 import { candidateColumns, type Viewer } from './shortlists';
-
-function inWords(grounds: MatchGrounds, tracks: Track[], language: Language): string[] {
-  const words = matchReasons[language];
-  const reasons: string[] = tracks
-    .filter(({ id }) => grounds.sharedInterests.includes(id))
-    .map(({ name }) => translator(language)('network.sharedInterest', { name }));
-  if (grounds.goalPairing) reasons.push(words[grounds.goalPairing]);
-  return [...reasons, grounds.rolesDiffer ? words.otherRole : words.sameRole];
-}
 
 export const matchRoutes: FastifyPluginAsyncZod = async (server) => {
   const { db } = server;
