@@ -1,58 +1,95 @@
+import { GOALS, ROLES } from '../account/schemas';
 import { aimPoints, type Aims, type MatchProfile } from './score';
 
-function countEach(counts: Uint16Array, indexes: Int32Array): void {
-  for (let at = 0; at < indexes.length; at++) {
-    const index = indexes[at] ?? 0;
-    counts[index] = (counts[index] ?? 0) + 1;
+const WORD = 32;
+
+const digitsOf = (count: number) => WORD - Math.clz32(count);
+
+/**
+ * Counts how many interests each profile shares with a viewer, 32 profiles at a time. A track is a row of bits,
+ * one for each profile. The viewer's rows are added up in binary: row `d` of the sums has digit `d` of every count.
+ */
+export class SharedInterests {
+  private readonly words: number;
+  private readonly followers = new Map<string, Int32Array>();
+  private readonly sums: Int32Array;
+  private digits = 0;
+
+  constructor(profiles: MatchProfile[]) {
+    this.words = Math.ceil(profiles.length / WORD);
+    this.sums = new Int32Array(this.words * WORD);
+    profiles.forEach(({ interests }, index) => {
+      const word = Math.floor(index / WORD);
+      for (const trackId of interests) {
+        let row = this.followers.get(trackId);
+        if (!row) this.followers.set(trackId, (row = new Int32Array(this.words)));
+        row[word] = (row[word] ?? 0) | (1 << (index % WORD));
+      }
+    });
+  }
+
+  countFor({ interests }: MatchProfile): void {
+    const { sums, words } = this;
+    this.digits = digitsOf(interests.length);
+    sums.fill(0, 0, this.digits * words);
+    let added = 0;
+    for (const trackId of interests) {
+      const row = this.followers.get(trackId);
+      if (!row) continue;
+      const end = digitsOf(++added) * words;
+      for (let word = 0; word < words; word++) {
+        for (let at = word, carry = row[word] ?? 0; at < end; at += words) {
+          const before = sums[at] ?? 0;
+          sums[at] = before ^ carry;
+          carry &= before;
+        }
+      }
+    }
+  }
+
+  /** The indexes in this stretch whose count is exactly `shared`. */
+  withCount(shared: number, from: number, to: number): number[] {
+    const { sums, words, digits } = this;
+    const found: number[] = [];
+    for (let word = Math.floor(from / WORD); word * WORD < to; word++) {
+      let equal = ~0;
+      for (let digit = 0; digit < digits; digit++) {
+        const ones = sums[digit * words + word] ?? 0;
+        equal &= (shared >> digit) & 1 ? ones : ~ones;
+      }
+      while (equal !== 0) {
+        const bit = digitsOf(equal) - 1;
+        const index = word * WORD + bit;
+        if (index >= from && index < to) found.push(index);
+        equal ^= 1 << bit;
+      }
+    }
+    return found;
   }
 }
 
-/**
- * Gives a function that counts how many interests each profile shares with a viewer. It walks the followers of
- * the viewer's own tracks, so its work does not grow with the number of tracks. Each call reuses one array.
- */
-export function indexByTrack(profiles: MatchProfile[]): (viewer: MatchProfile) => Uint16Array {
-  const lists = new Map<string, number[]>();
-  profiles.forEach(({ interests }, index) => {
-    for (const trackId of interests) {
-      const known = lists.get(trackId);
-      if (known) known.push(index);
-      else lists.set(trackId, [index]);
-    }
-  });
-  const followers = new Map([...lists].map(([trackId, indexes]) => [trackId, Int32Array.from(indexes)]));
-  const counts = new Uint16Array(profiles.length);
-
-  return ({ interests }) => {
-    counts.fill(0);
-    for (const trackId of interests) {
-      const indexes = followers.get(trackId);
-      if (indexes) countEach(counts, indexes);
-    }
-    return counts;
-  };
-}
-
-const mixName = ({ role, goals }: Aims) => `${role} ${[...goals].sort()}`;
+/** One number for a role and a set of goals. */
+const mixKey = ({ role, goals }: Aims) =>
+  goals.reduce((key, goal) => key | (1 << GOALS.indexOf(goal)), ROLES.indexOf(role) << GOALS.length);
 
 /** There are only about two hundred mixes of role and goals, so each two are weighed just once. */
 export function indexByAims(profiles: Aims[]) {
   const mixes: Aims[] = [];
-  const numbers = new Map<string, number>();
-  const mixOf = Int32Array.from(profiles, (profile) => {
-    const name = mixName(profile);
-    if (!numbers.has(name)) numbers.set(name, mixes.push(profile) - 1);
-    return numbers.get(name) ?? 0;
+  const numbers = new Map<number, number>();
+  const mixOf = profiles.map((profile) => {
+    const key = mixKey(profile);
+    if (!numbers.has(key)) numbers.set(key, mixes.push(profile) - 1);
+    return numbers.get(key) ?? 0;
   });
 
-  const weighed = new Map<string, number[]>();
-  function pointsByMix(viewer: Aims): number[] {
-    const name = mixName(viewer);
-    const points = weighed.get(name) ?? mixes.map((mix) => aimPoints(viewer, mix));
-    weighed.set(name, points);
+  const weighed = new Map<number, Float64Array>();
+  function pointsByMix(viewer: Aims): Float64Array {
+    const key = mixKey(viewer);
+    const points = weighed.get(key) ?? new Float64Array(mixes.map((mix) => aimPoints(viewer, mix)));
+    weighed.set(key, points);
     return points;
   }
-  return { mixOf, pointsByMix };
+  return { mixOf: new Int32Array(mixOf), pointsByMix };
 }
 
 /** The stretches of a list, sorted by number of interests, within which that number is the same. */

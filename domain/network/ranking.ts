@@ -1,6 +1,7 @@
+import { remembered } from '../remembered';
 import { LOTS, drawLot, seedOf } from './lots';
-import { bandsByInterestCount, indexByAims, indexByTrack } from './profileIndexes';
-import { matchGrounds, MAX_AIM_POINTS, MAX_SCORE, totalScore, type MatchProfile } from './score';
+import { bandsByInterestCount, indexByAims, SharedInterests } from './profileIndexes';
+import { matchGrounds, MAX_AIM_POINTS, totalScore, type MatchProfile } from './score';
 
 export const MATCHES_SHOWN = 30;
 
@@ -18,85 +19,56 @@ const toRank = (score: number, viewerSeed: number, otherSeed: number) =>
 export const rankOf = (viewer: Candidate, other: Candidate): number =>
   toRank(matchGrounds(viewer, other).score, seedOf(viewer.id), seedOf(other.id));
 
-/** Follows the `count`th highest of the scores added so far. */
-class ScoreBar {
-  height = 0;
-  private atOrAbove = 0;
-  private readonly tally = new Array<number>(MAX_SCORE + 1).fill(0);
+/** Only someone who shares an interest with the viewer can rank this high. */
+export const LIKE_MINDED_RANK = (MAX_AIM_POINTS + 1) * LOTS;
 
-  constructor(private readonly count: number) {}
-
-  add(score: number): void {
-    const { tally, count } = this;
-    tally[score] = (tally[score] ?? 0) + 1;
-    this.atOrAbove++;
-    while (this.atOrAbove - (tally[this.height] ?? 0) >= count) this.atOrAbove -= tally[this.height++] ?? 0;
-  }
-}
-
-function nextWithAtLeast(counts: Uint16Array, least: number, from: number, to: number): number {
-  let index = from;
-  while (index < to && (counts[index] ?? 0) < least) index++;
-  return index;
+/** Puts the entry in its place in a list that is best first, and keeps the list to `count`. */
+function insertRanked<Entry>(best: Ranked<Entry>[], entry: Ranked<Entry>, count: number): void {
+  let at = best.length;
+  for (let above; at > 0 && (above = best[at - 1]) && above.rank < entry.rank; at--) best[at] = above;
+  best[at] = entry;
+  if (best.length > count) best.pop();
 }
 
 /** Indexes the candidates once, and returns a function that gives any viewer's best, best first. */
 export function createRanking<Entry extends Candidate>(everyone: Entry[]) {
   const candidates = [...everyone].sort((a, b) => a.interests.length - b.interests.length);
   const bands = bandsByInterestCount(candidates);
-  const countShared = indexByTrack(candidates);
+  const sharedInterests = new SharedInterests(candidates);
   const { mixOf, pointsByMix } = indexByAims(candidates);
-  const seeds = Int32Array.from(candidates, ({ id }) => seedOf(id));
-  const scores = new Uint8Array(candidates.length);
+  const seeds = new Int32Array(candidates.map(({ id }) => seedOf(id)));
 
-  /** The indexes of all who score as much as the `count`th best. Their scores are left in `scores`. */
-  function findContenders(viewer: Candidate, count: number): number[] {
-    const counts = countShared(viewer);
-    const points = pointsByMix(viewer);
-    const own = viewer.interests.length;
-    const bar = new ScoreBar(count);
-    const contenders: number[] = [];
-
-    // Those with about as many interests as the viewer can score most, and so raise the bar soonest.
-    bands.sort((a, b) => Math.abs(a.interestCount - own) - Math.abs(b.interestCount - own));
-    for (const { interestCount, from, to } of bands) {
-      const together = own + interestCount;
-      const most = Math.min(own, interestCount);
-      // With fewer interests in common than this, not even the best role and goals would reach the bar.
-      let needed = 0;
-      while (needed <= most && totalScore(needed, together - needed, MAX_AIM_POINTS) < bar.height) needed++;
-      if (needed > most) continue;
-
-      for (let index = from; (index = nextWithAtLeast(counts, needed, index, to)) < to; index++) {
-        const shared = counts[index] ?? 0;
-        const score = totalScore(shared, together - shared, points[mixOf[index] ?? 0] ?? 0);
-        if (score < bar.height) continue;
-        scores[index] = score;
-        contenders.push(index);
-        bar.add(score);
-        if (totalScore(needed, together - needed, MAX_AIM_POINTS) < bar.height) needed++;
-      }
-    }
-    return contenders.filter((index) => (scores[index] ?? 0) >= bar.height);
-  }
+  /** Groups whose interests fit a viewer's equally well, the best fit first, with the most that each can score. */
+  const tiersFor = remembered((ownCount: number) =>
+    bands
+      .flatMap(({ interestCount, from, to }) =>
+        Array.from({ length: Math.min(ownCount, interestCount) + 1 }, (_, shared) => {
+          const union = ownCount + interestCount - shared;
+          return { from, to, shared, union, ceiling: totalScore(shared, union, MAX_AIM_POINTS) };
+        }),
+      )
+      .sort((a, b) => b.ceiling - a.ceiling),
+  );
 
   return function bestFor(viewer: Candidate, count: number): Ranked<Entry>[] {
+    sharedInterests.countFor(viewer);
+    const points = pointsByMix(viewer);
     const viewerSeed = seedOf(viewer.id);
-    // One more, because the viewer may be among them.
-    const contenders = findContenders(viewer, count + 1);
-    // Rank and index share one number, because a typed array sorts several times faster than objects do.
-    const sorted = new Float64Array(
-      contenders.map(
-        (index) => toRank(scores[index] ?? 0, viewerSeed, seeds[index] ?? 0) * seeds.length + index,
-      ),
-    ).sort();
-
     const best: Ranked<Entry>[] = [];
-    for (let at = sorted.length - 1; at >= 0 && best.length < count; at--) {
-      const packed = sorted[at] ?? 0;
-      const rank = Math.floor(packed / seeds.length);
-      const candidate = candidates[packed - rank * seeds.length];
-      if (candidate && candidate.id !== viewer.id) best.push({ candidate, rank });
+    let rankToBeat = -1;
+
+    for (const { from, to, shared, union, ceiling } of tiersFor(viewer.interests.length)) {
+      if ((ceiling + 1) * LOTS <= rankToBeat) break;
+      for (const index of sharedInterests.withCount(shared, from, to)) {
+        const score = totalScore(shared, union, points[mixOf[index] ?? 0] ?? 0);
+        const rank = toRank(score, viewerSeed, seeds[index] ?? 0);
+        if (rank <= rankToBeat) continue;
+        const candidate = candidates[index];
+        // Comparing seeds first spares a look at each candidate's id.
+        if (!candidate || (seeds[index] === viewerSeed && candidate.id === viewer.id)) continue;
+        insertRanked(best, { candidate, rank }, count);
+        if (best.length === count) rankToBeat = best[count - 1]?.rank ?? -1;
+      }
     }
     return best;
   };

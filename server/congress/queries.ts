@@ -11,17 +11,19 @@ import {
   type Stage,
   type Track,
 } from '@brassard/domain/congress/schemas';
-import type { Db } from '../database/connect';
+import { shared } from '../database/batched';
 
-export const readCongressSummary = (db: Db): Promise<CongressSummary> =>
-  db('congress').first<CongressSummary>(Object.keys(congressSummarySchema.shape));
+export const readCongressSummary = shared((db): Promise<CongressSummary> =>
+  db('congress').first<CongressSummary>(Object.keys(congressSummarySchema.shape)),
+);
 
-export const readOrganiserTexts = (db: Db): Promise<OrganiserTexts> =>
-  db('congress').first<OrganiserTexts>(Object.keys(organiserTextsSchema.shape));
+export const readOrganiserTexts = shared((db): Promise<OrganiserTexts> =>
+  db('congress').first<OrganiserTexts>(Object.keys(organiserTextsSchema.shape)),
+);
 
-export const readCongress = async (db: Db): Promise<Congress> => ({
+export const readCongress = shared(async (db): Promise<Congress> => ({
   ...(await readCongressSummary(db)),
   tracks: await db('tracks').select<Track[]>(Object.keys(trackSchema.shape)).orderBy('name'),
   stages: await db('stages').select<Stage[]>(Object.keys(stageSchema.shape)).orderBy(['name', 'id']),
   halls: await db('halls').select<Hall[]>(Object.keys(hallSchema.shape)).orderBy('name'),
-});
+}));

@@ -73,3 +73,12 @@ export function batched<Ask, Answer>(work: Work<Ask, Answer>, keyOf?: (ask: Ask)
       else void drain(db, new Set([waiting]));
     });
 }
+
+/** A read that gives everyone the same answer, made once for all who are waiting for it. */
+export function shared<Answer>(read: (db: Db) => PromiseLike<Answer>): (db: Db) => Promise<Answer> {
+  const readOnce = batched(async (db) => {
+    const answer = await read(db);
+    return () => answer;
+  });
+  return (db) => readOnce(db, null);
+}

@@ -10,6 +10,8 @@ import { notFound } from '../refusal';
 
 const HAS_SIGNED_IN = 'exists (select from delegates where "registrantId" = registrants.id)';
 
+const SEARCHED = `concat_ws(' ', name, email, organisation, "badgeNumber")`;
+
 const IS_IN_GROUP: Record<RegistrantGroup, string> = {
   everyone: 'true',
   notSignedIn: `"withdrawnAt" is null and not ${HAS_SIGNED_IN}`,
@@ -48,9 +50,15 @@ export async function searchRegistrants(
   if (!q) return inGroup.offset(offset).limit(REGISTRANTS_IN_A_PAGE);
 
   const words = fold(q).split(/\s+/);
-  return (await inGroup)
-    .filter(({ name, email, organisation, badgeNumber }) => {
-      const text = fold(`${name} ${email} ${organisation} ${badgeNumber}`);
+  // The database can rule out rows of plain ASCII by itself, and those are nearly all.
+  const leads = await inGroup
+    .select<(Registrant & { searched: string })[]>(db.raw(`${SEARCHED} as searched`))
+    .whereRaw(`(${SEARCHED} ~ '[^[:ascii:]]' or lower(${SEARCHED} collate "C") like all(?))`, [
+      words.map((word) => `%${word.replace(/[\\%_]/g, '\\$&')}%`),
+    ]);
+  return leads
+    .filter(({ searched }) => {
+      const text = fold(searched);
       return words.every((word) => text.includes(word));
     })
     .slice(offset, offset + REGISTRANTS_IN_A_PAGE);

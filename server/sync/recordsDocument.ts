@@ -6,7 +6,7 @@ import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { Knex } from 'knex';
 import { LRUCache } from 'lru-cache';
 import * as z from 'zod';
-import { batched } from '../database/batched';
+import { shared } from '../database/batched';
 import type { Db } from '../database/connect';
 import { prepared } from '../database/prepared';
 import { notFound } from '../refusal';
@@ -50,10 +50,7 @@ export function serveRecordsDocument(
     },
   });
 
-  const readRevision = batched(async (db) => {
-    const [latest] = await selectRevision(db, { name });
-    return () => latest?.max;
-  });
+  const readRevision = shared(async (db) => (await selectRevision(db, { name }))[0]?.max);
 
   async function readChanges(since: number) {
     if (!(await db('revisions').where({ document: name, revision: since }).first())) throw notFound();
@@ -73,7 +70,7 @@ export function serveRecordsDocument(
     key: string,
     read: () => PromiseLike<unknown>,
   ) {
-    const revision = await readRevision(db, name);
+    const revision = await readRevision(db);
     const etag = `W/"${revision}"`;
     reply.header('etag', etag).header('vary', 'accept-encoding');
     if (request.headers['if-none-match'] === etag) return reply.code(304).send();

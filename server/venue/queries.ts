@@ -1,10 +1,10 @@
 import { boothLinkSchema, type BoothLink, type VenueState } from '@brassard/domain/venue/schemas';
-import type { Db } from '../database/connect';
+import { shared } from '../database/batched';
 
-export async function readVenueState(db: Db): Promise<VenueState> {
+export const readVenueState = shared(async (db): Promise<VenueState> => {
   const { version, decidedAt } = await db('venue').first<Pick<VenueState, 'version' | 'decidedAt'>>();
   const boothLinks = await db('boothLinks')
     .select<BoothLink[]>(Object.keys(boothLinkSchema.shape))
     .orderBy('boothKey');
   return { version, provisional: decidedAt === null, decidedAt, boothLinks };
-}
+});

@@ -3,6 +3,7 @@ import { newMessage } from '@brassard/domain/network/messages';
 import type { Message, MessageDraft } from '@brassard/domain/network/schemas';
 import { toIso } from '@brassard/domain/time/clock';
 import type { Db } from '../../database/connect';
+import { prepared } from '../../database/prepared';
 import { CHANNEL } from '../../sync/events';
 import { MESSAGES_A_MINUTE } from '../limits';
 import { selectMessages } from './messages';
@@ -25,7 +26,7 @@ const MAX_EVENT_BYTES = 7500;
 const UNIQUE_VIOLATION = '23505';
 
 /** One statement checks the right to chat, numbers the message, stores it and tells every process. */
-const STORE = `
+const store = prepared<{ position: number }>(`
   with thread as (
     update threads set "lastPosition" = "lastPosition" + 1, revision = revision + 1, "lastMessageAt" = :sentAt
     where id = :threadId and open and :senderId in ("firstId", "secondId")
@@ -40,7 +41,7 @@ const STORE = `
   )
   select position, pg_notify('${CHANNEL}', json_build_array('messageStored', json_build_object(
     'memberIds', members, 'position', position, 'message', :event::json, 'origin', :origin::text))::text)
-  from thread`;
+  from thread`);
 
 /** The stored message, which is the first one if this id came before, or the reason why it was refused. */
 export async function storeMessage(
@@ -54,14 +55,12 @@ export async function storeMessage(
   const whole = JSON.stringify(message);
   const event = Buffer.byteLength(whole) < MAX_EVENT_BYTES ? whole : JSON.stringify({ ...message, body: '' });
 
-  const { rows } = await db
-    .raw<{ rows: { position: number }[] }>(STORE, { ...message, event, origin })
-    .catch((error: NodeJS.ErrnoException) => {
-      // The same message came in on another socket at the same instant.
-      if (error.code === UNIQUE_VIOLATION) return { rows: [] };
-      throw error;
-    });
-  if (rows[0]) return { ...message, position: rows[0].position };
+  const [stored] = await store(db, { ...message, event, origin }).catch((error: NodeJS.ErrnoException) => {
+    // The same message came in on another socket at the same instant.
+    if (error.code === UNIQUE_VIOLATION) return [];
+    throw error;
+  });
+  if (stored) return { ...message, position: stored.position };
 
   const { id, threadId } = draft;
   const [earlier] = await selectMessages(db).where({ id, threadId, senderId });

@@ -1,17 +1,43 @@
-import { createRanking, MATCHES_SHOWN, type Candidate } from '@brassard/domain/network/ranking';
+import {
+  createRanking,
+  LIKE_MINDED_RANK,
+  MATCHES_SHOWN,
+  type Candidate,
+} from '@brassard/domain/network/ranking';
+import { batched } from '../../database/batched';
 import type { Db } from '../../database/connect';
-import { readInPages, selectDiscoverable, sinceMargin } from '../people/queries';
+import { selectDiscoverable, sinceMargin } from '../people/queries';
 import {
   candidateColumns,
   saveShortlists,
   selectExclusions,
+  sharesAnInterest,
   shortlistLength,
   toShortlist,
   type Shortlist,
   type Viewer,
 } from './shortlists';
 
-/** The viewer's matches as of now. Every profile is read only when their shortlist is missing or used up. */
+type Ranking = ReturnType<typeof createRanking<Candidate>>;
+
+const selectCandidates = (db: Db) => selectDiscoverable(db).select<Candidate[]>(candidateColumns(db));
+
+/** Ranks all who can reach the floor. A rush of sign-ins shares one reading of the profiles. */
+const rankAfresh = batched(async (db, searches: { viewer: Viewer; floor: number }[]) => {
+  const candidates = selectCandidates(db);
+  if (searches.every(({ floor }) => floor >= LIKE_MINDED_RANK)) {
+    candidates.where(
+      sharesAnInterest(
+        db,
+        searches.map(({ viewer }) => viewer),
+      ),
+    );
+  }
+  const ranking = createRanking(await candidates);
+  return () => ranking;
+});
+
+/** The viewer's matches as of now. The congress is searched only when their shortlist is missing or used up. */
 export async function findBest(db: Db, viewer: Viewer, now: string) {
   const [saved, excludedIds] = await Promise.all([
     db<Shortlist>('shortlists').where({ delegateId: viewer.id }).first(),
@@ -19,29 +45,32 @@ export async function findBest(db: Db, viewer: Viewer, now: string) {
   ]);
   const excluded = new Set(excludedIds);
   const length = shortlistLength(excludedIds.length);
-  const selectCandidates = () => selectDiscoverable(db).select<Candidate[]>(candidateColumns(db));
 
-  function choose(candidates: Candidate[], floor: number) {
-    const best = createRanking(candidates)(viewer, length).filter(({ rank }) => rank >= floor);
+  function choose(bestFor: Ranking, floor: number) {
+    const best = bestFor(viewer, length).filter(({ rank }) => rank >= floor);
     const eligible = best.map(({ candidate }) => candidate).filter(({ id }) => !excluded.has(id));
     return {
+      isComplete: floor === 0 || eligible.length >= MATCHES_SHOWN,
       shown: eligible.slice(0, MATCHES_SHOWN),
       shortlist: toShortlist(viewer, best, { length, floor, computedAt: now }),
     };
   }
 
   async function chooseFrom({ otherIds, cutoff, computedAt }: Shortlist) {
-    const candidates = await selectCandidates().whereRaw('(id = any(?) or "profileSavedAt" > ?)', [
+    const candidates = await selectCandidates(db).whereRaw('(id = any(?) or "profileSavedAt" > ?)', [
       otherIds,
       sinceMargin(computedAt),
     ]);
-    const choice = choose(candidates, cutoff);
-    return cutoff === 0 || choice.shown.length === MATCHES_SHOWN ? choice : undefined;
+    return choose(createRanking(candidates), cutoff);
   }
 
+  const search = async (floor: number) => choose(await rankAfresh(db, { viewer, floor }), floor);
+
   const usable = saved?.madeFor === viewer.profileSavedAt ? saved : undefined;
-  const { shown, shortlist } =
-    (usable && (await chooseFrom(usable))) ?? choose(await readInPages<Candidate>(selectCandidates), 0);
+  let choice = usable && (await chooseFrom(usable));
+  if (!choice?.isComplete) choice = await search(LIKE_MINDED_RANK);
+  if (!choice.isComplete) choice = await search(0);
+  const { shown, shortlist } = choice;
 
   // An unchanged list keeps its time, so that the reply keeps its ETag.
   if (usable?.cutoff === shortlist.cutoff && `${usable.otherIds}` === `${shortlist.otherIds}`) {

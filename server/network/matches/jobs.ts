@@ -12,7 +12,7 @@ declare global {
   }
 }
 
-const NIGHTLY_HOUR = '04';
+export const NIGHTLY_HOUR = '04';
 
 export const matchJobs: FastifyPluginAsyncZod = async ({ db, clock, jobs }) => {
   jobs.define('matchSavedProfiles', () => db.transaction(matchSavedProfiles));

@@ -99,7 +99,13 @@ test('in a rush of saved profiles, everyone gets a list', async () => {
   const people = await crowd(40);
   const replies = await Promise.all(people.map((person) => as(person).put('/me', person)));
   expect(new Set(replies.map(({ statusCode }) => statusCode))).toEqual(new Set([200]));
-  await vi.waitFor(async () => expect(await db('shortlists')).toHaveLength(40), { timeout: 20_000 });
+  const bestFor = (viewer) =>
+    people
+      .filter((other) => other !== viewer)
+      .sort((a, b) => rankOf(viewer, b) - rankOf(viewer, a))
+      .slice(0, 30)
+      .map(({ id }) => id);
+  expect(await Promise.all(people.map(matchedIds))).toEqual(people.map(bestFor));
 });
 
 test('the nightly job makes everyone’s list in the venue’s night', async () => {

@@ -8,6 +8,9 @@ const SPARES = 10;
 export const candidateColumns = (db: Db) =>
   db.raw('id, role, to_json(goals) as goals, to_json(interests) as interests');
 
+export const sharesAnInterest = (db: Db, people: Candidate[]) =>
+  db.raw('interests && ?', [[...new Set(people.flatMap(({ interests }) => interests))]]);
+
 export type Viewer = Candidate & { profileSavedAt: string };
 
 /**

@@ -3,7 +3,6 @@ import { personAsSeen, type Standing, type Ties } from '@brassard/domain/network
 import type { Person } from '@brassard/domain/network/schemas';
 import { toIso, toMillis } from '@brassard/domain/time/clock';
 import { SECOND } from '@brassard/domain/time/durations';
-import type { Knex } from 'knex';
 import type { Db } from '../../database/connect';
 import { notFound } from '../../refusal';
 
@@ -25,22 +24,6 @@ export const selectAttending = (db: Db) =>
     .whereNotIn('registrantId', db('registrants').whereNotNull('withdrawnAt').select('id'));
 
 export const selectDiscoverable = (db: Db) => selectAttending(db).where({ discoverable: true });
-
-const DELEGATES_IN_A_PAGE = 1000;
-
-/** Parsing every delegate from one reply would hold up the requests that come meanwhile. */
-export async function readInPages<Row extends { id: string }>(
-  select: () => Knex.QueryBuilder,
-): Promise<Row[]> {
-  const rows: Row[] = [];
-  for (;;) {
-    const query = select().orderBy('id').limit(DELEGATES_IN_A_PAGE);
-    const lastId = rows.at(-1)?.id;
-    const page: Row[] = await (lastId ? query.where('id', '>', lastId) : query);
-    rows.push(...page);
-    if (page.length < DELEGATES_IN_A_PAGE) return rows;
-  }
-}
 
 const blocks = (blocker: string, blocked: string) =>
   `exists (select from avoidances where ("delegateId", "otherId", kind) = (${blocker}, ${blocked}, 'blocked'))`;
