@@ -1,4 +1,5 @@
-import Fastify, { LogController } from 'fastify';
+import { MINUTE } from '@brassard/domain/time/durations';
+import Fastify from 'fastify';
 import { account } from './account';
 import { agenda } from './agenda';
 import { auth } from './auth';
@@ -8,12 +9,14 @@ import { congress } from './congress';
 import { exhibitors } from './exhibitors';
 import { imports } from './imports';
 import { inbox } from './inbox';
+import { logging } from './logging';
 import { network } from './network';
 import { access } from './plugins/access';
 import { appLinks } from './plugins/appLinks';
 import { bus } from './plugins/bus';
 import { database } from './plugins/database';
-import { errors } from './plugins/errors';
+import { drain } from './plugins/drain';
+import { errors, sendError } from './plugins/errors';
 import { health } from './plugins/health';
 import { http } from './plugins/http';
 import { jobs } from './plugins/jobs';
@@ -24,7 +27,20 @@ import { webApp } from './plugins/webApp';
 import { staff } from './staff';
 import { venue } from './venue';
 
-const PLUGINS = [database, errors, http, schemas, access, bus, jobs, sockets, health, webApp, appLinks];
+const PLUGINS = [
+  database,
+  errors,
+  drain,
+  http,
+  schemas,
+  access,
+  bus,
+  jobs,
+  sockets,
+  health,
+  webApp,
+  appLinks,
+];
 const AREAS = [
   auth,
   account,
@@ -43,9 +59,12 @@ const AREAS = [
 /** Migrates the database and returns a server that is ready to listen. */
 export async function buildServer(given: ServerServices) {
   const server = Fastify({
-    logger: { level: given.settings.LOG_LEVEL },
-    // Addresses can hold a pass's token or a searched name, so requests are not logged.
-    logController: new LogController({ disableRequestLogging: true }),
+    ...logging(given.settings),
+    frameworkErrors: sendError,
+    // Fastify would wait for ever for a body that trickles in.
+    requestTimeout: 5 * MINUTE,
+    // A request that reaches a closing process is still served.
+    return503OnClosing: false,
     trustProxy: (_address, hop) => hop < given.settings.PROXY_HOPS,
     // A process may wait here for another one's migration.
     pluginTimeout: 120_000,

@@ -1,7 +1,10 @@
 import { fileURLToPath } from 'node:url';
+import { SECOND } from '@brassard/domain/time/durations';
 import { buildServer } from './buildServer';
 import { createSmtpMailer } from './mail/smtpMailer';
 import { readSettings } from './settings';
+
+const DRAIN_DEADLINE = 25 * SECOND;
 
 try {
   const settings = readSettings(process.env);
@@ -11,7 +14,13 @@ try {
     clock: Date,
     webRoot: fileURLToPath(new URL('../../app/dist', import.meta.url)),
   });
-  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void server.close());
+  // Not `once`: npm passes on a signal that its whole process group has already had.
+  for (const signal of ['SIGINT', 'SIGTERM']) {
+    process.on(signal, () => {
+      setTimeout(() => process.exit(1), DRAIN_DEADLINE).unref();
+      void server.close();
+    });
+  }
   await server.listen({ host: settings.HOST, port: settings.PORT });
 } catch (error) {
   process.stderr.write(`Brassard cannot start.\n${error instanceof Error ? error.message : String(error)}\n`);

@@ -1,17 +1,22 @@
+import { MINUTE } from '@brassard/domain/time/durations';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { exportAgendaData } from '../agenda/personalData';
 import { sendAttachment } from '../attachment';
 import { exportCmeData } from '../cme/personalData';
+import { spend, type RateLimit } from '../database/rateLimit';
 import { exportExhibitorsData } from '../exhibitors/personalData';
 import { exportInboxData } from '../inbox/personalData';
 import { beforeAccountDeleted, exportNetworkData } from '../network/personalData';
 import { readDelegate } from './queries';
+
+const DOWNLOADS: RateLimit = { name: 'my-data', max: 10, windowMs: MINUTE };
 
 export const personalDataRoutes: FastifyPluginAsyncZod = async (server) => {
   const { db, clock } = server;
   const config = { access: 'delegate' } as const;
 
   server.get('/me/data', { config }, async ({ caller }, reply) => {
+    await spend(server, DOWNLOADS, caller.id);
     const data = {
       profile: await readDelegate(db, caller.id),
       registration: await db('registrants')

@@ -4,10 +4,15 @@ import {
   profileSchema,
   profileSchemaFor,
 } from '@brassard/domain/account/schemas';
+import { MINUTE } from '@brassard/domain/time/durations';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+import { spend, type RateLimit } from '../database/rateLimit';
 import { afterProfileSaved } from '../network/profileSaved';
 import { tellChanged } from '../sync/events';
 import { readDelegate } from './queries';
+
+/** Each save has matches worked out again, and makes other phones fetch the new profile. */
+const PROFILE_SAVES: RateLimit = { name: 'profile', max: 120, windowMs: MINUTE };
 
 export const profileRoutes: FastifyPluginAsyncZod = async (server) => {
   const { db } = server;
@@ -17,6 +22,7 @@ export const profileRoutes: FastifyPluginAsyncZod = async (server) => {
   server.get('/me', { config, schema: { response } }, ({ caller }) => readDelegate(db, caller.id));
 
   server.put('/me', { config, schema: { body: profileSchema, response } }, async ({ caller, body }) => {
+    await spend(server, PROFILE_SAVES, caller.id);
     const trackIds = new Set(await db('tracks').pluck<string[]>('id'));
     // A profile saved offline may name a track that has gone since.
     const interests = [...new Set(body.interests)].filter((id) => trackIds.has(id));

@@ -17,6 +17,7 @@ export interface Caller {
   isStaff: boolean;
   exhibitorId: string | null;
   tokenHash: string;
+  tokenExpiresAt: string;
 }
 
 export const hashToken = (token: string) => hash('sha256', token, 'base64url');
@@ -35,6 +36,7 @@ const selectCallers = prepared<Found & { position: number }>(`
     with ordinality as claim (hash, "writeId", now, position),
   lateral (
     select delegates.id, "registrantId", delegates.name, "isStaff", "exhibitorId", hash as "tokenHash",
+      "expiresAt" as "tokenExpiresAt",
       (select "latestTry" from "writeTries" where "delegateId" = delegates.id and "writeId" = claim."writeId")
     from tokens
     join delegates on delegates.id = "delegateId"

@@ -13,8 +13,8 @@ import { issuePass } from './pass';
 import { issueTicket, redeemTicket } from './passTickets';
 import { inspectAppleKeys, inspectGoogleKeys, requireKeys } from './walletKeys';
 
-/** Signing an Apple pass holds up the whole process for a moment. */
-const SIGNING_LIMIT: RateLimit = { name: 'apple-pass', max: 10, windowMs: MINUTE };
+/** Signing a pass holds up the whole process for a moment. */
+const SIGNING_LIMIT: RateLimit = { name: 'pass', max: 10, windowMs: MINUTE };
 
 export const badge: FastifyPluginAsyncZod = async (server) => {
   const { settings, clock } = server;
@@ -56,6 +56,7 @@ export const badge: FastifyPluginAsyncZod = async (server) => {
 
   server.post('/wallets/google/link', link, async (request) => {
     const keys = requireKeys(inspectGoogleKeys(settings));
+    await spend(server, SIGNING_LIMIT, request.caller.id);
     const pass = await issuePass(server, request.caller.id, languageOf(request));
     return { url: await googleSaveLink(pass, keys, settings.PUBLIC_URL, clock.now()) };
   });

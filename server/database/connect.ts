@@ -1,6 +1,8 @@
 import { userInfo } from 'node:os';
+import { MINUTE, SECOND } from '@brassard/domain/time/durations';
 import knex, { type Knex } from 'knex';
 import pg from 'pg';
+import type { Line } from './line';
 
 /** A connection pool or a transaction. */
 export type Db = Knex;
@@ -26,13 +28,24 @@ const types = { getTypeParser: (oid: number) => parsers[oid] ?? getTypeParser(oi
 // An address without a user means the system's user, as it does for psql. pg looks only at $USER.
 pg.defaults.user ??= userInfo().username;
 
-export const CONNECT_TIMEOUT_MS = 3000;
+export const connectionTo = (connectionString: string, line?: Line) => ({
+  connectionString,
+  stream: line?.stream,
+  connectionTimeoutMillis: 3 * SECOND,
+  keepAlive: true,
+  // Without a delay of ours, the system waits two hours before its first probe.
+  keepAliveInitialDelayMillis: 10 * SECOND,
+  // Frees the locks of a process whose machine has vanished.
+  idle_in_transaction_session_timeout: 2 * MINUTE,
+});
 
-export const connect = (connectionString: string): Db =>
+export const connect = (connectionString: string, line?: Line, log?: Knex.Logger): Db =>
   knex({
     client: 'pg',
-    connection: { connectionString, types, connectionTimeoutMillis: CONNECT_TIMEOUT_MS, keepAlive: true },
-    pool: { min: 0, max: 10 },
+    connection: { ...connectionTo(connectionString, line), types },
+    // Each failed connection turns away one waiting query, so the pause between them is how fast a queue is told.
+    pool: { min: 0, max: 10, createRetryIntervalMillis: 5 },
+    log,
     acquireConnectionTimeout: 20_000,
     // Values can be private text, so they stay out of error messages.
     compileSqlOnError: false,

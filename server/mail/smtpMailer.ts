@@ -7,6 +7,7 @@ export function createSmtpMailer({ SMTP_URL, MAIL_FROM }: Pick<Settings, 'SMTP_U
   const url = new URL(SMTP_URL);
   // Nodemailer would wait minutes, while a delegate waits for the answer. The address may set longer times.
   for (const [option, ms] of Object.entries({
+    dnsTimeout: 4000,
     connectionTimeout: 4000,
     greetingTimeout: 4000,
     socketTimeout: 8000,

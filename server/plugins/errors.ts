@@ -1,6 +1,7 @@
 import { brokenRule } from '@brassard/domain/issues';
-import type { FastifyError, FastifyRequest } from 'fastify';
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import fastifyPlugin from 'fastify-plugin';
+import pg from 'pg';
 import * as z from 'zod';
 import { languageOf, translator } from '../locales';
 import { notFound, Refusal } from '../refusal';
@@ -8,10 +9,16 @@ import { notFound, Refusal } from '../refusal';
 /** PostgreSQL's error classes: a value that it cannot store, such as a NUL, and a broken constraint. */
 const BAD_VALUE = /^22[0-9A-Z]{3}$/;
 const BROKEN_CONSTRAINT = /^23[0-9A-Z]{3}$/;
-/** A lost connection, a deadlock, no resources or a shutdown: all worth another try. */
-const PASSING_FAULT = /^((08|40|53|57)[0-9A-Z]{3}|ECONN[A-Z]+|ETIMEDOUT|EPIPE|EHOSTUNREACH|ENOTFOUND)$/;
+/** A lost connection, a deadlock, no resources, a shutdown, or a standby that has not taken over yet. */
+const DATABASE_FAULT = /^((08|40|53|57)[0-9A-Z]{3}|25006)$/;
+const NETWORK_FAULT = /^E(CONN[A-Z]+|[A-Z]+UNREACH|TIMEDOUT|PIPE|NOTFOUND|AI_AGAIN)$/;
 /** pg and Knex give these no code. */
 const LOST_CONNECTION = /Connection terminated|timeout expired|Timeout acquiring a connection|not queryable/;
+
+const isWorthAnotherTry = (error: FastifyError) =>
+  error instanceof pg.DatabaseError
+    ? error.severity === 'FATAL' || DATABASE_FAULT.test(error.code)
+    : NETWORK_FAULT.test(error.code) || LOST_CONNECTION.test(error.message);
 
 function asRefusal(error: FastifyError, request: FastifyRequest): Refusal {
   if (error instanceof Refusal) return error;
@@ -24,7 +31,7 @@ function asRefusal(error: FastifyError, request: FastifyRequest): Refusal {
     });
   }
 
-  const { statusCode = 500, code = '', message, stack } = error;
+  const { statusCode = 500, code = '' } = error;
   if (statusCode === 413) {
     return new Refusal(413, 'common.errors.too_large', {
       megabytes: request.routeOptions.bodyLimit / 2 ** 20,
@@ -34,25 +41,28 @@ function asRefusal(error: FastifyError, request: FastifyRequest): Refusal {
   if (BAD_VALUE.test(code)) return new Refusal(400, 'common.errors.unreadable_request');
   if (BROKEN_CONSTRAINT.test(code)) return new Refusal(409, 'common.errors.conflict');
 
-  // Only these parts are logged: a database error's other fields can quote a row.
-  request.log.error({ route: request.routeOptions.url, code, stack }, 'request failed');
-  return PASSING_FAULT.test(code) || LOST_CONNECTION.test(message)
+  // An outage is logged once, not by each of the requests that meet it.
+  const isOutage = request.server.databaseLine.isCut();
+  if (!isOutage) request.log.error({ route: request.routeOptions.url, err: error }, 'request failed');
+  return isOutage || isWorthAnotherTry(error)
     ? new Refusal(503, 'common.errors.unavailable')
     : new Refusal(500, 'common.errors.internal');
 }
 
 /** Every error leaves as `{ code, message }`, in the caller's language. */
+export function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
+  const { status, code, key, details } = asRefusal(error, request);
+  if (details.retryAfterSeconds) reply.header('retry-after', details.retryAfterSeconds);
+  const message = translator(languageOf(request))(key, { replace: details });
+  reply
+    .code(status)
+    .type('application/json')
+    .send({ ...details, code, message });
+}
+
 export const errors = fastifyPlugin(async (server) => {
   server.setNotFoundHandler(async () => {
     throw notFound();
   });
-  server.setErrorHandler<FastifyError>(async (error, request, reply) => {
-    const { status, code, key, details } = asRefusal(error, request);
-    if (details.retryAfterSeconds) reply.header('retry-after', details.retryAfterSeconds);
-    const message = translator(languageOf(request))(key, { replace: details });
-    return reply
-      .code(status)
-      .type('application/json')
-      .send({ ...details, code, message });
-  });
+  server.setErrorHandler(sendError);
 });

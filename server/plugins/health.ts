@@ -15,7 +15,7 @@ export const health: FastifyPluginAsyncZod = async (server) => {
     },
   );
 
-  server.get('/openapi.json', { config: { access: 'anyone' }, schema: { hide: true } }, async () =>
+  server.get('/openapi.json', { config: { access: 'delegate' }, schema: { hide: true } }, async () =>
     server.swagger(),
   );
 };

@@ -3,6 +3,7 @@ import compress from '@fastify/compress';
 import cors from '@fastify/cors';
 import etag from '@fastify/etag';
 import helmet from '@fastify/helmet';
+import { errorCodes } from 'fastify';
 import fastifyPlugin from 'fastify-plugin';
 
 export const http = fastifyPlugin(async (server) => {
@@ -26,9 +27,12 @@ export const http = fastifyPlugin(async (server) => {
     done();
   });
 
-  // Scripts often name JSON on a request that has no body, such as a star.
+  // Scripts often name JSON or a form on a request that has no body, such as a star.
   const parseJson = server.getDefaultJsonParser('error', 'error');
   server.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) =>
     body ? parseJson(request, body, done) : done(null, undefined),
+  );
+  server.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, body, done) =>
+    done(body.length > 0 ? new errorCodes.FST_ERR_CTP_INVALID_MEDIA_TYPE() : null),
   );
 });

@@ -1,3 +1,5 @@
+import { setTimeout as pause } from 'node:timers/promises';
+import { SECOND } from '@brassard/domain/time/durations';
 import fastifyPlugin from 'fastify-plugin';
 import {
   Logger,
@@ -8,7 +10,10 @@ import {
   type Task,
   type TaskList,
 } from 'graphile-worker';
+import pg from 'pg';
+import { connectionTo } from '../database/connect';
 import { inTurn } from '../database/migrate';
+import { loggable } from '../logging';
 
 interface Jobs {
   /** With `cron` (in UTC), one of the processes also runs the job on that schedule. */
@@ -21,33 +26,70 @@ declare module 'fastify' {
   }
 }
 
+/** The queue logs and stores a failed job's error, so that must hold nobody's text. */
+function failDiscreetly(error: Error): never {
+  throw Object.assign(new Error(), loggable(error));
+}
+
 /** Works through the job queue in PostgreSQL. */
 export const jobs = fastifyPlugin(async (server) => {
+  const { db, databaseLine, log, settings } = server;
   const taskList: TaskList = {};
   const schedule: CronItem[] = [];
+  /** Runners that lost the database while they held a job. The queue would keep it locked for four hours. */
+  const lostRunners: string[] = [];
   let runner: Runner | undefined;
+  let running: Promise<void> | undefined;
+  let isClosing = false;
+
+  const note = (err: unknown) => log.debug({ err }, 'the job queue lost its connection');
+  const pgPool = new pg.Pool({ ...connectionTo(settings.DATABASE_URL, databaseLine), max: 3 });
+  pgPool.on('error', note).on('connect', (client) => client.on('error', note));
 
   server.decorate<Jobs>('jobs', {
     define(name, task, cron) {
-      Object.assign(taskList, { [name]: task });
+      const attempt = async (...given: Parameters<typeof task>) => task(...given);
+      const discreet: typeof task = (...given) => attempt(...given).catch(failDiscreetly);
+      Object.assign(taskList, { [name]: discreet });
       if (cron) schedule.push({ task: name, match: cron });
     },
   });
 
-  server.addHook('onReady', () =>
-    inTurn(server.db, 'migrations', async () => {
+  const start = () =>
+    inTurn(db, 'migrations', async () => {
+      if (lostRunners.length > 0)
+        await db.raw('select graphile_worker.force_unlock_workers(?)', [lostRunners]);
       runner = await run({
-        connectionString: server.settings.DATABASE_URL,
+        pgPool,
         concurrency: 2,
-        maxPoolSize: 3,
         noHandleSignals: true,
-        logger: new Logger(
-          () => (level, message) => server.log[level === 'error' ? 'error' : 'debug'](message),
-        ),
+        logger: new Logger(() => (level, message) => log[level === 'error' ? 'error' : 'debug'](message)),
         taskList,
         parsedCronItems: parseCronItems(schedule),
+        // Unbatched, a failure to record a job's end is an unhandled rejection, which ends the whole process.
+        preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
       });
-    }),
-  );
-  server.addHook('onClose', async () => runner?.stop());
+      runner.events.once('pool:fatalError', ({ workerPool }) => lostRunners.push(workerPool.id));
+    });
+
+  const stop = async () => runner?.stop().catch(note);
+
+  async function replaceStoppedRunners(): Promise<void> {
+    for (;;) {
+      await runner?.promise.catch(note);
+      if (isClosing) return;
+      await start().catch(() => pause(SECOND));
+      if (isClosing) await stop();
+    }
+  }
+
+  server.addHook('onReady', async () => {
+    await start();
+    running = replaceStoppedRunners();
+  });
+  server.addHook('onClose', async () => {
+    isClosing = true;
+    await Promise.all([stop(), running]);
+    await pgPool.end();
+  });
 });

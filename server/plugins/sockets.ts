@@ -1,15 +1,19 @@
+import { EventEmitter } from 'node:events';
 import { CLOSE_SIGNED_OUT, type ChangedFrame, type Frame } from '@brassard/domain/sync/documents';
 import { SECOND } from '@brassard/domain/time/durations';
 import websocket from '@fastify/websocket';
 import fastifyPlugin from 'fastify-plugin';
 import * as z from 'zod';
-import { findCaller } from '../auth/tokens';
-import { createPhones, type Phone, type Phones } from '../sync/phones';
+import { findCaller, hashToken } from '../auth/tokens';
+import { Refusal } from '../refusal';
+import { CLOSE_POLICY, createPhones, type Phone, type Phones } from '../sync/phones';
 
-const MAX_FRAME_BYTES = 32 * 1024;
-const MAX_WAITING_FRAMES = 500;
+export const MAX_FRAME_BYTES = 32 * 1024;
+/** Past this, the socket is not read until the server has caught up. */
+const MAX_WAITING_FRAMES = 50;
 const AUTH_DEADLINE = 15 * SECOND;
-const CLOSE_POLICY = 1008;
+/** How long a phone has to answer a close. With ws's 30 s, one dead phone would hold up a restart. */
+const CLOSE_DEADLINE = 2 * SECOND;
 const CLOSE_TRY_AGAIN = 1013;
 /** Each open phone widens the window over which all of them fetch a changed document. */
 const SPREAD_MS_PER_PHONE = 1;
@@ -32,8 +36,12 @@ declare module 'fastify' {
 
 /** The one socket of each phone, which carries chat and says which documents changed. */
 export const sockets = fastifyPlugin(async (server) => {
-  await server.register(websocket, { options: { maxPayload: MAX_FRAME_BYTES } });
-  const phones = createPhones();
+  const options = { maxPayload: MAX_FRAME_BYTES, closeTimeout: CLOSE_DEADLINE };
+  // A broken frame is the sender's fault. The default would log it as ours, and cut off the close code that says why.
+  await server.register(websocket, { options, errorHandler: (_error, socket) => socket.close(CLOSE_POLICY) });
+  const phones = createPhones(server.clock);
+  /** Emits the hash of each token that ends. */
+  const endings = new EventEmitter().setMaxListeners(0);
   const handlers = new Map<string, FrameHandler>([['ping', (_frame, phone) => phone.send({ type: 'pong' })]]);
 
   server.decorate<Sockets>('sockets', {
@@ -51,12 +59,9 @@ export const sockets = fastifyPlugin(async (server) => {
     for (const phone of everyone)
       phone.send<ChangedFrame>({ type: 'changed', documents: [document], spreadMs });
   });
-  server.bus.on('tokenEnded', (hash) => {
-    for (const { caller, socket } of phones.all())
-      if (caller.tokenHash === hash) socket.close(CLOSE_SIGNED_OUT);
-  });
+  server.bus.on('tokenEnded', (hash) => endings.emit(hash));
   // Reconnecting makes each phone prove its token again and catch up on what it missed.
-  server.bus.onGap(() => phones.all().forEach(({ socket }) => socket.close(CLOSE_TRY_AGAIN)));
+  server.bus.onGap(() => server.websocketServer.clients.forEach((socket) => socket.close(CLOSE_TRY_AGAIN)));
 
   // The token comes in the first frame, because a browser cannot put a header on a socket.
   server.get('/chat', { websocket: true, config: { access: 'anyone' }, schema: { hide: true } }, (socket) => {
@@ -65,32 +70,46 @@ export const sockets = fastifyPlugin(async (server) => {
     let queue = Promise.resolve();
     let waiting = 0;
 
-    async function handle(text: string): Promise<void> {
-      if (socket.readyState !== socket.OPEN) return;
-      const frame = frameSchema.parse(JSON.parse(text));
-      if (phone) return void (await handlers.get(frame.type)?.(frame, phone));
+    async function signIn(token: string): Promise<void> {
+      // The watch starts before the look-up, or a token that ended between the two would keep its socket.
+      const hash = hashToken(token);
+      const signOut = () => socket.close(CLOSE_SIGNED_OUT);
+      endings.on(hash, signOut);
+      socket.on('close', () => endings.off(hash, signOut));
 
-      const caller = await findCaller(server, authSchema.parse(frame).token);
-      if (!caller) return socket.close(CLOSE_SIGNED_OUT);
+      const caller = await findCaller(server, token);
+      if (!caller) return signOut();
+      await server.countCall(caller.id);
       if (socket.readyState !== socket.OPEN) return;
       clearTimeout(deadline);
       phone = phones.add(socket, caller);
       phone.send({ type: 'ready' });
     }
 
-    function fail(error: Error): void {
-      if (error instanceof SyntaxError || error instanceof z.ZodError) return socket.close(CLOSE_POLICY);
-      server.log.error({ stack: error.stack }, 'a frame failed');
+    async function handle(text: string): Promise<void> {
+      if (socket.readyState !== socket.OPEN) return;
+      const frame = frameSchema.parse(JSON.parse(text));
+      if (!phone) return signIn(authSchema.parse(frame).token);
+      await server.countCall(phone.caller.id);
+      if (phone.check()) await handlers.get(frame.type)?.(frame, phone);
+    }
+
+    function fail(err: Error): void {
+      if (err instanceof SyntaxError || err instanceof z.ZodError) return socket.close(CLOSE_POLICY);
+      if (!(err instanceof Refusal || server.databaseLine.isCut()))
+        server.log.error({ err }, 'a frame failed');
       socket.close(CLOSE_TRY_AGAIN);
     }
 
     socket.on('message', (data) => {
-      if (++waiting > MAX_WAITING_FRAMES) return socket.close(CLOSE_POLICY);
+      if (++waiting > MAX_WAITING_FRAMES) socket.pause();
       queue = queue
         .then(() => handle(data.toString()))
         .catch(fail)
-        .finally(() => waiting--);
+        .finally(() => --waiting === 0 && socket.isPaused && socket.resume());
     });
+    // ws answers every ping, so a stranger who never read the answers could fill the memory.
+    socket.on('ping', () => !phone && socket.bufferedAmount > MAX_FRAME_BYTES && socket.terminate());
     socket.on('close', () => clearTimeout(deadline));
   });
 });

@@ -23,7 +23,7 @@ function labelOf(phone: Phone): string {
 }
 
 export const chatSocket: FastifyPluginAsyncZod = async ({ db, clock, sockets, bus, log }) => {
-  const logFailure = ({ stack }: Error) => log.error({ stack }, 'a message could not be passed on');
+  const logFailure = (err: Error) => log.error({ err }, 'a message could not be passed on');
 
   async function refuse(phone: Phone, id: string, code: RefusedFrame['code']): Promise<void> {
     const { language } = await readDelegate(db, phone.caller.id);
