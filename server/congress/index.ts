@@ -5,8 +5,11 @@ import {
   organiserTextsSchema,
 } from '@brassard/domain/congress/schemas';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+import { admit } from '../plugins/access';
 import { logStaffAction } from '../staff/log';
 import { readCongress, readCongressSummary, readOrganiserTexts } from './queries';
+
+const nameAndDatesSchema = congressSummarySchema.pick({ name: true, firstDay: true, lastDay: true });
 
 export const congress: FastifyPluginAsyncZod = async (server) => {
   const { db } = server;
@@ -15,17 +18,19 @@ export const congress: FastifyPluginAsyncZod = async (server) => {
     '/congress/summary',
     {
       config: { access: 'anyone' },
-      schema: {
-        response: { 200: congressSummarySchema.pick({ name: true, firstDay: true, lastDay: true }) },
-      },
+      schema: { response: { 200: nameAndDatesSchema } },
     },
     () => readCongressSummary(db),
   );
 
   server.get(
     '/congress',
-    { config: { access: 'delegate' }, schema: { response: { 200: congressSchema } } },
-    () => readCongress(db),
+    { config: { access: 'anyone' }, schema: { response: { 200: congressSchema.or(nameAndDatesSchema) } } },
+    async (request) => {
+      if (!request.headers.authorization) return nameAndDatesSchema.parse(await readCongressSummary(db));
+      await admit(request, 'delegate');
+      return readCongress(db);
+    },
   );
 
   server.get(

@@ -73,7 +73,7 @@ export function serveRecordsDocument(
     const revision = await readRevision(db);
     const etag = `W/"${revision}"`;
     reply.header('etag', etag).header('vary', 'accept-encoding');
-    if (request.headers['if-none-match'] === etag) return reply.code(304).send();
+    if (request.headers['if-none-match']?.includes(`"${revision}"`)) return reply.code(304).send();
 
     const { plain, gzipped } = await bodies.forceFetch(`${key} at ${revision}`, { context: read });
     reply.type('application/json; charset=utf-8');
