@@ -20,14 +20,15 @@ async function freePort(): Promise<string> {
   return String(port);
 }
 
-/** One process of what `npm start` runs. */
-export async function startServerProcess(settings: Record<string, string>) {
+/** One process of what `npm start` runs. What it prints goes to `output` if given, else to the console. */
+export async function startServerProcess(settings: Record<string, string>, output?: string[]) {
   const PORT = settings.PORT ?? (await freePort());
   const url = `http://127.0.0.1:${PORT}`;
   const child = spawn(process.execPath, [ENTRY], {
     env: { ...process.env, ...TEST_SETTINGS, HOST: '127.0.0.1', PORT, PUBLIC_URL: url, ...settings },
-    stdio: ['ignore', 'inherit', 'inherit'],
+    stdio: output ? 'pipe' : ['ignore', 'inherit', 'inherit'],
   });
+  for (const stream of [child.stdout, child.stderr]) stream?.on('data', (text) => output?.push(String(text)));
   const exited = once(child, 'exit');
   const kill = () => child.kill('SIGKILL');
   process.once('exit', kill);

@@ -25,7 +25,7 @@ export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
  * The real server in this process, on a database of its own, with a mailbox and a clock that stands at 09:00
  * on the second day. Give another one's `DATABASE_URL` to have two serve one congress.
  */
-export async function startTestServer(environment: Record<string, string> = {}) {
+export async function startTestServer(environment: Record<string, string> = {}, webRoot?: string) {
   const database = environment.DATABASE_URL ? undefined : await createTestDatabase();
   const settings = readSettings({ ...TEST_SETTINGS, DATABASE_URL: database?.url, ...environment });
   let now = at('09:00');
@@ -37,7 +37,7 @@ export async function startTestServer(environment: Record<string, string> = {}) 
   const mails: Mail[] = [];
   const mailer = { send: async (mail: Mail) => void mails.push(mail) };
 
-  const server = await buildServer({ settings, mailer, clock });
+  const server = await buildServer({ settings, mailer, clock, webRoot });
   const make = createFactories(server.db, clock);
   if (database) await make.congress(TEST_CONGRESS);
 
