@@ -21,7 +21,9 @@ try {
       void server.close();
     });
   }
-  await server.listen({ host: settings.HOST, port: settings.PORT });
+  await server.listen({ host: settings.HOST, port: settings.PORT }).catch((cause: Error) => {
+    throw new Error(`HOST, PORT: ${cause.message}`, { cause });
+  });
 } catch (error) {
   process.stderr.write(`Brassard cannot start.\n${error instanceof Error ? error.message : String(error)}\n`);
   process.exit(1);

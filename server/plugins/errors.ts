@@ -54,7 +54,9 @@ export function sendError(error: FastifyError, request: FastifyRequest, reply: F
   const { status, code, key, details } = asRefusal(error, request);
   if (details.retryAfterSeconds) reply.header('retry-after', details.retryAfterSeconds);
   const message = translator(languageOf(request))(key, { replace: details });
+  // A route may have asked for a year's caching before it failed, and a file may be missing only on an older process.
   reply
+    .header('cache-control', 'no-store')
     .code(status)
     .type('application/json')
     .send({ ...details, code, message });

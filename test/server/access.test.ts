@@ -89,6 +89,18 @@ test('without a token, the congress gives only its name and dates', async () => 
   expect((await as(callers.forger).get('/congress')).statusCode).toBe(401);
 });
 
+test('the web build’s folder gives nothing from outside it, and a missing file is not cached', async () => {
+  for (const path of [
+    '/app/..%2Fpackage.json',
+    '/app/%2E%2E%2F%2E%2E%2Fpackage.json',
+    '/app/assets/missing.png',
+  ]) {
+    const { statusCode, headers } = await as().get(path);
+    expect([403, 404], path).toContain(statusCode);
+    expect(headers['cache-control']).toBe('no-store');
+  }
+});
+
 test('another’s record, or someone who is not discoverable, answers as if it did not exist', async () => {
   const approaches = routeRules(furnished).filter(({ route }) =>
     /^POST \/(connections|meetings)$/.test(route),

@@ -4,7 +4,7 @@ import { IMPORT_KINDS } from '@brassard/domain/imports/schemas';
 import { toCsv } from '@brassard/domain/text/csv';
 import fc from 'fast-check';
 import { unzipSync, zipSync } from 'fflate';
-import { afterAll, expect, test } from 'vitest';
+import { afterAll, expect, test, vi } from 'vitest';
 import WebSocket from 'ws';
 import { pavilion } from '../support/drawings';
 import { workbook } from '../support/workbook';
@@ -13,6 +13,7 @@ import { LEAVING, requestFor, routeRules } from './routeRules';
 
 const SEED = Number(process.env.FUZZ_SEED ?? 9);
 const ROUNDS = Number(process.env.FUZZ_ROUNDS ?? 1);
+vi.setConfig({ testTimeout: 60_000 * ROUNDS });
 
 const furnished = await startFurnishedServer();
 const { server, db, url, people, ids } = furnished;

@@ -57,6 +57,20 @@ test.each(['Łukasz Nguyễn-Øst', 'Олена Їжакевич', 'Δημήτρ
   },
 );
 
+test('PDF’s and the translator’s own marks stay text on a certificate and a poster', async () => {
+  const marks = ')Tj\\ET/JS(x)<b>$&{{n}}$t(rules.email)';
+  const ada = await make.delegate({ name: marks });
+  await db('delegates').where({ id: ada.id }).update({ name: 'Ada' });
+  const door = await workshop({ title: marks });
+  await attend(ada, door);
+  const text = await certificateOf(ada);
+  expect(text).toContain(`Registered as ${marks}`);
+  expect(text).toContain(`2037 ${marks}`);
+  expect(
+    (await pagesOf(await staff.get(`/staff/door-posters.pdf?sessionId=${door.id}`)))[0].replace(/\s/g, ''),
+  ).toContain(marks);
+});
+
 test('a long record runs on to further pages and loses no workshop', async () => {
   const ada = await make.delegate();
   for (let hour = 0; hour < 24; hour++) {
