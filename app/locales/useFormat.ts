@@ -9,7 +9,8 @@ const formatsIn = memoizeOne((language: Language) => ({
   language,
   day: (day: string, style: DayStyle) => formatDay(day, style, language),
   dayRange: (firstDay: string, lastDay: string) => formatDayRange(firstDay, lastDay, language),
-  number: (value: number) => value.toLocaleString(language),
+  // Hermes builds a native formatter for each call of `toLocaleString`.
+  number: new Intl.NumberFormat(language).format,
   country: (code: string) => countryName(code, language),
   countryOptions: () => countryOptions(language),
 }));

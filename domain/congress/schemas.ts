@@ -1,7 +1,7 @@
-import { IANAZone } from 'luxon';
 import * as z from 'zod';
 import { daySchema, idSchema, optionalText, requiredText } from '../fields';
 import { DAY } from '../time/durations';
+import { zoneNamed } from '../time/zones';
 
 export const MAX_CONGRESS_DAYS = 31;
 
@@ -32,7 +32,7 @@ export const congressSetupSchema = z
   .object({
     name: requiredText(160),
     venueName: optionalText(160).optional(),
-    timeZone: requiredText(64).refine((zone) => IANAZone.isValidZone(zone), { params: { rule: 'timeZone' } }),
+    timeZone: requiredText(64).refine((zone) => zoneNamed(zone).isValid, { params: { rule: 'timeZone' } }),
     firstDay: daySchema,
     lastDay: daySchema,
   })

@@ -1,19 +1,22 @@
 import { DateTime } from 'luxon';
 import type { Language } from '../fields';
 
+// Not Luxon's stand-alone tokens, `ccc` and `LLL`: in French, Hermes on iOS can give null for them.
 const PATTERNS = {
   /** Tue */
-  weekday: 'ccc',
+  weekday: 'EEE',
   /** Tuesday */
-  weekdayLong: 'cccc',
+  weekdayLong: 'EEEE',
   /** 11 May */
   dayMonth: 'd MMM',
   /** Tue 11 May */
-  short: 'ccc d MMM',
+  short: 'EEE d MMM',
   /** Tuesday 11 May */
-  long: 'cccc d MMMM',
+  long: 'EEEE d MMMM',
   /** 11 May 2027 */
   withYear: 'd MMMM yyyy',
+  /** May 2027 */
+  month: 'MMMM yyyy',
 };
 export type DayStyle = keyof typeof PATTERNS;
 

@@ -1,7 +1,8 @@
-import { DateTime, IANAZone } from 'luxon';
+import { DateTime } from 'luxon';
 import { remembered } from '../remembered';
 import { toIso, toMillis, type Instant } from './clock';
 import { DAY, HOUR, MINUTE } from './durations';
+import { zoneNamed } from './zones';
 
 /** A session that starts before this hour belongs to the evening before. */
 export const PROGRAMME_DAY_START_HOUR = 5;
@@ -30,7 +31,7 @@ export const formatMinuteOfDay = (minute: number): string =>
 
 /** The same zone always gives the same object. */
 export const venueTime = remembered((timeZone: string): VenueTime => {
-  const zone = IANAZone.create(timeZone);
+  const zone = zoneNamed(timeZone);
   const offsetOfStep = remembered((step: number) => zone.offset(step * OFFSET_STEP));
   const offsetAt = (instant: Instant) => offsetOfStep(Math.floor(toMillis(instant) / OFFSET_STEP));
   const wallMillis = (instant: Instant) => {

@@ -38,7 +38,7 @@ export function MonthGrid({ opensOn, chosen, onChoose }: MonthGridProps) {
           onPress={() => setMonth(month.minus({ months: 1 }))}
         />
         <Txt weight="bold" aria-live="polite">
-          {month.toFormat('LLLL yyyy', { locale: format.language })}
+          {format.day(month.toISODate() ?? opensOn, 'month')}
         </Txt>
         <IconButton
           icon="chevron-right"

@@ -1,5 +1,5 @@
+import { zoneNamed } from '@brassard/domain/time/zones';
 import zones from '@vvo/tzdb/raw-time-zones.json';
-import { IANAZone } from 'luxon';
 import type { Option } from '~/components/options';
 import type { Format } from '~/locales/useFormat';
 
@@ -10,7 +10,7 @@ export function timeZoneOptions(current: string, format: Format): Option[] {
   const own =
     zones.find(({ name }) => name === current) ?? zones.find(({ group }) => group.includes(current));
   const options = zones
-    .filter((zone) => zone === own || IANAZone.isValidZone(zone.name))
+    .filter((zone) => zone === own || zoneNamed(zone.name).isValid)
     .map((zone) => ({
       value: zone === own ? current : zone.name,
       label: [format.country(zone.countryCode), zone.mainCities.slice(0, CITIES_NAMED).join(', ')]
