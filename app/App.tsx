@@ -7,6 +7,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { KeyboardRoom } from './components/KeyboardRoom';
 import { ToastHost } from './components/toast';
 import { currentLanguage, setLanguage } from './locales/i18n';
+import { AppGuard } from './navigation/ScreenGuard';
 import { Stages } from './navigation/Stages';
 import { tellSystem } from './services/appearance';
 import { StoreContext } from './store/context';
@@ -45,8 +46,12 @@ function Themed() {
     <SchemeContext value={scheme}>
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
       <View style={{ flex: 1, overflow: 'hidden', backgroundColor: schemes[scheme].page }}>
-        <KeyboardRoom>{hasWords && <Stages />}</KeyboardRoom>
-        <ToastHost />
+        <AppGuard>
+          <KeyboardRoom>
+            {hasWords && <Stages />}
+            <ToastHost />
+          </KeyboardRoom>
+        </AppGuard>
       </View>
     </SchemeContext>
   );

@@ -1,7 +1,8 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { size, space, themedStyles } from '~/theme';
+import { PageScroller } from './PageScroller';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
 interface ScreenProps extends PropsWithChildren, Partial<ScreenHeaderProps> {
@@ -39,13 +40,9 @@ export function Screen({
         {title === undefined ? header : <ScreenHeader title={title} root={root} actions={actions} />}
       </View>
       {scroll ? (
-        <ScrollView
-          tabIndex={0}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[column, styles.content]}
-        >
+        <PageScroller tabIndex={0} contentContainerStyle={[column, styles.content]}>
           {children}
-        </ScrollView>
+        </PageScroller>
       ) : (
         <View style={[column, styles.fill]}>{children}</View>
       )}

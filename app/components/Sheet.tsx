@@ -1,13 +1,15 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, Pressable, StyleSheet, View } from 'react-native';
 import { initialWindowMetrics } from 'react-native-safe-area-context';
 import { radius, size, space, themedStyles } from '~/theme';
 import { IconButton } from './IconButton';
 import { KeyboardRoom } from './KeyboardRoom';
 import { Appear } from './motion/Appear';
 import { DragPanel } from './motion/DragPanel';
+import { PageScroller } from './PageScroller';
 import { Row } from './Stack';
+import { SheetToastHost } from './toast';
 import { Txt } from './Txt';
 
 interface SheetProps extends PropsWithChildren {
@@ -53,9 +55,7 @@ export function Sheet({ title, onClose, footer, scroll = true, children }: Sheet
             style={styles.panel}
           >
             {scroll ? (
-              <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-                {children}
-              </ScrollView>
+              <PageScroller contentContainerStyle={styles.content}>{children}</PageScroller>
             ) : (
               <View style={styles.fill}>{children}</View>
             )}
@@ -63,6 +63,7 @@ export function Sheet({ title, onClose, footer, scroll = true, children }: Sheet
           </DragPanel>
         </Appear>
       </KeyboardRoom>
+      <SheetToastHost />
     </Modal>
   );
 }

@@ -1,5 +1,6 @@
+import { useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { initialWindowMetrics, useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import { floating, radius, SchemeContext, size, space, themedStyles, type Tone } from '~/theme';
 import { TONE_ICONS } from './Callout';
@@ -17,12 +18,22 @@ interface ToastContent {
   action?: Action;
 }
 
-export function showToast(content: ToastContent): void {
+let showing: ToastContent | undefined;
+
+function present(content: ToastContent): void {
+  showing = content;
   Toast.show({
     type: 'message',
     props: content,
     visibilityTime: content.action || content.detail ? 7000 : 3500,
+    onHide() {
+      if (showing === content) showing = undefined;
+    },
   });
+}
+
+export function showToast(content: ToastContent): void {
+  present(content);
   AccessibilityInfo.announceForAccessibility([content.title, content.detail].join(' '));
 }
 
@@ -63,15 +74,29 @@ function ToastRegion({ isVisible, props }: ToastConfigParams<ToastContent>) {
 
 const config: ToastConfig = { message: (params) => <ToastRegion {...params} /> };
 
+/** Goes inside a `KeyboardRoom`, since the library avoids the keyboard only on iOS. */
 export function ToastHost() {
   return (
     <Toast
       config={config}
       type="message"
       position="bottom"
+      avoidKeyboard={false}
       bottomOffset={useSafeAreaInsets().bottom + ABOVE_TAB_BAR}
     />
   );
+}
+
+/** A sheet covers the app's toasts, so it shows them itself, and hands back the one that outlasts it. */
+export function SheetToastHost() {
+  useEffect(() => {
+    const earlier = showing;
+    return () => {
+      if (showing && showing !== earlier) present(showing);
+    };
+  }, []);
+  const topOffset = (initialWindowMetrics?.insets.top ?? 0) + space.md;
+  return <Toast config={config} type="message" position="top" topOffset={topOffset} />;
 }
 
 const useStyles = themedStyles((colours) => ({

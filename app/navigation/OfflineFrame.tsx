@@ -1,12 +1,12 @@
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { CoveredEdge } from '~/components/CoveredEdge';
 import { Icon } from '~/components/Icon';
 import { Column, Row } from '~/components/Stack';
 import { Txt } from '~/components/Txt';
 import { useIsOnline } from '~/store/hooks';
 import { space, themedStyles } from '~/theme';
-import { CoveredEdge } from './CoveredEdge';
 
 const PADDING = 6;
 

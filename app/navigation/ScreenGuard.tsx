@@ -12,18 +12,39 @@ import { useMe } from '~/store/api/account';
 import { useServices } from '~/store/context';
 import { forgetFailedDownloads } from './screenTable';
 
-function Crashed({ resetErrorBoundary }: FallbackProps) {
+function CrashMessage({ resetErrorBoundary }: FallbackProps) {
   const { t } = useTranslation();
   return (
+    <EmptyState
+      icon="alert-circle-outline"
+      tone="red"
+      title={t('common.crash.title')}
+      message={t('common.crash.message')}
+      action={{ label: t('common.retry'), onPress: resetErrorBoundary }}
+    />
+  );
+}
+
+function Crashed(props: FallbackProps) {
+  return (
     <Screen title="Brassard" root={!useNavigation().canGoBack()}>
-      <EmptyState
-        icon="alert-circle-outline"
-        tone="red"
-        title={t('common.crash.title')}
-        message={t('common.crash.message')}
-        action={{ label: t('common.retry'), onPress: resetErrorBoundary }}
-      />
+      <CrashMessage {...props} />
     </Screen>
+  );
+}
+
+const AppCrashed = (props: FallbackProps) => (
+  <Screen>
+    <CrashMessage {...props} />
+  </Screen>
+);
+
+/** For an error outside any screen. Uncaught, it would close the app and put its message in the crash report. */
+export function AppGuard({ children }: PropsWithChildren) {
+  return (
+    <ErrorBoundary FallbackComponent={AppCrashed} onError={useServices().crashes.report}>
+      {children}
+    </ErrorBoundary>
   );
 }
 

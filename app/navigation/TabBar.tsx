@@ -3,6 +3,7 @@ import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon, type IconName } from '~/components/Icon';
+import { useKeyboardIsOpen } from '~/components/KeyboardRoom';
 import { Tappable } from '~/components/Tappable';
 import { Txt } from '~/components/Txt';
 import { SchemeContext, schemes, size, space, themedStyles } from '~/theme';
@@ -22,6 +23,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const current = state.routes[state.index];
+  if (useKeyboardIsOpen()) return null;
   if (current && screenNamed(getFocusedRouteNameFromRoute(current))?.hidesTabs) return null;
 
   function open(tab: TabName) {

@@ -1,8 +1,8 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { memo, type ReactElement } from 'react';
+import { CoveredEdge } from '~/components/CoveredEdge';
 import { allScreens, screenNamed } from './allScreens';
-import { CoveredEdge } from './CoveredEdge';
 import { ScreenGuard, StaffOnly } from './ScreenGuard';
 import { TabBar } from './TabBar';
 import { isTabName, TAB_NAMES, tabRoute, type TabName } from './tabs';

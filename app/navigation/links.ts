@@ -6,6 +6,7 @@ import {
   type ParamListBase,
 } from '@react-navigation/native';
 import { clearInitialURL, getLinkingURL } from 'expo-linking';
+import { Linking } from 'react-native';
 import { allScreens, screenNamed } from './allScreens';
 import { tabRoute } from './tabs';
 
@@ -39,6 +40,14 @@ export const linking = (serverUrl: string): LinkingOptions<ParamListBase> => ({
     const url = getLinkingURL();
     clearInitialURL();
     return url;
+  },
+  subscribe(open) {
+    const listener = Linking.addEventListener('url', ({ url }) => {
+      // Expo keeps this link too, and the next sign-in would open it again.
+      clearInitialURL();
+      open(url);
+    });
+    return () => listener.remove();
   },
   getStateFromPath: stateFromPath,
   getPathFromState(state) {

@@ -31,6 +31,8 @@ export function PageFrame({ html, title, ref, onMessage, onKilled }: PageFramePr
       onContentProcessDidTerminate={onKilled}
       onRenderProcessGone={onKilled}
       scrollEnabled={false}
+      // On Android, a scrolling screen around the page would take its drags.
+      nestedScrollEnabled
       bounces={false}
       overScrollMode="never"
       setBuiltInZoomControls={false}

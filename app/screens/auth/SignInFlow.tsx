@@ -5,6 +5,7 @@ import { Screen } from '~/components/Screen';
 import { Column } from '~/components/Stack';
 import { Txt } from '~/components/Txt';
 import { useFormat } from '~/locales/useFormat';
+import { useHardwareBack } from '~/navigation/useHardwareBack';
 import { useCongressSummary, useSignInState, type SentCode } from '~/store/api/signIn';
 import { CodeStep } from './parts/CodeStep';
 import { EmailStep } from './parts/EmailStep';
@@ -15,6 +16,8 @@ export function SignInFlow() {
   const { endedEmail } = useSignInState();
   const [email, setEmail] = useState(endedEmail ?? '');
   const [sent, setSent] = useState<SentCode>();
+  const changeEmail = () => setSent(undefined);
+  useHardwareBack(sent && changeEmail);
 
   function onSent(code: SentCode) {
     setEmail(code.email);
@@ -28,7 +31,7 @@ export function SignInFlow() {
           <BrandMark />
         </Column>
         {sent ? (
-          <CodeStep sent={sent} onResent={onSent} onChangeEmail={() => setSent(undefined)} />
+          <CodeStep sent={sent} onResent={onSent} onChangeEmail={changeEmail} />
         ) : (
           <EmailStep email={email} wasSignedOut={endedEmail !== undefined} onSent={onSent} />
         )}

@@ -1,11 +1,10 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Platform, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { SearchBox } from '~/components/form/SearchBox';
 import { IconButton } from '~/components/IconButton';
 import { ScreenHeader } from '~/components/ScreenHeader';
 import { Column, Row } from '~/components/Stack';
+import { useHardwareBack } from '~/navigation/useHardwareBack';
 import { space } from '~/theme';
 import { CalendarButton } from '../mine/CalendarButton';
 import type { AgendaView } from './useAgendaView';
@@ -18,16 +17,7 @@ const LAYOUT_ICONS = {
 
 function SearchHeader({ query = '', setQuery }: AgendaView) {
   const { t } = useTranslation();
-  useFocusEffect(
-    useCallback(() => {
-      if (Platform.OS !== 'android') return;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        setQuery(undefined);
-        return true;
-      });
-      return () => subscription.remove();
-    }, [setQuery]),
-  );
+  useHardwareBack(() => setQuery(undefined));
   return (
     <Row gap="xs" style={styles.search}>
       <IconButton icon="arrow-left" label={t('agenda.search.close')} onPress={() => setQuery(undefined)} />

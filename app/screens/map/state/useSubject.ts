@@ -1,8 +1,8 @@
 import type { Service } from '@brassard/domain/venue/plan';
-import { CommonActions, useFocusEffect, useNavigation } from '@react-navigation/native';
+import { CommonActions, useNavigation } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
-import { BackHandler, Platform } from 'react-native';
 import { useParams } from '~/navigation/hooks';
+import { useHardwareBack } from '~/navigation/useHardwareBack';
 import type { MapLink } from '../params';
 
 /** What the map has been asked to show. It holds only ids, so it stays right as data arrives or changes. */
@@ -50,16 +50,7 @@ export function useSubject() {
     if (cameByLink && navigation.canGoBack()) navigation.goBack();
   }, [navigation, subjects, cameByLink, close]);
 
-  useFocusEffect(
-    useCallback(() => {
-      if (Platform.OS !== 'android' || subjects.length === 0) return;
-      const listener = BackHandler.addEventListener('hardwareBackPress', () => {
-        back();
-        return true;
-      });
-      return () => listener.remove();
-    }, [subjects, back]),
-  );
+  useHardwareBack(subjects.length > 0 ? back : undefined);
 
   const after = (keep: number) => (subject: Subject) =>
     setTrail((now) => ({ ...now, subjects: [...now.subjects.slice(0, keep), subject] }));
