@@ -10,6 +10,7 @@ const PICTURES = [
   { file: 'assets/icon.png', size: 1024, scale: 1, background: PLUM },
   { file: 'assets/mark.png', size: 288, scale: 1, background: PLUM },
   { file: 'assets/armband.png', size: 1024, scale: 0.7, background: CLEAR },
+  { file: 'assets/notification.png', size: 96, scale: 1, background: CLEAR },
   { file: 'public/icon-192.png', size: 192, scale: 0.9, background: PLUM },
   { file: 'public/icon-512.png', size: 512, scale: 0.9, background: PLUM },
 ];

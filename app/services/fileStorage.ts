@@ -5,6 +5,8 @@ import type { FileStorage } from './services';
 const folder = new Directory(Paths.document, 'saved');
 /** Files handed to the share sheet. They are the account's data too, so they are cleared with the rest. */
 export const sharedFolder = new Directory(Paths.cache, 'shared');
+/** Where expo-document-picker copies a chosen file, which may be the whole registration list. */
+const pickedFolder = new Directory(Paths.cache, 'DocumentPicker');
 
 /** A file's name is part of a URI, where a slash means a folder and a percent sign is decoded. */
 const fileNamed = (name: string) => new File(folder, encodeURIComponent(name).replaceAll('%', '+'));
@@ -28,6 +30,6 @@ export const fileStorage: FileStorage = {
   },
   remove: async (name) => existing(name)?.delete(),
   async clear() {
-    for (const directory of [folder, sharedFolder]) if (directory.exists) directory.delete();
+    for (const directory of [folder, sharedFolder, pickedFolder]) if (directory.exists) directory.delete();
   },
 };
