@@ -1,4 +1,4 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { fireEventAsync, renderAsync, screen } from '@testing-library/react-native';
 import { MapPage } from './MapPage';
 
 const mockPost = jest.fn();
@@ -18,18 +18,18 @@ const scene = { venue: { models: ['glTF'] }, level: 0, pin: null };
 const page = (shown) => <MapPage title="Venue map" scene={shown} {...handlers} />;
 const webView = () => screen.getByLabelText('Venue map');
 const pageSays = (message) =>
-  fireEvent(webView(), 'message', { nativeEvent: { data: JSON.stringify(message) } });
+  fireEventAsync(webView(), 'message', { nativeEvent: { data: JSON.stringify(message) } });
 
 beforeEach(() => jest.clearAllMocks());
 
-test('a page that is late gets the latest scene, and after that only changes', () => {
-  render(page(scene));
-  screen.rerender(page({ ...scene, level: 1 }));
+test('a page that is late gets the latest scene, and after that only changes', async () => {
+  await renderAsync(page(scene));
+  await screen.rerenderAsync(page({ ...scene, level: 1 }));
   expect(mockPost).not.toHaveBeenCalled();
 
-  pageSays({ type: 'ready' });
-  screen.rerender(page({ ...scene, level: 1 }));
-  screen.rerender(page({ ...scene, level: 2 }));
+  await pageSays({ type: 'ready' });
+  await screen.rerenderAsync(page({ ...scene, level: 1 }));
+  await screen.rerenderAsync(page({ ...scene, level: 2 }));
   expect(mockPost.mock.calls.flat()).toEqual([
     { type: 'show', scene: { ...scene, level: 1 } },
     { type: 'change', changes: { level: 2 } },
@@ -38,35 +38,35 @@ test('a page that is late gets the latest scene, and after that only changes', (
 
 test.each(['contentProcessDidTerminate', 'renderProcessGone'])(
   'after %s a new WebView gets the whole scene',
-  (death) => {
-    render(page(scene));
-    pageSays({ type: 'ready' });
+  async (death) => {
+    await renderAsync(page(scene));
+    await pageSays({ type: 'ready' });
     const killed = webView();
-    fireEvent(killed, death);
+    await fireEventAsync(killed, death);
     expect(webView() === killed).toBe(false);
 
-    pageSays({ type: 'ready' });
+    await pageSays({ type: 'ready' });
     expect(mockPost).toHaveBeenNthCalledWith(2, { type: 'show', scene });
   },
 );
 
-test('a page that keeps dying is given up', () => {
-  render(page(scene));
-  for (let death = 0; death < 3; death++) pageSays({ type: 'contextLost' });
+test('a page that keeps dying is given up', async () => {
+  await renderAsync(page(scene));
+  for (let death = 0; death < 3; death++) await pageSays({ type: 'contextLost' });
   expect(handlers.onCannotDraw).not.toHaveBeenCalled();
-  pageSays({ type: 'contextLost' });
+  await pageSays({ type: 'contextLost' });
   expect(handlers.onCannotDraw).toHaveBeenCalled();
 });
 
-test('only well-formed messages reach the screen', () => {
-  render(page(scene));
-  pageSays({ type: 'placeTapped', placeId: 12 });
-  pageSays({ type: 'placeTapped', placeId: 'hall2' });
+test('only well-formed messages reach the screen', async () => {
+  await renderAsync(page(scene));
+  await pageSays({ type: 'placeTapped', placeId: 12 });
+  await pageSays({ type: 'placeTapped', placeId: 'hall2' });
   expect(handlers.onPlace.mock.calls).toEqual([['hall2']]);
 });
 
-test('the WebView loads its own page and nothing else', () => {
-  render(page(scene));
+test('the WebView loads its own page and nothing else', async () => {
+  await renderAsync(page(scene));
   const mayLoad = (url) => webView().props.onShouldStartLoadWithRequest({ url });
   expect(['about:blank', 'https://example.org/'].map(mayLoad)).toEqual([true, false]);
 });

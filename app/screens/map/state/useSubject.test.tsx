@@ -4,11 +4,6 @@ import { act, renderHook } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
 import { useSubject } from './useSubject';
 
-jest.mock(
-  'react-native-safe-area-context',
-  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
-);
-
 const Tab = createBottomTabNavigator();
 const Nothing = () => null;
 
