@@ -1,7 +1,7 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { useColours, type ColourName } from '~/theme';
+import { IconSet, type IconName } from '~/theme/icons';
 
-export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
+export type { IconName };
 
 interface IconProps {
   name: IconName;
@@ -11,5 +11,5 @@ interface IconProps {
 
 /** Screen readers skip icons: the control or the text beside one carries its meaning. */
 export function Icon({ name, size = 24, colour = 'ink' }: IconProps) {
-  return <MaterialCommunityIcons name={name} size={size} color={useColours()[colour]} aria-hidden />;
+  return <IconSet name={name} size={size} color={useColours()[colour]} aria-hidden />;
 }

@@ -1,0 +1,31 @@
+// Cuts MaterialCommunityIcons down to the icons that the app names: the whole font is 1.3 MB.
+import { mkdir, readdir, readFile, writeFile } from 'node:fs/promises';
+import subsetFont from 'subset-font';
+
+const SOURCES = ['components', 'navigation', 'screens'];
+const FOLDER = 'assets/dist';
+
+const fromFont = (file: string) => readFile(new URL(import.meta.resolve(`@mdi/font/${file}`)));
+
+const quotedWords = new Set<string | undefined>();
+for (const folder of SOURCES) {
+  for (const file of (await readdir(folder, { recursive: true })).filter((name) => /\.tsx?$/.test(name))) {
+    const source = await readFile(`${folder}/${file}`, 'utf8');
+    for (const [, word] of source.matchAll(/['"]([a-z0-9-]+)['"]/g)) quotedWords.add(word);
+  }
+}
+
+const styles = String(await fromFont('css/materialdesignicons.css'));
+const glyphs = Object.fromEntries(
+  [...styles.matchAll(/\.mdi-([a-z0-9-]+)::before \{\s*content: "\\(\w+)"/g)]
+    .filter(([, name]) => quotedWords.has(name))
+    .map(([, name = '', code = '']) => [name, parseInt(code, 16)]),
+);
+const font = await fromFont('fonts/materialdesignicons-webfont.ttf');
+
+await mkdir(FOLDER, { recursive: true });
+await writeFile(`${FOLDER}/icons.json`, JSON.stringify(glyphs));
+await writeFile(
+  `${FOLDER}/icons.ttf`,
+  await subsetFont(font, String.fromCodePoint(...Object.values(glyphs))),
+);
