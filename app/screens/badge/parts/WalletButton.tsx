@@ -33,7 +33,7 @@ export function WalletButton() {
             {WALLETS.map((wallet) => (
               <ListRow
                 key={wallet}
-                icon={wallet}
+                icon={wallet === 'apple' ? 'apple' : 'google'}
                 title={t(`badge.wallets.${wallet}.name`)}
                 detail={t(`badge.wallets.${wallet}.detail`)}
                 onPress={() => add(wallet)}
