@@ -1,3 +1,4 @@
+import { oneAtATime } from '@brassard/domain/oneAtATime';
 import type { Services } from '~/services/services';
 import { jsonRecords } from './jsonRecords';
 import type { Write } from './writes';
@@ -12,12 +13,7 @@ const isWrite = (value: unknown): value is Write =>
 /** Keeps one account's unsent writes. Its operations finish in the order they were asked for. */
 export function createOutboxStorage({ records, files }: Services, accountId: string) {
   const stored = jsonRecords(records, `outbox/${accountId}/`);
-  let last: Promise<unknown> = Promise.resolve();
-  function inOrder(operation: () => Promise<void>): Promise<void> {
-    const done = last.then(operation);
-    last = done.catch(() => {});
-    return done;
-  }
+  const inOrder = oneAtATime();
 
   return {
     load: async (): Promise<Write[]> =>

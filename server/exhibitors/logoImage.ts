@@ -1,3 +1,4 @@
+import { oneAtATime } from '@brassard/domain/oneAtATime';
 import sharp from 'sharp';
 import { Refusal } from '../refusal';
 
@@ -35,8 +36,7 @@ async function onTile(logo: Buffer) {
     .extend({ top: margin, right: margin, bottom: margin, left: margin, background });
 }
 
-/** Draws an upload afresh as a small WebP, so nothing else in the file (a script, a location) reaches a phone. */
-export async function toLogoImage(upload: Buffer): Promise<Buffer> {
+async function redraw(upload: Buffer): Promise<Buffer> {
   if (upload.length === 0) refuseAsUnreadable();
   const source = sharp(upload, { limitInputPixels: false, autoOrient: true, failOn: 'error' });
   const { width, height } = await source.metadata().catch(refuseAsUnreadable);
@@ -52,3 +52,9 @@ export async function toLogoImage(upload: Buffer): Promise<Buffer> {
     .catch(refuseAsUnreadable);
   return (await onTile(small)).webp({ quality: 85, effort: 2 }).toBuffer();
 }
+
+// Many at once would take all of Node's worker threads, which also look up the database's address.
+const inTurn = oneAtATime();
+
+/** Draws an upload afresh as a small WebP, so nothing else in the file (a script, a location) reaches a phone. */
+export const toLogoImage = (upload: Buffer): Promise<Buffer> => inTurn(() => redraw(upload));
