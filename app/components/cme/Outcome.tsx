@@ -1,5 +1,6 @@
 import { useEffect, type PropsWithChildren } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { useAnnouncement } from '~/hooks/useAnnouncement';
 import { haptics } from '~/services/haptics';
 import type { IconName } from '../Icon';
 import { IconTile } from '../IconTile';
@@ -18,9 +19,9 @@ export interface OutcomeProps {
 
 /** The result of a scan, to be taken in at a glance, by touch or by ear. */
 export function Outcome({ tone, icon, title, message, children }: PropsWithChildren<OutcomeProps>) {
+  useAnnouncement(title);
   useEffect(() => {
     haptics[FEEL[tone]]();
-    AccessibilityInfo.announceForAccessibility(title);
   }, [tone, title]);
 
   return (

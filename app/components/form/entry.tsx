@@ -1,5 +1,6 @@
 import type { PropsWithChildren } from 'react';
 import type { Control, FieldPath, FieldValues } from 'react-hook-form';
+import { useAnnouncement } from '~/hooks/useAnnouncement';
 import { radius, size, space, textSize, themedStyles, typeface } from '~/theme';
 import { Icon } from '../Icon';
 import { Column, Row } from '../Stack';
@@ -22,6 +23,7 @@ interface EntryFrameProps extends PropsWithChildren {
 }
 
 export function EntryProblem({ message }: { message: string }) {
+  useAnnouncement(message);
   return (
     <Row gap="xs" role="alert">
       <Icon name="alert-circle" size={16} colour="red" />

@@ -1,7 +1,7 @@
 import type { MapScene } from '@brassard/map/messages';
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, Keyboard } from 'react-native';
+import { Keyboard } from 'react-native';
 import { Callout } from '~/components/Callout';
 import { MapControls } from '~/components/map/MapControls';
 import { MapLayout, useIsSideBySide } from '~/components/map/MapLayout';
@@ -10,6 +10,7 @@ import { MapView } from '~/components/map/MapView';
 import { Screen } from '~/components/Screen';
 import { Loaded } from '~/screens/Loaded';
 import { haptics } from '~/services/haptics';
+import { useAnnouncement } from '~/hooks/useAnnouncement';
 import { useVenue, useVenueModels, type Venue } from '~/store/api/venue';
 import type { Entry } from './parts/entries';
 import { MapBar } from './parts/MapBar';
@@ -40,9 +41,7 @@ function VenueMap({ venue, models }: { venue: Venue; models: ReturnType<typeof u
   const sheet = { guide, spotlight, steering };
   const followRouteTo = (next: number) => showLevel(next, 'route');
 
-  useEffect(() => {
-    if (!isIdle) AccessibilityInfo.announceForAccessibility(spotlight.title);
-  }, [isIdle, spotlight.title]);
+  useAnnouncement(isIdle ? undefined : spotlight.title);
 
   function pick({ link }: Entry) {
     setQuery('');
