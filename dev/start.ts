@@ -30,6 +30,7 @@ const welcome = (logins: string) => `
 
   In a browser    http://localhost:${EXPO_PORT}
   On a phone      join this machine's network and scan Expo's QR code with Expo Go
+                  (an iPhone also needs an Expo account: see docs/phones.md)
   Sign-in codes   are printed here, and shown at http://127.0.0.1:${MAILBOX_PORT}
   The API         http://localhost:${SERVER_PORT}, described at /openapi.json once signed in
 
