@@ -182,6 +182,12 @@ describe.each([
     expect(await rep.answer('meetings', meeting, 'accepted')).toMatchObject(busy);
     expect(await ben.read('/threads')).toMatchObject([{ open: true, person: { name: sample.rep.name } }]);
     expect(await ada.read('/threads')).toEqual([]);
+
+    await meet(ben, rep, '19:30');
+    server.clock.set(berlin('18:45'));
+    const query = { inviteeId: rep.id, day: sampleCongress.congress.firstDay, durationMin: 30 };
+    const suggested = await ada.send('GET', '/meetings/suggestions', undefined, { query });
+    expect(suggested.body).toEqual([toIso(berlin('19:00'))]);
   });
 
   test('acknowledges, delivers and marks read a message, which is stored once', async () => {
