@@ -11,14 +11,13 @@ import type {
 import type { Table } from '@brassard/domain/imports/table/readTable';
 import { remembered } from '@brassard/domain/remembered';
 import { formatDayRange } from '@brassard/domain/time/formatDay';
+import { shortened } from '@brassard/domain/text/shortened';
 import { translator } from '../locales';
 import type { ImportPlan } from './importer';
 
 const LISTED_FINDINGS = 5000;
 const LISTED_RECORDS = { created: 200, updated: 2000, unchanged: 200, missing: 2000 };
 const SHOWN_LENGTH = 200;
-
-const shortened = (text: string) => (text.length > SHOWN_LENGTH ? `${text.slice(0, SHOWN_LENGTH)}…` : text);
 
 /** In the order of the rows, and in the reader's language. */
 export function worded(findings: Finding[], language: Language, limit = LISTED_FINDINGS): ReportedFinding[] {
@@ -34,7 +33,7 @@ export function worded(findings: Finding[], language: Language, limit = LISTED_F
     .sort((a, b) => a.row - b.row)
     .slice(0, limit)
     .map(({ row, column, value: whole, key, facts }) => {
-      const value = shortened(whole);
+      const value = shortened(whole, SHOWN_LENGTH);
       return { row, column, value, message: word(JSON.stringify({ key, facts, value })) };
     });
 }

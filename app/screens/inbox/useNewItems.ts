@@ -1,13 +1,7 @@
 import type { InboxItem, Notice } from '@brassard/domain/inbox/schemas';
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useState, useSyncExternalStore } from 'react';
-import { AppState } from 'react-native';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useIsInView } from '~/hooks/useIsInView';
 import { useInbox, useMarkSeen } from '~/store/api/inbox';
-
-function watchAppState(listener: () => void) {
-  const subscription = AppState.addEventListener('change', listener);
-  return () => subscription.remove();
-}
 
 /**
  * Reports each unseen id once, when this screen is really in view, and says which ids are new to this visit.
@@ -17,8 +11,7 @@ export function useNewOnThisVisit(
   unseenIds: string[],
   onSeen: (ids: string[]) => unknown,
 ): (id: string) => boolean {
-  const isInFront = useSyncExternalStore(watchAppState, () => AppState.currentState !== 'background');
-  const isInView = useIsFocused() && isInFront;
+  const isInView = useIsInView();
   const [reported, setReported] = useState<string[]>([]);
   const fresh = unseenIds.filter((id) => !reported.includes(id));
 

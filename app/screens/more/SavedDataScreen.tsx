@@ -10,22 +10,12 @@ import { Screen } from '~/components/Screen';
 import { SectionHeading } from '~/components/SectionHeading';
 import { Column } from '~/components/Stack';
 import { Txt } from '~/components/Txt';
-import { useFormat } from '~/locales/useFormat';
-import { useCongress } from '~/store/api/congress';
 import { useAccount } from '~/store/context';
 import { useIsOnline, useLocalValue, useUnsentWrites } from '~/store/hooks';
 import { lastFresh } from '~/store/openAccount';
 import { progressOf, type Write } from '~/store/writes';
 import { space } from '~/theme';
-
-function useMoment() {
-  const format = useFormat();
-  const { time } = useCongress();
-  return (instant: number) => ({
-    day: format.day(time.calendarDay(instant), 'short'),
-    time: time.clock(instant),
-  });
-}
+import { useMoment } from '../useMoment';
 
 function ConnectionStatus() {
   const { t } = useTranslation();
@@ -40,7 +30,7 @@ function ConnectionStatus() {
         tone={isOnline ? 'green' : 'amber'}
         icon={isOnline ? 'cloud-check-outline' : 'cloud-off-outline'}
         title={t(isOnline ? 'more.sync.online' : 'more.sync.offline')}
-        message={savedAt ? t('more.sync.savedAt', moment(savedAt)) : t('more.sync.neverSaved')}
+        message={savedAt ? t('more.sync.savedAt', { moment: moment(savedAt) }) : t('more.sync.neverSaved')}
         action={{
           label: t('more.sync.refresh'),
           busy: isRefreshing,
@@ -81,7 +71,7 @@ export function SavedDataScreen() {
         renderItem={({ item: write }) => (
           <UnsentWriteCard
             title={describe(write)}
-            madeAt={t('more.sync.madeAt', moment(write.madeAt))}
+            madeAt={moment(write.madeAt)}
             state={write.refusal ? 'refused' : progressOf(write).state}
             reason={write.refusal?.message}
             onRetry={() => outbox.retry(write.id)}

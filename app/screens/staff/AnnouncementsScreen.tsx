@@ -16,7 +16,7 @@ import { useAnnounce, useAnnouncements } from '~/store/api/staffConsole';
 import { ErrorCallout } from '../errors';
 import { Loaded } from '../Loaded';
 import { FormScreen } from './parts/FormScreen';
-import { useMoment } from './parts/useMoment';
+import { useMoment } from '~/screens/useMoment';
 import { useStaffForm } from './parts/useStaffForm';
 
 const AnnouncementCard = ({ title, body, byline }: AnnouncementDraft & { byline?: string }) => (

@@ -18,7 +18,7 @@ import { useAllSessions } from '~/store/api/staffConsole';
 import { useNow } from '~/store/useNow';
 import { Loaded } from '../Loaded';
 import { NoMatch, NotImported } from './parts/NothingListed';
-import { useMoment } from './parts/useMoment';
+import { useMoment } from '~/screens/useMoment';
 
 /** Each mark that some session has, with those that have it. A mark is both a tag and a filter. */
 function useMarks(sessions: Session[]) {

@@ -63,9 +63,6 @@ export function useExhibitors() {
   return useMemo(() => ({ ...document, data: document.data && indexed(document.data) }), [document]);
 }
 
-export const useExhibitor = (id: string | null | undefined): Exhibitor | undefined =>
-  useSelection(exhibitorsDocument, (firms) => firms && indexed(firms).exhibitor(id));
-
 const NO_VISITS: Visit[] = [];
 const visitsByFirm = memoizeOne(
   (visits: Visit[]) => new Map(visits.map((visit) => [visit.exhibitorId, visit])),

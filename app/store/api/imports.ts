@@ -76,8 +76,3 @@ export const useDownloadProblems = () =>
   useLiveAction(async (client, upload: Upload) =>
     saveCsv(`${upload.kind}-problems`, await send(client, upload, 'problems')),
   );
-
-export const useDownload = (kind: ImportKind, what: 'template' | 'current') =>
-  useLiveAction(async (client) =>
-    saveCsv(`${kind}-${what}`, await client.bytes(`/staff/import/${kind}/${what}.csv`)),
-  );

@@ -13,7 +13,7 @@ import { useGo } from '~/navigation/hooks';
 import { toastError } from '~/screens/errors';
 import { watchFileDrops } from '~/services/fileDrop';
 import { useCongress } from '~/store/api/congress';
-import { useDownload } from '~/store/api/imports';
+import { useDownload } from '~/store/useDownload';
 import { useIsOnline } from '~/store/hooks';
 import { space, themedStyles } from '~/theme';
 
@@ -21,7 +21,7 @@ const DOWNLOAD_ICONS = { template: 'table-plus', current: 'table-arrow-down' } a
 
 function DownloadRow({ kind, what }: { kind: ImportKind; what: keyof typeof DOWNLOAD_ICONS }) {
   const { t } = useTranslation();
-  const download = useDownload(kind, what);
+  const download = useDownload();
   return (
     <ListRow
       icon={DOWNLOAD_ICONS[what]}
@@ -29,7 +29,7 @@ function DownloadRow({ kind, what }: { kind: ImportKind; what: keyof typeof DOWN
       title={t(`imports.download.${what}`)}
       detail={t(`imports.download.${what}Detail`)}
       disabled={download.isPending}
-      onPress={() => download.mutate(undefined, { onError: toastError })}
+      onPress={() => download.mutate(`/staff/import/${kind}/${what}.csv`, { onError: toastError })}
     />
   );
 }

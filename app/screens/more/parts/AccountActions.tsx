@@ -7,9 +7,10 @@ import { showToast } from '~/components/toast';
 import { useGo } from '~/navigation/hooks';
 import { ErrorCallout, toastError } from '~/screens/errors';
 import { useMe } from '~/store/api/account';
-import { useDeleteAccount, useDownloadMyData } from '~/store/api/personalData';
+import { useDeleteAccount } from '~/store/api/personalData';
 import { useAppStore } from '~/store/context';
 import { useUnsentWrites } from '~/store/hooks';
+import { useDownload } from '~/store/useDownload';
 
 function SignOutSheet({ onClose }: { onClose(): void }) {
   const { t } = useTranslation();
@@ -69,7 +70,7 @@ function DeleteSheet({ onClose }: { onClose(): void }) {
 export function AccountActions() {
   const { t } = useTranslation();
   const { email } = useMe();
-  const download = useDownloadMyData();
+  const download = useDownload();
   const [asking, setAsking] = useState<'signOut' | 'delete'>();
   const close = () => setAsking(undefined);
 
@@ -82,7 +83,7 @@ export function AccountActions() {
           title={t('account.download.action')}
           detail={t('account.download.detail')}
           disabled={download.isPending}
-          onPress={() => download.mutate(undefined, { onError: toastError })}
+          onPress={() => download.mutate('/me/data', { onError: toastError })}
         />
         <ListRow
           icon="logout"

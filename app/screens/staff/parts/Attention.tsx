@@ -11,8 +11,8 @@ import { Sheet } from '~/components/Sheet';
 import { Column } from '~/components/Stack';
 import { Txt } from '~/components/Txt';
 import { useGo } from '~/navigation/hooks';
-import { shortened } from './shortened';
-import { useMoment } from './useMoment';
+import { shortened } from '@brassard/domain/text/shortened';
+import { useMoment } from '~/screens/useMoment';
 
 /** For trouble that only whoever runs the server can mend. */
 interface Advice {

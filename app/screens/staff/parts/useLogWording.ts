@@ -2,8 +2,8 @@ import type { LogEntry, LoggedValue } from '@brassard/domain/staff/log';
 import { useTranslation } from 'react-i18next';
 import type { WordedEntry } from '~/components/staff/LogCard';
 import { useFormat } from '~/locales/useFormat';
-import { shortened } from './shortened';
-import { useMoment } from './useMoment';
+import { shortened } from '@brassard/domain/text/shortened';
+import { useMoment } from '~/screens/useMoment';
 
 const SAID_BY_THE_ACTION = ['cancelled', 'isStaff', 'withdrawnAt'];
 const LONGEST_VALUE = 160;

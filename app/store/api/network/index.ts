@@ -13,8 +13,6 @@ import { answerMeeting, deleteMeeting, requestMeeting } from './meetings';
 import { setAvoided } from './people';
 import { fileReport } from './reports';
 
-export { useAcceptedMeetings } from './meetings';
-
 export const networkArea: Area = {
   documents: [matchesDocument, avoidedDocument, connectionsDocument, chatsDocument, meetingsDocument],
   writes: [

@@ -4,7 +4,7 @@ import { SECOND } from '@brassard/domain/time/durations';
 import memoizeOne from 'memoize-one';
 import type { Account } from '../../account';
 import { useAccount } from '../../context';
-import { useDocument, useIsOnline, useSaved, useSelection, useWrite, useWritesOf } from '../../hooks';
+import { useDocument, useIsOnline, useSelection, useWrite, useWritesOf } from '../../hooks';
 import { useLive } from '../../live';
 import { useNow } from '../../useNow';
 import { effect, type WriteKind } from '../../writes';
@@ -70,7 +70,6 @@ const acceptedOf = memoizeOne((all: Meeting[] = []): AcceptedMeeting[] =>
 );
 
 export const readAcceptedMeetings = (account: Account) => acceptedOf(account.read(meetingsDocument));
-export const useAcceptedMeetings = () => acceptedOf(useSaved(meetingsDocument));
 
 export function useMeetingsToAnswer(): Meeting[] {
   const { id } = useAccount().delegate;
