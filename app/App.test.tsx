@@ -244,6 +244,27 @@ test('leaving a changed form asks first, by Android’s Back button too', async 
   await serverHas(ada, '/me', { organisation: sample.ada.organisation });
 });
 
+test('the code step leads back to the email, by Android’s Back button too', async () => {
+  await phone.start();
+  await type('Email', sample.ada.email);
+  await press('Send code');
+  await screen.findByLabelText('6-digit code');
+  await (Platform.OS === 'android' ? pressAndroidBack() : press(/email/i));
+  expect(await screen.findByLabelText('Email')).toHaveDisplayValue(sample.ada.email);
+});
+
+test('an error outside any screen is reported, and Retry brings the app back', async () => {
+  const fault = new Error('No notification service');
+  jest.spyOn(phone.services.push, 'onReceive').mockImplementationOnce(() => {
+    throw fault;
+  });
+  await openAt('');
+  await press('Retry');
+  await find('tab', 'Home', { selected: true });
+  expect(phone.crashes.splice(0)).toEqual([fault]);
+  complaints = [];
+});
+
 test('the app turns French, and tells the server', async () => {
   await openAt('settings');
   await press(/^Language/);
