@@ -14,7 +14,11 @@ afterAll(congress.stop);
 
 // Jobs use the same pool, so only the queries that descend from the work are counted.
 const counting = new AsyncLocalStorage<string[]>();
-db.on('query', ({ sql }) => counting.getStore()?.push(sql));
+const preparedStatements = new Map();
+db.on('query', ({ sql, bindings, options }) => {
+  counting.getStore()?.push(sql);
+  if (options?.name) preparedStatements.set(sql, bindings);
+});
 
 async function queriesOf(work) {
   const queries = [];
@@ -97,4 +101,17 @@ test('no list takes more queries as it grows', async () => {
   const whenShort = await queriesByList();
   for (let added = 0; added < 3; added++) await addOneOfEverything();
   expect(await queriesByList()).toEqual(whenShort);
+});
+
+// A connection keeps the plan that it made while the congress was still empty.
+test('no prepared statement of those is planned to read a whole table', async () => {
+  expect(preparedStatements.size).toBeGreaterThan(10);
+  for (const [sql, bindings] of preparedStatements) {
+    const [, , { rows }] = await db.raw(`
+      set local plan_cache_mode = force_generic_plan;
+      prepare examined as ${sql};
+      explain execute examined (${bindings.map(() => 'null')});
+      deallocate examined`);
+    expect.soft(JSON.stringify(rows).match(/Seq Scan on \S+/g), sql).toBeNull();
+  }
 });

@@ -19,27 +19,38 @@ const isConfirmed = ({ rejection }: KeptAttendance) => rejection === null;
 export const isFinal = ({ rejection }: Pick<Attendance, 'rejection'>): boolean =>
   rejection === null || rejection === 'byStaff';
 
-const byScanTime = (a: KeptAttendance, b: KeptAttendance) =>
-  toMillis(a.scannedAt) - toMillis(b.scannedAt) ||
-  toMillis(a.receivedAt) - toMillis(b.receivedAt) ||
-  (a.id < b.id ? -1 : 1);
+/** Instants are read once, and not for each comparison. */
+const withTimes = <Kept extends KeptAttendance>(kept: Kept) => ({
+  kept,
+  start: toMillis(kept.start),
+  end: toMillis(kept.end),
+  scannedAt: toMillis(kept.scannedAt),
+});
+type Timed = ReturnType<typeof withTimes>;
 
-const contest = (a: KeptAttendance, b: KeptAttendance) =>
-  a !== b && overlaps(a, b) && !a.allowedWith.includes(b.id) && !b.allowedWith.includes(a.id);
+const byScanTime = (a: Timed, b: Timed) =>
+  a.scannedAt - b.scannedAt ||
+  toMillis(a.kept.receivedAt) - toMillis(b.kept.receivedAt) ||
+  (a.kept.id < b.kept.id ? -1 : 1);
+
+const allows = (a: Timed, b: Timed) => a.kept.allowedWith.includes(b.kept.id);
+const contest = (a: Timed, b: Timed) => a !== b && overlaps(a, b) && !allows(a, b) && !allows(b, a);
 
 /** One person's attendances, oldest scan first, each with its hours and overlaps. */
-export function assess<Kept extends KeptAttendance>(kept: Kept[]): Assessed<Kept>[] {
-  const confirmed = kept.filter(isConfirmed);
-  return [...kept].sort(byScanTime).map((attendance) => {
-    const counts = isConfirmed(attendance);
-    const rivals = counts ? confirmed.filter((other) => contest(attendance, other)) : [];
-    return {
-      ...attendance,
+export function assess<Kept extends KeptAttendance>(attendances: Kept[]): Assessed<Kept>[] {
+  const all = attendances.map(withTimes).sort(byScanTime);
+  const confirmed = all.filter(({ kept }) => isConfirmed(kept));
+  return all.map((one) => {
+    const counts = isConfirmed(one.kept);
+    const rivals = counts ? confirmed.filter((other) => contest(one, other)) : [];
+    const assessment: Assessment = {
       status: counts ? 'confirmed' : 'rejected',
-      cmeHoursAwarded: counts ? attendance.cmeHours : 0,
-      overlapsWith: rivals.map(({ id, title }) => ({ id, title })),
-      onCertificate: counts && rivals.every((rival) => byScanTime(rival, attendance) < 0),
+      cmeHoursAwarded: counts ? one.kept.cmeHours : 0,
+      overlapsWith: rivals.map(({ kept: { id, title } }) => ({ id, title })),
+      onCertificate: counts && rivals.every((rival) => byScanTime(rival, one) < 0),
     };
+    // Several times as fast as a spread, which shows when a whole congress is exported.
+    return Object.assign({}, one.kept, assessment);
   });
 }
 

@@ -2,12 +2,14 @@ import type { Delegate } from '@brassard/domain/account/schemas';
 import type { Language } from '@brassard/domain/fields';
 import { toIso } from '@brassard/domain/time/clock';
 import type { Db } from '../database/connect';
+import { preparedAs } from '../database/prepared';
 import { notFound } from '../refusal';
 
 async function readWhere(db: Db, column: string, id: string): Promise<Delegate> {
   const delegate = await db('delegates')
     .join('registrants', 'registrants.id', 'registrantId')
     .where(column, id)
+    .options(preparedAs(`delegate by ${column}`))
     .first<Delegate | undefined>(
       'delegates.*',
       'registrantId as authUserId',

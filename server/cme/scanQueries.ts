@@ -9,6 +9,7 @@ import type { Rejection } from '@brassard/domain/cme/schemas';
 import { toIso } from '@brassard/domain/time/clock';
 import type { Db } from '../database/connect';
 import { prepared } from '../database/prepared';
+import { writeWithHistory } from './attendanceQueries';
 
 export interface HeldDoor extends Door {
   sessionId: string;
@@ -95,20 +96,20 @@ export async function withPrecedents<AtDoor extends { arrival: Arrival; door?: H
 const SCAN_COLUMNS =
   'id, "registrantId", "sessionId", source, "scannedAt", "receivedAt", rejection, "toldInInbox"';
 
-const writeScans = prepared(`
-  with scans as (
-    select * from json_to_recordset(:scans) as scan (
-      id uuid, "registrantId" uuid, "sessionId" uuid, source text, "scannedAt" timestamptz,
-      "receivedAt" timestamptz, rejection text, "toldInInbox" boolean, "isRetrial" boolean)
-  ), added as (
-    insert into attendances (${SCAN_COLUMNS}) select ${SCAN_COLUMNS} from scans where not "isRetrial"
-  ), replaced as (
-    update attendances set (${SCAN_COLUMNS}) = (select ${SCAN_COLUMNS} from scans where id = attendances.id)
-    where id = any(array(select id from scans where "isRetrial"))
+const insertScans = prepared(`
+  with added as (
+    insert into attendances (${SCAN_COLUMNS})
+    select ${SCAN_COLUMNS} from json_populate_recordset(null::attendances, :scans)
+    returning id, rejection, "receivedAt"
   )
-  insert into "attendanceChanges" ("attendanceId", rejection, at, action)
-  select id, rejection, "receivedAt", 'scan' from scans`);
+  insert into "attendanceChanges" ("attendanceId", rejection, at, action) select *, 'scan' from added`);
 
 export async function saveScans(trx: Db, scans: JudgedScan[]): Promise<void> {
-  if (scans.length > 0) await writeScans(trx, { scans: JSON.stringify(scans) });
+  const added: object[] = [];
+  for (const { isRetrial, ...row } of scans) {
+    const replace = () => trx('attendances').where({ id: row.id }).update(row);
+    if (isRetrial) await writeWithHistory(trx, replace(), { action: 'scan', at: row.receivedAt });
+    else added.push(row);
+  }
+  if (added.length > 0) await insertScans(trx, { scans: JSON.stringify(added) });
 }

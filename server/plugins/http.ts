@@ -2,9 +2,9 @@ import { SERVER_HEADER } from '@brassard/domain/sync/documents';
 import compress from '@fastify/compress';
 import cors from '@fastify/cors';
 import etag from '@fastify/etag';
-import helmet from '@fastify/helmet';
 import { errorCodes } from 'fastify';
 import fastifyPlugin from 'fastify-plugin';
+import helmet from 'helmet';
 
 export const http = fastifyPlugin(async (server) => {
   // Any origin may call: the bearer token is the only credential, and no browser sends it unasked.
@@ -13,7 +13,8 @@ export const http = fastifyPlugin(async (server) => {
     exposedHeaders: ['etag', 'content-disposition', SERVER_HEADER],
     maxAge: 7200,
   });
-  await server.register(helmet, {
+  // Fastify's plugin for helmet would build all of this anew for each request.
+  const setSafetyHeaders = helmet({
     // The web app sets a policy of its own.
     contentSecurityPolicy: { useDefaults: false, directives: { defaultSrc: ["'none'"] } },
     strictTransportSecurity: server.settings.PUBLIC_URL.startsWith('https:'),
@@ -22,9 +23,9 @@ export const http = fastifyPlugin(async (server) => {
   await server.register(compress, { encodings: ['gzip'], globalDecompression: false });
 
   // The app keeps its own copies and clears them at sign-out, which a browser's cache would outlive.
-  server.addHook('onRequest', (_request, reply, done) => {
+  server.addHook('onRequest', (request, reply, done) => {
     reply.header('cache-control', 'no-store').header(SERVER_HEADER, '1');
-    done();
+    setSafetyHeaders(request.raw, reply.raw, () => done());
   });
 
   // Scripts often name JSON or a form on a request that has no body, such as a star.

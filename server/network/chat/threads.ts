@@ -1,6 +1,7 @@
 import { mayChat } from '@brassard/domain/network/privacy';
 import type { Thread } from '@brassard/domain/network/schemas';
 import type { Db } from '../../database/connect';
+import { preparedAs } from '../../database/prepared';
 import { notFound } from '../../refusal';
 import { tellChanged } from '../../sync/events';
 import { readCounterpart, withPeople } from '../people/queries';
@@ -29,7 +30,9 @@ export async function readThreads(db: Db, viewerId: string): Promise<Thread[]> {
         [viewerId],
       ),
     )
-    .orderByRaw('"lastMessageAt" desc nulls last, id');
+    .orderByRaw('"lastMessageAt" desc nulls last, id')
+    .options(preparedAs('threads'));
+  if (rows.length === 0) return [];
   const latest = await selectMessages(db).whereIn(
     ['threadId', 'position'],
     ownThreads(db, viewerId).select('id', 'lastPosition'),

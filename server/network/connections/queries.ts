@@ -7,6 +7,7 @@ import {
 import type { Connection } from '@brassard/domain/network/schemas';
 import { readCongressSummary } from '../../congress/queries';
 import type { Db } from '../../database/connect';
+import { preparedAs } from '../../database/prepared';
 import { notFound } from '../../refusal';
 import { eitherWay } from '../pairs';
 import { withPeople } from '../people/queries';
@@ -42,7 +43,11 @@ export async function showConnection(
 export async function readConnections(db: Db, viewerId: string, now: number): Promise<Connection[]> {
   const [congress, records] = await Promise.all([
     readCongressSummary(db),
-    selectOwn(db, viewerId).whereNot({ status: 'cancelled' }).orderBy('updatedAt', 'desc').orderBy('id'),
+    selectOwn(db, viewerId)
+      .whereNot({ status: 'cancelled' })
+      .orderBy('updatedAt', 'desc')
+      .orderBy('id')
+      .options(preparedAs('connections')),
   ]);
   const current = records
     .filter((record) => !hasExpired(record, congress, now))

@@ -6,6 +6,7 @@ import {
 } from '@brassard/domain/network/ranking';
 import { batched } from '../../database/batched';
 import type { Db } from '../../database/connect';
+import { preparedAs } from '../../database/prepared';
 import { selectDiscoverable, sinceMargin } from '../people/queries';
 import {
   candidateColumns,
@@ -41,7 +42,10 @@ const rankAfresh = batched(async (db, searches: { viewer: Viewer; floor: number 
 export async function findBest(db: Db, viewer: Viewer, now: string) {
   const [saved, excludedIds] = await Promise.all([
     db<Shortlist>('shortlists').where({ delegateId: viewer.id }).first(),
-    selectExclusions(db).where({ delegateId: viewer.id }).pluck<string[]>('otherId'),
+    selectExclusions(db)
+      .where({ delegateId: viewer.id })
+      .options(preparedAs('exclusions'))
+      .pluck<string[]>('otherId'),
   ]);
   const excluded = new Set(excludedIds);
   const length = shortlistLength(excludedIds.length);
