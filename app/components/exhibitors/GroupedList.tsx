@@ -1,7 +1,7 @@
 import type { FlashListProps } from '@shopify/flash-list';
 import { useMemo, type ReactElement } from 'react';
 import { CardList } from '../CardList';
-import { ListHeading } from './ListHeading';
+import { ListHeading } from '../ListHeading';
 
 export interface Group<Item> {
   title: string;

@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '~/theme';
-import { Txt } from '../Txt';
+import { ListHeading } from '../ListHeading';
 
 export interface Group<Item> {
   title?: string;
@@ -19,7 +19,7 @@ interface GroupedListProps<Item> {
   empty: ReactElement | null;
 }
 
-type Line<Item> = { key: string; heading: string } | { key: string; item: Item };
+type Line<Item> = { key: string; count: number } | { key: string; item: Item };
 
 /** A virtualised list under headings. A group with no items is left out. */
 export function GroupedList<Item>({
@@ -31,7 +31,7 @@ export function GroupedList<Item>({
   empty,
 }: GroupedListProps<Item>) {
   const lines = groups.flatMap(({ title, items }): Line<Item>[] => [
-    ...(title && items.length > 0 ? [{ key: title, heading: `${title} · ${items.length}` }] : []),
+    ...(title && items.length > 0 ? [{ key: title, count: items.length }] : []),
     ...items.map((item) => ({ key: keyOf(item), item })),
   ]);
   return (
@@ -43,9 +43,9 @@ export function GroupedList<Item>({
         'item' in line ? (
           <View style={{ paddingTop: space[gap] }}>{children(line.item)}</View>
         ) : (
-          <Txt role="heading" aria-level={2} size="small" weight="bold" colour="muted" style={styles.heading}>
-            {line.heading}
-          </Txt>
+          <View style={styles.heading}>
+            <ListHeading title={line.key} count={line.count} />
+          </View>
         )
       }
       // What arrives at the top is what matters most, so it must not be scrolled past.
@@ -60,5 +60,5 @@ export function GroupedList<Item>({
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: space.lg, paddingBottom: space.lg },
-  heading: { paddingTop: space.lg },
+  heading: { marginTop: space.sm, marginBottom: -space.sm },
 });

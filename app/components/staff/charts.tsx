@@ -5,7 +5,7 @@ import { radius, space, useColours, type Tone } from '~/theme';
 import { Card } from '../Card';
 import { Column, Row } from '../Stack';
 import { Txt } from '../Txt';
-import { Meter } from './Meter';
+import { Meter } from '../Meter';
 
 const COLUMN_HEIGHT = 84;
 

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '~/components/Card';
 import { EmptyState } from '~/components/EmptyState';
 import { GroupedList, type Group } from '~/components/exhibitors/GroupedList';
-import { Meter } from '~/components/exhibitors/Meter';
+import { LabelledMeter } from '~/components/Meter';
 import { ActionButton } from '~/components/form/ActionButton';
 import { OptionSheet } from '~/components/OptionSheet';
 import { Screen } from '~/components/Screen';
@@ -41,7 +41,7 @@ function LogoUploader({ directory }: { directory: Directory }) {
 
   const header = (
     <Card>
-      <Meter label={t('exhibitors.logos.coverage', coverage)} {...coverage} />
+      <LabelledMeter label={t('exhibitors.logos.coverage', coverage)} {...coverage} />
       <Txt size="small" colour="muted">
         {t('exhibitors.logos.howTo')} {t('exhibitors.logo.limits', { megabytes: MAX_LOGO_MEGABYTES })}
       </Txt>

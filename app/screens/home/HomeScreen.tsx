@@ -7,12 +7,14 @@ import { SponsorRow } from '../exhibitors/parts/SponsorRow';
 import { MeetingRequestsTile } from '../network/parts/MeetingRequestsTile';
 import { PeopleToMeet } from '../network/parts/PeopleToMeet';
 import { UnreadChatsTile } from '../network/parts/UnreadChatsTile';
+import { AroundTheCongress } from './parts/AroundTheCongress';
 import { HomeHeader } from './parts/HomeHeader';
 
 export const HomeScreen = () => (
   <Screen header={<HomeHeader />}>
     <UpNext />
     <CheckInPrompt />
+    <AroundTheCongress />
     <StatTiles>
       <CmeTile />
       <MeetingRequestsTile />

@@ -5,11 +5,13 @@ import { Screen } from '~/components/Screen';
 import { useGo } from '~/navigation/hooks';
 import { useMe } from '~/store/api/account';
 import { useUnsentWrites } from '~/store/hooks';
+import { useUnseenCount } from '../inbox/useUnseenCount';
 
 export function MoreScreen() {
   const { t } = useTranslation();
   const me = useMe();
   const go = useGo();
+  const unseen = useUnseenCount();
   const waiting = useUnsentWrites().length;
   return (
     <Screen title={t('common.tabs.More')} root>
@@ -45,7 +47,13 @@ export function MoreScreen() {
         <ListRow icon="storefront-outline" title={t('more.exhibitors')} onPress={() => go('Exhibitors')} />
         <ListRow icon="school-outline" tone="green" title={t('more.cme')} onPress={() => go('Cme')} />
         <ListRow icon="note-text-outline" tone="amber" title={t('more.notes')} onPress={() => go('Notes')} />
-        <ListRow icon="bell-outline" tone="navy" title={t('more.inbox')} onPress={() => go('Inbox')} />
+        <ListRow
+          icon="bell-outline"
+          tone="navy"
+          title={t('more.inbox')}
+          detail={unseen > 0 ? t('inbox.arrived', { count: unseen }) : undefined}
+          onPress={() => go('Inbox')}
+        />
       </ListGroup>
       <ListGroup>
         <ListRow

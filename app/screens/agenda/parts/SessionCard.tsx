@@ -38,7 +38,7 @@ export const SessionCard = memo(function SessionCard({
       tags={[
         ...cmeTags(session, words),
         ...progressTags(progress, words),
-        ...marks,
+        ...(progress === 'finished' ? [] : marks),
         ...walkTags(walk, words),
       ]}
       isOver={progress === 'finished'}

@@ -6,7 +6,7 @@ import { Callout } from '~/components/Callout';
 import { Card } from '~/components/Card';
 import { withCategory, type BoothForm } from '~/components/exhibitors/CategoriesEntry';
 import { FirmProfile } from '~/components/exhibitors/FirmProfile';
-import { ListHeading } from '~/components/exhibitors/ListHeading';
+import { ListHeading } from '~/components/ListHeading';
 import { Column } from '~/components/Stack';
 import { useLogoUri } from '~/store/api/logos';
 import { FirmSummary } from './FirmSummary';

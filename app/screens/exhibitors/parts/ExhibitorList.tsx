@@ -10,7 +10,7 @@ import { StyleSheet } from 'react-native';
 import { CardList } from '~/components/CardList';
 import { EmptyState } from '~/components/EmptyState';
 import { LetterJump, letterName } from '~/components/exhibitors/LetterJump';
-import { ListHeading } from '~/components/exhibitors/ListHeading';
+import { ListHeading } from '~/components/ListHeading';
 import { NoMatch, SearchBar } from '~/components/exhibitors/SearchBar';
 import { Skeleton } from '~/components/Skeleton';
 import { Txt } from '~/components/Txt';

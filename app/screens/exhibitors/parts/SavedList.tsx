@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { EmptyState } from '~/components/EmptyState';
 import { GroupedList } from '~/components/exhibitors/GroupedList';
-import { Meter } from '~/components/exhibitors/Meter';
+import { LabelledMeter } from '~/components/Meter';
 import { NoMatch, SearchBar } from '~/components/exhibitors/SearchBar';
 import { Row } from '~/components/Stack';
 import { space } from '~/theme';
@@ -51,7 +51,7 @@ export function SavedList({ listed, onBrowse }: { listed: ListedVisit[]; onBrows
     <>
       <WalkBanner />
       <Row wrap gap="lg" style={styles.progress}>
-        <Meter label={t('exhibitors.saved.progress', progress)} {...progress} />
+        <LabelledMeter label={t('exhibitors.saved.progress', progress)} {...progress} />
         <ExportVisitsButton listed={listed} />
       </Row>
     </>

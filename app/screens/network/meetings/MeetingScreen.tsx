@@ -18,7 +18,7 @@ import { useNow } from '~/store/useNow';
 import { space } from '~/theme';
 import { DeviceTimeNote } from '../../agenda/parts/DeviceTimeNote';
 import { Loaded } from '../../Loaded';
-import { HallLocator } from '../../venue/parts/Locator';
+import { MeetingLocator } from '../../venue/parts/Locator';
 import { AnswerButtons } from './AnswerButtons';
 import { ClashWarning } from './ClashWarning';
 import { EndButton } from './EndButton';
@@ -67,7 +67,7 @@ function Details({ meeting }: { meeting: HeldMeeting }) {
         </Row>
         <Quote label={t('network.form.note')} text={meeting.note} />
       </Card>
-      <HallLocator hallId={meeting.hallId} />
+      <MeetingLocator meeting={meeting} />
       <Column gap="sm">
         {isAhead && judgeMeetingAnswer(meeting, myId, 'cancelled', now) === 'allowed' && (
           <EndButton meeting={meeting} how="cancel" tone="red" compact />

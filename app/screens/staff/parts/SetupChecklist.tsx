@@ -4,7 +4,7 @@ import { Icon } from '~/components/Icon';
 import { ListGroup, ListRow } from '~/components/ListRow';
 import { SectionHeading } from '~/components/SectionHeading';
 import { Column } from '~/components/Stack';
-import { Meter } from '~/components/staff/Meter';
+import { Meter } from '~/components/Meter';
 import { Tag } from '~/components/Tag';
 import { Txt } from '~/components/Txt';
 import { useGo, type Go } from '~/navigation/hooks';

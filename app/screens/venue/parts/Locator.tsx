@@ -1,8 +1,11 @@
 import type { Session } from '@brassard/domain/agenda/schemas';
 import type { Booth, Exhibitor } from '@brassard/domain/exhibitors/schemas';
+import type { Meeting } from '@brassard/domain/network/schemas';
 import { dotted } from '@brassard/domain/text/dotted';
 import type { PlaceLinks } from '@brassard/domain/venue/links';
+import { indexByName } from '@brassard/domain/venue/names';
 import type { Place } from '@brassard/domain/venue/plan';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Card } from '~/components/Card';
@@ -79,18 +82,24 @@ export function SessionLocator({ session }: { session: Pick<Session, 'id' | 'sta
   );
 }
 
-/** Shows nothing without a hall, as for a meeting whose place is free text. */
-export function HallLocator({ hallId }: { hallId: string | null }) {
+/** Shows nothing for a place in free text that is not a name on the plan. */
+export function MeetingLocator({
+  meeting: { hallId, place },
+}: {
+  meeting: Pick<Meeting, 'hallId' | 'place'>;
+}) {
   const { t } = useTranslation();
   const go = useGo();
-  const hall = useCongress().hall(hallId);
-  if (!hall) return null;
+  const places = useVenue().data?.plan.places;
+  const named = useMemo(() => (places ? indexByName(places)(place) : null), [places, place]);
+  const link = hallId ? { hall: hallId } : named && { place: named.id };
+  if (!link) return null;
   return (
     <Locator
-      title={hall.name}
-      hallId={hall.id}
-      find={(links) => links.hall(hall.id)}
-      action={{ label: t('venue.locator.showOnMap'), onPress: () => go('Map', { hall: hall.id }) }}
+      title={place}
+      hallId={hallId}
+      find={(links) => (hallId ? links.hall(hallId) : named)}
+      action={{ label: t('venue.locator.showOnMap'), onPress: () => go('Map', link) }}
     />
   );
 }

@@ -3,7 +3,7 @@ import type { Workshop } from '@brassard/domain/cme/staffSchemas';
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { Column, Row } from '~/components/Stack';
-import { Meter } from '~/components/staff/Meter';
+import { Meter } from '~/components/Meter';
 import { Tag } from '~/components/Tag';
 import { Txt } from '~/components/Txt';
 import { useNow } from '~/store/useNow';

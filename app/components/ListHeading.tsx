@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { space } from '~/theme';
-import { Txt } from '../Txt';
+import { Txt } from './Txt';
 
 /** The small heading over a run of cards. */
 export const ListHeading = ({ title, count }: { title: string; count?: number }) => (
