@@ -26,7 +26,8 @@ describe.each([
   });
 
   test('has one French word for each thing, and no line can start with its punctuation', () => {
-    const strays = /participant|scène|société|organisme|parrainage|boîte de réception| [:;?!»]|« /i;
+    const strays =
+      /participant|conversation|scène|société|organisme|parrainage|boîte de réception| [:;?!»]|« /i;
     expect(entriesOf(french).filter(([, text]) => strays.test(text))).toEqual([]);
   });
 

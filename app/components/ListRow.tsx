@@ -4,6 +4,7 @@ import { space, themedStyles, type Tone } from '~/theme';
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
+import { Ornament } from './largeText';
 import { Column } from './Stack';
 import { Tappable, type TappableProps } from './Tappable';
 import { Txt } from './Txt';
@@ -23,7 +24,13 @@ export function ListRow({ title, detail, icon, tone, leading, trailing, ...press
   const styles = useStyles();
   const content = (
     <>
-      {icon ? <IconTile icon={icon} tone={tone} /> : leading}
+      {icon ? (
+        <Ornament>
+          <IconTile icon={icon} tone={tone} />
+        </Ornament>
+      ) : (
+        leading
+      )}
       <Column grow>
         <Txt weight="semibold" colour={tone === 'red' ? 'red' : 'ink'}>
           {title}

@@ -1,9 +1,10 @@
 import type { PropsWithChildren } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
+import { useFocusReturn } from './useFocusReturn';
 
 /** Keeps a page that is out of view, with its layout and scroll position, away from the keyboard and screen readers. */
 export const Offstage = ({ when, children }: PropsWithChildren<{ when: boolean }>) => (
-  <View aria-hidden={when} style={[styles.fill, when && styles.hidden]}>
+  <View {...useFocusReturn(!when)} aria-hidden={when} style={[styles.fill, when && styles.hidden]}>
     {children}
   </View>
 );

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { space } from '~/theme';
+import { BAR_GROWTH, space } from '~/theme';
 import { IconButton } from './IconButton';
 import { Txt } from './Txt';
 
@@ -25,6 +25,7 @@ export function ScreenHeader({ title, root, actions }: ScreenHeaderProps) {
         size={root ? 'title' : 'heading'}
         weight="bold"
         numberOfLines={2}
+        maxFontSizeMultiplier={BAR_GROWTH}
         style={styles.title}
       >
         {title}

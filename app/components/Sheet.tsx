@@ -1,8 +1,8 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import { Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { initialWindowMetrics } from 'react-native-safe-area-context';
-import { radius, size, space, themedStyles } from '~/theme';
+import { BAR_GROWTH, radius, size, space, themedStyles } from '~/theme';
 import { IconButton } from './IconButton';
 import { KeyboardRoom } from './KeyboardRoom';
 import { Appear } from './motion/Appear';
@@ -26,11 +26,23 @@ export const SheetHandle = () => <View style={useStyles().handle} />;
 export function Sheet({ title, onClose, footer, scroll = true, children }: SheetProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  // A browser would give the keyboard's focus to a Pressable, where nobody could see it.
+  const tapOutside = Platform.select<object>({
+    web: { onClick: onClose },
+    default: { onStartShouldSetResponder: () => true, onResponderRelease: onClose },
+  });
   const grip = (
     <>
       <SheetHandle />
       <Row style={styles.header}>
-        <Txt role="heading" aria-level={2} size="heading" weight="bold" style={styles.fill}>
+        <Txt
+          role="heading"
+          aria-level={2}
+          size="heading"
+          weight="bold"
+          maxFontSizeMultiplier={BAR_GROWTH}
+          style={styles.fill}
+        >
           {title}
         </Txt>
         <IconButton icon="close" colour="muted" label={t('common.close')} onPress={onClose} />
@@ -47,7 +59,7 @@ export function Sheet({ title, onClose, footer, scroll = true, children }: Sheet
     >
       <View style={[StyleSheet.absoluteFill, styles.scrim]} />
       <KeyboardRoom>
-        <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={styles.outside} />
+        <View {...tapOutside} style={styles.fill} />
         <Appear how="rise" style={[styles.place, !scroll && styles.tall]}>
           <DragPanel
             grip={grip}
@@ -70,7 +82,6 @@ export function Sheet({ title, onClose, footer, scroll = true, children }: Sheet
 
 const useStyles = themedStyles((colours) => ({
   fill: { flex: 1 },
-  outside: { flex: 1, outlineStyle: 'solid', outlineWidth: 0 },
   scrim: { backgroundColor: colours.scrim },
   place: {
     width: '100%',

@@ -1,7 +1,8 @@
 import { Children, type PropsWithChildren } from 'react';
 import { StyleSheet } from 'react-native';
 import type { space } from '~/theme';
-import { Column, Row } from './Stack';
+import { TextColumn } from './largeText';
+import { Row } from './Stack';
 
 interface SideBySideProps extends PropsWithChildren {
   /** With less room than this for each, they go under one another. */
@@ -16,9 +17,9 @@ export const SideBySide = ({ minWidth, gap = 'lg', children }: SideBySideProps) 
       children,
       (child) =>
         child && (
-          <Column gap="lg" style={[styles.column, { flexBasis: minWidth }]}>
+          <TextColumn gap="lg" least={minWidth} style={styles.column}>
             {child}
-          </Column>
+          </TextColumn>
         ),
     )}
   </Row>
@@ -26,5 +27,5 @@ export const SideBySide = ({ minWidth, gap = 'lg', children }: SideBySideProps) 
 
 const styles = StyleSheet.create({
   row: { alignItems: 'stretch' },
-  column: { flexGrow: 1, flexShrink: 1, maxWidth: '100%' },
+  column: { maxWidth: '100%' },
 });

@@ -1,10 +1,12 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet } from 'react-native';
-import { space, type Tone } from '~/theme';
+import { space, useTextScale, type Tone } from '~/theme';
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Stack';
 import { Txt } from './Txt';
+
+const LEAST_WIDTH = 64;
 
 interface StatTileProps {
   value: string;
@@ -16,7 +18,11 @@ interface StatTileProps {
 
 /** A figure on a tint. Put several in `StatTiles`. */
 export const StatTile = ({ value, label, tone, icon, onPress }: StatTileProps) => (
-  <Card tone={tone} onPress={onPress} style={[styles.tile, !icon && styles.centred]}>
+  <Card
+    tone={tone}
+    onPress={onPress}
+    style={[styles.tile, { flexBasis: LEAST_WIDTH * useTextScale() }, !icon && styles.centred]}
+  >
     <Row>
       {icon && <Icon name={icon} colour={tone} />}
       <Txt size={icon ? 'heading' : 'title'} weight="bold" colour={tone}>
@@ -37,6 +43,6 @@ export const StatTiles = ({ children }: PropsWithChildren) => (
 
 const styles = StyleSheet.create({
   tiles: { alignItems: 'stretch' },
-  tile: { flexGrow: 1, flexBasis: 64, gap: space.xs, paddingHorizontal: space.sm, paddingVertical: 10 },
+  tile: { flexGrow: 1, gap: space.xs, paddingHorizontal: space.sm, paddingVertical: 10 },
   centred: { alignItems: 'center', gap: 0, paddingHorizontal: 0 },
 });

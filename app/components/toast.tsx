@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { initialWindowMetrics, useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
-import { floating, radius, SchemeContext, size, space, themedStyles, type Tone } from '~/theme';
+import { BAR_GROWTH, floating, radius, SchemeContext, size, space, themedStyles, type Tone } from '~/theme';
 import { TONE_ICONS } from './Callout';
 import { ActionButton, type Action } from './form/ActionButton';
 import { Icon } from './Icon';
@@ -49,11 +49,11 @@ function ToastCard({ title, detail, tone = 'green', action }: ToastContent) {
     <Row gap="md" style={styles.card}>
       <Icon name={TONE_ICONS[tone]} colour={tone} />
       <Column grow>
-        <Txt size="small" weight="bold" numberOfLines={3}>
+        <Txt size="small" weight="bold" numberOfLines={4} maxFontSizeMultiplier={BAR_GROWTH}>
           {title}
         </Txt>
         {detail ? (
-          <Txt size="small" numberOfLines={4}>
+          <Txt size="small" numberOfLines={8} maxFontSizeMultiplier={BAR_GROWTH}>
             {detail}
           </Txt>
         ) : null}

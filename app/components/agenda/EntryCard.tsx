@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { size, space } from '~/theme';
 import { Card } from '../Card';
 import { Icon, type IconName } from '../Icon';
+import { Excerpt } from '../largeText';
 import type { TagProps } from '../Tag';
 import { Txt } from '../Txt';
 import { Tags } from './Tags';
@@ -24,9 +25,9 @@ interface EntryCardProps {
 const Fact = ({ icon, text }: { icon: IconName; text: string }) => (
   <View style={styles.fact}>
     <Icon name={icon} size={16} colour="muted" />
-    <Txt size="small" colour="muted" numberOfLines={2} style={styles.factText}>
+    <Excerpt size="small" colour="muted" lines={2} style={styles.factText}>
       {text}
-    </Txt>
+    </Excerpt>
   </View>
 );
 

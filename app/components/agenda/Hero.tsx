@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { radius, SchemeContext, schemes, space, themedStyles } from '~/theme';
 import { ActionButton, type Action } from '../form/ActionButton';
+import { Excerpt } from '../largeText';
 import { Column, Row } from '../Stack';
 import type { TagProps } from '../Tag';
 import { Tappable } from '../Tappable';
@@ -28,9 +29,9 @@ export function Hero({ eyebrow, title, lines, tags = [], action, onPress }: Hero
             {eyebrow}
           </Txt>
         ) : null}
-        <Txt size="heading" weight="bold" colour="onBar" numberOfLines={4}>
+        <Excerpt size="heading" weight="bold" colour="onBar" lines={4}>
           {title}
-        </Txt>
+        </Excerpt>
         <Tags tags={tags} />
       </Top>
       <Row wrap gap="md">

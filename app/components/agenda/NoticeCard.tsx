@@ -3,6 +3,7 @@ import { space, type Tone } from '~/theme';
 import { Card } from '../Card';
 import type { IconName } from '../Icon';
 import { IconTile } from '../IconTile';
+import { Excerpt, Ornament } from '../largeText';
 import { Column, Row } from '../Stack';
 import { Tag } from '../Tag';
 import { Txt } from '../Txt';
@@ -24,13 +25,15 @@ const LINES_OF_A_PREVIEW = 8;
 /** An inbox item or a note in a list. */
 export const NoticeCard = ({ icon, tone, title, text, caption, flag, onPress }: NoticeCardProps) => (
   <Card onPress={onPress} style={styles.card}>
-    <IconTile icon={icon} tone={tone} />
+    <Ornament>
+      <IconTile icon={icon} tone={tone} />
+    </Ornament>
     <Column grow gap="xs">
       <Txt weight="semibold">{title}</Txt>
       {text ? (
-        <Txt size="small" selectable={!onPress} numberOfLines={onPress && LINES_OF_A_PREVIEW}>
+        <Excerpt size="small" selectable={!onPress} lines={onPress && LINES_OF_A_PREVIEW}>
           {text}
-        </Txt>
+        </Excerpt>
       ) : null}
       <Row wrap>
         {flag ? <Tag label={flag} /> : null}

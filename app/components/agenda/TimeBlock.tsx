@@ -1,5 +1,6 @@
 import { View, type ViewStyle } from 'react-native';
 import { space, themedStyles } from '~/theme';
+import { Excerpt } from '../largeText';
 import type { TagProps } from '../Tag';
 import { Tappable } from '../Tappable';
 import { Txt } from '../Txt';
@@ -43,9 +44,9 @@ export function TimeBlock({
   return (
     <Tappable onPress={onPress} style={[styles.block, surface, hasWarning && styles.warning, frame]}>
       <View onLayout={({ nativeEvent }) => onMeasure(nativeEvent.layout.height)} style={styles.content}>
-        <Txt size="small" weight="bold" numberOfLines={5} style={isCancelled && styles.struck}>
+        <Excerpt size="small" weight="bold" lines={5} style={isCancelled && styles.struck}>
           {title}
-        </Txt>
+        </Excerpt>
         {lines.map((line) => (
           <Txt key={line} size="caption" colour="muted" style={paint && { color: paint.ink }}>
             {line}

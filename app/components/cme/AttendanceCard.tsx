@@ -1,7 +1,7 @@
 import type { PropsWithChildren } from 'react';
-import { StyleSheet } from 'react-native';
 import { Card } from '../Card';
-import { Column, Row } from '../Stack';
+import { TextColumn } from '../largeText';
+import { Row } from '../Stack';
 import { Tag, type TagProps } from '../Tag';
 import { Txt } from '../Txt';
 
@@ -26,12 +26,12 @@ export function AttendanceCard({
   return (
     <Card onPress={onPress}>
       <Row wrap>
-        <Column style={styles.words}>
+        <TextColumn least={170}>
           <Txt weight="bold">{title}</Txt>
           <Txt size="small" colour="muted">
             {details.filter(Boolean).join(' · ')}
           </Txt>
-        </Column>
+        </TextColumn>
         <Tag {...status} />
       </Row>
       {flags.length > 0 && (
@@ -45,5 +45,3 @@ export function AttendanceCard({
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ words: { flexGrow: 1, flexShrink: 1, flexBasis: 170 } });

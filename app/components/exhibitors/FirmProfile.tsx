@@ -4,8 +4,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, StyleSheet } from 'react-native';
 import { useFormat } from '~/locales/useFormat';
-import { size, space } from '~/theme';
+import { size, space, textSize } from '~/theme';
 import { Icon, type IconName } from '../Icon';
+import { Excerpt, TextColumn } from '../largeText';
 import { Column, Row } from '../Stack';
 import { Tag } from '../Tag';
 import { Tappable, type TappableProps } from '../Tappable';
@@ -20,9 +21,9 @@ const LONG_NAME = 24;
 
 const TextLink = ({ label, icon, ...props }: TappableProps & { label: string; icon: IconName }) => (
   <Tappable {...props} style={styles.link}>
-    <Txt size="small" weight="bold" colour="plum" numberOfLines={1} style={styles.shrink}>
+    <Excerpt size="small" weight="bold" colour="plum" lines={1} style={styles.shrink}>
       {label}
-    </Txt>
+    </Excerpt>
     <Icon name={icon} size={16} colour="plum" />
   </Tappable>
 );
@@ -55,9 +56,9 @@ export function FirmProfile({ firm, logoUri }: { firm: Exhibitor; logoUri: strin
   const { name, sponsorTier, country, categories, description, website } = firm;
   return (
     <Column gap="md">
-      <Row gap="lg">
+      <Row wrap gap="lg">
         <LogoTile name={name} uri={logoUri} size={76} />
-        <Column gap="xs" grow>
+        <TextColumn gap="xs" least={170}>
           <Txt
             role="heading"
             aria-level={2}
@@ -72,7 +73,7 @@ export function FirmProfile({ firm, logoUri }: { firm: Exhibitor; logoUri: strin
               {format.country(country)}
             </Txt>
           ) : null}
-        </Column>
+        </TextColumn>
       </Row>
       {(sponsorTier !== 'none' || categories.length > 0) && (
         <Row wrap gap="xs">
@@ -97,7 +98,7 @@ export function FirmProfile({ firm, logoUri }: { firm: Exhibitor; logoUri: strin
 }
 
 const styles = StyleSheet.create({
-  name: { lineHeight: 28 },
+  name: { lineHeight: textSize('heading').lineHeight },
   link: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Icon } from '../Icon';
+import { Excerpt } from '../largeText';
 import { OptionSheet } from '../OptionSheet';
 import { Tappable } from '../Tappable';
-import { Txt } from '../Txt';
 import type { Option } from '../options';
 import { EntryFrame, useEntryStyles, type EntryProps } from './entry';
 
@@ -39,9 +39,9 @@ export function PickerEntry<Values extends FieldValues, Output>({
         onPress={() => setOpen(true)}
         style={[styles.box, styles.row, fieldState.invalid && styles.wrong]}
       >
-        <Txt colour={chosen ? 'ink' : 'muted'} numberOfLines={3} style={styles.fill}>
+        <Excerpt colour={chosen ? 'ink' : 'muted'} lines={3} style={styles.fill}>
           {shown}
-        </Txt>
+        </Excerpt>
         <Icon name="chevron-down" colour="muted" />
       </Tappable>
       {isOpen && (

@@ -9,6 +9,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { size, space, themedStyles } from '~/theme';
 import { Icon } from '../Icon';
+import { Excerpt } from '../largeText';
 import { ListRow } from '../ListRow';
 import { OptionSheet } from '../OptionSheet';
 import { Column, Row } from '../Stack';
@@ -25,9 +26,9 @@ function ColumnRow({ header, sample, column, onPress }: Layout['columns'][number
         <Txt size="small" weight="semibold">
           {header}
         </Txt>
-        <Txt size="caption" colour="muted" numberOfLines={1}>
+        <Excerpt size="caption" colour="muted" lines={1}>
           {sample || t('imports.empty')}
-        </Txt>
+        </Excerpt>
       </Column>
       <Row gap="xs" style={styles.meaning}>
         <Tag

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card } from '../Card';
 import { Icon, type IconName } from '../Icon';
+import { Excerpt } from '../largeText';
 import { Column, Row } from '../Stack';
 import { Txt } from '../Txt';
 import { ChangeLine } from './ChangeLine';
@@ -16,9 +17,9 @@ const SUMMARY_FIELDS: Field[] = ['stage', 'email', 'category', 'booth', 'hall', 
 const Aside = ({ icon, text }: { icon: IconName; text: string }) => (
   <Row style={styles.top}>
     <Icon name={icon} size={18} colour="muted" />
-    <Txt size="small" colour="muted" numberOfLines={4} style={styles.fill}>
+    <Excerpt size="small" colour="muted" lines={4} style={styles.fill}>
       {text}
-    </Txt>
+    </Excerpt>
   </Row>
 );
 

@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
-import { Column, Row } from '../Stack';
+import { BAR_GROWTH } from '~/theme';
+import { Ornament, TextColumn } from '../largeText';
+import { Row } from '../Stack';
 import { Txt } from '../Txt';
 
 interface SheetHeaderProps {
@@ -10,18 +12,25 @@ interface SheetHeaderProps {
 }
 
 export const SheetHeader = ({ title, detail, leading, trailing }: SheetHeaderProps) => (
-  <Row gap="md">
-    {leading}
-    <Column grow>
-      <Txt role="heading" aria-level={2} size="heading" weight="bold" numberOfLines={2}>
+  <Row wrap gap="md">
+    <Ornament>{leading}</Ornament>
+    <TextColumn least={100}>
+      <Txt
+        role="heading"
+        aria-level={2}
+        size="heading"
+        weight="bold"
+        numberOfLines={3}
+        maxFontSizeMultiplier={BAR_GROWTH}
+      >
         {title}
       </Txt>
       {detail ? (
-        <Txt size="small" colour="muted" numberOfLines={2}>
+        <Txt size="small" colour="muted" numberOfLines={3} maxFontSizeMultiplier={BAR_GROWTH}>
           {detail}
         </Txt>
       ) : null}
-    </Column>
+    </TextColumn>
     {trailing}
   </Row>
 );

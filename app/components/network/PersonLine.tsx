@@ -1,7 +1,8 @@
 import type { Person } from '@brassard/domain/network/schemas';
 import { StyleSheet, View } from 'react-native';
-import { size, space } from '~/theme';
+import { BAR_GROWTH, size, space } from '~/theme';
 import { IconTile } from '../IconTile';
+import { Ornament } from '../largeText';
 import { Monogram } from '../Monogram';
 import { Column } from '../Stack';
 import { Tappable } from '../Tappable';
@@ -26,15 +27,18 @@ interface PersonLineProps {
 /** Someone's picture, name, role and organisation. It takes the rest of its row. */
 export function PersonLine({ person, firm, compact, onPress }: PersonLineProps) {
   const detail = person.name ? roleAndOrganisation(person) : firm;
+  const inHeader = compact && { numberOfLines: 1, maxFontSizeMultiplier: BAR_GROWTH };
   const content = (
     <>
-      <Avatar person={person} size={compact ? 40 : 48} />
+      <Ornament>
+        <Avatar person={person} size={compact ? 40 : 48} />
+      </Ornament>
       <Column grow>
-        <Txt weight="semibold" numberOfLines={compact ? 1 : undefined}>
+        <Txt weight="semibold" {...inHeader}>
           {nameOf(person, firm)}
         </Txt>
         {detail ? (
-          <Txt size={compact ? 'caption' : 'small'} colour="muted" numberOfLines={compact ? 1 : 2}>
+          <Txt size={compact ? 'caption' : 'small'} colour="muted" {...inHeader}>
             {detail}
           </Txt>
         ) : null}

@@ -1,4 +1,5 @@
 import { space, themedStyles } from '~/theme';
+import { Excerpt } from '../largeText';
 import { Column } from '../Stack';
 import { Txt } from '../Txt';
 
@@ -13,9 +14,9 @@ export function Quote({ label, text, lines }: { label?: string; text: string; li
           {label}
         </Txt>
       ) : null}
-      <Txt size="small" numberOfLines={lines} selectable={!lines}>
+      <Excerpt size="small" lines={lines} selectable={!lines}>
         {text}
-      </Txt>
+      </Excerpt>
     </Column>
   );
 }

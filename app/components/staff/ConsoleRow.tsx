@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { space } from '~/theme';
 import { Card } from '../Card';
 import { Icon } from '../Icon';
+import { Excerpt, Ornament } from '../largeText';
 import { Column, Row } from '../Stack';
 import { Tag, type TagProps } from '../Tag';
 import { Txt } from '../Txt';
@@ -26,11 +27,11 @@ export function ConsoleRow({ title, facts, tags, leading, onPress }: ConsoleRowP
   ));
   return (
     <Card onPress={onPress} style={styles.card}>
-      {leading}
+      <Ornament>{leading}</Ornament>
       <Column grow style={isWide ? styles.across : styles.down}>
-        <Txt weight="semibold" numberOfLines={3} style={isWide && styles.title}>
+        <Excerpt weight="semibold" lines={3} style={isWide && styles.title}>
           {title}
-        </Txt>
+        </Excerpt>
         {isWide ? (
           cells
         ) : (

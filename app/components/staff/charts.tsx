@@ -50,13 +50,13 @@ export function ColumnChart({ figures, tone }: ChartProps) {
           aria-label={`${label}: ${format.number(value)}`}
           style={styles.centred}
         >
-          <Txt size="caption" weight="bold">
+          <Txt size="caption" weight="bold" maxFontSizeMultiplier={1.2}>
             {format.number(value)}
           </Txt>
           <View
             style={[styles.column, { backgroundColor, height: (value / largest(figures)) * COLUMN_HEIGHT }]}
           />
-          <Txt size="caption" colour="muted" numberOfLines={1}>
+          <Txt size="caption" colour="muted" maxFontSizeMultiplier={1.2}>
             {label}
           </Txt>
         </Column>
@@ -70,7 +70,7 @@ export function BarChart({ figures, tone }: ChartProps) {
   return figures.map(({ key, label, value }) => (
     <Column key={key} gap="xs" accessible>
       <Row gap="md">
-        <Txt size="small" numberOfLines={2} style={styles.label}>
+        <Txt size="small" style={styles.label}>
           {label}
         </Txt>
         <Txt size="small" weight="bold">

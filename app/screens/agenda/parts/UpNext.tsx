@@ -5,6 +5,7 @@ import { dotted } from '@brassard/domain/text/dotted';
 import { addDays } from '@brassard/domain/time/days';
 import { StyleSheet } from 'react-native';
 import { Hero } from '~/components/agenda/Hero';
+import { Excerpt, TextColumn } from '~/components/largeText';
 import { ListGroup } from '~/components/ListRow';
 import { Skeleton } from '~/components/Skeleton';
 import { Column, Row } from '~/components/Stack';
@@ -61,14 +62,14 @@ function LaterEntry({ entry }: { entry: AgendaEntry }) {
         {words.time.clock(entry.start)}
       </Txt>
       <Row grow wrap gap="xs">
-        <Column style={styles.words}>
-          <Txt size="small" weight="bold" numberOfLines={2}>
+        <TextColumn>
+          <Excerpt size="small" weight="bold" lines={2}>
             {entry.title}
-          </Txt>
+          </Excerpt>
           <Txt size="caption" colour="muted">
             {entry.place || words.t('agenda.noStage')}
           </Txt>
-        </Column>
+        </TextColumn>
         {entry.kind === 'meeting' && <Tag label={words.t('agenda.meeting')} tone="navy" />}
         {useMarks(entry, words).map((mark) => (
           <Tag key={mark.label} {...mark} />
@@ -128,5 +129,4 @@ export function UpNext() {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: space.md },
   time: { minWidth: 38 },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
 });

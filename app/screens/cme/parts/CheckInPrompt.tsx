@@ -1,10 +1,10 @@
 import { checkInWindow, doorState } from '@brassard/domain/cme/checkIn';
 import { standingAt } from '@brassard/domain/cme/pending';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Card } from '~/components/Card';
 import { ActionButton } from '~/components/form/ActionButton';
-import { Column, Row } from '~/components/Stack';
+import { TextColumn } from '~/components/largeText';
+import { Row } from '~/components/Stack';
 import { Txt } from '~/components/Txt';
 import { useGo } from '~/navigation/hooks';
 import { useMyAgenda } from '~/store/api/agenda';
@@ -27,14 +27,12 @@ export function CheckInPrompt() {
     .map((workshop) => (
       <Card key={workshop.id} tone="green">
         <Row wrap>
-          <Column style={styles.words}>
+          <TextColumn>
             <Txt size="caption" weight="bold" colour="green">
               {t('cme.door.open', { closes: time.clock(checkInWindow(workshop).closesAt) })}
             </Txt>
-            <Txt weight="bold" numberOfLines={2}>
-              {workshop.title}
-            </Txt>
-          </Column>
+            <Txt weight="bold">{workshop.title}</Txt>
+          </TextColumn>
           <ActionButton
             label={t('cme.checkIn')}
             aria-label={t('cme.checkInTo', { title: workshop.title })}
@@ -47,5 +45,3 @@ export function CheckInPrompt() {
       </Card>
     ));
 }
-
-const styles = StyleSheet.create({ words: { flexGrow: 1, flexShrink: 1, flexBasis: 130 } });

@@ -2,6 +2,7 @@ import type { Session } from '@brassard/domain/agenda/schemas';
 import type { PropsWithChildren } from 'react';
 import { Card } from '~/components/Card';
 import { IconTile } from '~/components/IconTile';
+import { Ornament } from '~/components/largeText';
 import { Column, Row } from '~/components/Stack';
 import { Txt } from '~/components/Txt';
 import { useMoment } from './useMoment';
@@ -15,11 +16,11 @@ export function WorkshopSummary({ workshop, children }: WorkshopSummaryProps) {
   return (
     <Card>
       <Row gap="md">
-        <IconTile icon="school-outline" />
+        <Ornament>
+          <IconTile icon="school-outline" />
+        </Ornament>
         <Column grow>
-          <Txt weight="bold" numberOfLines={4}>
-            {workshop.title}
-          </Txt>
+          <Txt weight="bold">{workshop.title}</Txt>
           <Txt size="small" colour="muted">
             {doorHours(workshop)}
           </Txt>

@@ -3,6 +3,7 @@ import { summaryOf } from '@brassard/domain/exhibitors/summary';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { TierTag } from '~/components/exhibitors/TierTag';
+import { Excerpt, Ornament } from '~/components/largeText';
 import { Column, Row } from '~/components/Stack';
 import { Txt } from '~/components/Txt';
 import { space } from '~/theme';
@@ -28,15 +29,17 @@ export const FirmSummary = ({
   tags = <TierTag tier={firm.sponsorTier} />,
 }: FirmSummaryProps) => (
   <Row gap="md">
-    <FirmLogo firm={firm} size={logoSize} />
+    <Ornament>
+      <FirmLogo firm={firm} size={logoSize} />
+    </Ornament>
     <Column grow>
       <Txt size={nameSize} weight="bold" style={styles.besideBookmark}>
         {firm.name}
       </Txt>
       {summary ? (
-        <Txt size="small" colour="muted" numberOfLines={1} style={styles.besideBookmark}>
+        <Excerpt size="small" colour="muted" lines={1} style={styles.besideBookmark}>
           {summary}
-        </Txt>
+        </Excerpt>
       ) : null}
       <Row wrap gap="xs" style={styles.tags}>
         <BoothTags booths={firm.booths} />

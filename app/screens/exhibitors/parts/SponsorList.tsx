@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '~/components/EmptyState';
 import { GroupedList } from '~/components/exhibitors/GroupedList';
 import { NoMatch, SearchBar } from '~/components/exhibitors/SearchBar';
-import { Txt } from '~/components/Txt';
+import { Excerpt } from '~/components/largeText';
 import { useSearch } from '~/hooks/useSearch';
 import { FirmFrame } from './FirmFrame';
 import { FirmSummary } from './FirmSummary';
@@ -31,9 +31,9 @@ const SponsorCard = memo(function SponsorCard({ firm }: { firm: Exhibitor }) {
         tags={null}
       />
       {lines && firm.description ? (
-        <Txt size="small" numberOfLines={lines}>
+        <Excerpt size="small" lines={lines}>
           {firm.description}
-        </Txt>
+        </Excerpt>
       ) : null}
     </FirmFrame>
   );

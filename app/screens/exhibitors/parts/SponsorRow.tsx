@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Card } from '~/components/Card';
 import { TierTag } from '~/components/exhibitors/TierTag';
 import { IconTile } from '~/components/IconTile';
+import { Excerpt } from '~/components/largeText';
 import { ListGroup, ListRow } from '~/components/ListRow';
 import { SectionHeading } from '~/components/SectionHeading';
 import { SideScroller } from '~/components/SideScroller';
@@ -10,16 +11,18 @@ import { Column } from '~/components/Stack';
 import { Txt } from '~/components/Txt';
 import { useGo } from '~/navigation/hooks';
 import { useExhibitors } from '~/store/api/exhibitors';
-import { space } from '~/theme';
+import { space, useTextScale } from '~/theme';
 import { FirmLogo } from './FirmLogo';
 
 const SPONSORS_IN_THE_ROW = 8;
+const TILE_WIDTH = 148;
 
 /** Home's way into the directory, with the highest sponsors. */
 export function SponsorRow() {
   const { t } = useTranslation();
   const go = useGo();
   const { all = [], sponsors = [] } = useExhibitors().data ?? {};
+  const tile = [styles.tile, { width: TILE_WIDTH * useTextScale() }];
   if (all.length === 0) return null;
 
   return (
@@ -37,16 +40,16 @@ export function SponsorRow() {
       ) : (
         <SideScroller bleed>
           {sponsors.slice(0, SPONSORS_IN_THE_ROW).map((firm) => (
-            <Card key={firm.id} onPress={() => go('Exhibitor', { id: firm.id })} style={styles.tile}>
+            <Card key={firm.id} onPress={() => go('Exhibitor', { id: firm.id })} style={tile}>
               <FirmLogo firm={firm} size={64} />
-              <Txt size="small" weight="bold" centred numberOfLines={2} style={styles.name}>
+              <Excerpt size="small" weight="bold" centred lines={2} style={styles.name}>
                 {firm.name}
-              </Txt>
+              </Excerpt>
               <TierTag tier={firm.sponsorTier} />
             </Card>
           ))}
           {sponsors.length > SPONSORS_IN_THE_ROW && (
-            <Card onPress={() => go('Exhibitors', { segment: 'sponsors' })} style={styles.tile}>
+            <Card onPress={() => go('Exhibitors', { segment: 'sponsors' })} style={tile}>
               <IconTile icon="arrow-right" size={48} round />
               <Txt size="small" weight="bold" colour="plum" centred>
                 {t('exhibitors.home.allSponsors', { total: sponsors.length })}
@@ -60,6 +63,6 @@ export function SponsorRow() {
 }
 
 const styles = StyleSheet.create({
-  tile: { width: 148, alignItems: 'center', justifyContent: 'center', paddingHorizontal: space.sm },
+  tile: { alignItems: 'center', justifyContent: 'center', paddingHorizontal: space.sm },
   name: { flexGrow: 1, maxWidth: '100%' },
 });

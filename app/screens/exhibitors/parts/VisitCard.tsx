@@ -3,6 +3,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '~/components/form/ActionButton';
 import { Icon } from '~/components/Icon';
+import { Excerpt } from '~/components/largeText';
 import { Column, Row } from '~/components/Stack';
 import { Tag } from '~/components/Tag';
 import { Txt } from '~/components/Txt';
@@ -43,9 +44,9 @@ export const VisitCard = memo(function VisitCard({ id, name, firm, visit }: List
         <Row style={styles.note}>
           <Icon name="note-text-outline" size={18} colour="muted" />
           <Column grow>
-            <Txt size="small" numberOfLines={3}>
+            <Excerpt size="small" lines={3}>
               {visit.note}
-            </Txt>
+            </Excerpt>
           </Column>
         </Row>
       ) : null}

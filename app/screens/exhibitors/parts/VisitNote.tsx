@@ -1,8 +1,8 @@
 import { MAX_VISIT_NOTE_LENGTH } from '@brassard/domain/exhibitors/limits';
 import type { NamedFirm } from '@brassard/domain/exhibitors/visits';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { NoteBox } from '~/components/form/NoteBox';
+import { TextColumn } from '~/components/largeText';
 import { SectionHeading } from '~/components/SectionHeading';
 import { Column, Row } from '~/components/Stack';
 import { useSaveVisitNote, useVisit } from '~/store/api/exhibitors';
@@ -15,9 +15,9 @@ export function VisitNote({ firm }: { firm: NamedFirm }) {
   return (
     <Column gap="xs">
       <Row wrap>
-        <Column style={styles.heading}>
+        <TextColumn least={100}>
           <SectionHeading title={t('exhibitors.visit.title')} />
-        </Column>
+        </TextColumn>
         <VisitedButton firm={firm} />
       </Row>
       <NoteBox
@@ -29,5 +29,3 @@ export function VisitNote({ firm }: { firm: NamedFirm }) {
     </Column>
   );
 }
-
-const styles = StyleSheet.create({ heading: { flexGrow: 1, flexBasis: 100 } });

@@ -12,7 +12,7 @@ import { ChatsButton } from '~/screens/network/parts/ChatsButton';
 import { useMe } from '~/store/api/account';
 import { useCongress } from '~/store/api/congress';
 import { useNow } from '~/store/useNow';
-import { space } from '~/theme';
+import { BAR_GROWTH, space } from '~/theme';
 
 function useDayLine(): string {
   const { t } = useTranslation();
@@ -36,10 +36,10 @@ export function HomeHeader() {
         <Monogram name={name} />
       </Tappable>
       <Column grow style={styles.words}>
-        <Txt role="heading" weight="semibold" numberOfLines={1}>
+        <Txt role="heading" weight="semibold" maxFontSizeMultiplier={BAR_GROWTH}>
           {name}
         </Txt>
-        <Txt size="small" colour="muted">
+        <Txt size="small" colour="muted" maxFontSizeMultiplier={BAR_GROWTH}>
           {useDayLine()}
         </Txt>
       </Column>

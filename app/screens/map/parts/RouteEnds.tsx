@@ -10,7 +10,7 @@ import { Tappable } from '~/components/Tappable';
 import { Txt } from '~/components/Txt';
 import { useLocalValue } from '~/store/hooks';
 import { stepFreeChoice } from '~/store/preferences';
-import { radius, size, space, themedStyles } from '~/theme';
+import { BAR_GROWTH, radius, size, space, themedStyles } from '~/theme';
 import type { SheetProps } from '../sheets/sheetProps';
 import { startFor } from '../state/spotlight';
 import { PlacePicker } from './PlaceList';
@@ -45,10 +45,10 @@ export function RouteEnds({ guide, steering, to }: Omit<SheetProps, 'spotlight'>
   const field = (end: 'from' | 'to', place: Place | null) => (
     <Tappable onPress={() => setChoosing(end)} style={styles.field}>
       <Column grow>
-        <Txt size="caption" colour="muted">
+        <Txt size="caption" colour="muted" maxFontSizeMultiplier={BAR_GROWTH}>
           {t(`map.route.${end}`)}
         </Txt>
-        <Txt size="small" weight="semibold" numberOfLines={2}>
+        <Txt size="small" weight="semibold" numberOfLines={2} maxFontSizeMultiplier={BAR_GROWTH}>
           {place ? placeName(t, place) : t('common.choose')}
         </Txt>
       </Column>

@@ -4,6 +4,7 @@ import type { Span } from '@brassard/domain/time/spans';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { Excerpt } from '~/components/largeText';
 import { Column, Row } from '~/components/Stack';
 import { Tag } from '~/components/Tag';
 import { Tappable } from '~/components/Tappable';
@@ -42,9 +43,9 @@ export function TimedRow({ span, title, detail, trailing, onPress }: TimedRowPro
           <Tag tone={TONES[progress]} label={progress === 'live' ? t('map.now') : time.clock(span.start)} />
         </Row>
         <Column grow>
-          <Txt size="small" weight="bold" numberOfLines={2}>
+          <Excerpt size="small" weight="bold" lines={2}>
             {title}
-          </Txt>
+          </Excerpt>
           <Txt size="caption" colour="muted">
             {dotted(when, detail)}
           </Txt>

@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { Card } from '~/components/Card';
 import { CountDot } from '~/components/CountDot';
 import { Icon } from '~/components/Icon';
+import { Excerpt, Ornament } from '~/components/largeText';
 import { STATE_ICONS } from '~/components/network/Bubble';
 import { Avatar } from '~/components/network/PersonLine';
 import { nameOf } from '~/components/network/personWords';
@@ -49,25 +50,27 @@ export const ChatRow = memo(function ChatRow({ chat }: { chat: Chat }) {
       onPress={() => go('Chat', { id: chat.id })}
       style={styles.card}
     >
-      <Avatar person={chat.person} size={48} />
+      <Ornament>
+        <Avatar person={chat.person} size={48} />
+      </Ornament>
       <Column grow>
         <Row>
-          <Txt weight={count > 0 ? 'bold' : 'semibold'} numberOfLines={2} style={styles.fill}>
+          <Excerpt weight={count > 0 ? 'bold' : 'semibold'} lines={2} style={styles.fill}>
             {name}
-          </Txt>
+          </Excerpt>
           <Txt size="caption" weight="semibold" colour={count > 0 ? 'green' : 'muted'}>
             {time}
           </Txt>
         </Row>
         <Row>
-          <Txt
+          <Excerpt
             size="small"
             colour={count > 0 ? 'ink' : draft ? 'plum' : 'muted'}
-            numberOfLines={2}
+            lines={2}
             style={styles.fill}
           >
             {preview}
-          </Txt>
+          </Excerpt>
           {state && <Icon {...STATE_ICONS[state]} size={16} />}
           {count > 0 && <CountDot count={count} />}
         </Row>

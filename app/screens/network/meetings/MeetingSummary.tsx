@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { IconName } from '~/components/Icon';
 import { IconTile } from '~/components/IconTile';
+import { Excerpt, Ornament } from '~/components/largeText';
 import { nameOf } from '~/components/network/personWords';
 import { Column, Row } from '~/components/Stack';
 import { Tag } from '~/components/Tag';
@@ -35,7 +36,9 @@ export function MeetingSummary(props: MeetingSummaryProps) {
   const who = [nameOf(person, exhibitorName), person.name ? person.organisation : exhibitorName];
   return (
     <Row gap="md" style={styles.top}>
-      <IconTile {...LOOKS[state]} size={44} />
+      <Ornament>
+        <IconTile {...LOOKS[state]} size={44} />
+      </Ornament>
       <Column grow>
         <Row wrap gap="xs" style={styles.apart}>
           <Txt weight="bold" style={styles.time}>
@@ -44,9 +47,9 @@ export function MeetingSummary(props: MeetingSummaryProps) {
           <Tag tone={LOOKS[state].tone} label={t(`network.meetings.states.${state}`)} />
         </Row>
         {!withoutPerson && (
-          <Txt size="small" weight="semibold" numberOfLines={3}>
+          <Excerpt size="small" weight="semibold" lines={3}>
             {dotted(...who)}
-          </Txt>
+          </Excerpt>
         )}
         <Txt size="small" colour="muted">
           {place}

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card } from '~/components/Card';
+import { Excerpt } from '~/components/largeText';
 import { ListGroup, ListRow } from '~/components/ListRow';
 import { Avatar } from '~/components/network/PersonLine';
 import { SectionHeading } from '~/components/SectionHeading';
@@ -44,9 +45,9 @@ export function PeopleToMeet() {
             <Card key={person.id} onPress={() => go('Person', { id: person.id })} style={styles.card}>
               <Avatar person={person} size={48} />
               <Column style={styles.words}>
-                <Txt size="small" weight="bold" centred numberOfLines={2}>
+                <Excerpt size="small" weight="bold" centred lines={2}>
                   {person.name}
-                </Txt>
+                </Excerpt>
                 {person.profile && (
                   <Txt size="caption" colour="muted" centred>
                     {t(`common.roles.${person.profile.role}`)}
@@ -65,6 +66,6 @@ export function PeopleToMeet() {
 }
 
 const styles = StyleSheet.create({
-  card: { minWidth: 132, maxWidth: 200, alignItems: 'center', padding: space.md },
+  card: { minWidth: 132, maxWidth: 260, alignItems: 'center', padding: space.md },
   words: { flexGrow: 1, alignSelf: 'stretch' },
 });

@@ -10,8 +10,9 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Card } from '~/components/Card';
 import { ActionButton, type Action } from '~/components/form/ActionButton';
+import { TextColumn } from '~/components/largeText';
 import { levelName } from '~/components/map/placeNames';
-import { Column, Row } from '~/components/Stack';
+import { Row } from '~/components/Stack';
 import { Txt } from '~/components/Txt';
 import { PlaceSketch, SKETCH_HEIGHT } from '~/components/venue/PlaceSketch';
 import { useGo } from '~/navigation/hooks';
@@ -47,7 +48,7 @@ export function Locator({ title, hallId, find, saved = [], action }: LocatorProp
         </Pressable>
       )}
       <Row wrap style={styles.caption}>
-        <Column style={styles.words}>
+        <TextColumn>
           <Txt weight="semibold">{title}</Txt>
           {whereabouts ? (
             <Txt size="small" colour="muted">
@@ -59,7 +60,7 @@ export function Locator({ title, hallId, find, saved = [], action }: LocatorProp
               {caveat}
             </Txt>
           ) : null}
-        </Column>
+        </TextColumn>
         <ActionButton {...action} icon="map-marker" look="outlined" compact />
       </Row>
     </Card>
@@ -135,5 +136,4 @@ const styles = StyleSheet.create({
   card: { padding: 0, gap: 0, overflow: 'hidden' },
   awaited: { height: SKETCH_HEIGHT },
   caption: { paddingHorizontal: space.lg, paddingVertical: space.md },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
 });
