@@ -1,74 +1,47 @@
-// Photographs scenes in both themes at three widths, one sheet for each: npm run screenshots -- [area or scene]...
+// npm run screenshots -- [area or scene]...   one sheet for each scene; fails on an axe violation or lost text
+// npm run screenshots -- --readme             the README's picture
 import { mkdirSync } from 'node:fs';
 import { availableParallelism } from 'node:os';
 import { parseArgs } from 'node:util';
-import { chromium, type Page } from '@playwright/test';
-import sharp from 'sharp';
+import { chromium } from '@playwright/test';
+import { makeSheet } from './pictures/sheet';
+import { makeShowcase } from './pictures/showcase';
 import { chromiumOptions } from './support/chromium';
-import { buildStage, readScenes, settled } from './support/stage';
+import { buildStage, readScenes } from './support/stage';
 
 const FOLDER = 'screenshots';
-const HEIGHT = 844;
-const GAP = 12;
-/** A laptop's picture is shown at half size, the dark one under the light one. */
-const LAPTOP = 1280;
 
 const { positionals: wanted, values } = parseArgs({
   allowPositionals: true,
-  options: { phone: { type: 'boolean' } },
+  options: { readme: { type: 'boolean' } },
 });
-const widths = values.phone ? [390] : [390, 320, LAPTOP];
+const scenes = await readScenes();
+const chosen = wanted.flatMap((word) => {
+  const named = scenes.filter(({ area, name }) => word === area || word === name);
+  if (named.length === 0) throw new Error(`No area or scene in test/scenes is named “${word}”.`);
+  return named;
+});
+const waiting = (wanted.length > 0 ? chosen : scenes).values();
 
-async function photograph(page: Page, file: string): Promise<void> {
-  const pictures = [];
-  let left = GAP;
-  for (const width of widths) {
-    await page.setViewportSize({ width, height: HEIGHT });
-    for (const [index, colorScheme] of (['light', 'dark'] as const).entries()) {
-      await page.emulateMedia({ colorScheme });
-      await settled(page);
-      const input = await page.screenshot();
-      pictures.push(
-        width === LAPTOP
-          ? {
-              input: await sharp(input)
-                .resize(LAPTOP / 2)
-                .toBuffer(),
-              left,
-              top: GAP + (index * HEIGHT) / 2,
-            }
-          : { input, left: left + index * (width + GAP), top: GAP },
-      );
-    }
-    left += width === LAPTOP ? LAPTOP / 2 + GAP : 2 * (width + GAP);
-  }
-  const create = { width: left, height: HEIGHT + 2 * GAP, channels: 3, background: '#B9AFB5' } as const;
-  await sharp({ create }).composite(pictures).toFile(file);
-}
-
-const scenes = (await readScenes()).filter(
-  ({ area, name }) => wanted.length === 0 || wanted.includes(area) || wanted.includes(name),
+// Without a GPU, a page is painted much sooner when only WebGL goes through the software one.
+const browser = await chromium.launch(
+  chromiumOptions('--use-fake-device-for-media-stream', '--disable-gpu-compositing'),
 );
-mkdirSync(FOLDER, { recursive: true });
-const [stage, browser] = await Promise.all([
-  buildStage(),
-  chromium.launch(chromiumOptions('--use-fake-device-for-media-stream')),
-]);
+const stage = await buildStage(browser, { deviceScaleFactor: values.readme ? 2 : 1 });
 
-const waiting = scenes.values();
-async function work(): Promise<void> {
+async function makeSheets(): Promise<void> {
+  mkdirSync(FOLDER, { recursive: true });
   for (const scene of waiting) {
     const file = `${FOLDER}/${scene.area}-${scene.name.toLowerCase().replace(/\W+/g, '-')}.png`;
-    try {
-      const page = await stage.play(browser, scene);
-      await photograph(page, file);
-      await page.close();
-      console.log(file);
-    } catch (error) {
-      console.error(`${scene.name}: ${String(error)}`);
-      process.exitCode = 1;
-    }
+    const faults = await stage.play(scene, (page) => makeSheet(page, file)).catch((error) => [String(error)]);
+    console.log([file, ...faults].join('\n  ✗ '));
+    if (faults.length > 0) process.exitCode = 1;
   }
 }
-await Promise.all(Array.from({ length: Math.min(4, availableParallelism()) }, work));
-await Promise.all([browser.close(), stage.stop()]);
+
+try {
+  if (values.readme) await makeShowcase(browser, stage, 'docs/screens.png');
+  else await Promise.all(Array.from({ length: Math.min(6, availableParallelism() + 1) }, makeSheets));
+} finally {
+  await Promise.all([browser.close(), stage.stop()]);
+}

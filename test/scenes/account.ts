@@ -1,7 +1,6 @@
 import type { Page } from '@playwright/test';
 import type { Scene } from './scene';
-
-const press = (page: Page, name: string) => page.getByRole('button', { name }).click();
+import { press, sees } from './steps';
 
 async function askForCode(page: Page, email: string): Promise<void> {
   await page.getByRole('textbox', { name: 'Email' }).fill(email);
@@ -29,12 +28,13 @@ export const scenes: Scene[] = [
     },
   },
   { name: 'Profile setup', as: 'newcomer', path: '' },
-  { name: 'Home', path: '' },
   { name: 'More', path: 'more' },
+  { name: 'More for staff', as: 'staff', path: 'more' },
   { name: 'Edit profile', path: 'profile' },
   { name: 'Country picker', path: 'profile', act: (page) => press(page, 'Country') },
   { name: 'Settings', path: 'settings' },
   { name: 'Delete account', path: 'settings', act: (page) => press(page, 'Delete my account') },
+  { name: 'Sign out', path: 'settings', act: (page) => press(page, 'Sign out') },
   { name: 'Help', path: 'help' },
   { name: 'Privacy notice', path: 'privacy' },
   {
@@ -45,6 +45,7 @@ export const scenes: Scene[] = [
       await page.getByRole('switch', { name: 'Mail me' }).click();
       await press(page, 'Back');
       await press(page, 'Saved data');
+      await sees('Offline')(page);
     },
   },
 ];

@@ -1,32 +1,30 @@
-import { SERVER_HEADER } from '@brassard/domain/sync/documents';
 import type { Page } from '@playwright/test';
-import { shown } from '../support/browserTest';
 import type { ReleaseServer } from '../support/releaseServer';
 import type { Scene } from './scene';
+import { answer, answers, delegatesStars, nothingPublished, press, sees } from './steps';
 
-const press = (page: Page, name: string | RegExp) => page.getByRole('button', { name }).first().click();
-const sees = (text: string | RegExp) => (page: Page) => shown(page, text).first().waitFor();
 const after = (button: string | RegExp, text: string | RegExp) => (page: Page) =>
   press(page, button).then(() => sees(text)(page));
 
-/** The writes stay on their way for ever, so that other scenes do not show them. */
-const holdWrites = (page: Page) => page.route(/\/(inbox\/seen|agenda\/[\w-]{36})$/, () => {});
+/** The writes never reach the server, so that other scenes do not show them. */
+const dropWrites = (page: Page) =>
+  page.route(/\/(inbox\/seen|agenda\/[\w-]{36})$/, (route) => answer(route, []));
 
-const starred =
-  (title: string) =>
-  async ({ db }: ReleaseServer) => {
-    const { id } = await db('sessions')
-      .where({ title })
-      .whereIn(
-        'id',
-        db('agendaItems')
-          .join('delegates', 'delegates.id', 'delegateId')
-          .where({ name: 'Amara Okonjo' })
-          .select('sessionId'),
-      )
-      .first();
-    return `sessions/${id}`;
-  };
+/** A toast would go before all its pictures are taken. */
+const stopLongTimers = (page: Page) =>
+  page.evaluate(`{
+    const start = setTimeout;
+    setTimeout = (work, ms, ...rest) => (ms > 3000 ? 0 : start(work, ms, ...rest));
+  }; undefined`);
+
+const starred = (title: string) => async (congress: ReleaseServer) => {
+  const { id } = await congress
+    .db('sessions')
+    .where({ title })
+    .whereIn('id', delegatesStars(congress))
+    .first();
+  return `sessions/${id}`;
+};
 
 async function search(page: Page, query: string) {
   await press(page, 'Search sessions');
@@ -40,7 +38,7 @@ export const scenes: Scene[] = [
     name: 'Clash toast',
     path: 'agenda',
     async act(page) {
-      await holdWrites(page);
+      await Promise.all([dropWrites(page), stopLongTimers(page)]);
       await page
         .getByRole('button', { name: 'Would clash' })
         .first()
@@ -48,6 +46,22 @@ export const scenes: Scene[] = [
         .getByRole('checkbox')
         .click();
       await sees('Starred, but it clashes with')(page);
+    },
+  },
+  {
+    name: 'Programme not published',
+    path: 'agenda',
+    prepare: nothingPublished,
+    act: sees('not yet published'),
+  },
+  {
+    name: 'Programme loading',
+    path: 'agenda',
+    staysLoading: true,
+    prepare: (page, { url }) => page.route(`${url}/sessions`, () => {}),
+    async act(page) {
+      await page.getByRole('heading', { name: 'Agenda' }).waitFor();
+      await page.getByRole('progressbar').locator('div').first().waitFor();
     },
   },
   { name: 'Track filter', path: 'agenda', act: after(/^Track$/, 'Done') },
@@ -59,17 +73,12 @@ export const scenes: Scene[] = [
     name: 'Nothing planned',
     as: 'staff',
     path: 'agenda?show=mine',
-    async act(page, { url }) {
-      await page.route(`${url}/agenda`, (route) =>
-        route.fulfill({ json: [], headers: { [SERVER_HEADER]: '1' } }),
-      );
-      await page.reload();
-      await sees('Nothing planned')(page);
-    },
+    prepare: answers({ '/agenda': [] }),
+    act: sees('Nothing planned'),
   },
   { name: 'Resolve clashes', path: 'agenda/clashes', act: sees('Keep both') },
   { name: 'Free time', path: 'agenda?show=mine', act: after(/in your tracks fit/, 'Free time') },
-  { name: 'Workshop', path: starred('Tourniquet conversion lab'), act: sees('Show on map') },
+  { name: 'Workshop', abroad: true, path: starred('Tourniquet conversion lab'), act: sees('Show on map') },
   {
     name: 'Session with a note',
     path: starred('Mass-casualty triage'),
@@ -81,7 +90,7 @@ export const scenes: Scene[] = [
     name: 'Inbox',
     path: 'more',
     async act(page) {
-      await holdWrites(page);
+      await dropWrites(page);
       await after('Inbox', 'New room')(page);
     },
   },

@@ -1,34 +1,53 @@
-import { scanSchema } from '@brassard/domain/cme/schemas';
+import { scanSchema, type Attendance } from '@brassard/domain/cme/schemas';
 import type { Page } from '@playwright/test';
 import type { ReleaseServer } from '../support/releaseServer';
-import type { Scene } from './scene';
+import type { Scene, Step } from './scene';
+import { answer, delegatesStars, press, sees } from './steps';
 
-const press = (page: Page, name: string) => page.getByRole('button', { name, exact: true }).click();
-
-const doors = ({ db }: ReleaseServer) =>
+const ultrasound = ({ db }: ReleaseServer) =>
   db('doorCodes')
     .join('sessions', 'sessions.id', 'sessionId')
+    .where({ title: 'Field ultrasound' })
     .first<{ id: string; code: string }>('id', 'code');
-/** The workshop whose window has its middle nearest to now. */
-const openDoor = (congress: ReleaseServer) =>
-  doors(congress).orderByRaw(`abs(extract(epoch from start + interval '7.5 minutes' - now()))`);
+const laterDoor = (congress: ReleaseServer) => ultrasound(congress).orderBy('start', 'desc');
+const openDoor = (congress: ReleaseServer) => ultrasound(congress).whereIn('id', delegatesStars(congress));
 const firstAttendance = ({ db }: ReleaseServer) =>
   db('attendances')
     .where({ rejection: 'full' })
     .orderBy('scannedAt')
     .first<{ sessionId: string; registrantId: string }>();
 
-const doorLink = async (congress: ReleaseServer) => {
-  const { id, code } = await openDoor(congress);
+const linkOf = (door: typeof openDoor) => async (congress: ReleaseServer) => {
+  const { id, code } = await door(congress);
   return `check-in?sessionId=${id}&code=${code}`;
 };
+const doorLink = linkOf(openDoor);
+
+async function checkIn(page: Page): Promise<void> {
+  await press(page, /^Check in$/);
+  await page.getByRole('button', { name: 'Done' }).waitFor();
+}
+
+/** The server's clock is not the scene's, so the answer is one that it gave the delegate at an earlier door. */
+const checkInAnswered =
+  (rejection: Attendance['rejection']): Step =>
+  async (page, { url }) => {
+    await page.route(`${url}/attendance`, async (route, request) => {
+      if (request.method() !== 'POST') return route.continue();
+      const { authorization = '' } = request.headers();
+      const response = await page.request.get(request.url(), { headers: { authorization } });
+      const earlier = ((await response.json()) as Attendance[]).find((one) => one.rejection === rejection);
+      const { id } = scanSchema.parse(request.postDataJSON());
+      await answer(route, { ...earlier, id });
+    });
+    await checkIn(page);
+  };
 
 async function checkInOffline(page: Page): Promise<void> {
   await page.getByText(/^Check-in \d/).waitFor();
   await page.context().setOffline(true);
   await page.getByText('Offline — showing saved data').waitFor();
-  await press(page, 'Check in');
-  await page.getByRole('button', { name: 'Done' }).waitFor();
+  await checkIn(page);
 }
 
 async function startCamera(page: Page): Promise<void> {
@@ -54,32 +73,15 @@ export const scenes: Scene[] = [
     act: startCamera,
   },
   { name: 'Check-in without a camera', path: 'check-in', act: refuseCamera },
+  { name: 'Check-in confirmed', path: doorLink, act: checkInAnswered(null) },
+  { name: 'Check-in full', path: doorLink, act: checkInAnswered('full') },
   {
-    name: 'Check-in confirmed',
-    as: 'staff',
-    path: doorLink,
-    async act(page, { db }) {
-      const [scan] = await Promise.all([
-        page.waitForRequest((request) => request.method() === 'POST'),
-        press(page, 'Check in'),
-      ]);
-      await page.getByRole('button', { name: 'Done' }).waitFor();
-      await db('attendances')
-        .where({ id: scanSchema.parse(scan.postDataJSON()).id })
-        .delete();
-    },
+    name: 'Check-in with a foreign code',
+    path: 'check-in?code=XXXXXX',
+    act: (page) => checkIn(page).then(() => sees('Not one of our codes')(page)),
   },
   { name: 'Check-in pending', path: doorLink, act: checkInOffline },
-  {
-    name: 'Check-in too early',
-    async path(congress) {
-      const { id, code } = await doors(congress)
-        .where('title', 'like', 'Field ultrasound%')
-        .orderBy('start', 'desc');
-      return `check-in?sessionId=${id}&code=${code}`;
-    },
-    act: checkInOffline,
-  },
+  { name: 'Check-in too early', path: linkOf(laterDoor), act: checkInOffline },
   {
     name: 'CME hours pending',
     path: doorLink,

@@ -2,6 +2,9 @@ import type { Page } from '@playwright/test';
 import { chooseFiles, logoFile } from '../support/exhibition';
 import type { ReleaseServer } from '../support/releaseServer';
 import type { Scene } from './scene';
+import { answer, idOf, nothingPublished, press, sees } from './steps';
+
+const SERVER_FAULT = { code: 'internal', message: 'Something went wrong on our side. Try again.' };
 
 const firmWhere =
   (condition: string) =>
@@ -9,19 +12,30 @@ const firmWhere =
     `exhibitors/${(await db('exhibitors').whereRaw(condition).orderBy('name').first('id')).id}`;
 
 const search = (page: Page, query: string) => page.getByRole('searchbox').fill(query);
-const press = (page: Page, name: string) => page.getByRole('button', { name }).first().click();
-const openSegment = (name: string) => (page: Page) => page.getByRole('tab', { name }).click();
+const openSegment = (name: string) => (page: Page) => press(page, name, 'tab');
 
 export const scenes: Scene[] = [
   { name: 'Directory', path: 'exhibitors' },
   { name: 'Directory search', path: 'exhibitors', act: (page) => search(page, 'batery') },
   {
     name: 'Directory without a match',
-    path: async ({ db }) => `exhibitors?hall=${(await db('halls').where({ name: 'Hall 1' }).first('id')).id}`,
+    path: async (congress) => `exhibitors?hall=${await idOf(congress, 'halls', { name: 'Hall 1' })}`,
     act: (page) => search(page, 'eclisse'),
   },
   { name: 'Directory filter', path: 'exhibitors', act: (page) => press(page, 'Category') },
   { name: 'Directory letters', path: 'exhibitors', act: (page) => press(page, 'A–Z') },
+  {
+    name: 'Directory not published',
+    path: 'exhibitors',
+    prepare: nothingPublished,
+    act: sees('not yet published'),
+  },
+  {
+    name: 'Directory not loaded',
+    path: 'exhibitors',
+    prepare: (page, { url }) => page.route(`${url}/exhibitors`, (route) => answer(route, SERVER_FAULT, 500)),
+    act: sees('This could not be loaded'),
+  },
   { name: 'Sponsors', path: 'exhibitors?segment=sponsors' },
   { name: 'Saved booths', path: 'exhibitors?segment=saved' },
   { name: 'No saved booths', as: 'staff', path: 'exhibitors?segment=saved' },
@@ -30,8 +44,7 @@ export const scenes: Scene[] = [
   { name: 'Unknown exhibitor', path: 'exhibitors/gone' },
   {
     name: 'Shared stand',
-    path: async ({ db }) =>
-      `stand?code=C12&hall=${(await db('halls').where({ name: 'Hall 2' }).first('id')).id}`,
+    path: async (congress) => `stand?code=C12&hall=${await idOf(congress, 'halls', { name: 'Hall 2' })}`,
   },
   { name: 'My booth', as: 'rep', path: 'my-booth' },
   { name: 'My booth preview', as: 'rep', path: 'my-booth', act: openSegment('Preview') },

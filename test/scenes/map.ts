@@ -1,39 +1,38 @@
-import type { Page } from '@playwright/test';
 import { mapOn, reloadWithoutWebGl } from '../support/map';
 import type { ReleaseServer } from '../support/releaseServer';
-import type { Scene } from './scene';
+import type { Scene, Step } from './scene';
+import { idOf, press, provisionalPlan, sees } from './steps';
 
-type Step = (page: Page) => Promise<unknown>;
-
-const press =
-  (name: string, role: 'button' | 'radio' = 'button'): Step =>
+const tap =
+  (name: string, role?: 'radio'): Step =>
   (page) =>
-    page.getByRole(role, { name }).first().click();
+    press(page, name, role);
 
 const onMap = (name: string, path: Scene['path'], ...steps: Step[]): Scene => ({
   name,
   path,
-  async act(page) {
-    for (const step of steps) await step(page);
+  async act(page, congress) {
     await mapOn(page).atRest();
+    for (const step of steps) await step(page, congress);
   },
 });
 
-const halden = async ({ db }: ReleaseServer) =>
-  `map?exhibitor=${(await db('exhibitors').where({ name: 'Halden Haemostatics' }).first()).id}`;
+const halden = async (congress: ReleaseServer) =>
+  `map?exhibitor=${await idOf(congress, 'exhibitors', { name: 'Halden Haemostatics' })}`;
 
 export const scenes: Scene[] = [
   onMap('Ground floor', 'map'),
-  onMap('Level 1', 'map', press('Level 1', 'radio')),
-  onMap('Level 2', 'map', press('Level 2', 'radio')),
+  onMap('Level 1', 'map', tap('Level 1', 'radio')),
+  onMap('Level 2', 'map', tap('Level 2', 'radio')),
   onMap('Show booth', halden),
-  onMap('Written steps', halden, press('min ·'), press('Show all')),
-  onMap('Hall with sessions', 'map', press('Auditorium')),
-  onMap('Hall with booths', 'map', press('Hall 2')),
-  onMap('Route across levels', 'map', press('Level 2', 'radio'), press('Boardroom'), press('Directions')),
-  onMap('My day on the map', 'map', press('My day')),
-  onMap('Nearest toilets', 'map', press('Toilets')),
-  onMap('Tour', 'map', press('Saved'), press('Plan my walk')),
+  onMap('Written steps', halden, tap('min ·'), tap('Show all')),
+  onMap('Hall with sessions', 'map', tap('Auditorium')),
+  onMap('Hall with booths', 'map', tap('Hall 2')),
+  onMap('Route across levels', 'map', tap('Level 2', 'radio'), tap('Boardroom'), tap('Directions')),
+  onMap('My day on the map', 'map', tap('My day')),
+  onMap('Nearest toilets', 'map', tap('Toilets')),
+  onMap('Tour', 'map', tap('Saved'), tap('Plan my walk')),
+  { ...onMap('Provisional map', halden, sees('Provisional floor plan')), prepare: provisionalPlan },
   onMap('Unknown link', 'map?session=gone'),
   {
     name: 'Map search',

@@ -1,11 +1,9 @@
 import type { Page } from '@playwright/test';
 import type { ReleaseServer } from '../support/releaseServer';
 import type { Scene } from './scene';
+import { idOf, press } from './steps';
 
-const press = (page: Page, name: string | RegExp) => page.getByRole('button', { name }).first().click();
-
-const idOf = async ({ db }: ReleaseServer, name: string) =>
-  (await db('delegates').where({ name }).pluck('id'))[0];
+const personId = (congress: ReleaseServer, name: string) => idOf(congress, 'delegates', { name });
 
 /** Offline, so that nothing done in the scene reaches the database. */
 async function openChat(page: Page): Promise<void> {
@@ -27,8 +25,11 @@ export const scenes: Scene[] = [
       await page.getByText('Other delegates').waitFor();
     },
   },
-  { name: 'Person', path: async (congress) => `people/${await idOf(congress, 'Rafael Moura')}` },
-  { name: 'Connected person', path: async (congress) => `people/${await idOf(congress, 'Ingrid Solheim')}` },
+  { name: 'Person', path: async (congress) => `people/${await personId(congress, 'Rafael Moura')}` },
+  {
+    name: 'Connected person',
+    path: async (congress) => `people/${await personId(congress, 'Ingrid Solheim')}`,
+  },
   { name: 'Chats', path: CHATS },
   {
     name: 'Chat offline',
@@ -61,7 +62,7 @@ export const scenes: Scene[] = [
   { name: 'Meeting', path: MEETINGS, act: (page) => press(page, 'Ingrid Solheim') },
   {
     name: 'New meeting',
-    path: async (congress) => `meetings/new?invitee=${await idOf(congress, 'Omar Haddad')}`,
+    path: async (congress) => `meetings/new?invitee=${await personId(congress, 'Omar Haddad')}`,
     act: (page) => page.getByRole('radiogroup', { name: 'both free' }).getByRole('radio').first().click(),
   },
   { name: 'No meetings', as: 'staff', path: MEETINGS },

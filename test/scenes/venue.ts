@@ -3,6 +3,7 @@ import { pavilion, rect } from '../support/drawings';
 import { starVenue } from '../support/starVenue';
 import { uploadDrawings } from '../support/uploadDrawings';
 import type { Scene } from './scene';
+import { provisionalPlan } from './steps';
 
 const floorPlan = { as: 'staff', path: 'staff/floor-plan' } as const;
 const links = { as: 'staff', path: 'staff/floor-plan/links' } as const;
@@ -14,10 +15,8 @@ export const scenes: Scene[] = [
   {
     ...floorPlan,
     name: 'Provisional floor plan',
+    prepare: provisionalPlan,
     async act(page) {
-      const json = { version: null, provisional: true, decidedAt: null, boothLinks: [] };
-      await page.route('**/venue', (route) => route.fulfill({ json }));
-      await page.reload();
       await page.getByRole('button', { name: 'Confirm this plan' }).waitFor();
       await drawn(page, 'Hall 1');
     },

@@ -1,13 +1,17 @@
 import { readdirSync } from 'node:fs';
-import { expect, type Browser, type BrowserContextOptions, type Page } from '@playwright/test';
+import type { Browser, BrowserContext, BrowserContextOptions, Page } from '@playwright/test';
+import { sampleCalendar } from '../../dev/sample/calendar';
 import { loadSample } from '../../dev/sample/loadSample';
 import { walletEnvironment } from '../../dev/walletKeys';
 import type { Scene } from '../scenes/scene';
 import { PHONE } from './chromium';
+import { mapOn } from './map';
 import { startReleaseServer } from './releaseServer';
 import { openAs, signInByMail } from './signIn';
 
 const SCENES = `${import.meta.dirname}/../scenes`;
+/** Its offset has a half hour, so it is never the sample venue's. */
+const FAR_AWAY = 'Asia/Kolkata';
 
 /** Every scene, with the area whose file it is in. */
 export async function readScenes(): Promise<(Scene & { area: string })[]> {
@@ -19,40 +23,83 @@ export async function readScenes(): Promise<(Scene & { area: string })[]> {
   return (await Promise.all(lists)).flat();
 }
 
-/** Waits until fonts, data and layout have stopped changing the page. */
+/** Waits until fonts, layout and the map have stopped changing the page. */
 export async function settled(page: Page): Promise<void> {
-  await expect(page.getByRole('progressbar', { name: /Loading|Chargement/ })).toHaveCount(0, {
-    timeout: 30_000,
-  });
   await page.evaluate(async () => {
-    await document.fonts.ready;
-    for (let before = '', tries = 0; before !== document.body.innerHTML && tries < 20; tries++) {
-      before = document.body.innerHTML;
-      await new Promise((resolve) => setTimeout(() => requestAnimationFrame(resolve), 120));
+    let hasChanged = true;
+    const watcher = new MutationObserver(() => (hasChanged = true));
+    watcher.observe(document.body, { subtree: true, childList: true, attributes: true, characterData: true });
+    for (let tries = 0; hasChanged && tries < 30; tries++) {
+      hasChanged = false;
+      await document.fonts.ready;
+      // Longer than a list waits between two batches of rows.
+      await new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve, 70)));
     }
+    watcher.disconnect();
   });
+  if (page.frames().length > 1 && (await page.locator('iframe').isVisible())) await mapOn(page).atRest();
 }
 
-/** The release build with the sample congress, on which scenes are played. */
-export async function buildStage() {
-  const congress = await startReleaseServer(walletEnvironment());
-  const logins = await loadSample({ url: congress.url, db: congress.db, now: Date.now() });
+export async function loaded(page: Page): Promise<void> {
+  await page.getByRole('main', { includeHidden: true }).first().waitFor({ state: 'attached' });
+  await page.getByRole('progressbar', { name: 'Loading' }).first().waitFor({ state: 'detached' });
+  await settled(page);
+}
 
-  async function play(browser: Browser, scene: Scene, options?: BrowserContextOptions): Promise<Page> {
-    const page = await browser.newPage({ ...PHONE, reducedMotion: 'reduce', ...options });
+export type Stage = Awaited<ReturnType<typeof buildStage>>;
+
+/** The release build with the sample congress, on which scenes are played. */
+export async function buildStage(browser: Browser, options?: BrowserContextOptions) {
+  const congress = await startReleaseServer(walletEnvironment());
+  const now = Date.now();
+  const logins = await loadSample({ url: congress.url, db: congress.db, now });
+  const calendar = sampleCalendar(now);
+  /** A phone that has the app and its owner's documents already starts much sooner. */
+  const idlePhones: Record<string, BrowserContext[]> = {};
+
+  const newPhone = ({ abroad }: Scene) =>
+    browser.newContext({
+      ...PHONE,
+      reducedMotion: 'reduce',
+      timezoneId: abroad ? FAR_AWAY : calendar.dates.timeZone,
+      ...options,
+    });
+
+  async function open(page: Page, { as = 'delegate', at = '2 09:41', path, ...scene }: Scene) {
     page.setDefaultTimeout(15_000);
-    const path = typeof scene.path === 'string' ? scene.path : await scene.path(congress);
-    await openAs(page, congress.url, scene.as === 'nobody' ? {} : logins[scene.as ?? 'delegate'], path);
-    if (scene.as === 'newcomer') {
+    // Playwright's own clock would also replace animation frames, by which `settled` knows of a paint.
+    await page.addInitScript(`{
+      const { now } = Date;
+      Date.now = () => now() + ${Date.parse(calendar.at(at)) - Date.now()};
+      if (location.pathname === '/health') localStorage.clear();
+    }`);
+    await scene.prepare?.(page, congress);
+    const link = typeof path === 'string' ? path : await path(congress);
+    await openAs(page, congress.url, as === 'nobody' ? {} : logins[as], link);
+    if (as === 'newcomer') {
       await signInByMail(page, congress, logins.newcomer.email);
       await page.getByRole('heading', { name: 'Profile setup' }).waitFor();
     }
-    await page.getByRole('main').first().waitFor();
-    await settled(page);
-    await scene.act?.(page, congress);
-    await settled(page);
-    return page;
+    const ready = scene.staysLoading ? settled : loaded;
+    await ready(page);
+    await scene.act?.(page, congress).then(() => ready(page));
   }
 
-  return { congress, logins, play, stop: congress.stop };
+  async function play<Result>(scene: Scene, look: (page: Page) => Promise<Result>): Promise<Result> {
+    const isShared = !scene.prepare && !scene.abroad && scene.as !== 'newcomer';
+    const idle = isShared ? (idlePhones[scene.as ?? 'delegate'] ??= []) : undefined;
+    const phone = idle?.pop() ?? (await newPhone(scene));
+    const page = await phone.newPage();
+    try {
+      await open(page, scene);
+      return await look(page);
+    } finally {
+      await page.close();
+      await Promise.all([phone.setOffline(false), phone.clearPermissions()]);
+      if (idle) idle.push(phone);
+      else await phone.close();
+    }
+  }
+
+  return { congress, play, stop: congress.stop };
 }

@@ -1,0 +1,42 @@
+import { SERVER_HEADER } from '@brassard/domain/sync/documents';
+import type { Page, Route } from '@playwright/test';
+import { shown } from '../support/browserTest';
+import type { ReleaseServer } from '../support/releaseServer';
+import type { Step } from './scene';
+
+export const press = (page: Page, name: string | RegExp, role: 'button' | 'radio' | 'tab' = 'button') =>
+  page.getByRole(role, { name }).first().click();
+
+export const sees = (text: string | RegExp) => (page: Page) => shown(page, text).first().waitFor();
+
+export const idOf = async ({ db }: ReleaseServer, table: string, where: object): Promise<string> =>
+  (await db(table).where(where).first('id')).id;
+
+export const answer = (route: Route, json: unknown, status = 200) =>
+  route.fulfill({ json, status, headers: { [SERVER_HEADER]: '1' } });
+
+/** Has the server seem to give these answers, by path. */
+export const answers =
+  (bodies: Record<string, unknown>): Step =>
+  async (page, { url }) => {
+    for (const [path, json] of Object.entries(bodies)) {
+      await page.route(url + path, (route) => answer(route, json));
+    }
+  };
+
+export const provisionalPlan = answers({
+  '/venue': { version: null, provisional: true, decidedAt: null, boothLinks: [] },
+});
+
+export const nothingPublished = answers({
+  '/sessions': [],
+  '/exhibitors': [],
+  '/agenda': [],
+  '/meetings': [],
+});
+
+export const delegatesStars = ({ db }: ReleaseServer) =>
+  db('agendaItems')
+    .join('delegates', 'delegates.id', 'delegateId')
+    .where({ name: 'Amara Okonjo' })
+    .select('sessionId');
