@@ -27,13 +27,15 @@ const waiting = (wanted.length > 0 ? chosen : scenes).values();
 const browser = await chromium.launch(
   chromiumOptions('--use-fake-device-for-media-stream', '--disable-gpu-compositing'),
 );
-const stage = await buildStage(browser, { deviceScaleFactor: values.readme ? 2 : 1 });
+const stage = await buildStage({ deviceScaleFactor: values.readme ? 2 : 1 });
 
 async function makeSheets(): Promise<void> {
   mkdirSync(FOLDER, { recursive: true });
   for (const scene of waiting) {
     const file = `${FOLDER}/${scene.area}-${scene.name.toLowerCase().replace(/\W+/g, '-')}.png`;
-    const faults = await stage.play(scene, (page) => makeSheet(page, file)).catch((error) => [String(error)]);
+    const faults = await stage
+      .play(browser, scene, (page) => makeSheet(page, file))
+      .catch((error) => [String(error)]);
     console.log([file, ...faults].join('\n  ✗ '));
     if (faults.length > 0) process.exitCode = 1;
   }

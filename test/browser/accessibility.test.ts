@@ -5,7 +5,7 @@ import { expect, shown, test } from '../support/browserTest';
 import { buildStage, settled } from '../support/stage';
 
 test('axe finds nothing wrong with the main screens, in either theme', async ({ browser }) => {
-  const { congress, play, stop } = await buildStage(browser);
+  const { congress, play, stop } = await buildStage();
   const screens = {
     '': 'People to meet',
     agenda: 'Would clash',
@@ -20,7 +20,7 @@ test('axe finds nothing wrong with the main screens, in either theme', async ({ 
     settings: 'Step-free',
     map: 'Ground floor',
   };
-  await play({ name: 'Main screens', path: '' }, async (page) => {
+  await play(browser, { name: 'Main screens', path: '' }, async (page) => {
     const themes = ['light', 'dark'];
     for (const [path, text] of Object.entries(screens)) {
       await page.evaluate((url) => {

@@ -28,7 +28,7 @@ export async function makeShowcase(browser: Browser, stage: Stage, file: string)
   const phones = PHONES.map(([name, colorScheme]) => {
     const scene = scenes.find((other) => other.name === name);
     if (!scene) throw new Error(`There is no scene named ${name}.`);
-    return stage.play(scene, async (page) => {
+    return stage.play(browser, scene, async (page) => {
       const photograph = await cameraOn(page);
       await photograph({ width: WIDTH, colorScheme });
       // Only Playwright's own picture has the finer pixels.

@@ -49,7 +49,7 @@ export async function loaded(page: Page): Promise<void> {
 export type Stage = Awaited<ReturnType<typeof buildStage>>;
 
 /** The release build with the sample congress, on which scenes are played. */
-export async function buildStage(browser: Browser, options?: BrowserContextOptions) {
+export async function buildStage(options?: BrowserContextOptions) {
   const congress = await startReleaseServer(walletEnvironment());
   const now = Date.now();
   const logins = await loadSample({ url: congress.url, db: congress.db, now });
@@ -57,7 +57,7 @@ export async function buildStage(browser: Browser, options?: BrowserContextOptio
   /** A phone that has the app and its owner's documents already starts much sooner. */
   const idlePhones: Record<string, BrowserContext[]> = {};
 
-  const newPhone = ({ abroad }: Scene) =>
+  const newPhone = (browser: Browser, { abroad }: Scene) =>
     browser.newContext({
       ...PHONE,
       reducedMotion: 'reduce',
@@ -85,10 +85,14 @@ export async function buildStage(browser: Browser, options?: BrowserContextOptio
     await scene.act?.(page, congress).then(() => ready(page));
   }
 
-  async function play<Result>(scene: Scene, look: (page: Page) => Promise<Result>): Promise<Result> {
+  async function play<Result>(
+    browser: Browser,
+    scene: Scene,
+    look: (page: Page) => Promise<Result>,
+  ): Promise<Result> {
     const isShared = !scene.prepare && !scene.abroad && scene.as !== 'newcomer';
     const idle = isShared ? (idlePhones[scene.as ?? 'delegate'] ??= []) : undefined;
-    const phone = idle?.pop() ?? (await newPhone(scene));
+    const phone = idle?.pop() ?? (await newPhone(browser, scene));
     const page = await phone.newPage();
     try {
       await open(page, scene);
@@ -101,5 +105,5 @@ export async function buildStage(browser: Browser, options?: BrowserContextOptio
     }
   }
 
-  return { congress, play, stop: congress.stop };
+  return { congress, logins, play, stop: congress.stop };
 }
