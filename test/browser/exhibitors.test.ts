@@ -81,7 +81,7 @@ test('a delegate finds firms, on a cold start with no connection', async ({ cong
       await expect(shown(page, text)).toBeVisible();
     }
     await expect(page.getByRole('link', { name: 'halden.example.org' })).toBeVisible();
-    await button(page, '1 other firm on this stand').click();
+    await button(page, '1 other firm at this booth').click();
     await expectListed(page, 'Aldermoor', 'Halden');
     await button(page, 'Back').click();
     await button(page, 'Back').click();
