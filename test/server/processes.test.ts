@@ -112,8 +112,7 @@ test.each([
 
 test('on SIGTERM a process finishes its requests, lets its phones go and exits cleanly', async () => {
   const [ada, session] = [await delegate(), await make.session()];
-  const [phone, deadPhone] = [await openSocket(other.url, ada), await openSocket(other.url, ada)];
-  deadPhone.socket.pause();
+  const phone = await openSocket(other.url, ada);
   const stars = await holdTable(db, 'agendaItems');
   const starring = over(other.url, ada)(`PUT /agenda/${session.id}`);
   await stars.reached();
@@ -126,7 +125,6 @@ test('on SIGTERM a process finishes its requests, lets its phones go and exits c
   expect((await starring).body).toMatchObject([{ sessionId: session.id }]);
   await stopped;
   expect(other.child.exitCode).toBe(0);
-  deadPhone.socket.terminate();
 });
 
 test('with SMTP down a code gets 503, and the next try works once it is back', async () => {
@@ -206,8 +204,7 @@ test('through all of that, the log is lines of JSON with no code, token, key, ad
     await db.raw('alter table messages drop constraint fault');
   }
 
-  await Promise.all([one.stop('SIGTERM'), once(one.child, 'close')]);
-  expect(one.child.exitCode).toBe(0);
+  await eventually(() => expect(output.join('')).toMatch(/PostgreSQL is gone.*22P02.*23514/s));
   const log = output.join('').replace(/"pid":\d+/g, '');
   expect(
     log
@@ -215,6 +212,13 @@ test('through all of that, the log is lines of JSON with no code, token, key, ad
       .split('\n')
       .filter((line) => !line.startsWith('{"level"')),
   ).toEqual([]);
-  expect(log).toMatch(/PostgreSQL is gone.*22P02.*23514/s);
   for (const secret of secrets) expect(log).not.toMatch(secret);
+});
+
+test('a phone that never answers its close does not hold up the exit', async () => {
+  const { socket } = await openSocket(one.url, await delegate());
+  socket.pause();
+  await one.stop('SIGTERM');
+  socket.terminate();
+  expect(one.child.exitCode).toBe(0);
 });
