@@ -4,6 +4,26 @@ import type { BrowserContextOptions, LaunchOptions } from '@playwright/test';
 
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'chrome.exe'];
 
+/** This list replaces Playwright's own. */
+const DISABLED_FEATURES = [
+  // The address bar's pages take over a second of CPU for each window, even a headless one.
+  ...['WebUIOmniboxPopup', 'WebUIOmniboxAimPopup', 'WebUIOmniboxFullPopup', 'InitialWebUI'],
+  ...[
+    'AimEnabled',
+    'LensOverlay',
+    'MediaRouter',
+    'NetworkTimeServiceQuerying',
+    'OptimizationHints',
+    'Translate',
+  ],
+  ...[
+    'AvoidUnnecessaryBeforeUnloadCheckSync',
+    'DestroyProfileOnBrowserClose',
+    'HttpsUpgrades',
+    'PaintHolding',
+  ],
+];
+
 export const PHONE = {
   viewport: { width: 390, height: 844 },
   locale: 'en-GB',
@@ -19,5 +39,8 @@ export function chromiumOptions(...args: string[]): LaunchOptions {
     .flatMap((folder) => NAMES.map((name) => join(folder, name)));
   const executablePath = process.env.CHROMIUM_PATH ?? onPath.find((path) => existsSync(path));
   if (!executablePath) throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH.');
-  return { executablePath, args: ['--enable-unsafe-swiftshader', ...args] };
+  return {
+    executablePath,
+    args: ['--enable-unsafe-swiftshader', `--disable-features=${DISABLED_FEATURES.join()}`, ...args],
+  };
 }
