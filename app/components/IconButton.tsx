@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useRowTranslator } from '~/locales/useLanguage';
 import { size, type ColourName } from '~/theme';
 import { CountDot } from './CountDot';
 import { Icon, type IconName } from './Icon';
@@ -14,7 +14,7 @@ interface IconButtonProps extends Omit<TappableProps, 'children'> {
 }
 
 export function IconButton({ icon, label, colour, count = 0, style, ...props }: IconButtonProps) {
-  const { t } = useTranslation();
+  const t = useRowTranslator();
   return (
     <Tappable
       {...props}

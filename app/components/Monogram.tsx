@@ -1,5 +1,6 @@
+import { remembered } from '@brassard/domain/remembered';
 import { StyleSheet, View } from 'react-native';
-import { toneOfName, useColours } from '~/theme';
+import { toneOfName, useGrounds } from '~/theme';
 import { Txt } from './Txt';
 
 interface MonogramProps {
@@ -21,24 +22,21 @@ const initialsOf = (name: string) =>
 
 export function Monogram({ name, size = 44, shape = 'round' }: MonogramProps) {
   const tone = toneOfName(name);
-  const frame = {
-    width: size,
-    height: size,
-    borderRadius: size / (shape === 'round' ? 2 : 4),
-    backgroundColor: useColours()[`${tone}Tint`],
-  };
+  const sized = stylesOfSize(size);
   return (
-    <View aria-hidden style={[styles.centre, frame]}>
-      <Txt
-        weight="bold"
-        colour={tone}
-        allowFontScaling={false}
-        style={{ fontSize: size * 0.36, lineHeight: size * 0.5 }}
-      >
+    <View aria-hidden style={[sized.frame, sized[shape], useGrounds()[`${tone}Tint`]]}>
+      <Txt weight="bold" colour={tone} allowFontScaling={false} style={sized.initials}>
         {initialsOf(name)}
       </Txt>
     </View>
   );
 }
 
-const styles = StyleSheet.create({ centre: { alignItems: 'center', justifyContent: 'center' } });
+const stylesOfSize = remembered((size: number) =>
+  StyleSheet.create({
+    frame: { width: size, height: size, alignItems: 'center', justifyContent: 'center' },
+    round: { borderRadius: size / 2 },
+    square: { borderRadius: size / 4 },
+    initials: { fontSize: size * 0.36, lineHeight: size * 0.5 },
+  }),
+);

@@ -1,5 +1,6 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { radius, space, useColours, type Tone } from '~/theme';
+import { radius, space, useGrounds, type Tone } from '~/theme';
 import { Icon, type IconName } from './Icon';
 import { Txt } from './Txt';
 
@@ -9,16 +10,16 @@ export interface TagProps {
   icon?: IconName;
 }
 
-export function Tag({ label, tone = 'plum', icon }: TagProps) {
+export const Tag = memo(function Tag({ label, tone = 'plum', icon }: TagProps) {
   return (
-    <View style={[styles.tag, { backgroundColor: useColours()[`${tone}Tint`] }]}>
+    <View style={[styles.tag, useGrounds()[`${tone}Tint`]]}>
       {icon && <Icon name={icon} size={14} colour={tone} />}
       <Txt size="caption" weight="semibold" colour={tone} style={styles.label}>
         {label}
       </Txt>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tag: {

@@ -1,13 +1,6 @@
+import { memo } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
-import {
-  mostGrowth,
-  textSize,
-  themedStyles,
-  typeface,
-  typeScale,
-  type ColourName,
-  type TextSize,
-} from '~/theme';
+import { mostGrowth, textSize, typeface, typeScale, useInks, type ColourName, type TextSize } from '~/theme';
 
 export interface TxtProps extends TextProps {
   size?: TextSize;
@@ -17,7 +10,7 @@ export interface TxtProps extends TextProps {
 }
 
 /** All text in the app. */
-export function Txt({
+export const Txt = memo(function Txt({
   size = 'body',
   weight = 'medium',
   colour = 'ink',
@@ -41,7 +34,7 @@ export function Txt({
       ]}
     />
   );
-}
+});
 
 const sizes = StyleSheet.create(
   Object.fromEntries((Object.keys(typeScale) as TextSize[]).map((size) => [size, textSize(size)])),
@@ -56,6 +49,3 @@ const styles = StyleSheet.create({
   shrinkable: { minWidth: 0 },
   centred: { textAlign: 'center' },
 });
-const useInks = themedStyles((colours) =>
-  Object.fromEntries(Object.entries(colours).map(([name, color]) => [name, { color }])),
-);

@@ -2,12 +2,12 @@ import { useEffect, useState } from 'react';
 
 const PAUSE_MS = 250;
 
-/** Follows typed text once the typing pauses, so that the server is not asked at every key. */
-export function useSettled(text: string): string {
-  const [settled, setSettled] = useState(text);
+/** Follows a value once it has stood for a moment, so that costly work is not done at every key. */
+export function useSettled<Value>(value: Value, initial = value): Value {
+  const [settled, setSettled] = useState(initial);
   useEffect(() => {
-    const timer = setTimeout(() => setSettled(text), PAUSE_MS);
+    const timer = setTimeout(() => setSettled(value), PAUSE_MS);
     return () => clearTimeout(timer);
-  }, [text]);
+  }, [value]);
   return settled;
 }

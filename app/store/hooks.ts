@@ -1,27 +1,36 @@
 import { use, useCallback, useEffect, useMemo, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
+import type { Account } from './account';
 import { AccountContext, useAccount, useAppStore } from './context';
 import type { SavedDocument } from './documents';
 import type { LocalValue } from './localValues';
 import type { Write, WriteKind } from './writes';
+
+function useOpened(document: SavedDocument<unknown>): Account {
+  const account = useAccount();
+  const { cache } = account;
+  useEffect(() => {
+    if (!cache.isOpen(document.name)) void cache.refresh(document);
+  }, [cache, document]);
+  return account;
+}
 
 /** Redraws only when what `select` returns changes, compared one level deep. Rows of a list use this. */
 export function useSelection<Data, Selected>(
   document: SavedDocument<Data>,
   select: (data: Data | undefined) => Selected,
 ): Selected {
-  const { cache, read, subscribe } = useAccount();
-  useEffect(() => {
-    if (!cache.isOpen(document.name)) void cache.refresh(document);
-  }, [cache, document]);
+  const { read, subscribe } = useOpened(document);
   const stableSelect = useShallow(select);
   return useSyncExternalStore(subscribe, () => stableSelect(read(document)));
 }
 
 /** The saved copy with the outbox laid over it, or undefined while there is none. */
-export const useSaved = <Data>(document: SavedDocument<Data>): Data | undefined =>
-  useSelection(document, (data) => [data])[0];
+export function useSaved<Data>(document: SavedDocument<Data>): Data | undefined {
+  const { read, subscribe } = useOpened(document);
+  return useSyncExternalStore(subscribe, () => read(document));
+}
 
 /** For a screen's main content: pass it to `Loaded`. `error` is set only when there is nothing to show. */
 export function useDocument<Data>(document: SavedDocument<Data>) {

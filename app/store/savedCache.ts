@@ -1,4 +1,5 @@
-import { QueryClient } from '@tanstack/react-query';
+import { remembered } from '@brassard/domain/remembered';
+import { hashKey, QueryClient } from '@tanstack/react-query';
 import type { FileStorage } from '~/services/services';
 import type { Client } from './client';
 import type { SavedDocument, Snapshot } from './documents';
@@ -29,8 +30,9 @@ export function createSavedCache(client: Client, files: FileStorage) {
   const refreshing = new Map<string, { again: boolean; done: Promise<void> }>();
   const keyOf = ({ name }: { name: string }) => ['saved', name];
   // Rows read this on every change, so it goes straight to the query by its hash.
-  const stateOf = <Data>(document: SavedDocument<Data>) =>
-    queryCache.get<Snapshot<Data>>(JSON.stringify(keyOf(document)))?.state;
+  const hashOf = remembered((name: string) => hashKey(keyOf({ name })));
+  const stateOf = <Data>({ name }: SavedDocument<Data>) =>
+    queryCache.get<Snapshot<Data>>(hashOf(name))?.state;
 
   async function restore(document: SavedDocument<unknown>): Promise<void> {
     const { format, data, etag } = JSON.parse(

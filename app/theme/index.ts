@@ -30,6 +30,15 @@ export const textSize = (name: TextSize, most = mostGrowth[name]) => ({
   lineHeight: textLength(typeScale[name].lineHeight, most),
 });
 
+const coloured = (property: 'color' | 'backgroundColor') =>
+  themedStyles((colours) =>
+    Object.fromEntries(Object.entries(colours).map(([name, colour]) => [name, { [property]: colour }])),
+  );
+
+/** A style for each colour by its name, as text and as ground. A browser compiles these once, and inline ones at each render. */
+export const useInks = coloured('color');
+export const useGrounds = coloured('backgroundColor');
+
 export const typeface = (weight: keyof typeof fontFamily): TextStyle => ({
   // A browser would fall back to a serif for the scripts that Raleway lacks.
   fontFamily: Platform.OS === 'web' ? `${fontFamily[weight]}, system-ui, sans-serif` : fontFamily[weight],

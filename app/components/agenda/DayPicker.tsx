@@ -1,7 +1,7 @@
-import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
+import { memo, useCallback, useRef } from 'react';
 import { ScrollView, useWindowDimensions, type LayoutRectangle } from 'react-native';
 import { useFormat } from '~/locales/useFormat';
+import { useRowTranslator } from '~/locales/useLanguage';
 import { space, themedStyles } from '~/theme';
 import { Tappable } from '../Tappable';
 import { Txt } from '../Txt';
@@ -16,14 +16,44 @@ interface DayPickerProps {
   onSelect(day: string): void;
 }
 
-export function DayPicker({ days, today, selected, onSelect }: DayPickerProps) {
-  const { t } = useTranslation();
+interface DayTabProps extends Pick<DayPickerProps, 'today' | 'onSelect'> {
+  day: string;
+  isSelected: boolean;
+  onSelectedLayout(layout: LayoutRectangle): void;
+}
+
+const DayTab = memo(function DayTab({ day, today, isSelected, onSelect, onSelectedLayout }: DayTabProps) {
+  const t = useRowTranslator();
   const format = useFormat();
+  const styles = useStyles();
+  const colour = isSelected ? 'onTone' : 'ink';
+  return (
+    <Tappable
+      role="tab"
+      aria-selected={isSelected}
+      onPress={() => onSelect(day)}
+      onLayout={({ nativeEvent }) => isSelected && onSelectedLayout(nativeEvent.layout)}
+      style={[styles.day, isSelected && styles.selected]}
+    >
+      <Txt size="caption" colour={colour} maxFontSizeMultiplier={MOST_GROWTH}>
+        {day === today ? t('common.today') : format.day(day, 'weekday')}
+      </Txt>
+      <Txt weight="semibold" colour={colour} maxFontSizeMultiplier={MOST_GROWTH}>
+        {format.day(day, 'dayMonth')}
+      </Txt>
+    </Tappable>
+  );
+});
+
+export const DayPicker = memo(function DayPicker({ days, selected, ...tab }: DayPickerProps) {
   const styles = useStyles();
   const window = useWindowDimensions();
   const scroller = useRef<ScrollView>(null);
-  const centre = ({ x, width }: LayoutRectangle) =>
-    scroller.current?.scrollTo({ x: Math.max(0, x - (window.width - width) / 2), animated: false });
+  const centre = useCallback(
+    ({ x, width }: LayoutRectangle) =>
+      scroller.current?.scrollTo({ x: Math.max(0, x - (window.width - width) / 2), animated: false }),
+    [window.width],
+  );
 
   return (
     <ScrollView
@@ -34,30 +64,12 @@ export function DayPicker({ days, today, selected, onSelect }: DayPickerProps) {
       style={styles.scroller}
       contentContainerStyle={styles.days}
     >
-      {days.map((day) => {
-        const isSelected = day === selected;
-        const colour = isSelected ? 'onTone' : 'ink';
-        return (
-          <Tappable
-            key={day}
-            role="tab"
-            aria-selected={isSelected}
-            onPress={() => onSelect(day)}
-            onLayout={({ nativeEvent }) => isSelected && centre(nativeEvent.layout)}
-            style={[styles.day, isSelected && styles.selected]}
-          >
-            <Txt size="caption" colour={colour} maxFontSizeMultiplier={MOST_GROWTH}>
-              {day === today ? t('common.today') : format.day(day, 'weekday')}
-            </Txt>
-            <Txt weight="semibold" colour={colour} maxFontSizeMultiplier={MOST_GROWTH}>
-              {format.day(day, 'dayMonth')}
-            </Txt>
-          </Tappable>
-        );
-      })}
+      {days.map((day) => (
+        <DayTab key={day} {...tab} day={day} isSelected={day === selected} onSelectedLayout={centre} />
+      ))}
     </ScrollView>
   );
-}
+});
 
 const useStyles = themedStyles((colours) => ({
   scroller: { flexGrow: 0, flexShrink: 0 },

@@ -2,7 +2,7 @@ import { filterSessions, hasFilters, NO_FILTERS, type SessionFilters } from '@br
 import type { Programme } from '@brassard/domain/agenda/programme';
 import type { Session } from '@brassard/domain/agenda/schemas';
 import { dotted } from '@brassard/domain/text/dotted';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '~/components/Chip';
 import type { Option } from '~/components/options';
@@ -20,7 +20,12 @@ interface FilterChipsProps {
   onChange(filters: SessionFilters): void;
 }
 
-export function FilterChips({ programme, among, filters, onChange }: FilterChipsProps) {
+export const FilterChips = memo(function FilterChips({
+  programme,
+  among,
+  filters,
+  onChange,
+}: FilterChipsProps) {
   const { t } = useTranslation();
   const congress = useCongress();
   const [open, setOpen] = useState<Facet>();
@@ -79,4 +84,4 @@ export function FilterChips({ programme, among, filters, onChange }: FilterChips
       )}
     </>
   );
-}
+});

@@ -1,8 +1,8 @@
 import type { IndexedCongress } from '@brassard/domain/congress/indexCongress';
 import type { Booth } from '@brassard/domain/exhibitors/schemas';
 import { dotted } from '@brassard/domain/text/dotted';
-import { useTranslation } from 'react-i18next';
 import { Tag } from '~/components/Tag';
+import { useRowTranslator } from '~/locales/useLanguage';
 import { useCongress } from '~/store/api/congress';
 
 const SHOWN_BOOTHS = 2;
@@ -17,7 +17,7 @@ export const boothLabel = ({ code, hallId }: Booth, congress: IndexedCongress): 
   dotted(code, congress.hall(hallId)?.name);
 
 export function BoothTags({ booths }: { booths: Booth[] }) {
-  const { t } = useTranslation();
+  const t = useRowTranslator();
   const congress = useCongress();
   const labels = booths
     .map((booth) => boothLabel({ ...booth, code: shortened(booth.code) }, congress))

@@ -1,14 +1,14 @@
 import type { Exhibitor } from '@brassard/domain/exhibitors/schemas';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { TierTag } from '~/components/exhibitors/TierTag';
 import { Tag } from '~/components/Tag';
+import { useRowTranslator } from '~/locales/useLanguage';
 import { useVisit } from '~/store/api/exhibitors';
 import { FirmFrame } from './FirmFrame';
 import { FirmSummary } from './FirmSummary';
 
 export const FirmCard = memo(function FirmCard({ firm, summary }: { firm: Exhibitor; summary?: string }) {
-  const { t } = useTranslation();
+  const t = useRowTranslator();
   const visit = useVisit(firm.id);
   const tags = (
     <>

@@ -1,14 +1,14 @@
 import type { NamedFirm } from '@brassard/domain/exhibitors/visits';
-import { useTranslation } from 'react-i18next';
 import { IconButton } from '~/components/IconButton';
 import type { TappableProps } from '~/components/Tappable';
 import { showToast } from '~/components/toast';
+import { useRowTranslator } from '~/locales/useLanguage';
 import { haptics } from '~/services/haptics';
 import { useChangeVisit, useVisit } from '~/store/api/exhibitors';
 
 /** The bookmark that puts a firm on the delegate's list. */
 export function SaveButton({ firm, style }: { firm: NamedFirm } & Pick<TappableProps, 'style'>) {
-  const { t } = useTranslation();
+  const t = useRowTranslator();
   const changeVisit = useChangeVisit();
   const saved = useVisit(firm.id)?.saved ?? false;
 
