@@ -1,4 +1,3 @@
-import { useLocales } from 'expo-localization';
 import { hide as hideSplash, preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
@@ -9,7 +8,7 @@ import { ToastHost } from './components/toast';
 import { currentLanguage, setLanguage } from './locales/i18n';
 import { AppGuard } from './navigation/ScreenGuard';
 import { Stages } from './navigation/Stages';
-import { tellSystem } from './services/appearance';
+import { tellSystem, useSystemLanguage } from './services/appearance';
 import { StoreContext } from './store/context';
 import { useLocalValue } from './store/hooks';
 import { languageChoice, themeChoice } from './store/preferences';
@@ -25,7 +24,7 @@ function Themed() {
   const [theme] = useLocalValue(themeChoice);
   const [chosenLanguage] = useLocalValue(languageChoice);
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
-  const systemLanguage = useLocales()[0].languageCode === 'fr' ? 'fr' : 'en';
+  const systemLanguage = useSystemLanguage() === 'fr' ? 'fr' : 'en';
   const scheme = theme === 'light' || theme === 'dark' ? theme : systemScheme;
   const language = chosenLanguage === 'system' ? systemLanguage : chosenLanguage;
   const [hasWords, setHasWords] = useState(language === currentLanguage());

@@ -1,6 +1,7 @@
+import { remembered } from '@brassard/domain/remembered';
 import { memo } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
-import { mostGrowth, textSize, typeface, typeScale, useInks, type ColourName, type TextSize } from '~/theme';
+import { mostGrowth, textSize, typeface, useInks, type ColourName, type TextSize } from '~/theme';
 
 export interface TxtProps extends TextProps {
   size?: TextSize;
@@ -26,7 +27,7 @@ export const Txt = memo(function Txt({
       maxFontSizeMultiplier={most ?? mostGrowth[size]}
       style={[
         styles.shrinkable,
-        most ? textSize(size, most) : sizes[size],
+        sized(size)(most || undefined),
         weights[weight],
         inks[colour],
         centred && styles.centred,
@@ -36,8 +37,8 @@ export const Txt = memo(function Txt({
   );
 });
 
-const sizes = StyleSheet.create(
-  Object.fromEntries((Object.keys(typeScale) as TextSize[]).map((size) => [size, textSize(size)])),
+const sized = remembered((size: TextSize) =>
+  remembered((most?: number) => StyleSheet.create({ text: textSize(size, most) }).text),
 );
 const weights = StyleSheet.create({
   medium: typeface('medium'),

@@ -1,16 +1,17 @@
 import type { Language } from '@brassard/domain/fields';
 import { formatDay, formatDayRange, type DayStyle } from '@brassard/domain/time/formatDay';
 import memoizeOne from 'memoize-one';
-import { useTranslation } from 'react-i18next';
 import { countryName, countryOptions } from './countries';
-import { currentLanguage } from './i18n';
+import { useLanguage } from './useLanguage';
+
+// Hermes builds a native formatter for each call of `toLocaleString`.
+const numberFormat = memoizeOne((language: Language) => new Intl.NumberFormat(language));
 
 const formatsIn = memoizeOne((language: Language) => ({
   language,
   day: (day: string, style: DayStyle) => formatDay(day, style, language),
   dayRange: (firstDay: string, lastDay: string) => formatDayRange(firstDay, lastDay, language),
-  // Hermes builds a native formatter for each call of `toLocaleString`.
-  number: new Intl.NumberFormat(language).format,
+  number: (value: number) => numberFormat(language).format(value),
   country: (code: string) => countryName(code, language),
   countryOptions: () => countryOptions(language),
 }));
@@ -18,7 +19,4 @@ const formatsIn = memoizeOne((language: Language) => ({
 export type Format = ReturnType<typeof formatsIn>;
 
 /** Days, numbers and countries in the user's language. Times of day come from the congress's `time`. */
-export function useFormat(): Format {
-  useTranslation();
-  return formatsIn(currentLanguage());
-}
+export const useFormat = (): Format => formatsIn(useLanguage());

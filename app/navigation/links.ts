@@ -13,11 +13,16 @@ import { tabRoute } from './tabs';
 const WEB_BASE = '/app';
 
 /** A link names one screen, whichever tab shows it. */
-const flat = { screens: Object.fromEntries(allScreens.map(({ name, path }) => [name, path])) };
+const flat = (screens: typeof allScreens) => ({
+  screens: Object.fromEntries(screens.map(({ name, path }) => [name, path])),
+});
 
-function routeAt(path: string) {
+function routeAt(link: string) {
+  const path = link.replace(/^\/?app(?=\/|\?|$)/, '');
+  // Every candidate costs a pattern to compile, at the start when time is dearest.
+  const candidates = allScreens.filter((screen) => path.includes(screen.path.replace(/\/.*/, '')));
   try {
-    return getStateFromPath(path.replace(/^\/?app(?=\/|\?|$)/, ''), flat)?.routes[0];
+    return getStateFromPath(path, flat(candidates))?.routes[0];
   } catch {
     // A link that was cut short in a message can end inside a percent escape.
     return undefined;
@@ -56,7 +61,10 @@ export const linking = (serverUrl: string): LinkingOptions<ParamListBase> => ({
     const route = screenNamed(name)
       ? { name, params }
       : { name: screenNamed(name.replace(/Tab$/, ''))?.name ?? 'Home' };
-    return WEB_BASE + getPathFromState({ routes: [route] }, flat);
+    return (
+      WEB_BASE +
+      getPathFromState({ routes: [route] }, flat(allScreens.filter((screen) => screen.name === route.name)))
+    );
   },
   // While the app is open, a link adds to where the person is, so that Back returns there.
   getActionFromState(state) {

@@ -1,4 +1,5 @@
 import type { Language } from '@brassard/domain/fields';
+import { useLocales } from 'expo-localization';
 import { Appearance } from 'react-native';
 
 export interface AppAppearance {
@@ -11,3 +12,6 @@ export interface AppAppearance {
 export function tellSystem({ scheme, followsSystem }: AppAppearance): void {
   Appearance.setColorScheme(followsSystem ? 'unspecified' : scheme);
 }
+
+/** Its code, such as `fr`. */
+export const useSystemLanguage = (): string | null => useLocales()[0].languageCode;

@@ -1,11 +1,15 @@
 import { SECOND } from '@brassard/domain/time/durations';
-import axios, { AxiosHeaders } from 'axios';
+import { AxiosHeaders, create } from 'axios';
+import memoizeOne from 'memoize-one';
 import type { Http, HttpReply } from './services';
 
 const DEFAULT_PATIENCE = 8 * SECOND;
 
 export function createHttp(baseURL: string): Http {
-  const client = axios.create({ baseURL, allowAbsoluteUrls: false, validateStatus: null });
+  // Made at the first request, so that a start on saved data does not wait for Axios to load.
+  const client = memoizeOne(() =>
+    create({ baseURL, allowAbsoluteUrls: false, validateStatus: null, withXSRFToken: false }),
+  );
 
   return async ({ method, path, query, body, headers, wantsBytes, patienceMs = DEFAULT_PATIENCE }) => {
     const silence = new AbortController();
@@ -18,7 +22,7 @@ export function createHttp(baseURL: string): Http {
 
     keepWaiting();
     try {
-      const reply = await client.request<unknown>({
+      const reply = await client().request<unknown>({
         method,
         url: path,
         params: query,

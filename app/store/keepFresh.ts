@@ -53,7 +53,8 @@ export function keepFresh({ connection, link, cache, documents, onFresh }: Parts
     }),
     connection.onReconnect(() => soon('*', SOCKET_GRACE, refreshAll)),
   ];
-  soon('*', SOCKET_GRACE, refreshAll);
+  // On an old phone, drawing the first screen alone can use up the usual grace.
+  soon('*', 3 * SOCKET_GRACE, refreshAll);
   // Some networks let no socket through.
   const polling = setInterval(() => !link.isReady() && connection.isOnline() && refreshAll(), MINUTE);
 

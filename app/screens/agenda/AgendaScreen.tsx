@@ -27,7 +27,7 @@ function PublishedAgenda({ programme }: { programme: Programme }) {
   const { t } = useTranslation();
   const now = useNow();
   const view = useAgendaView(programme, now);
-  const { day, isMine, setMine, filters, setFilters, query, asList } = view;
+  const { day, isMine, setMine, filters, setFilters, query, setQuery, asList, setAsList } = view;
   const isSearching = query !== undefined;
   const shown = { programme, day, now };
   const clearFilters = useMemo(
@@ -45,7 +45,7 @@ function PublishedAgenda({ programme }: { programme: Programme }) {
 
   return (
     <Screen
-      header={<AgendaHeader {...view} />}
+      header={<AgendaHeader {...{ query, setQuery, isMine, asList, setAsList }} />}
       scroll={false}
       width={asList || isMine || isSearching ? 'column' : 'full'}
     >

@@ -15,16 +15,11 @@ import { readAcceptedMeetings, type AcceptedMeeting } from './network/meetings';
 import { saveSessionNote, sessionNotesDocument } from './sessionNotes';
 import { addStar, keepClashes, removeStar, starsDocument } from './stars';
 
-export const sessionsDocument = recordsDocument<Session>('sessions', { deferred: true });
+export const sessionsDocument = recordsDocument<Session>('sessions');
 
 export const agendaArea: Area = {
   documents: [sessionsDocument, starsDocument, sessionNotesDocument],
   writes: [addStar, removeStar, keepClashes, saveSessionNote],
-  run({ cache }) {
-    // The start does not wait for the programme, but Home and the reminders want it straight after.
-    void cache.open(sessionsDocument);
-    return () => {};
-  },
 };
 
 const NOTHING_PLANNED: MyAgenda = { entries: [], clashes: [] };

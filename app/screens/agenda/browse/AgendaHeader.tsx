@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SearchBox } from '~/components/form/SearchBox';
@@ -9,13 +10,15 @@ import { space } from '~/theme';
 import { CalendarButton } from '../mine/CalendarButton';
 import type { AgendaView } from './useAgendaView';
 
+type HeaderView = Pick<AgendaView, 'query' | 'setQuery' | 'isMine' | 'asList' | 'setAsList'>;
+
 const LAYOUT_ICONS = {
   list: 'format-list-bulleted',
   timetable: 'view-week-outline',
   timeline: 'view-day-outline',
 } as const;
 
-function SearchHeader({ query = '', setQuery }: AgendaView) {
+function SearchHeader({ query = '', setQuery }: HeaderView) {
   const { t } = useTranslation();
   useHardwareBack(() => setQuery(undefined));
   return (
@@ -28,7 +31,7 @@ function SearchHeader({ query = '', setQuery }: AgendaView) {
   );
 }
 
-export function AgendaHeader(view: AgendaView) {
+export const AgendaHeader = memo(function AgendaHeader(view: HeaderView) {
   const { t } = useTranslation();
   if (view.query !== undefined) return <SearchHeader {...view} />;
   const other = !view.asList ? 'list' : view.isMine ? 'timeline' : 'timetable';
@@ -47,7 +50,7 @@ export function AgendaHeader(view: AgendaView) {
     </>
   );
   return <ScreenHeader root title={t('common.tabs.Agenda')} actions={actions} />;
-}
+});
 
 const styles = StyleSheet.create({
   search: { paddingTop: space.sm, paddingLeft: space.sm, paddingRight: space.lg },
