@@ -1,3 +1,4 @@
+import { venueTime } from '@brassard/domain/time/venueTime';
 import { hide as hideSplash, preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
@@ -60,6 +61,8 @@ export function App({ store, started }: { store: Store; started: Promise<void> }
   const [isReady, setReady] = useState(false);
   useEffect(() => {
     void Promise.all([started.catch(store.services.crashes.report), fontsLoaded]).then(() => setReady(true));
+    // The first use of any time zone loads the system's data on them, which can be done while storage is read.
+    venueTime('UTC').offsetAt(0);
   }, [store, started]);
 
   return (
