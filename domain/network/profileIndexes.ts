@@ -1,29 +1,38 @@
 import { GOALS, ROLES } from '../account/schemas';
-import { aimPoints, type Aims, type MatchProfile } from './score';
+import { aimPoints, ROLE_POINTS, type Aims, type MatchProfile } from './score';
 
 const WORD = 32;
 
 const digitsOf = (count: number) => WORD - Math.clz32(count);
 
+/** A set of profiles, as one bit for each. */
+type Row = Int32Array;
+
+const emptyRow = ({ length }: unknown[]): Row => new Int32Array(Math.ceil(length / WORD));
+
+function include(row: Row, index: number): void {
+  const word = Math.floor(index / WORD);
+  row[word] = (row[word] ?? 0) | (1 << (index % WORD));
+}
+
 /**
- * Counts how many interests each profile shares with a viewer, 32 profiles at a time. A track is a row of bits,
- * one for each profile. The viewer's rows are added up in binary: row `d` of the sums has digit `d` of every count.
+ * Counts how many interests each profile shares with a viewer, 32 profiles at a time. Each track has a row.
+ * The viewer's rows are added up in binary: row `d` of the sums has digit `d` of every count.
  */
 export class SharedInterests {
   private readonly words: number;
-  private readonly followers = new Map<string, Int32Array>();
+  private readonly followers = new Map<string, Row>();
   private readonly sums: Int32Array;
   private digits = 0;
 
   constructor(profiles: MatchProfile[]) {
-    this.words = Math.ceil(profiles.length / WORD);
+    this.words = emptyRow(profiles).length;
     this.sums = new Int32Array(this.words * WORD);
     profiles.forEach(({ interests }, index) => {
-      const word = Math.floor(index / WORD);
       for (const trackId of interests) {
         let row = this.followers.get(trackId);
-        if (!row) this.followers.set(trackId, (row = new Int32Array(this.words)));
-        row[word] = (row[word] ?? 0) | (1 << (index % WORD));
+        if (!row) this.followers.set(trackId, (row = emptyRow(profiles)));
+        include(row, index);
       }
     });
   }
@@ -47,12 +56,12 @@ export class SharedInterests {
     }
   }
 
-  /** The indexes in this stretch whose count is exactly `shared`. */
-  withCount(shared: number, from: number, to: number): number[] {
+  /** The indexes in this stretch whose count is exactly `shared`, of all profiles or of those `among` a set. */
+  withCount(shared: number, from: number, to: number, among?: Row): number[] {
     const { sums, words, digits } = this;
     const found: number[] = [];
     for (let word = Math.floor(from / WORD); word * WORD < to; word++) {
-      let equal = ~0;
+      let equal = among?.[word] ?? ~0;
       for (let digit = 0; digit < digits; digit++) {
         const ones = sums[digit * words + word] ?? 0;
         equal &= (shared >> digit) & 1 ? ones : ~ones;
@@ -82,14 +91,21 @@ export function indexByAims(profiles: Aims[]) {
     return numbers.get(key) ?? 0;
   });
 
-  const weighed = new Map<number, Float64Array>();
-  function pointsByMix(viewer: Aims): Float64Array {
-    const key = mixKey(viewer);
-    const points = weighed.get(key) ?? new Float64Array(mixes.map((mix) => aimPoints(viewer, mix)));
-    weighed.set(key, points);
-    return points;
+  function weigh(viewer: Aims) {
+    const pointsByMix = new Float64Array(mixes.map((mix) => aimPoints(viewer, mix)));
+    const goalsFit = emptyRow(profiles);
+    mixOf.forEach((mix, index) => (pointsByMix[mix] ?? 0) > ROLE_POINTS && include(goalsFit, index));
+    return { pointsByMix, goalsFit };
   }
-  return { mixOf: new Int32Array(mixOf), pointsByMix };
+
+  const weighed = new Map<number, ReturnType<typeof weigh>>();
+  function aimsFor(viewer: Aims) {
+    const key = mixKey(viewer);
+    const aims = weighed.get(key) ?? weigh(viewer);
+    weighed.set(key, aims);
+    return aims;
+  }
+  return { mixOf, aimsFor };
 }
 
 /** The stretches of a list, sorted by number of interests, within which that number is the same. */

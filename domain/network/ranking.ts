@@ -1,7 +1,7 @@
 import { remembered } from '../remembered';
 import { LOTS, drawLot, seedOf } from './lots';
 import { bandsByInterestCount, indexByAims, SharedInterests } from './profileIndexes';
-import { matchGrounds, MAX_AIM_POINTS, totalScore, type MatchProfile } from './score';
+import { matchGrounds, MAX_AIM_POINTS, ROLE_POINTS, totalScore, type MatchProfile } from './score';
 
 export const MATCHES_SHOWN = 30;
 
@@ -19,15 +19,36 @@ const toRank = (score: number, viewerSeed: number, otherSeed: number) =>
 export const rankOf = (viewer: Candidate, other: Candidate): number =>
   toRank(matchGrounds(viewer, other).score, seedOf(viewer.id), seedOf(other.id));
 
-/** Only someone who shares an interest with the viewer can rank this high. */
-export const LIKE_MINDED_RANK = (MAX_AIM_POINTS + 1) * LOTS;
+const rankAbove = (score: number) => (score + 1) * LOTS;
 
-/** Puts the entry in its place in a list that is best first, and keeps the list to `count`. */
-function insertRanked<Entry>(best: Ranked<Entry>[], entry: Ranked<Entry>, count: number): void {
-  let at = best.length;
-  for (let above; at > 0 && (above = best[at - 1]) && above.rank < entry.rank; at--) best[at] = above;
-  best[at] = entry;
-  if (best.length > count) best.pop();
+/** Only someone who shares an interest with the viewer can rank this high. */
+export const LIKE_MINDED_RANK = rankAbove(MAX_AIM_POINTS);
+
+/** The highest ranks offered so far, best first, each with its candidate's index. */
+class Podium {
+  readonly ranks: number[];
+  readonly indexes: number[];
+  private taken = 0;
+
+  constructor(places: number) {
+    this.ranks = new Array<number>(places).fill(-1);
+    this.indexes = new Array<number>(places).fill(-1);
+  }
+
+  get rankToBeat(): number {
+    return this.ranks[this.ranks.length - 1] ?? 0;
+  }
+
+  admit(rank: number, index: number): void {
+    const { ranks, indexes } = this;
+    let at = Math.min(this.taken++, ranks.length - 1);
+    for (; at > 0 && (ranks[at - 1] ?? 0) < rank; at--) {
+      ranks[at] = ranks[at - 1] ?? 0;
+      indexes[at] = indexes[at - 1] ?? 0;
+    }
+    ranks[at] = rank;
+    indexes[at] = index;
+  }
 }
 
 /** Indexes the candidates once, and returns a function that gives any viewer's best, best first. */
@@ -35,16 +56,24 @@ export function createRanking<Entry extends Candidate>(everyone: Entry[]) {
   const candidates = [...everyone].sort((a, b) => a.interests.length - b.interests.length);
   const bands = bandsByInterestCount(candidates);
   const sharedInterests = new SharedInterests(candidates);
-  const { mixOf, pointsByMix } = indexByAims(candidates);
+  const { mixOf, aimsFor } = indexByAims(candidates);
   const seeds = new Int32Array(candidates.map(({ id }) => seedOf(id)));
 
-  /** Groups whose interests fit a viewer's equally well, the best fit first, with the most that each can score. */
+  /** Groups whose interests fit a viewer's equally well, the best fit first, with ranks that none in them reaches. */
   const tiersFor = remembered((ownCount: number) =>
     bands
       .flatMap(({ interestCount, from, to }) =>
         Array.from({ length: Math.min(ownCount, interestCount) + 1 }, (_, shared) => {
           const union = ownCount + interestCount - shared;
-          return { from, to, shared, union, ceiling: totalScore(shared, union, MAX_AIM_POINTS) };
+          const ceilingWith = (points: number) => rankAbove(totalScore(shared, union, points));
+          return {
+            from,
+            to,
+            shared,
+            union,
+            ceiling: ceilingWith(MAX_AIM_POINTS),
+            ceilingWithoutGoals: ceilingWith(ROLE_POINTS),
+          };
         }),
       )
       .sort((a, b) => b.ceiling - a.ceiling),
@@ -52,23 +81,28 @@ export function createRanking<Entry extends Candidate>(everyone: Entry[]) {
 
   return function bestFor(viewer: Candidate, count: number): Ranked<Entry>[] {
     sharedInterests.countFor(viewer);
-    const points = pointsByMix(viewer);
+    const { pointsByMix, goalsFit } = aimsFor(viewer);
     const viewerSeed = seedOf(viewer.id);
-    const best: Ranked<Entry>[] = [];
-    let rankToBeat = -1;
+    const podium = new Podium(count);
 
-    for (const { from, to, shared, union, ceiling } of tiersFor(viewer.interests.length)) {
-      if ((ceiling + 1) * LOTS <= rankToBeat) break;
-      for (const index of sharedInterests.withCount(shared, from, to)) {
-        const score = totalScore(shared, union, points[mixOf[index] ?? 0] ?? 0);
+    for (const { from, to, shared, union, ceiling, ceilingWithoutGoals } of tiersFor(
+      viewer.interests.length,
+    )) {
+      if (ceiling <= podium.rankToBeat) break;
+      const among = ceilingWithoutGoals <= podium.rankToBeat ? goalsFit : undefined;
+      for (const index of sharedInterests.withCount(shared, from, to, among)) {
+        const score = totalScore(shared, union, pointsByMix[mixOf[index] ?? 0] ?? 0);
         const rank = toRank(score, viewerSeed, seeds[index] ?? 0);
-        if (rank <= rankToBeat) continue;
-        const candidate = candidates[index];
+        if (rank <= podium.rankToBeat) continue;
         // Comparing seeds first spares a look at each candidate's id.
-        if (!candidate || (seeds[index] === viewerSeed && candidate.id === viewer.id)) continue;
-        insertRanked(best, { candidate, rank }, count);
-        if (best.length === count) rankToBeat = best[count - 1]?.rank ?? -1;
+        if (seeds[index] !== viewerSeed || candidates[index]?.id !== viewer.id) podium.admit(rank, index);
       }
+    }
+
+    const best: Ranked<Entry>[] = [];
+    for (const rank of podium.ranks) {
+      const candidate = rank >= 0 && candidates[podium.indexes[best.length] ?? 0];
+      if (candidate) best.push({ candidate, rank });
     }
     return best;
   };

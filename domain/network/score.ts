@@ -6,7 +6,7 @@ export type MatchProfile = Aims & Pick<Profile, 'interests'>;
 
 const INTEREST_POINTS = 60;
 const GOAL_POINTS = 25;
-const ROLE_POINTS = 15;
+export const ROLE_POINTS = 15;
 export const MAX_AIM_POINTS = GOAL_POINTS + ROLE_POINTS;
 export const MAX_SCORE = INTEREST_POINTS + MAX_AIM_POINTS;
 

@@ -37,7 +37,7 @@ export const profileRoutes: FastifyPluginAsyncZod = async (server) => {
         .where({ id: caller.id })
         .update({ ...profile, profileComplete: true });
       await afterProfileSaved(trx, caller.id);
-      await tellChanged(trx, [caller.id], 'me');
+      await tellChanged(trx, [caller.id], 'me', 'matches');
       return readDelegate(trx, caller.id);
     });
   });

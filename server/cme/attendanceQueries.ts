@@ -3,6 +3,7 @@ import type { AttendanceChange, Attendee } from '@brassard/domain/cme/staffSchem
 import { groupBy } from '@brassard/domain/groupBy';
 import type { TFunction } from 'i18next';
 import type { Knex } from 'knex';
+import { batched } from '../database/batched';
 import type { Db } from '../database/connect';
 import { selectAttendees } from './attendees';
 
@@ -31,8 +32,10 @@ export async function readTries(db: Db, registrantIds: string[]) {
   return (registrantId: string): AttendanceRecord[] => assess(tries.get(registrantId) ?? []);
 }
 
-export const readRecord = async (db: Db, registrantId: string): Promise<AttendanceRecord[]> =>
-  standing((await readTries(db, [registrantId]))(registrantId));
+export const readRecord = batched(async (db, registrantIds: string[]) => {
+  const triesOf = await readTries(db, registrantIds);
+  return (registrantId) => standing(triesOf(registrantId));
+});
 
 export async function readAttendanceList(db: Db, sessionId: string): Promise<AttendanceRecord[]> {
   const rows: AttendanceRow[] = await selectAttendances(db)

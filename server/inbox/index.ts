@@ -1,6 +1,7 @@
 import { INBOX_LENGTH, inboxItemSchema, seenItemsSchema } from '@brassard/domain/inbox/schemas';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import * as z from 'zod';
+import { preparedAs } from '../database/prepared';
 import { tellChanged } from '../sync/events';
 import { mailDigests } from './digest';
 import { markSeen, selectInbox } from './queries';
@@ -11,7 +12,8 @@ export const inbox: FastifyPluginAsyncZod = async (server) => {
   const { db, clock } = server;
   const config = { access: 'delegate' } as const;
   const response = { 200: z.array(inboxItemSchema) };
-  const readInbox = async (delegateId: string) => selectInbox(db, delegateId).limit(INBOX_LENGTH);
+  const readInbox = async (delegateId: string) =>
+    selectInbox(db, delegateId).limit(INBOX_LENGTH, { skipBinding: true }).options(preparedAs('inbox'));
 
   server.get('/inbox', { config, schema: { response } }, ({ caller }) => readInbox(caller.id));
 

@@ -6,6 +6,7 @@ import fastifyPlugin from 'fastify-plugin';
 import * as z from 'zod';
 import { findCaller, hashToken } from '../auth/tokens';
 import { Refusal } from '../refusal';
+import { SPREAD_MS_PER_PHONE } from '../sync/events';
 import { CLOSE_POLICY, createPhones, type Phone, type Phones } from '../sync/phones';
 
 export const MAX_FRAME_BYTES = 32 * 1024;
@@ -15,8 +16,6 @@ const AUTH_DEADLINE = 15 * SECOND;
 /** How long a phone has to answer a close. With ws's 30 s, one dead phone would hold up a restart. */
 const CLOSE_DEADLINE = 2 * SECOND;
 const CLOSE_TRY_AGAIN = 1013;
-/** Each open phone widens the window over which all of them fetch a changed document. */
-const SPREAD_MS_PER_PHONE = 1;
 
 const frameSchema = z.looseObject({ type: z.string() });
 const authSchema = z.object({ type: z.literal('auth'), token: z.string() });

@@ -38,6 +38,14 @@ export function sendFrame<Sent extends Frame>(db: Db, delegateIds: string[], fra
   return publish(db, 'frame', ...events);
 }
 
+/** Each phone that is told of a change widens the window over which all of them fetch it. */
+export const SPREAD_MS_PER_PHONE = 1;
+const PHONES_AT_ONCE = 100;
+
 /** Makes these delegates' open phones fetch the named documents again. */
 export const tellChanged = (db: Db, delegateIds: string[], ...documents: string[]): Promise<void> =>
-  sendFrame<ChangedFrame>(db, delegateIds, { type: 'changed', documents, spreadMs: 0 });
+  sendFrame<ChangedFrame>(db, delegateIds, {
+    type: 'changed',
+    documents,
+    spreadMs: Math.max(0, delegateIds.length - PHONES_AT_ONCE) * SPREAD_MS_PER_PHONE,
+  });

@@ -9,13 +9,17 @@ export const selectMessages = (db: Db) => db('messages').select<Message[]>(Objec
 
 /** Updates messages of one thread, raises its revision and sends a frame for each, all at once. */
 function messageChange(type: MessageChangeFrame['type'], update: string) {
-  const audience = type === 'message.delivered' ? 'array["senderId"]' : 'members';
+  const isDelivery = type === 'message.delivered';
+  const audience = isDelivery ? 'array["senderId"]' : 'members';
+  // A delivery need not wait for the disk: if a crash loses it, the phone's next fetch records it again.
+  const haste = isDelivery ? `, set_config('synchronous_commit', 'off', true)` : '';
   return prepared(`
     with changed as (update messages ${update} returning id, "threadId", "senderId", position),
       raised as (update threads set revision = revision + 1 where id = (select "threadId" from changed limit 1)
                  returning array["firstId", "secondId"] as members)
     select count(pg_notify('${CHANNEL}', json_build_array('frame', json_build_object('delegateIds', ${audience}, 'frame',
       json_build_object('type', '${type}', 'id', id, 'threadId', "threadId", 'at', :at::text)))::text))
+      ${haste}
     from (select * from changed, raised order by position) as "inOrder"`);
 }
 
