@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { AgendaWatcher } from '~/screens/agenda/parts/AgendaWatcher';
 import { FirstLoadScreen } from '~/screens/auth/FirstLoadScreen';
 import { SignInFlow } from '~/screens/auth/SignInFlow';
@@ -6,6 +7,7 @@ import { useMe } from '~/store/api/account';
 import { useCongressDocument } from '~/store/api/congress';
 import { useSignInState } from '~/store/api/signIn';
 import { AccountContext } from '~/store/context';
+import { forgetAddress } from './links';
 import { OfflineFrame } from './OfflineFrame';
 import { RootStack } from './RootStack';
 import { loadedLater } from './screenTable';
@@ -26,7 +28,11 @@ function SignedInStages() {
 
 /** Sign-in, then the profile the first time, then the tabs. */
 export function Stages() {
-  const { account } = useSignInState();
+  const { account, endedEmail } = useSignInState();
+  // Someone whose token has ended has not left, and comes back to where they were.
+  const isInUse = account !== undefined || endedEmail !== undefined;
+  useEffect(() => (isInUse ? forgetAddress : undefined), [isInUse]);
+
   if (!account) return <RootStack name="SignIn" screen={SignInFlow} />;
   return (
     <AccountContext value={account}>

@@ -37,7 +37,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
     <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <View role="tablist" style={styles.tabs}>
         <SchemeContext value="light">
-          {TAB_NAMES.filter(screenNamed).map((tab) => {
+          {TAB_NAMES.map((tab) => {
             const isOpen = current?.name === tabRoute(tab);
             return (
               <Tappable

@@ -37,7 +37,7 @@ export const TabNavigator = () => (
     screenOptions={{ headerShown: false }}
     tabBar={(props) => <TabBar {...props} />}
   >
-    {TAB_NAMES.filter(screenNamed).map((tab) => (
+    {TAB_NAMES.map((tab) => (
       <Tab.Screen key={tab} name={tabRoute(tab)}>
         {() => <TabStack tab={tab} />}
       </Tab.Screen>

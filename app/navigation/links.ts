@@ -6,7 +6,7 @@ import {
   type ParamListBase,
 } from '@react-navigation/native';
 import { clearInitialURL, getLinkingURL } from 'expo-linking';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { allScreens, screenNamed } from './allScreens';
 import { tabRoute } from './tabs';
 
@@ -36,6 +36,11 @@ function stateFromPath(path: string) {
   const routes = [...(name === tab ? [] : [{ name: tab }]), { name, params }];
   const stack = { index: routes.length - 1, routes };
   return { routes: [{ name: 'Tabs', state: { routes: [{ name: tabRoute(tab), state: stack }] } }] };
+}
+
+/** A browser's address still names the last screen after sign-out, and the next sign-in would open it. */
+export function forgetAddress(): void {
+  if (Platform.OS === 'web') history.replaceState(null, '', `${WEB_BASE}/`);
 }
 
 export const linking = (serverUrl: string): LinkingOptions<ParamListBase> => ({

@@ -5,6 +5,7 @@ import { createCrashReporter } from './crashes';
 import { fileStorage } from './fileStorage';
 import { createHttp } from './http';
 import { watchNetwork } from './network';
+import { watchOtherTabs } from './otherTabs';
 import type { Services } from './services';
 import { openWebSocket } from './socket';
 import { tokenVault } from './tokenVault';
@@ -20,6 +21,7 @@ export const createServices = (serverUrl: string): Omit<Services, 'push'> => ({
     read: (key) => AsyncStorage.getItem(key),
     write: (key, text) => AsyncStorage.setItem(key, text),
     remove: (key) => AsyncStorage.removeItem(key),
+    watch: watchOtherTabs,
   },
   files: fileStorage,
   tokenVault,

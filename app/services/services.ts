@@ -40,6 +40,8 @@ export interface RecordStorage {
   read(key: string): Promise<string | null>;
   write(key: string, text: string): Promise<void>;
   remove(key: string): Promise<void>;
+  /** In a browser, calls back when another tab changes a record whose key starts with `prefix`. */
+  watch?(prefix: string, listener: () => void): () => void;
 }
 
 /** For what is large and can be fetched again: documents, logos and models. */
@@ -57,6 +59,8 @@ export interface TokenVault {
   read(): Promise<string | null>;
   write(token: string): Promise<void>;
   clear(): Promise<void>;
+  /** In a browser, calls back when another tab signs in or out. */
+  watch?(listener: () => void): () => void;
 }
 
 export interface CrashReporter {

@@ -15,6 +15,7 @@ export function createConnection({ http, watchNetwork }: Services, language: () 
   const state = createStore(() => ({ online: true }));
   let nextProbe: ReturnType<typeof setTimeout> | undefined;
   let probes = 0;
+  let hasAnswered = false;
   let stopped = false;
 
   function setOnline(online: boolean): void {
@@ -41,6 +42,7 @@ export function createConnection({ http, watchNetwork }: Services, language: () 
       setOnline(false);
       throw new Unreachable();
     }
+    hasAnswered = true;
     const error = reply.status >= 400 ? new ServerError(reply.status, reply.body as ErrorBody) : undefined;
     // A server without its database is of no more use than none.
     setOnline(error?.code !== 'unavailable');
@@ -60,6 +62,8 @@ export function createConnection({ http, watchNetwork }: Services, language: () 
     send,
     probe,
     isOnline: () => state.getState().online,
+    /** Until the server has answered once, being online is only assumed. */
+    hasAnswered: () => hasAnswered,
     onReconnect: (listener: () => void) => state.subscribe(({ online }) => online && listener()),
     /** The device has joined a network or the app is back in front: an open socket may be dead. */
     onWake(listener: () => void) {

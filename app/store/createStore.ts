@@ -1,7 +1,7 @@
 import type { Delegate, SignedIn } from '@brassard/domain/account/schemas';
+import { oneAtATime } from '@brassard/domain/oneAtATime';
 import { createStore as createState } from 'zustand/vanilla';
 import type { Services } from '~/services/services';
-import type { Account } from './account';
 import { areas } from './api';
 import { meDocument } from './api/account';
 import { createClient } from './client';
@@ -12,7 +12,7 @@ import { openAccount } from './openAccount';
 import { createOutboxStorage } from './outboxStorage';
 import type { SignInState, Store } from './store';
 
-/** Whose data the phone holds. Kept apart from the saved documents, so that the badge shows even without them. */
+/** Whose data the phone holds. Kept apart from the saved documents, so that the account opens even without them. */
 const holder: LocalValue<Delegate | null> = { name: 'holder', owner: 'device', initial: null };
 
 export function createStore(services: Services, language: () => string): Store {
@@ -31,11 +31,9 @@ export function createStore(services: Services, language: () => string): Store {
     state.setState({ account, endedEmail: undefined });
   }
 
-  function close(endedEmail?: string): Account | undefined {
-    const { account } = state.getState();
-    account?.close();
+  function close(endedEmail?: string): void {
+    state.getState().account?.close();
     state.setState({ account: undefined, endedEmail });
-    return account;
   }
 
   /** The saved data and the outbox stay, for when the same person signs in again. */
@@ -47,19 +45,25 @@ export function createStore(services: Services, language: () => string): Store {
   const forgetSavedData = () =>
     Promise.allSettled([services.files.clear(), jsonRecords(services.records, 'account/').clear()]);
 
+  /** Opens the account that storage says is signed in. A browser's tabs share it, so they all follow one sign-in. */
+  async function resume(): Promise<void> {
+    const [token] = await Promise.all([services.tokenVault.read().catch(() => null), deviceValues.load()]);
+    const delegate = deviceValues.get(holder);
+    close(delegate?.email);
+    if (token && delegate?.id) await open({ token, delegate });
+  }
+
+  const inOrder = oneAtATime();
+  const start = () => inOrder(resume);
+  const stopFollowing = services.tokenVault.watch?.(() => start().catch(services.crashes.report));
+
   return {
     services,
     connection,
     deviceValues,
     state,
     publicClient: createClient(connection.send),
-
-    async start() {
-      const [token] = await Promise.all([services.tokenVault.read().catch(() => null), deviceValues.load()]);
-      const delegate = deviceValues.get(holder);
-      if (token && delegate?.id) await open({ token, delegate });
-      else state.setState({ endedEmail: delegate?.email });
-    },
+    start,
 
     async signIn(signedIn) {
       if (deviceValues.get(holder)?.id !== signedIn.delegate.id) await forgetSavedData();
@@ -78,9 +82,9 @@ export function createStore(services: Services, language: () => string): Store {
         .catch(() => {});
       close();
       await Promise.allSettled([
+        deviceValues.set(holder, null),
         services.tokenVault.clear(),
         services.push.cancelAll(),
-        deviceValues.set(holder, null),
         accountId && createOutboxStorage(services, accountId).clear(),
         forgetSavedData(),
       ]);
@@ -88,6 +92,7 @@ export function createStore(services: Services, language: () => string): Store {
 
     stop() {
       close();
+      stopFollowing?.();
       connection.stop();
     },
   };

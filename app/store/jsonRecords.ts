@@ -20,6 +20,7 @@ export function jsonRecords(storage: RecordStorage, prefix: string) {
     readAll,
     write: (name: string, value: unknown) => storage.write(prefix + name, JSON.stringify(value)),
     remove: (name: string) => storage.remove(prefix + name),
+    watch: (listener: () => void) => storage.watch?.(prefix, listener),
     clear: async () => void (await Promise.allSettled((await keys()).map((key) => storage.remove(key)))),
   };
 }

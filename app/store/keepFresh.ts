@@ -44,6 +44,13 @@ export function keepFresh({ connection, link, cache, documents, onFresh }: Parts
     return refresh(known());
   }
 
+  /** Some networks let no socket through, and a socket tells of each change only once, even if the fetch then fails. */
+  function catchUp(): void {
+    const failed = known().filter((document) => cache.stateOf(document)?.status === 'error');
+    if (!link.isReady()) void refreshAll();
+    else if (failed.length > 0) void refresh(failed);
+  }
+
   const subscriptions = [
     link.on('ready', refreshAll),
     link.on<ChangedFrame>('changed', ({ documents: names, spreadMs }) => {
@@ -55,8 +62,7 @@ export function keepFresh({ connection, link, cache, documents, onFresh }: Parts
   ];
   // On an old phone, drawing the first screen alone can use up the usual grace.
   soon('*', 3 * SOCKET_GRACE, refreshAll);
-  // Some networks let no socket through.
-  const polling = setInterval(() => !link.isReady() && connection.isOnline() && refreshAll(), MINUTE);
+  const polling = setInterval(() => connection.isOnline() && catchUp(), MINUTE);
 
   return {
     refreshAll,

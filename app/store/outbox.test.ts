@@ -65,6 +65,7 @@ test('writes made offline show at once, spend no tries, survive a restart and ar
 
   await restart();
   expect(account.read(board)).toEqual({ saved: 'earlier', a: 'second' });
+  expect(waiting().map(({ failures }) => failures)).toEqual([0, 0]);
   tries = [];
   setOnline(true);
   await wait(1);
@@ -92,6 +93,14 @@ test('a write that has failed five times is tried again on reconnecting', async 
   setOnline(true);
   await wait(1);
   expect(onServer.a).toBe('stuck');
+});
+
+test('a write discarded on its way cannot arrive after the one that follows it', async () => {
+  interfere = ({ body }) => body?.text === 'slow' && new Promise((resolve) => setTimeout(resolve, 500));
+  await Promise.all([write('a', 'slow'), write('a', 'latest')]);
+  await account.outbox.discard(waiting()[0].id);
+  await wait(1);
+  expect([onServer.a, account.read(board).a]).toEqual(['latest', 'latest']);
 });
 
 test('a refused write is undone on screen, and kept with its text and the reason', async () => {

@@ -5,11 +5,14 @@ import { createStore } from 'zustand/vanilla';
 import type { Services } from '~/services/services';
 import { createClient, type Client } from './client';
 import type { Connection } from './connection';
-import { isRefusal, ServerError } from './errors';
+import { isRefusal, ServerError, Unreachable } from './errors';
 import type { LiveLink } from './liveLink';
 import type { OutboxStorage } from './outboxStorage';
 import type { SavedCache } from './savedCache';
 import { MAX_TRIES, type Verdict, type Write, type WriteKind } from './writes';
+
+/** A write made in another tab is left to that tab at first, since someone there may wait for its verdict. */
+const OTHER_TABS_TURN = 15 * SECOND;
 
 interface OutboxParts {
   services: Services;
@@ -33,7 +36,8 @@ export type Outbox = ReturnType<typeof createOutbox>;
 export function createOutbox({ services, connection, client, link, cache, storage, kinds }: OutboxParts) {
   const state = createStore<{ writes: Write[]; mishap?: Mishap }>(() => ({ writes: [] }));
   const writes = () => state.getState().writes;
-  const sending = new Set<string>();
+  /** The records of each write on its way. It holds them until it has arrived, even if it is discarded meanwhile. */
+  const sending = new Map<string, string[]>();
   /** Writes that wait for their timer or, with none, for Retry or a reconnection. */
   const resting = new Map<string, ReturnType<typeof setTimeout> | undefined>();
   const waiters = new Map<string, (verdict: Verdict<unknown>) => void>();
@@ -43,7 +47,7 @@ export function createOutbox({ services, connection, client, link, cache, storag
 
   function sendDue(liveId?: string): void {
     if (stopped || !connection.isOnline()) return;
-    const held = new Set<string>();
+    const held = new Set([...sending.values()].flat());
     for (const write of writes()) {
       const kind = kinds.get(write.kind);
       if (!kind || write.refusal) continue;
@@ -52,7 +56,7 @@ export function createOutbox({ services, connection, client, link, cache, storag
       records.forEach((record) => held.add(record));
       if (isBehindAnother || sending.has(write.id) || resting.has(write.id)) continue;
 
-      sending.add(write.id);
+      sending.set(write.id, records);
       send(write, kind, write.id === liveId)
         .then(
           (answer) => settle(write, kind, answer),
@@ -95,12 +99,13 @@ export function createOutbox({ services, connection, client, link, cache, storag
       waiter({ outcome: 'refused', refusal: error.body });
       return discard(write.id);
     }
+    // This try only showed that the app has started offline, so it is not counted.
+    if (error instanceof Unreachable && !connection.hasAnswered()) return rest(write.id, SECOND);
     // The phone's clock was put back since an earlier try.
     if (error instanceof ServerError && error.code === 'overtaken')
       lastSequence = Math.max(lastSequence, Number(error.body.latestTry));
     const failures = write.failures + 1;
-    const delay = backoffDelay(failures, SECOND, 15 * SECOND);
-    resting.set(write.id, failures < MAX_TRIES ? setTimeout(() => wake([write.id]), delay) : undefined);
+    rest(write.id, failures < MAX_TRIES ? backoffDelay(failures, SECOND, 15 * SECOND) : undefined);
     await revise({ ...write, failures }, failures === MAX_TRIES ? 'failed' : undefined);
   }
 
@@ -110,6 +115,10 @@ export function createOutbox({ services, connection, client, link, cache, storag
       ...(what && { mishap: { what, write } }),
     });
     await storage.save(write).catch(() => {});
+  }
+
+  function rest(id: string, delay: number | undefined): void {
+    resting.set(id, delay === undefined ? undefined : setTimeout(() => wake([id]), delay));
   }
 
   function wake(ids: string[]): void {
@@ -171,7 +180,23 @@ export function createOutbox({ services, connection, client, link, cache, storag
     });
   }
 
-  const unsubscribe = connection.onReconnect(() => wake([...resting.keys()]));
+  function takeOver(stored: Write[]): void {
+    state.setState({ writes: stored });
+    lastSequence = Math.max(lastSequence, stored.at(-1)?.sequence ?? 0);
+    sendDue();
+  }
+
+  async function followOtherTab(): Promise<void> {
+    const stored = await storage.load();
+    const known = new Set(writes().map(({ id }) => id));
+    for (const { id } of stored) if (!known.has(id)) rest(id, OTHER_TABS_TURN);
+    takeOver(stored);
+  }
+
+  const subscriptions = [
+    connection.onReconnect(() => wake([...resting.keys()])),
+    storage.watch(followOtherTab),
+  ];
 
   return {
     state,
@@ -179,14 +204,10 @@ export function createOutbox({ services, connection, client, link, cache, storag
     retry,
     discard,
     kindOf: (write: Write) => kinds.get(write.kind),
-    async start() {
-      state.setState({ writes: await storage.load() });
-      lastSequence = writes().at(-1)?.sequence ?? 0;
-      sendDue();
-    },
+    start: async () => takeOver(await storage.load()),
     stop() {
       stopped = true;
-      unsubscribe();
+      subscriptions.forEach((unsubscribe) => unsubscribe?.());
       wake([...resting.keys()]);
     },
   };

@@ -17,7 +17,7 @@ export function createOutboxStorage({ records, files }: Services, accountId: str
 
   return {
     load: async (): Promise<Write[]> =>
-      Object.values(await stored.readAll())
+      Object.values(await inOrder(stored.readAll))
         .filter(isWrite)
         .sort((a, b) => a.sequence - b.sequence),
     save: (write: Write) =>
@@ -31,5 +31,6 @@ export function createOutboxStorage({ records, files }: Services, accountId: str
     // A write that stays behind is only sent once more, which is harmless.
     remove: (id: string) => inOrder(() => stored.remove(id)).catch(() => {}),
     clear: () => inOrder(stored.clear),
+    watch: stored.watch,
   };
 }

@@ -75,6 +75,10 @@ export const useVisits = (): ReadonlyMap<string, Visit> =>
 export const useVisit = (exhibitorId: string): Visit | undefined =>
   useSelection(visitsDocument, (visits = NO_VISITS) => visitsByFirm(visits).get(exhibitorId));
 
+/** Undefined until the visits are known, so that typing can never replace a note that has not been fetched yet. */
+export const useVisitNote = (exhibitorId: string): string | undefined =>
+  useSelection(visitsDocument, (visits) => visits && (visitsByFirm(visits).get(exhibitorId)?.note ?? ''));
+
 export function useListedVisits(directory: Directory): ListedVisit[] {
   const visits = useVisits();
   return useMemo(() => listVisits(visits.values(), directory), [visits, directory]);

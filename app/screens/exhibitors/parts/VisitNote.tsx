@@ -5,13 +5,13 @@ import { NoteBox } from '~/components/form/NoteBox';
 import { TextColumn } from '~/components/largeText';
 import { SectionHeading } from '~/components/SectionHeading';
 import { Column, Row } from '~/components/Stack';
-import { useSaveVisitNote, useVisit } from '~/store/api/exhibitors';
+import { useSaveVisitNote, useVisitNote } from '~/store/api/exhibitors';
 import { VisitedButton } from './VisitedButton';
 
 export function VisitNote({ firm }: { firm: NamedFirm }) {
   const { t } = useTranslation();
   const saveNote = useSaveVisitNote();
-  const note = useVisit(firm.id)?.note ?? '';
+  const note = useVisitNote(firm.id);
   return (
     <Column gap="xs">
       <Row wrap>
@@ -20,12 +20,14 @@ export function VisitNote({ firm }: { firm: NamedFirm }) {
         </TextColumn>
         <VisitedButton firm={firm} />
       </Row>
-      <NoteBox
-        key={firm.id}
-        text={note}
-        maxLength={MAX_VISIT_NOTE_LENGTH}
-        onSave={(text) => saveNote(firm, text)}
-      />
+      {note !== undefined && (
+        <NoteBox
+          key={firm.id}
+          text={note}
+          maxLength={MAX_VISIT_NOTE_LENGTH}
+          onSave={(text) => saveNote(firm, text)}
+        />
+      )}
     </Column>
   );
 }
