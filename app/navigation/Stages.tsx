@@ -33,7 +33,7 @@ export function Stages() {
   const isInUse = account !== undefined || endedEmail !== undefined;
   useEffect(() => (isInUse ? forgetAddress : undefined), [isInUse]);
 
-  if (!account) return <RootStack name="SignIn" screen={SignInFlow} />;
+  if (!account) return <RootStack key={endedEmail} name="SignIn" screen={SignInFlow} />;
   return (
     <AccountContext value={account}>
       <AccountWatcher />

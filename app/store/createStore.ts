@@ -9,7 +9,7 @@ import { createConnection } from './connection';
 import { jsonRecords } from './jsonRecords';
 import { createLocalValues, type LocalValue } from './localValues';
 import { openAccount } from './openAccount';
-import { createOutboxStorage } from './outboxStorage';
+import { outboxRecords } from './outboxStorage';
 import type { SignInState, Store } from './store';
 
 /** Whose data the phone holds. Kept apart from the saved documents, so that the account opens even without them. */
@@ -85,7 +85,7 @@ export function createStore(services: Services, language: () => string): Store {
         deviceValues.set(holder, null),
         services.tokenVault.clear(),
         services.push.cancelAll(),
-        accountId && createOutboxStorage(services, accountId).clear(),
+        accountId && outboxRecords(services.records, accountId).clear(),
         forgetSavedData(),
       ]);
     },

@@ -9,7 +9,7 @@ import { keepFresh } from './keepFresh';
 import { createLiveLink } from './liveLink';
 import { createLocalValues, type LocalValue, type LocalValues } from './localValues';
 import { createOutbox } from './outbox';
-import { createOutboxStorage } from './outboxStorage';
+import { createOutboxStorage, outboxRecords } from './outboxStorage';
 import { createSavedCache } from './savedCache';
 import { createViews } from './views';
 
@@ -49,7 +49,7 @@ export async function openAccount({ token, delegate }: SignedIn, parts: Parts): 
   const link = createLiveLink(services, connection, token, onTokenEnded);
   const cache = createSavedCache(client, files);
   const kinds = new Map(areas.flatMap(({ writes = [] }) => writes).map((write) => [write.kind, write]));
-  const storage = createOutboxStorage(services, delegate.id);
+  const storage = createOutboxStorage(outboxRecords(services.records, delegate.id), cache.makeRoom);
   const outbox = createOutbox({ services, connection, client, link, cache, storage, kinds });
   const values = {
     account: createLocalValues(jsonRecords(services.records, `account/${delegate.id}/`)),

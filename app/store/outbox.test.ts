@@ -159,3 +159,13 @@ test('on a full phone the saved documents give way to a write, and one that stil
   expect(await write('b', 'lost')).toEqual({ outcome: 'unsaved' });
   expect(account.read(board)).toEqual({ saved: 'earlier', a: 'fits' });
 });
+
+test('a document that there was no room for is saved once there is, though it has not changed', async () => {
+  interfere = () => reply(304);
+  await account.cache.makeRoom();
+  vi.spyOn(device.services.files, 'write').mockRejectedValueOnce(new Error('Disk full'));
+  await account.refreshAll();
+  expect(device.files.size).toBe(0);
+  await account.refreshAll();
+  expect(device.files.get('board.json')).toContain('earlier');
+});

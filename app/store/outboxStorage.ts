@@ -1,6 +1,6 @@
 import { oneAtATime } from '@brassard/domain/oneAtATime';
-import type { Services } from '~/services/services';
-import { jsonRecords } from './jsonRecords';
+import type { RecordStorage } from '~/services/services';
+import { jsonRecords, type JsonRecords } from './jsonRecords';
 import type { Write } from './writes';
 
 export type OutboxStorage = ReturnType<typeof createOutboxStorage>;
@@ -10,9 +10,11 @@ const isWrite = (value: unknown): value is Write =>
   value !== null &&
   ['id', 'sequence', 'kind', 'payload'].every((field) => field in value);
 
+export const outboxRecords = (records: RecordStorage, accountId: string) =>
+  jsonRecords(records, `outbox/${accountId}/`);
+
 /** Keeps one account's unsent writes. Its operations finish in the order they were asked for. */
-export function createOutboxStorage({ records, files }: Services, accountId: string) {
-  const stored = jsonRecords(records, `outbox/${accountId}/`);
+export function createOutboxStorage(stored: JsonRecords, makeRoom: () => Promise<void>) {
   const inOrder = oneAtATime();
 
   return {
@@ -24,13 +26,12 @@ export function createOutboxStorage({ records, files }: Services, accountId: str
       inOrder(() =>
         stored.write(write.id, write).catch(async () => {
           // On a full phone, what can be fetched again gives way to what cannot.
-          await files.clear();
+          await makeRoom();
           await stored.write(write.id, write);
         }),
       ),
     // A write that stays behind is only sent once more, which is harmless.
     remove: (id: string) => inOrder(() => stored.remove(id)).catch(() => {}),
-    clear: () => inOrder(stored.clear),
     watch: stored.watch,
   };
 }

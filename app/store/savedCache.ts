@@ -28,6 +28,8 @@ export function createSavedCache(client: Client, files: FileStorage) {
 
   const opened = new Map<string, { document: SavedDocument<unknown>; restored: Promise<void> }>();
   const refreshing = new Map<string, { again: boolean; done: Promise<void> }>();
+  /** Copies that there was no room for. They serve from memory, and each refresh tries to save them again. */
+  const unsaved = new Set<string>();
   const keyOf = ({ name }: { name: string }) => ['saved', name];
   // Rows read this on every change, so it goes straight to the query by its hash.
   const hashOf = remembered((name: string) => hashKey(keyOf({ name })));
@@ -48,11 +50,17 @@ export function createSavedCache(client: Client, files: FileStorage) {
     return entry.restored;
   }
 
-  // With storage full, the copy in memory still serves until the app closes.
-  const save = (document: SavedDocument<unknown>) =>
-    files
+  async function save(document: SavedDocument<unknown>): Promise<void> {
+    unsaved.delete(document.name);
+    await files
       .write(`${document.name}.json`, JSON.stringify({ format: FORMAT, ...stateOf(document)?.data }))
-      .catch(() => {});
+      .catch(() => unsaved.add(document.name));
+  }
+
+  async function makeRoom(): Promise<void> {
+    await files.clear();
+    for (const name of opened.keys()) unsaved.add(name);
+  }
 
   async function fetchOnce<Data>(document: SavedDocument<Data>): Promise<void> {
     const before = stateOf(document)?.data;
@@ -60,7 +68,7 @@ export function createSavedCache(client: Client, files: FileStorage) {
       queryKey: keyOf(document),
       queryFn: () => document.fetch(client, stateOf(document)?.data),
     });
-    if (stateOf(document)?.data !== before) await save(document);
+    if (stateOf(document)?.data !== before || unsaved.has(document.name)) await save(document);
   }
 
   /** Never rejects. An answer already under way may predate the call, so another request then follows it. */
@@ -107,6 +115,7 @@ export function createSavedCache(client: Client, files: FileStorage) {
     open,
     refresh,
     update,
+    makeRoom,
     isOpen: (name: string) => opened.has(name),
     openDocuments: () => [...opened.values()].map(({ document }) => document),
     subscribe: (listener: () => void) => queryCache.subscribe(({ type }) => type === 'updated' && listener()),

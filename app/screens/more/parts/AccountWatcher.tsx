@@ -24,6 +24,9 @@ export function AccountWatcher() {
     }),
   );
   useEffect(() => {
+    // The outbox starts sending before the first screen is drawn.
+    const { mishap: early } = outbox.state.getState();
+    if (early) tell(early);
     const unsubscribe = outbox.state.subscribe(
       ({ mishap }, before) => mishap && mishap !== before.mishap && tell(mishap),
     );
