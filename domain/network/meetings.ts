@@ -12,7 +12,7 @@ export type MeetingRecord = Omit<Meeting, 'person'>;
 type Calendar = Pick<CongressSummary, 'timeZone' | 'firstDay' | 'lastDay'>;
 type Slot = { start: Instant; durationMin: number };
 
-export const MEETING_HOURS = { from: '07:00', to: '20:00' };
+const MEETING_HOURS = { from: '07:00', to: '20:00' };
 /** Suggestions fall outside these hours only when there are too few within them. */
 const USUAL_HOURS = { from: '09:00', to: '18:00' };
 const START_STEP = 15 * MINUTE;
@@ -68,7 +68,7 @@ interface SuggestionInput {
   secret: string;
 }
 
-/** A few free times, drawn by lot, so that a time which is not offered says nothing of anyone's plans. */
+/** A few free times, drawn by lot, so that a time which is not offered says little of anyone's plans. */
 export function suggestStarts(input: SuggestionInput, congress: Calendar, now: number): string[] {
   const { day, durationMin, busy, secret } = input;
   const time = venueTime(congress.timeZone);

@@ -43,11 +43,12 @@ function checkFree(records: Records, meeting: MeetingRecord, who: 'invitee' | 'o
 export const meetingRoutes: Routes = {
   'GET /meetings': (call) => ownMeetings(call).map((record) => shown(call, record)),
 
-  'GET /meetings/suggestions'({ records, caller, query, now }) {
+  'GET /meetings/suggestions'(call) {
+    const { records, caller, query, now } = call;
     const { inviteeId, ...slot } = suggestionQuerySchema.parse(query);
     const busy = [caller.id, inviteeId].flatMap((id) => [
       ...bookingsOf(records, id),
-      ...starredBy(records, id),
+      ...(id === caller.id || tiesTo(call, id).connected ? starredBy(records, id) : []),
     ]);
     return suggestStarts({ ...slot, busy, secret: inviteeId }, records.congress, now);
   },

@@ -6,7 +6,7 @@ import {
   otherAttendee,
   type MeetingRecord,
 } from '@brassard/domain/network/meetings';
-import { mayConnect, mayInvite } from '@brassard/domain/network/privacy';
+import { mayConnect, mayInvite, type Ties } from '@brassard/domain/network/privacy';
 import type { Answer, MeetingRequest } from '@brassard/domain/network/schemas';
 import { toIso } from '@brassard/domain/time/clock';
 import { readCongressSummary } from '../../congress/queries';
@@ -43,11 +43,12 @@ async function announce(trx: Db, meeting: MeetingRecord, actorId: string, now: n
   await deliverNotices(trx, [{ delegateIds: [otherId], aboutDelegateId: actorId, notice }], now);
 }
 
-export async function checkMayInvite(db: Db, organiserId: string, inviteeId: string): Promise<void> {
+export async function checkMayInvite(db: Db, organiserId: string, inviteeId: string): Promise<Ties> {
   if (inviteeId === organiserId) throw new Refusal(400, 'network.errors.yourself');
   const ties = await readCounterpart(db, organiserId, inviteeId);
   if (!mayInvite(ties))
     throw mayConnect(ties) ? new Refusal(403, 'network.errors.not_connected') : notFound();
+  return ties;
 }
 
 async function readOwnMeeting(trx: Db, delegateId: string, id: string): Promise<MeetingRecord> {

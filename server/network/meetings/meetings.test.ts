@@ -121,3 +121,15 @@ test('suggestions avoid the stars and meetings of both, and only those who may i
   expect(await read(ada, path)).toEqual([toIso(at('12:30'))]);
   expect((await read(await make.delegate(), path)).code).toBe('not_connected');
 });
+
+test('a rep’s stars make no difference to the times suggested to a stranger', async () => {
+  const [stranger, rep] = [
+    await make.delegate(),
+    await make.delegate({ exhibitorId: (await make.exhibitor()).id }),
+  ];
+  const path = `/meetings/suggestions?inviteeId=${rep.id}&day=2037-05-13&durationMin=30`;
+  const before = await read(stranger, path);
+  expect(before).toHaveLength(4);
+  await make.star(rep, await make.session({ start: before[0] }));
+  expect(await read(stranger, path)).toEqual(before);
+});

@@ -34,15 +34,18 @@ export async function readMeetings(db: Db, viewerId: string): Promise<Meeting[]>
   return withPeople(db, viewerId, records, otherAttendee);
 }
 
-/** When any of these people has an accepted meeting or a starred session. It never leaves the server. */
-export const readBusyTimes = (db: Db, delegateIds: string[]): Promise<Span[]> =>
+/** The times of accepted meetings and starred sessions. They never leave the server. */
+export const readBusyTimes = (
+  db: Db,
+  { meetingsOf, starsOf }: { meetingsOf: string[]; starsOf: string[] },
+): Promise<Span[]> =>
   db('bookings')
-    .whereIn('delegateId', delegateIds)
+    .whereIn('delegateId', meetingsOf)
     .select('start', 'end')
     .union(
       db('agendaItems')
         .join('sessions', 'sessions.id', 'sessionId')
-        .whereIn('delegateId', delegateIds)
+        .whereIn('delegateId', starsOf)
         .where({ cancelled: false })
         .select('start', 'end'),
     );
