@@ -8,6 +8,7 @@ import { meetingRoutes } from './meetings/routes';
 import { avoidanceRoutes } from './people/avoidanceRoutes';
 import { peopleRoutes } from './people/routes';
 import { reportRoutes } from './reports/routes';
+import { standingJob } from './standing';
 
 const PARTS = [
   peopleRoutes,
@@ -19,6 +20,7 @@ const PARTS = [
   chatSocket,
   meetingRoutes,
   reportRoutes,
+  standingJob,
 ];
 
 export const network: FastifyPluginAsyncZod = async (server) => {

@@ -5,7 +5,7 @@ import { newBadgeNumbers } from '../account/badgeNumbers';
 import type { Caller } from '../auth/tokens';
 import type { Db } from '../database/connect';
 import { addJob } from '../database/jobQueue';
-import { afterProfileSaved } from '../network/profileSaved';
+import { afterStandingChanged, STANDING_FIELDS } from '../network/standing';
 import { Refusal } from '../refusal';
 import { tellChanged } from '../sync/events';
 import { describeEdit, editRow, takeTurn, type Edited } from './edits';
@@ -87,6 +87,8 @@ export async function editRegistrant(
   if (changed.includes('email')) await addJob(trx, 'tellOldAddress', { registrantId, email: before.email });
   const [delegateId] = await trx('delegates').where({ registrantId }).pluck<string[]>('id');
   if (delegateId) await tellChanged(trx, [delegateId], 'me');
-  if (delegateId && changed.includes('withdrawnAt')) await afterProfileSaved(trx, delegateId);
+  if (STANDING_FIELDS.some((field) => changed.includes(field))) {
+    await afterStandingChanged(trx, [{ id: registrantId }]);
+  }
   await logEdit(trx, staff, edited);
 }

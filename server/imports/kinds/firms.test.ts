@@ -119,3 +119,14 @@ test('each kind of file removes only what it brought', async () => {
   await apply('sponsors?removeMissing=true', ['name,tier', 'Sponsor,silver']);
   expect(await summary()).toEqual(['By hand  none', 'Sponsor  silver', 'Stays A3 none']);
 });
+
+test('a wrong file costs a firm none of its reps, and leaves no hall behind', async () => {
+  await load(...FILES.exhibitors);
+  await apply('registrants', FILES.registrants);
+  await apply('exhibitors?removeMissing=true', ['name,booth,hall', 'Last year’s firm,1,Old annex']);
+  await apply('exhibitors?removeMissing=true', FILES.exhibitors);
+
+  const { exhibitorId: id } = await db('registrants').where({ name: 'Hana' }).first();
+  expect(await firms()).toMatchObject([{ id }]);
+  expect((await get('/congress')).halls).toMatchObject([{ name: 'Hall 2' }]);
+});

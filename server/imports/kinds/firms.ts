@@ -5,7 +5,8 @@ import type { Db } from '../../database/connect';
 import { saveLinksByName } from '../../venue/links';
 import { insertAll, saveAll } from '../batchWrites';
 import type { Importer } from '../importer';
-import { linkWaitingReps } from './registrants';
+import { dropEmptiedHalls } from '../leftovers';
+import { linkWaitingReps, makeRepsWait } from './registrants';
 
 const readDirectory = async (db: Db): Promise<Directory> => ({
   firms: await db('exhibitors').orderBy(['name', 'id']),
@@ -30,12 +31,16 @@ export const firmImporter = (kind: FirmKind): Importer => ({
         if (plan.halls.length > 0) await saveLinksByName(db);
         await saveAll(db, 'exhibitors', plan.firms, directory.firms);
         await linkWaitingReps(db);
+        await dropEmptiedHalls(db);
       },
 
       async removeMissing() {
         const missing = () => db('exhibitors').whereRaw('id = any(?)', [plan.missing.map(({ id }) => id)]);
         await missing().update({ ...DROPPED[kind], lastImport: db.raw('"lastImport" - ?::text', [kind]) });
-        await missing().where({ lastImport: '{}' }).delete();
+        const unlisted = () => missing().where({ lastImport: '{}' });
+        await makeRepsWait(db, await unlisted().pluck('id'));
+        await unlisted().delete();
+        await dropEmptiedHalls(db);
       },
     };
   },

@@ -8,6 +8,7 @@ import {
 import { toIso } from '@brassard/domain/time/clock';
 import { newBadgeNumbers } from '../../account/badgeNumbers';
 import type { Db } from '../../database/connect';
+import { afterStandingChanged, STANDING_FIELDS } from '../../network/standing';
 import { tellChanged } from '../../sync/events';
 import { markRemoved, PROVENANCE_COLUMNS, saveAll, updateAll } from '../batchWrites';
 import type { Importer } from '../importer';
@@ -44,6 +45,18 @@ export async function linkWaitingReps(db: Db): Promise<void> {
   });
   await updateAll(db, 'registrants', links);
   await tellTheirPhones(db, links);
+  await afterStandingChanged(db, links);
+}
+
+/** The reps of firms that are about to be deleted are linked again if their firm comes back. */
+export async function makeRepsWait(db: Db, firmIds: string[]): Promise<void> {
+  const firmName = db.raw('(select name from exhibitors where id = "exhibitorId")');
+  const reps = await db('registrants')
+    .whereRaw('"exhibitorId" = any(?)', [firmIds])
+    .update({ exhibitorId: null, awaitedExhibitor: firmName })
+    .returning<{ id: string }[]>('id');
+  await tellTheirPhones(db, reps);
+  await afterStandingChanged(db, reps);
 }
 
 export const registrantImporter: Importer = {
@@ -62,15 +75,20 @@ export const registrantImporter: Importer = {
         for (const person of plan.registrants) person.badgeNumber ||= fresh.pop() ?? '';
         await saveAll(db, 'registrants', plan.registrants, list.registrants);
 
-        const savedIds = new Set(plan.registrants.map(({ id }) => id));
-        await tellTheirPhones(
+        const saved = new Map(plan.registrants.map((person) => [person.id, person]));
+        const before = list.registrants.filter(({ id }) => saved.has(id));
+        await tellTheirPhones(db, before);
+        await afterStandingChanged(
           db,
-          list.registrants.filter(({ id }) => savedIds.has(id)),
+          before.filter((was) => STANDING_FIELDS.some((field) => was[field] !== saved.get(was.id)?.[field])),
         );
       },
 
       // Withdrawn, not deleted: the organiser keeps the CME record.
-      removeMissing: (now) => markRemoved(db, 'registrants', plan, { withdrawnAt: toIso(now) }, toIso(now)),
+      async removeMissing(now) {
+        await markRemoved(db, 'registrants', plan, { withdrawnAt: toIso(now) }, toIso(now));
+        await afterStandingChanged(db, plan.missing);
+      },
     };
   },
 };

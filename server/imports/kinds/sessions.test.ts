@@ -140,7 +140,8 @@ describe('tracks, stages and halls', () => {
       updated: 2,
     });
     const { stages, halls } = await get('/congress');
-    expect(stages).toMatchObject([{ hallId: halls[1].id }]);
+    expect(halls).toMatchObject([{ name: 'South' }]);
+    expect(stages).toMatchObject([{ hallId: halls[0].id }]);
   });
 
   test('the hall that staff gave a stage stays, for new sessions too', async () => {
@@ -163,7 +164,36 @@ describe('tracks, stages and halls', () => {
   test('a session with only a hall gets a stage named after it', async () => {
     await load('hall', 'A,9h-10h,North');
     await load('hall', 'A,9h-10h,South');
-    expect(await names('stages')).toEqual(['North', 'South']);
+    expect(await names('stages')).toEqual(['South']);
+  });
+
+  test('of a wrong file go with its sessions, and come back with their rows', async () => {
+    const wrong = ['track,stage,hall', 'A,9h-10h,Dental,Annex,North', 'B,9h-10h,Vets,Barn,South'];
+    const lists = () => Promise.all(['tracks', 'stages', 'halls'].map(names));
+    await load(...wrong);
+    await make.star(
+      await make.delegate(),
+      (await sessions()).find(({ title }) => title === 'B'),
+    );
+
+    await apply('sessions?removeMissing=true', programme('track', 'C,9h-10h,'));
+    expect(await lists()).toEqual([['Vets'], ['Barn'], ['South']]);
+
+    expect(await load(...wrong)).toMatchObject({ created: 0, updated: 2 });
+    expect(await lists()).toEqual([
+      ['Dental', 'Vets'],
+      ['Annex', 'Barn'],
+      ['North', 'South'],
+    ]);
+    expect((await preview('sessions', programme(...wrong))).records.flatMap(({ kept }) => kept)).toEqual([]);
+  });
+
+  test('an emptied stage stays if it is on the floor plan, or staff gave it its hall', async () => {
+    await load('stage', 'A,9h-10h,Annex', 'B,10h-11h,Sim Lab', 'C,11h-12h,Sim Lba');
+    const { id: hallId } = await make.hall('South');
+    await staff.patch(`/staff/stages/${(await sessions())[0].stageId}`, { hallId });
+    await load('stage', 'A,9h-10h,', 'B,10h-11h,', 'C,11h-12h,');
+    expect(await names('stages')).toEqual(['Annex', 'Sim Lab']);
   });
 });
 

@@ -16,6 +16,7 @@ import { Refusal } from '../../refusal';
 import { saveLinksByName } from '../../venue/links';
 import { insertAll, markRemoved, PROVENANCE_COLUMNS, saveAll } from '../batchWrites';
 import type { Importer } from '../importer';
+import { dropEmptied } from '../leftovers';
 
 const readProgramme = async (db: Db): Promise<Programme> => ({
   ...(await readCongressSummary(db)),
@@ -32,22 +33,6 @@ async function whoStarred(db: Db, sessionIds: string[]): Promise<Map<string, str
     .groupBy('sessionId')
     .select<{ sessionId: string; ids: string[] }[]>('sessionId', db.raw('json_agg("delegateId") as ids'));
   return new Map(stars.map(({ sessionId, ids }) => [sessionId, ids]));
-}
-
-/** A misspelt track would otherwise stay among the filters and interests for good. */
-async function dropEmptiedTracks(db: Db, sessionsBefore: ImportedSession[]): Promise<void> {
-  const usedBefore = [...new Set(sessionsBefore.flatMap(({ trackId }) => trackId ?? []))];
-  if (usedBefore.length === 0) return;
-  const emptied = await db('tracks')
-    .whereRaw('id = any(?)', [usedBefore])
-    .whereNotExists(db('sessions').whereRaw('"trackId" = tracks.id'))
-    .pluck<string[]>('id');
-  // Even a delete that finds nothing makes every phone fetch the congress again.
-  if (emptied.length === 0) return;
-  await db('tracks')
-    .whereRaw('id = any(?)', [emptied])
-    .whereNotExists(db('delegates').whereRaw('tracks.id = any(interests)'))
-    .delete();
 }
 
 export const sessionImporter: Importer = {
@@ -82,13 +67,14 @@ export const sessionImporter: Importer = {
         await saveAll(db, 'stages', plan.stages, programme.stages);
         if (plan.stages.length > 0) await saveLinksByName(db);
         await saveAll(db, 'sessions', plan.sessions, programme.sessions);
-        await dropEmptiedTracks(db, programme.sessions);
+        await dropEmptied(db, programme.sessions);
         await announceSessionChanges(db, changes, now);
       },
 
       // Cancelled, not deleted: stars, notes and attendances hang on a session.
       async removeMissing(now) {
         await markRemoved(db, 'sessions', plan, { cancelled: true }, 'yes');
+        await dropEmptied(db, programme.sessions);
         await announceSessionChanges(db, cancellations, now);
       },
     };

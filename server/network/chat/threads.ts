@@ -48,12 +48,17 @@ export async function readThreads(db: Db, viewerId: string): Promise<Thread[]> {
 
 /** Opens or closes the pair's thread. Call it, under the pair's lock, after any change between the two. */
 export async function settleThread(trx: Db, oneId: string, otherId: string): Promise<void> {
-  const [firstId, secondId] = [oneId, otherId].sort();
-  const open = mayChat(await readCounterpart(trx, oneId, otherId));
-  const thread = await trx('threads')
-    .where({ firstId, secondId })
-    .first<{ open: boolean } | undefined>('open');
-  if (open === (thread?.open ?? false)) return;
+  const [firstId, secondId] = oneId < otherId ? [oneId, otherId] : [otherId, oneId];
+  const { wasOpen, eitherWithdrawn } = await trx.first<{ wasOpen: boolean; eitherWithdrawn: boolean }>(
+    trx.raw(
+      `exists (select from threads where ("firstId", "secondId") = (:firstId, :secondId) and open) as "wasOpen",
+       exists (select from delegates join registrants on registrants.id = "registrantId"
+         where delegates.id in (:firstId, :secondId) and "withdrawnAt" is not null) as "eitherWithdrawn"`,
+      { firstId, secondId },
+    ),
+  );
+  const open = !eitherWithdrawn && mayChat(await readCounterpart(trx, oneId, otherId));
+  if (open === wasOpen) return;
   await trx('threads').insert({ firstId, secondId, open }).onConflict(['firstId', 'secondId']).merge();
   await tellChanged(trx, [oneId, otherId], 'threads');
 }
