@@ -19,7 +19,7 @@ export type Workshop = z.infer<typeof workshopSchema>;
 export const codeReplacementSchema = z.object({ leakedCode: requiredText(40) });
 
 /** A person as the registration list has them. */
-export const attendeeSchema = z.object({
+const attendeeSchema = z.object({
   registrantId: idSchema,
   name: z.string(),
   organisation: z.string(),

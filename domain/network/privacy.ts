@@ -19,10 +19,10 @@ export interface Ties extends Standing {
   meetingAccepted: boolean;
 }
 
-export const showsProfile = ({ discoverable, outOfReach }: Standing): boolean => discoverable && !outOfReach;
+const showsProfile = ({ discoverable, outOfReach }: Standing): boolean => discoverable && !outOfReach;
 
 /** Anyone else answers as if they did not exist. */
-export const showsName = (standing: Standing): boolean => showsProfile(standing) || standing.introduced;
+const showsName = (standing: Standing): boolean => showsProfile(standing) || standing.introduced;
 
 /** The one place where a profile is cut down to what a viewer may see. */
 export function personAsSeen(other: Profile & Standing & { id: string }): Person {

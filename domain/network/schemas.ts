@@ -26,10 +26,10 @@ export type Person = z.infer<typeof personSchema>;
 export const peopleSearchSchema = z.object({ q: requiredText(MAX_PEOPLE_QUERY_LENGTH) });
 
 /** How two people's goals fit, from the viewer's side. */
-export const GOAL_PAIRINGS = ['partners', 'youProcure', 'theyProcure', 'youRecruit', 'theyRecruit'] as const;
+const GOAL_PAIRINGS = ['partners', 'youProcure', 'theyProcure', 'youRecruit', 'theyRecruit'] as const;
 export type GoalPairing = (typeof GOAL_PAIRINGS)[number];
 
-export const matchGroundsSchema = z.object({
+const matchGroundsSchema = z.object({
   score: z.int().min(0).max(100),
   sharedInterests: z.array(idSchema),
   goalPairing: z.enum(GOAL_PAIRINGS).nullable(),

@@ -10,7 +10,7 @@ const loggedValueSchema = z.union([z.string(), z.number(), z.boolean(), z.null()
 export type LoggedValue = z.infer<typeof loggedValueSchema>;
 
 /** Holds names in place of ids, so that it still reads well after what it names has gone. */
-export const fieldChangeSchema = z.object({
+const fieldChangeSchema = z.object({
   field: z.string(),
   from: loggedValueSchema,
   to: loggedValueSchema,

@@ -6,7 +6,8 @@ import { exportCmeData } from '../cme/personalData';
 import { spend, type RateLimit } from '../database/rateLimit';
 import { exportExhibitorsData } from '../exhibitors/personalData';
 import { exportInboxData } from '../inbox/personalData';
-import { beforeAccountDeleted, exportNetworkData } from '../network/personalData';
+import { tellViewersOf } from '../network/documents';
+import { exportNetworkData } from '../network/personalData';
 import { readDelegate } from './queries';
 
 const DOWNLOADS: RateLimit = { name: 'my-data', max: 10, windowMs: MINUTE };
@@ -34,7 +35,7 @@ export const personalDataRoutes: FastifyPluginAsyncZod = async (server) => {
   // Foreign keys take everything else of the account along. The registration and its CME record stay.
   server.delete('/me', { config }, async ({ caller }, reply) => {
     await db.transaction(async (trx) => {
-      await beforeAccountDeleted(trx, caller.id);
+      await tellViewersOf(trx, caller.id);
       await trx('delegates').where({ id: caller.id }).delete();
     });
     return reply.code(204).send();

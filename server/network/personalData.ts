@@ -3,7 +3,6 @@ import type { Db } from '../database/connect';
 import { selectMessages } from './chat/messages';
 import { readThreads } from './chat/threads';
 import { readConnections } from './connections/queries';
-import { tellViewersOf } from './documents';
 import { readMeetings } from './meetings/queries';
 import { readAvoidances } from './people/avoidances';
 
@@ -29,6 +28,3 @@ export async function exportNetworkData(db: Db, caller: Caller, now: number) {
       .select('reason', 'note', 'createdAt'),
   };
 }
-
-/** The rows go with the account. This makes the other phones drop their copies. */
-export const beforeAccountDeleted = tellViewersOf;

@@ -4,7 +4,8 @@ import { networkActions } from '../../../test/support/network';
 import { openSocket } from '../../../test/support/socketClient';
 import { startTestServer } from '../../../test/support/testServer';
 import { storeMessage } from '../chat/storeMessage';
-import { beforeAccountDeleted, exportNetworkData } from '../personalData';
+import { tellViewersOf } from '../documents';
+import { exportNetworkData } from '../personalData';
 
 const { as, make, db, url, clock, stop } = await startTestServer();
 const { ask, answer, invite, connect, read } = networkActions({ as });
@@ -126,7 +127,7 @@ test('deleting an account takes its connections, meetings and messages, and the 
   const phone = await openSocket(url, ada);
 
   await db.transaction(async (trx) => {
-    await beforeAccountDeleted(trx, leaver.id);
+    await tellViewersOf(trx, leaver.id);
     await trx('delegates').where({ id: leaver.id }).delete();
   });
   expect((await phone.next('changed')).documents).toContain('threads');
