@@ -91,6 +91,14 @@ test('every tab follows a sign-in and a sign-out, also one that the server never
   expect(second.account().delegate.id).toBe(ben.id);
 });
 
+test('sign-out takes away the reminders that are already on show', async () => {
+  const { store, signIn } = await openTab();
+  await signIn(ada);
+  store.services.push.dismissShown = vi.fn();
+  await store.signOut();
+  expect(store.services.push.dismissShown).toHaveBeenCalledOnce();
+});
+
 test('what a closed tab left unsent is listed and sent by another', async () => {
   const [first, second] = await twoTabs();
   first.setOnline(false);

@@ -85,6 +85,7 @@ export function createStore(services: Services, language: () => string): Store {
         deviceValues.set(holder, null),
         services.tokenVault.clear(),
         services.push.cancelAll(),
+        services.push.dismissShown?.(),
         accountId && outboxRecords(services.records, accountId).clear(),
         forgetSavedData(),
       ]);

@@ -66,6 +66,7 @@ export function createDevicePush(): PushGateway {
     },
 
     cancelAll: () => Notifications.cancelAllScheduledNotificationsAsync(),
+    dismissShown: () => Notifications.dismissAllNotificationsAsync(),
     openSettings: () => Linking.openSettings(),
     openExactAlarmSettings:
       Platform.OS === 'android' && Platform.Version >= ANDROID_12

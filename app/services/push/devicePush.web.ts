@@ -54,5 +54,9 @@ export function createDevicePush(): PushGateway {
       showDue();
       pending.clear();
     },
+    async dismissShown() {
+      const worker = await navigator.serviceWorker?.getRegistration();
+      for (const notification of (await worker?.getNotifications()) ?? []) notification.close();
+    },
   };
 }

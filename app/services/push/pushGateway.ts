@@ -21,6 +21,8 @@ export interface PushGateway {
   onReceive(listener: (payload: PushPayload) => void): () => void;
   schedule(at: number, payload: PushPayload): Promise<void>;
   cancelAll(): Promise<void>;
+  /** Present where notifications stay on show. They name sessions and the people met. */
+  dismissShown?: () => Promise<void>;
   /** Present where the app can lead to the system's notification settings. */
   openSettings?: () => Promise<unknown>;
   /** Present where notifications come late until the user allows exact alarms. */
