@@ -137,3 +137,20 @@ test('a change that could not be fetched from a busy server is fetched later', a
   await wait(60);
   expect(second.account().read(starsDocument)).toMatchObject([{ sessionId: lecture.id }]);
 });
+
+test('a token that the server ends takes the saved documents along', async () => {
+  const tab = await openTab();
+  await tab.signIn(ada);
+  expect(browser.files.size).toBeGreaterThan(0);
+  tab.interfere = () => ({ status: 401, headers: { [SERVER_HEADER]: '1' }, body: { code: 'unauthorized' } });
+  await tab.account().refreshAll();
+  await wait(1);
+  expect([tab.account(), browser.files.size]).toEqual([undefined, 0]);
+});
+
+test('a full phone keeps the congress, without which the badge could not open', async () => {
+  const tab = await openTab();
+  await tab.signIn(ada);
+  await tab.account().cache.makeRoom();
+  expect([...browser.files.keys()]).toEqual(['congress.json']);
+});

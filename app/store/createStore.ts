@@ -36,10 +36,10 @@ export function createStore(services: Services, language: () => string): Store {
     state.setState({ account: undefined, endedEmail });
   }
 
-  /** The saved data and the outbox stay, for when the same person signs in again. */
+  /** The account may have been deleted, so its documents go. Unsent writes and drafts wait for the same person. */
   function onTokenEnded(): void {
     close(deviceValues.get(holder)?.email);
-    services.tokenVault.clear().catch(services.crashes.report);
+    Promise.all([services.tokenVault.clear(), services.files.clear()]).catch(services.crashes.report);
   }
 
   const forgetSavedData = () =>

@@ -13,13 +13,15 @@ export interface SavedDocument<Data> {
   name: string;
   /** A large document is read from storage when first needed, so that the start does not wait for it. */
   deferred?: boolean;
+  /** No screen opens without it, so it stays when a full phone needs room. */
+  essential?: boolean;
   /** Its ETag is a revision to catch up from, which a write on the phone leaves valid. */
   incremental?: boolean;
   /** Returns `saved` itself when nothing has changed. */
   fetch(client: Client, saved: Snapshot<Data> | undefined): Promise<Snapshot<Data>>;
 }
 
-type Options = Pick<SavedDocument<unknown>, 'deferred'>;
+type Options = Pick<SavedDocument<unknown>, 'deferred' | 'essential'>;
 
 /** A document that is fetched whole, unless its ETag still holds. */
 export const wholeDocument = <Data>(name: string, path: string, options?: Options): SavedDocument<Data> => ({

@@ -58,7 +58,10 @@ export function createSavedCache(client: Client, files: FileStorage) {
   }
 
   async function makeRoom(): Promise<void> {
-    await files.clear();
+    const dispensable = (await files.names()).filter(
+      (file) => !opened.get(file.replace('.json', ''))?.document.essential,
+    );
+    await Promise.all(dispensable.map(files.remove));
     for (const name of opened.keys()) unsaved.add(name);
   }
 

@@ -1,7 +1,8 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useFormState, type Control, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { askBeforeClosing } from '~/services/askBeforeClosing';
 import { ConfirmSheet } from '../ConfirmSheet';
 
 /** Asks before a screen with a changed form is left. A submit handler may leave without the question. */
@@ -15,6 +16,7 @@ export function LeaveGuard<Values extends FieldValues, Output>({
   const { isDirty, isSubmitting } = useFormState({ control });
   const [leaving, setLeaving] = useState<NavigationAction>();
   usePreventRemove(isDirty && !isSubmitting, ({ data }) => setLeaving(data.action));
+  useEffect(() => (isDirty ? askBeforeClosing() : undefined), [isDirty]);
 
   if (!leaving) return null;
   return (

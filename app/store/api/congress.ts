@@ -5,7 +5,7 @@ import type { Account, Area } from '../account';
 import { wholeDocument } from '../documents';
 import { useDocument, useSaved } from '../hooks';
 
-export const congressDocument = wholeDocument<Congress>('congress', '/congress');
+export const congressDocument = wholeDocument<Congress>('congress', '/congress', { essential: true });
 const textsDocument = wholeDocument<OrganiserTexts>('texts', '/congress/texts', { deferred: true });
 
 export const congressArea: Area = { documents: [congressDocument, textsDocument] };
