@@ -1,11 +1,24 @@
-import { defineConfig } from 'vitest/config';
+import { availableParallelism } from 'node:os';
+import { defaultExclude, defineConfig } from 'vitest/config';
 
+// Tests named .test.tsx need React Native, and run under Jest. Those in test/browser run under Playwright.
 export default defineConfig({
   resolve: { alias: { '~': `${import.meta.dirname}/app` } },
   test: {
-    // Tests named .test.tsx need React Native, and run under Jest.
-    include: ['{app,dev,domain,map,server,test}/**/*.test.ts'],
     testTimeout: 60_000,
     hookTimeout: 60_000,
+    maxWorkers: Math.min(4, availableParallelism()),
+    projects: [
+      {
+        extends: true,
+        test: {
+          name: 'isolated',
+          include: ['{app,dev,domain,map,test}/**/*.test.ts'],
+          exclude: [...defaultExclude, 'test/browser'],
+        },
+      },
+      // Loading the server takes longer than most of these files run, so they share it, and mock no module.
+      { extends: true, test: { name: 'server', include: ['server/**/*.test.ts'], isolate: false } },
+    ],
   },
 });
