@@ -36,6 +36,7 @@ async function makeSheets(): Promise<void> {
     const faults = await stage
       .play(browser, scene, (page) => makeSheet(page, file))
       .catch((error) => [String(error)]);
+    if (!browser.isConnected()) throw new Error('The browser has closed.');
     console.log([file, ...faults].join('\n  ✗ '));
     if (faults.length > 0) process.exitCode = 1;
   }

@@ -4,8 +4,7 @@ import { space, themedStyles, type Tone } from '~/theme';
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
-import { Ornament } from './largeText';
-import { Column } from './Stack';
+import { Ornament, TextColumn } from './largeText';
 import { Tappable, type TappableProps } from './Tappable';
 import { Txt } from './Txt';
 
@@ -31,7 +30,7 @@ export function ListRow({ title, detail, icon, tone, leading, trailing, ...press
       ) : (
         leading
       )}
-      <Column grow>
+      <TextColumn least={press.onPress ? 0 : undefined}>
         <Txt weight="semibold" colour={tone === 'red' ? 'red' : 'ink'}>
           {title}
         </Txt>
@@ -40,7 +39,7 @@ export function ListRow({ title, detail, icon, tone, leading, trailing, ...press
             {detail}
           </Txt>
         ) : null}
-      </Column>
+      </TextColumn>
       {trailing ?? (press.onPress && <Icon name="chevron-right" colour="muted" />)}
     </>
   );
@@ -49,7 +48,7 @@ export function ListRow({ title, detail, icon, tone, leading, trailing, ...press
       {content}
     </Tappable>
   ) : (
-    <View style={styles.row}>{content}</View>
+    <View style={[styles.row, styles.withControl]}>{content}</View>
   );
 }
 
@@ -71,6 +70,7 @@ export function ListGroup({ children }: PropsWithChildren) {
 
 const useStyles = themedStyles((colours) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md, minHeight: 52, paddingVertical: 10 },
+  withControl: { flexWrap: 'wrap', justifyContent: 'flex-end', rowGap: 0 },
   group: { gap: 0, paddingVertical: space.xs },
   divided: { borderTopWidth: 1, borderTopColor: colours.line },
 }));

@@ -2,7 +2,7 @@ import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions } from 'react-native';
 import { TabView } from 'react-native-tab-view';
-import { size, space, themedStyles } from '~/theme';
+import { BAR_GROWTH, size, space, themedStyles } from '~/theme';
 import { CountDot } from './CountDot';
 import { useReducedMotion } from './motion/reducedMotion';
 import { Offstage } from './Offstage';
@@ -28,16 +28,18 @@ function SegmentBar<Key extends string>({
   const bar = useRef<ScrollView>(null);
   // Long titles can overflow a narrow screen.
   const isInFarHalf = segments.findIndex(({ key }) => key === selected) >= segments.length / 2;
-  useEffect(() => {
+  function showSelected() {
     if (isInFarHalf) bar.current?.scrollToEnd({ animated: false });
     else bar.current?.scrollTo({ x: 0, animated: false });
-  }, [isInFarHalf]);
+  }
+  useEffect(showSelected, [isInFarHalf]);
 
   return (
     <ScrollView
       ref={bar}
       horizontal
       role="tablist"
+      onContentSizeChange={showSelected}
       showsHorizontalScrollIndicator={false}
       style={styles.bar}
       contentContainerStyle={styles.tabs}
@@ -53,6 +55,7 @@ function SegmentBar<Key extends string>({
         >
           <Txt
             size="small"
+            maxFontSizeMultiplier={BAR_GROWTH}
             weight={key === selected ? 'bold' : 'semibold'}
             colour={key === selected ? 'plum' : 'muted'}
           >

@@ -29,7 +29,7 @@ export const StatTile = ({ value, label, tone, icon, onPress }: StatTileProps) =
         {value}
       </Txt>
     </Row>
-    <Txt size="caption" weight="semibold" colour={tone}>
+    <Txt size="caption" weight="semibold" colour={tone} centred={!icon}>
       {label}
     </Txt>
   </Card>

@@ -6,6 +6,7 @@ import { BAR_GROWTH, floating, radius, SchemeContext, size, space, themedStyles,
 import { TONE_ICONS } from './Callout';
 import { ActionButton, type Action } from './form/ActionButton';
 import { Icon } from './Icon';
+import { Ornament } from './largeText';
 import { Column, Row } from './Stack';
 import { Txt } from './Txt';
 
@@ -47,7 +48,9 @@ function ToastCard({ title, detail, tone = 'green', action }: ToastContent) {
   }
   return (
     <Row gap="md" style={styles.card}>
-      <Icon name={TONE_ICONS[tone]} colour={tone} />
+      <Ornament>
+        <Icon name={TONE_ICONS[tone]} colour={tone} />
+      </Ornament>
       <Column grow>
         <Txt size="small" weight="bold" numberOfLines={4} maxFontSizeMultiplier={BAR_GROWTH}>
           {title}

@@ -1,7 +1,7 @@
 import type { Browser } from '@playwright/test';
 import sharp from 'sharp';
-import { readScenes, type Stage } from '../support/stage';
-import { BARS, cameraOn, HEIGHT, WIDTH } from './views';
+import { BARS, readScenes, type Stage } from '../support/stage';
+import { cameraOn, HEIGHT, WIDTH } from './views';
 
 const PHONES = [
   ['Home', 'light'],
@@ -25,19 +25,21 @@ const STYLE = `<style>
 /** The README's picture: five phones side by side. */
 export async function makeShowcase(browser: Browser, stage: Stage, file: string): Promise<void> {
   const scenes = await readScenes();
-  const phones = PHONES.map(([name, colorScheme]) => {
+  const phones = [];
+  // One after another, so that they share a phone, on which the logos have arrived by the time they show.
+  for (const [name, colorScheme] of PHONES) {
     const scene = scenes.find((other) => other.name === name);
     if (!scene) throw new Error(`There is no scene named ${name}.`);
-    return stage.play(browser, scene, async (page) => {
+    const picture = await stage.play(browser, scene, async (page) => {
       const photograph = await cameraOn(page);
       await photograph({ width: WIDTH, colorScheme });
       // Only Playwright's own picture has the finer pixels.
-      const picture = await page.screenshot();
-      return `<figure><img src="data:image/png;base64,${picture.toString('base64')}"></figure>`;
+      return page.screenshot();
     });
-  });
+    phones.push(`<figure><img src="data:image/png;base64,${picture.toString('base64')}"></figure>`);
+  }
   const page = await browser.newPage({ deviceScaleFactor: 2 });
-  await page.setContent(`<!doctype html>${STYLE}${(await Promise.all(phones)).join('')}`);
+  await page.setContent(`<!doctype html>${STYLE}${phones.join('')}`);
   await sharp(await page.locator('body').screenshot())
     .resize(PICTURE_WIDTH)
     .png({ palette: true, dither: 0 })

@@ -1,11 +1,9 @@
 import type { Page } from '@playwright/test';
 import { PHONE } from '../support/chromium';
-import { settled } from '../support/stage';
+import { BARS, settled } from '../support/stage';
 
 export const { width: WIDTH, height: HEIGHT } = PHONE.viewport;
 export const LAPTOP = 1280;
-/** What a phone's status bar and home bar cover. */
-export const BARS = { top: 47, bottom: 20 };
 
 export interface View {
   width: number;
@@ -18,6 +16,7 @@ export interface View {
 export async function cameraOn(page: Page): Promise<(view: View) => Promise<Buffer>> {
   const devTools = await page.context().newCDPSession(page);
   return async ({ width, colorScheme, language = 'en', textSize = '' }) => {
+    const english = language === 'fr' && (await page.textContent('body'));
     await Promise.all([
       page.setViewportSize({ width, height: HEIGHT }),
       page.emulateMedia({ colorScheme }),
@@ -32,7 +31,7 @@ export async function cameraOn(page: Page): Promise<(view: View) => Promise<Buff
         { language, textSize },
       ),
     ]);
-    if (language === 'fr') await page.locator('html[lang=fr]').waitFor();
+    if (english) await page.waitForFunction((before) => document.body.textContent !== before, english);
     await settled(page);
     const { data } = await devTools.send('Page.captureScreenshot', { optimizeForSpeed: true });
     return Buffer.from(data, 'base64');

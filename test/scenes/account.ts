@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import type { Scene } from './scene';
-import { press, sees } from './steps';
+import { goOffline, press, sees } from './steps';
 
 async function askForCode(page: Page, email: string): Promise<void> {
   await page.getByRole('textbox', { name: 'Email' }).fill(email);
@@ -41,7 +41,7 @@ export const scenes: Scene[] = [
     name: 'Saved data offline',
     path: 'settings',
     async act(page) {
-      await page.context().setOffline(true);
+      await goOffline(page);
       await page.getByRole('switch', { name: 'Mail me' }).click();
       await press(page, 'Back');
       await press(page, 'Saved data');

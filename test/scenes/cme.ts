@@ -2,7 +2,7 @@ import { scanSchema, type Attendance } from '@brassard/domain/cme/schemas';
 import type { Page } from '@playwright/test';
 import type { ReleaseServer } from '../support/releaseServer';
 import type { Scene, Step } from './scene';
-import { answer, delegatesStars, press, sees } from './steps';
+import { answer, delegatesStars, goOffline, press, sees } from './steps';
 
 const ultrasound = ({ db }: ReleaseServer) =>
   db('doorCodes')
@@ -45,7 +45,7 @@ const checkInAnswered =
 
 async function checkInOffline(page: Page): Promise<void> {
   await page.getByText(/^Check-in \d/).waitFor();
-  await page.context().setOffline(true);
+  await goOffline(page);
   await page.getByText('Offline — showing saved data').waitFor();
   await checkIn(page);
 }

@@ -15,7 +15,11 @@ const search = (page: Page, query: string) => page.getByRole('searchbox').fill(q
 const openSegment = (name: string) => (page: Page) => press(page, name, 'tab');
 
 export const scenes: Scene[] = [
-  { name: 'Directory', path: 'exhibitors' },
+  {
+    name: 'Directory',
+    path: 'exhibitors',
+    act: (page) => page.locator('img').nth(3).waitFor({ state: 'attached' }),
+  },
   { name: 'Directory search', path: 'exhibitors', act: (page) => search(page, 'batery') },
   {
     name: 'Directory without a match',

@@ -1,13 +1,13 @@
 import type { Page } from '@playwright/test';
 import type { ReleaseServer } from '../support/releaseServer';
 import type { Scene } from './scene';
-import { idOf, press } from './steps';
+import { goOffline, idOf, press, sees } from './steps';
 
 const personId = (congress: ReleaseServer, name: string) => idOf(congress, 'delegates', { name });
 
 /** Offline, so that nothing done in the scene reaches the database. */
 async function openChat(page: Page): Promise<void> {
-  await page.context().setOffline(true);
+  await goOffline(page);
   await press(page, 'Ingrid Solheim');
 }
 
@@ -56,6 +56,7 @@ export const scenes: Scene[] = [
       await openChat(page);
       await press(page, /^Perfect/);
       await press(page, 'Report message');
+      await sees('What is wrong?')(page);
     },
   },
   { name: 'Meetings', path: MEETINGS },

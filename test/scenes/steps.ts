@@ -1,8 +1,11 @@
+import { join } from 'node:path';
 import { SERVER_HEADER } from '@brassard/domain/sync/documents';
 import type { Page, Route } from '@playwright/test';
 import { shown } from '../support/browserTest';
 import type { ReleaseServer } from '../support/releaseServer';
 import type { Step } from './scene';
+
+const WEB_BUILD = `${import.meta.dirname}/../../app/dist`;
 
 export const press = (page: Page, name: string | RegExp, role: 'button' | 'radio' | 'tab' = 'button') =>
   page.getByRole(role, { name }).first().click();
@@ -40,3 +43,11 @@ export const delegatesStars = ({ db }: ReleaseServer) =>
     .join('delegates', 'delegates.id', 'delegateId')
     .where({ name: 'Amara Okonjo' })
     .select('sessionId');
+
+/** The app's own files stay at hand, as its service worker keeps them. */
+export async function goOffline(page: Page): Promise<void> {
+  await page.route('**/app/**/*.js', (route, request) =>
+    route.fulfill({ path: join(WEB_BUILD, new URL(request.url()).pathname.replace('/app/', '')) }),
+  );
+  await page.context().setOffline(true);
+}

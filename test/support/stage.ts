@@ -13,6 +13,9 @@ const SCENES = `${import.meta.dirname}/../scenes`;
 /** Its offset has a half hour, so it is never the sample venue's. */
 const FAR_AWAY = 'Asia/Kolkata';
 
+/** What a phone's status bar and home bar cover. */
+export const BARS = { top: 47, bottom: 20 };
+
 /** Every scene, with the area whose file it is in. */
 export async function readScenes(): Promise<(Scene & { area: string })[]> {
   const areas = readdirSync(SCENES).map((file) => file.replace('.ts', ''));
@@ -73,6 +76,8 @@ export async function buildStage(options?: BrowserContextOptions) {
       Date.now = () => now() + ${Date.parse(calendar.at(at)) - Date.now()};
       if (location.pathname === '/health') localStorage.clear();
     }`);
+    const devTools = await page.context().newCDPSession(page);
+    await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: BARS });
     await scene.prepare?.(page, congress);
     const link = typeof path === 'string' ? path : await path(congress);
     await openAs(page, congress.url, as === 'nobody' ? {} : logins[as], link);
@@ -83,6 +88,8 @@ export async function buildStage(options?: BrowserContextOptions) {
     const ready = scene.staysLoading ? settled : loaded;
     await ready(page);
     await scene.act?.(page, congress).then(() => ready(page));
+    if (await page.getByText('This screen ran into a problem').isVisible())
+      throw new Error('The screen crashed.');
   }
 
   async function play<Result>(

@@ -2,12 +2,9 @@ import { memo, useCallback, useRef } from 'react';
 import { ScrollView, useWindowDimensions, type LayoutRectangle } from 'react-native';
 import { useFormat } from '~/locales/useFormat';
 import { useRowTranslator } from '~/locales/useLanguage';
-import { space, themedStyles } from '~/theme';
+import { BAR_GROWTH, space, themedStyles } from '~/theme';
 import { Tappable } from '../Tappable';
 import { Txt } from '../Txt';
-
-/** The days stay above the list, and must leave it room. */
-const MOST_GROWTH = 1.4;
 
 interface DayPickerProps {
   days: string[];
@@ -35,10 +32,10 @@ const DayTab = memo(function DayTab({ day, today, isSelected, onSelect, onSelect
       onLayout={({ nativeEvent }) => isSelected && onSelectedLayout(nativeEvent.layout)}
       style={[styles.day, isSelected && styles.selected]}
     >
-      <Txt size="caption" colour={colour} maxFontSizeMultiplier={MOST_GROWTH}>
+      <Txt size="caption" colour={colour} maxFontSizeMultiplier={BAR_GROWTH}>
         {day === today ? t('common.today') : format.day(day, 'weekday')}
       </Txt>
-      <Txt weight="semibold" colour={colour} maxFontSizeMultiplier={MOST_GROWTH}>
+      <Txt weight="semibold" colour={colour} maxFontSizeMultiplier={BAR_GROWTH}>
         {format.day(day, 'dayMonth')}
       </Txt>
     </Tappable>

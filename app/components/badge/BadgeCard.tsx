@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Image, useWindowDimensions, View } from 'react-native';
 import armband from '~/assets/armband.png';
 import { useFormat } from '~/locales/useFormat';
-import { floating, radius, schemes, space, themedStyles, type Tone } from '~/theme';
+import { BAR_GROWTH, floating, radius, schemes, space, themedStyles, type Tone } from '~/theme';
 import { QrCode } from '../QrCode';
 import { Column, Row } from '../Stack';
 import { Txt } from '../Txt';
@@ -39,10 +39,10 @@ export function BadgeCard({ holder, congress }: { holder: Delegate; congress: Co
         <Row gap="xs">
           <Image source={armband} alt="" aria-hidden style={styles.mark} />
           <Column grow>
-            <Txt size="small" weight="bold" colour="onBar">
+            <Txt size="small" weight="bold" colour="onBar" maxFontSizeMultiplier={BAR_GROWTH}>
               {congress.name}
             </Txt>
-            <Txt size="caption" colour="onBarMuted">
+            <Txt size="caption" colour="onBarMuted" maxFontSizeMultiplier={BAR_GROWTH}>
               {whenAndWhere.filter(Boolean).join(' · ')}
             </Txt>
           </Column>

@@ -11,7 +11,7 @@ export function HoursHero({ totalHours, pendingHours }: Pick<CmeSummary, 'totalH
   const { t } = useTranslation();
   return (
     <Card tone="green" style={styles.hero}>
-      <Row gap="md">
+      <Row gap="xs">
         <Column grow accessible>
           <Txt size="hero" weight="bold" colour="green">
             {t('cme.hours', { count: totalHours })}
@@ -29,4 +29,4 @@ export function HoursHero({ totalHours, pendingHours }: Pick<CmeSummary, 'totalH
   );
 }
 
-const styles = StyleSheet.create({ hero: { paddingHorizontal: space.xl, borderRadius: radius.hero } });
+const styles = StyleSheet.create({ hero: { paddingLeft: space.xl, borderRadius: radius.hero } });

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { space } from '~/theme';
 import { Icon } from '../Icon';
 import { Excerpt } from '../largeText';
 import { OptionSheet } from '../OptionSheet';
@@ -39,7 +40,11 @@ export function PickerEntry<Values extends FieldValues, Output>({
         onPress={() => setOpen(true)}
         style={[styles.box, styles.row, fieldState.invalid && styles.wrong]}
       >
-        <Excerpt colour={chosen ? 'ink' : 'muted'} lines={3} style={styles.fill}>
+        <Excerpt
+          colour={chosen ? 'ink' : 'muted'}
+          lines={3}
+          style={[styles.fill, { marginVertical: space.sm }]}
+        >
           {shown}
         </Excerpt>
         <Icon name="chevron-down" colour="muted" />

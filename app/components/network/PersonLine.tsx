@@ -34,7 +34,7 @@ export function PersonLine({ person, firm, compact, onPress }: PersonLineProps) 
         <Avatar person={person} size={compact ? 40 : 48} />
       </Ornament>
       <Column grow>
-        <Txt weight="semibold" {...inHeader}>
+        <Txt weight="semibold" {...inHeader} style={styles.name}>
           {nameOf(person, firm)}
         </Txt>
         {detail ? (
@@ -55,6 +55,8 @@ export function PersonLine({ person, firm, compact, onPress }: PersonLineProps) 
 }
 
 const styles = StyleSheet.create({
+  // An Arabic name would otherwise stand at the far side from its picture.
+  name: { textAlign: 'left' },
   line: {
     flex: 1,
     minWidth: 0,

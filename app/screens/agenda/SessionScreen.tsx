@@ -3,6 +3,7 @@ import { Tags } from '~/components/agenda/Tags';
 import { EmptyState } from '~/components/EmptyState';
 import { IconButton } from '~/components/IconButton';
 import { IconTile } from '~/components/IconTile';
+import { Ornament } from '~/components/largeText';
 import { LinkedText } from '~/components/LinkedText';
 import { Screen } from '~/components/Screen';
 import { Column, Row } from '~/components/Stack';
@@ -64,7 +65,9 @@ function SessionDetail(props: SessionProps) {
           {session.title}
         </Txt>
         <Row gap="md">
-          <IconTile icon="clock-outline" />
+          <Ornament>
+            <IconTile icon="clock-outline" />
+          </Ornament>
           <Column grow>
             <Txt weight="semibold">{words.dayAndSpan(session)}</Txt>
             <DeviceTimeNote at={session.start} />

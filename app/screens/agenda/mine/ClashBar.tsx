@@ -1,11 +1,12 @@
 import { openClashes } from '@brassard/domain/agenda/myAgenda';
 import { Icon } from '~/components/Icon';
+import { Ornament } from '~/components/largeText';
 import { Row } from '~/components/Stack';
 import { Tappable } from '~/components/Tappable';
 import { Txt } from '~/components/Txt';
 import { useGo } from '~/navigation/hooks';
 import { useAgendaSelection } from '~/store/api/agenda';
-import { radius, size, space, themedStyles } from '~/theme';
+import { BAR_GROWTH, radius, size, space, themedStyles } from '~/theme';
 import type { DayProps } from '../parts/props';
 import { useWords } from '../parts/useWords';
 
@@ -19,11 +20,19 @@ export function ClashBar({ programme, day, now }: DayProps) {
   return (
     <Tappable onPress={() => go('ResolveClashes', { day })} style={styles.target}>
       <Row style={styles.pill}>
-        <Icon name="alert" size={18} colour="amber" />
-        <Txt size="small" weight="semibold" colour="amber" style={styles.count}>
+        <Ornament>
+          <Icon name="alert" size={18} colour="amber" />
+        </Ornament>
+        <Txt
+          size="small"
+          maxFontSizeMultiplier={BAR_GROWTH}
+          weight="semibold"
+          colour="amber"
+          style={styles.count}
+        >
           {t('agenda.clash.count', { count })}
         </Txt>
-        <Txt size="small" weight="bold" colour="amber">
+        <Txt size="small" maxFontSizeMultiplier={BAR_GROWTH} weight="bold" colour="amber">
           {t('agenda.clash.resolve')}
         </Txt>
       </Row>

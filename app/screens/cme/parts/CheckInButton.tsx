@@ -10,6 +10,7 @@ import { useGo } from '~/navigation/hooks';
 import { useCme } from '~/store/api/cme';
 import { useCongress } from '~/store/api/congress';
 import { useNow } from '~/store/useNow';
+import { BAR_GROWTH } from '~/theme';
 
 const TONES = { confirmed: 'green', pending: 'amber', rejected: 'muted' } as const;
 
@@ -37,7 +38,7 @@ function Door({ workshop }: { workshop: Session }) {
         look={door === 'open' ? 'filled' : 'outlined'}
         onPress={() => go('CheckIn', { sessionId: workshop.id })}
       />
-      <Txt size="caption" colour="muted" centred>
+      <Txt size="caption" colour="muted" centred maxFontSizeMultiplier={BAR_GROWTH}>
         {t(`cme.door.${door}`, { opens: time.clock(opensAt), closes: time.clock(closesAt) })}
       </Txt>
     </Column>

@@ -32,16 +32,22 @@ export function HomeHeader() {
   const go = useGo();
   return (
     <Row gap="xs" style={styles.header}>
-      <Tappable aria-label={t('account.profile.edit')} onPress={() => go('EditProfile')}>
-        <Monogram name={name} />
-      </Tappable>
-      <Column grow style={styles.words}>
-        <Txt role="heading" weight="semibold" maxFontSizeMultiplier={BAR_GROWTH}>
-          {name}
-        </Txt>
-        <Txt size="small" colour="muted" maxFontSizeMultiplier={BAR_GROWTH}>
-          {useDayLine()}
-        </Txt>
+      <Column grow role="heading">
+        <Tappable
+          accessibilityHint={t('account.profile.edit')}
+          onPress={() => go('EditProfile')}
+          style={styles.person}
+        >
+          <Monogram name={name} />
+          <Column grow>
+            <Txt weight="semibold" numberOfLines={1} maxFontSizeMultiplier={BAR_GROWTH}>
+              {name}
+            </Txt>
+            <Txt size="small" colour="muted" maxFontSizeMultiplier={BAR_GROWTH}>
+              {useDayLine()}
+            </Txt>
+          </Column>
+        </Tappable>
       </Column>
       <ChatsButton />
       <InboxButton />
@@ -51,5 +57,5 @@ export function HomeHeader() {
 
 const styles = StyleSheet.create({
   header: { padding: space.sm, paddingLeft: space.lg },
-  words: { paddingLeft: space.sm },
+  person: { flexDirection: 'row', alignItems: 'center', gap: space.md },
 });

@@ -81,5 +81,5 @@ export const ChatRow = memo(function ChatRow({ chat }: { chat: Chat }) {
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: space.md, padding: space.md },
-  fill: { flex: 1 },
+  fill: { flex: 1, textAlign: 'left' },
 });

@@ -13,6 +13,7 @@ export function RequestMeetingButton({ exhibitor }: { exhibitor: Exhibitor }) {
     <ActionButton
       label={t('network.meetings.request')}
       icon="calendar-plus"
+      grow
       onPress={() => go('NewMeeting', { exhibitor: exhibitor.id })}
     />
   );

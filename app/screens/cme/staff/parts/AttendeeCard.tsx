@@ -3,6 +3,7 @@ import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '~/components/Card';
 import { Icon } from '~/components/Icon';
+import { Ornament } from '~/components/largeText';
 import { Monogram } from '~/components/Monogram';
 import { Column, Row } from '~/components/Stack';
 import { Txt } from '~/components/Txt';
@@ -17,7 +18,9 @@ export function AttendeeCard({ person, onPress, children }: AttendeeCardProps) {
   return (
     <Card onPress={onPress}>
       <Row gap="md">
-        <Monogram name={person.name} size={52} />
+        <Ornament>
+          <Monogram name={person.name} size={52} />
+        </Ornament>
         <Column grow>
           <Txt size="heading" weight="bold">
             {person.name}
