@@ -3,8 +3,9 @@ import type { Point } from './plan';
 export type Segment = [from: Point, to: Point];
 export type Bounds = [left: number, top: number, right: number, bottom: number];
 
-export const distance = ([ax, ay]: Point, [bx, by]: Point): number =>
-  Math.sqrt((bx - ax) ** 2 + (by - ay) ** 2);
+// What a route calls thousands of times reads points by index. Destructuring makes an iterator each time,
+// unless a JIT has warmed to it, and Hermes has none.
+export const distance = (a: Point, b: Point): number => Math.sqrt((b[0] - a[0]) ** 2 + (b[1] - a[1]) ** 2);
 
 /** The point that lies this share of the way from one to the other. */
 export const between = ([ax, ay]: Point, [bx, by]: Point, share = 0.5): Point => [
@@ -18,10 +19,10 @@ export function direction(from: Point, to: Point): Point {
   return [(to[0] - from[0]) / length, (to[1] - from[1]) / length];
 }
 
-export const dot = ([ax, ay]: Point, [bx, by]: Point): number => ax * bx + ay * by;
+export const dot = (a: Point, b: Point): number => a[0] * b[0] + a[1] * b[1];
 
 /** Positive when the second vector points to the right of the first, as seen on the page. */
-export const cross = ([ax, ay]: Point, [bx, by]: Point): number => ax * by - ay * bx;
+export const cross = (a: Point, b: Point): number => a[0] * b[1] - a[1] * b[0];
 
 /** Each item with the one that follows it. */
 export function pairs<Item>(items: Item[]): [Item, Item][] {
@@ -37,7 +38,7 @@ export const sidesOf = (ring: Point[]): Segment[] => pairs([...ring, ...ring.sli
 
 /** Positive for a ring that runs clockwise on the page. */
 export const signedArea = (ring: Point[]): number =>
-  sidesOf(ring).reduce((sum, [from, to]) => sum + cross(from, to), 0) / 2;
+  ring.reduce((sum, from, index) => sum + cross(from, ring[(index + 1) % ring.length] ?? from), 0) / 2;
 
 export const area = (ring: Point[]): number => Math.abs(signedArea(ring));
 

@@ -1,6 +1,7 @@
 import type { Hall, Stage } from '../congress/schemas';
 import type { Booth } from '../exhibitors/schemas';
-import { indexByName, nameKey, type NameIndex } from './names';
+import { remembered } from '../remembered';
+import { indexByName, nameKey } from './names';
 import type { Place, VenuePlan } from './plan';
 import { hallsAround, placesById } from './places';
 import type { BoothLink } from './schemas';
@@ -40,22 +41,22 @@ export function linkPlaces(plan: VenuePlan, { halls, stages, boothLinks }: Linka
 
   const booths = ofKind('booth');
   const linkedBooths = new Map(boothLinks.map((link) => [boothKey(link), link.placeId]));
-  const boothIndexes = new Map<string | null, NameIndex<Place>>();
 
   // A code is unique only within its hall, so it is never looked for in another one.
-  function boothsIn(hallId: string | null): NameIndex<Place> {
+  const boothsIn = remembered((hallId: string | null) => {
     const drawn = hall(hallId);
     const standsInIt = (booth: Place) => drawn !== null && hallsAround(booth, byId).includes(drawn);
-    const index = boothIndexes.get(hallId) ?? indexByName(hallId ? booths.filter(standsInIt) : booths);
-    boothIndexes.set(hallId, index);
-    return index;
-  }
+    const boothNamed = indexByName(hallId ? booths.filter(standsInIt) : booths);
+    return remembered(
+      (code: string) => place(linkedBooths.get(boothKey({ hallId, code }))) ?? boothNamed(code),
+    );
+  });
 
   return {
     place,
     ownShape,
     hall,
     stage: (stageId) => stagePlaces.get(stageId ?? '') ?? null,
-    booth: (booth) => place(linkedBooths.get(boothKey(booth))) ?? boothsIn(booth.hallId)(booth.code),
+    booth: ({ hallId, code }) => boothsIn(hallId)(code),
   };
 }

@@ -54,14 +54,15 @@ function landmarksOf({ first, last, metres }: Run, places: Place[], ends: Place[
   const halls = places.filter((place) => place.kind === 'hall' && place.level === level);
   const hall = innermostAt(halls, middleOf(last));
   if (hall && hall !== innermostAt(halls, middleOf(first))) return { into: hall, past: null };
+  if (metres < LONG_RUN_METRES) return { into: null, past: null };
 
   const middle = between(first.from.point, last.to.point);
+  const hallId = hall?.id ?? null;
   let past = null;
-  let reach = metres < LONG_RUN_METRES ? 0 : LANDMARK_REACH_METRES;
-  for (const place of places) {
+  let reach = LANDMARK_REACH_METRES;
+  for (const place of places.filter((each) => each.level === level && each.parentId === hallId)) {
     const away = distance(place.centre, middle);
-    const inSight = away < reach && place.level === level && place.parentId === (hall?.id ?? null);
-    if (inSight && place !== hall && !ends.includes(place)) [past, reach] = [place, away];
+    if (away < reach && !ends.includes(place)) [past, reach] = [place, away];
   }
   return { into: null, past };
 }

@@ -6,31 +6,35 @@ const WORTHWHILE = 1e-6;
 /** It must be the same in both directions. */
 type Effort<Stop> = (from: Stop, to: Stop) => number;
 
-interface WayOn<Stop> {
-  total: number;
-  order: Stop[];
-}
-
-/** Held and Karp's method: the best way on depends only on where one is and which stops are done. */
+/** Held and Karp's method: the best way on depends only on where one is and which stops are left. */
 function bestOrder<Stop>(start: Stop, stops: Stop[], effort: Effort<Stop>): Stop[] {
-  const known = new Map<number, WayOn<Stop>>();
+  const count = stops.length;
+  const efforts = [...stops, start].map((from) => stops.map((to) => effort(from, to)));
+  // A state is the index of where one is, above one bit for each stop that is left.
+  const leastTotals = new Float64Array((count + 1) << count).fill(-1);
+  const nextStops = new Uint8Array(leastTotals.length);
 
-  function onwards(here: Stop, hereIndex: number, done: number): WayOn<Stop> {
-    const key = done * stops.length + hereIndex;
-    let best = known.get(key);
-    if (best) return best;
-    for (const [index, stop] of stops.entries()) {
-      if (done & (1 << index)) continue;
-      const rest = onwards(stop, index, done | (1 << index));
-      const total = effort(here, stop) + rest.total;
-      if (!best || total < best.total) best = { total, order: [stop, ...rest.order] };
+  function leastOnwards(here: number, left: number): number {
+    const state = (here << count) | left;
+    let least = left === 0 ? 0 : (leastTotals[state] ?? -1);
+    if (least >= 0) return least;
+    for (let next = 0; next < count; next++) {
+      if (!(left & (1 << next))) continue;
+      const total = (efforts[here]?.[next] ?? Infinity) + leastOnwards(next, left ^ (1 << next));
+      if (least >= 0 && total >= least) continue;
+      least = total;
+      nextStops[state] = next;
     }
-    best ??= { total: 0, order: [] };
-    known.set(key, best);
-    return best;
+    return (leastTotals[state] = least);
   }
 
-  return onwards(start, 0, 0).order;
+  let [here, left] = [count, (1 << count) - 1];
+  leastOnwards(here, left);
+  return stops.flatMap(() => {
+    here = nextStops[(here << count) | left] ?? 0;
+    left ^= 1 << here;
+    return stops.slice(here, here + 1);
+  });
 }
 
 /** Always the nearest stop next, and then any part turned round for as long as that helps. */

@@ -8,8 +8,10 @@ const SECONDS_A_LEVEL = { walk: 0, stairs: 25, lift: 8 };
 const LIFT_WAIT_SECONDS = 45;
 /** Among a hall's many equally short ways, this picks the one with the fewest turns. */
 const TURN_EFFORT_SECONDS = 2;
+const ABOUT_TURN_EFFORT_SECONDS = 2 * TURN_EFFORT_SECONDS;
 
 interface Junction extends WalkNode {
+  index: number;
   exits: Stretch[];
 }
 
@@ -41,7 +43,7 @@ export function stretchesOf(trail: Trail): Stretch[] {
 export type TrailFinder = (from: Place, targets: Place[], enough?: number) => Map<Place, Trail>;
 
 export function createTrailFinder({ nodes, edges, doors }: WalkGraph, stepFree: boolean): TrailFinder {
-  const junctions = nodes.map(({ level, point }): Junction => ({ level, point, exits: [] }));
+  const junctions = nodes.map(({ level, point }, index): Junction => ({ index, level, point, exits: [] }));
   const doorsOf = ({ id }: Place) => (doors[id] ?? []).flatMap((node) => junctions[node] ?? []);
   let stretchCount = 0;
 
@@ -68,13 +70,21 @@ export function createTrailFinder({ nodes, edges, doors }: WalkGraph, stepFree: 
     }
     const found = new Map<Place, Trail>();
     const leastEffort = new Float64Array(stretchCount).fill(Infinity);
+    const firstArrivals = new Float64Array(junctions.length).fill(Infinity);
     const queue = new FlatQueue<Trail>();
     for (const end of doorsOf(from)) queue.push({ end, effort: 0 }, 0);
 
     for (let trail = queue.pop(); trail && found.size < enough; trail = queue.pop()) {
-      for (const target of awaited.get(trail.end) ?? []) if (!found.has(target)) found.set(target, trail);
-      for (const next of trail.end.exits) {
-        const turn = trail.last ? 1 - dot(trail.last.heading, next.heading) : 0;
+      const { end, last } = trail;
+      const firstArrival = Math.min(trail.effort, firstArrivals[end.index] ?? 0);
+      firstArrivals[end.index] = firstArrival;
+      // A later arrival can only make up for it by saving a turn.
+      if (trail.effort > firstArrival + ABOUT_TURN_EFFORT_SECONDS) continue;
+      const reached = awaited.get(end);
+      if (reached) for (const target of reached) if (!found.has(target)) found.set(target, trail);
+      for (let exit = 0, next = end.exits[0]; next; next = end.exits[++exit]) {
+        if (next.to === last?.from) continue;
+        const turn = last ? 1 - dot(last.heading, next.heading) : 0;
         const effort = trail.effort + next.seconds + turn * TURN_EFFORT_SECONDS;
         if (effort >= (leastEffort[next.index] ?? 0)) continue;
         leastEffort[next.index] = effort;
