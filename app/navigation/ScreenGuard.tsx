@@ -1,16 +1,14 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { Suspense, type PropsWithChildren } from 'react';
+import type { PropsWithChildren } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { EmptyState } from '~/components/EmptyState';
 import { Offstage } from '~/components/Offstage';
 import { Screen } from '~/components/Screen';
-import { Skeleton } from '~/components/Skeleton';
 import { Column } from '~/components/Stack';
 import { useMe } from '~/store/api/account';
 import { useServices } from '~/store/context';
-import { forgetFailedDownloads } from './screenTable';
 
 function CrashMessage({ resetErrorBoundary }: FallbackProps) {
   const { t } = useTranslation();
@@ -48,27 +46,16 @@ export function AppGuard({ children }: PropsWithChildren) {
   );
 }
 
-const loading = (
-  <Screen scroll={false}>
-    <Skeleton padded />
-  </Screen>
-);
-
 /** Keeps one screen's loading and errors to that screen. */
 export function ScreenGuard({ children }: PropsWithChildren) {
   const { crashes } = useServices();
   const isFocused = useIsFocused();
 
-  function onError(error: unknown) {
-    forgetFailedDownloads();
-    crashes.report(error);
-  }
-
   return (
     <Offstage when={Platform.OS === 'web' && !isFocused}>
       <Column grow role="main">
-        <ErrorBoundary FallbackComponent={Crashed} onError={onError}>
-          <Suspense fallback={loading}>{children}</Suspense>
+        <ErrorBoundary FallbackComponent={Crashed} onError={crashes.report}>
+          {children}
         </ErrorBoundary>
       </Column>
     </Offstage>

@@ -1,5 +1,5 @@
-import { createElement, lazy, type ComponentType } from 'react';
-import type * as laterScreens from '~/screens/laterScreens';
+import { createElement, type ComponentType } from 'react';
+import { LaterScreen, type LaterScreenName } from './LaterScreen';
 
 export interface ScreenEntry {
   /** Its link, after `brassard://` or `/app/`. Parameters that it does not name go in the query, as text. */
@@ -12,25 +12,7 @@ export interface ScreenEntry {
 export type ScreenTable<Params> = Record<keyof Params, ScreenEntry>;
 
 /** For a screen whose code a browser downloads after the first screen's. */
-export function loadedLater(name: keyof typeof laterScreens): ScreenEntry['screen'] {
-  const download = () =>
-    lazy<ComponentType>(async () => {
-      try {
-        return { default: (await import('~/screens/laterScreens'))[name] };
-      } catch (error) {
-        failedDownloads.add(() => (screen = download()));
-        throw error;
-      }
-    });
-  let screen: ComponentType = download();
-  const Latest = () => createElement(screen);
-  return () => Latest;
-}
-
-/** React remembers a failed download for good, so a new try needs a new component. */
-const failedDownloads = new Set<() => void>();
-
-export function forgetFailedDownloads(): void {
-  failedDownloads.forEach((renew) => renew());
-  failedDownloads.clear();
+export function loadedLater(name: LaterScreenName): ScreenEntry['screen'] {
+  const Later = () => createElement(LaterScreen, { name });
+  return () => Later;
 }
