@@ -5,7 +5,7 @@ import { readAppMessage, readPageMessage } from './messages';
 test('a change arrives as it was sent, with no other part of the scene', () => {
   const message = {
     type: 'change',
-    changes: { pin: null, venue: { levels: plan.levels, places: plan.places, models: [] } },
+    changes: { pin: null, venue: { levels: plan.levels, places: plan.places } },
   };
   expect(readAppMessage(JSON.stringify(message))).toStrictEqual(message);
 });

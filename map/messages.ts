@@ -22,7 +22,6 @@ const sceneSchema = z.object({
   venue: z.object({
     levels: z.array(z.object({ number: z.int(), outlines: z.array(z.array(point)) })),
     places: z.array(place),
-    models: z.array(z.string()),
   }),
   look: z.object({ theme: z.enum(['light', 'dark']), reduceMotion: z.boolean(), textScale: z.number() }),
   wording: z.object({
@@ -55,6 +54,8 @@ export type MapScene = z.infer<typeof sceneSchema>;
 export type Mark = MapScene['marks'][string];
 
 const appMessageSchema = z.discriminatedUnion('type', [
+  // A level's binary glTF in base64. It comes before the first scene that shows that level.
+  z.object({ type: z.literal('model'), level: z.int(), glb: z.string() }),
   z.object({ type: z.literal('show'), scene: sceneSchema }),
   z.object({ type: z.literal('change'), changes: z.partial(sceneSchema) }),
   z.object({ type: z.literal('zoom'), factor: z.number().check(z.positive()) }),

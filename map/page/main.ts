@@ -14,6 +14,8 @@ function reportLostContext() {
 }
 
 function start() {
+  // The app's answer waits until this script has run, so it can be on its way while WebGL starts.
+  tellApp({ type: 'ready' });
   const canvas = document.body.appendChild(document.createElement('canvas'));
   canvas.tabIndex = 0;
   canvas.setAttribute('role', 'img');
@@ -23,6 +25,7 @@ function start() {
 
   async function obey(message: AppMessage) {
     if (message.type === 'zoom') return viewer.zoom(message.factor);
+    if (message.type === 'model') return viewer.keepModel(message.level, message.glb);
     scene = message.type === 'show' ? message.scene : scene && { ...scene, ...message.changes };
     if (scene) await viewer.show(scene);
   }
@@ -30,7 +33,6 @@ function start() {
   // Labels are measured once, so the font comes first. Messages then take turns, since models load slowly.
   let turn: Promise<unknown> = document.fonts.load('700 1em Raleway').catch(console.warn);
   listenToApp((message) => (turn = turn.then(() => obey(message)).catch(giveUp)));
-  tellApp({ type: 'ready' });
 }
 
 try {

@@ -14,6 +14,7 @@ import { pick } from './picking';
 import { createBuilding, type Building } from './scene/building';
 import { createOverlays } from './scene/overlays';
 import { setTheme } from './scene/palette';
+import { RELIEF_PASSES } from './scene/relief';
 
 /** A third pixel a point is more than twice the work, and nobody sees it. */
 const MOST_PIXELS_A_POINT = 2;
@@ -51,8 +52,13 @@ export function createViewer(canvas: HTMLCanvasElement) {
   const labels = createLabelLayer(lens);
   const overlays = createOverlays(motion);
   const world = new Scene().add(overlays.group);
+  const models = new Map<number, string>();
   let shown: { scene: MapScene; layout: Layout; building: Building } | undefined;
   let everDrawn = false;
+
+  // The graphics process compiles the shaders while the scene arrives and its model is read.
+  for (const object of [...RELIEF_PASSES, world]) renderer.compile(object, lens.camera);
+  renderer.getContext().flush();
 
   function draw(moving: boolean) {
     if (!shown) return;
@@ -98,6 +104,7 @@ export function createViewer(canvas: HTMLCanvasElement) {
 
   return {
     zoom: (zoom: number) => rig.glide({ zoom }),
+    keepModel: (level: number, glb: string) => void models.set(level, glb),
 
     /** What has not changed since the last scene is the same object, and is left as it is. */
     async show(scene: MapScene) {
@@ -105,7 +112,7 @@ export function createViewer(canvas: HTMLCanvasElement) {
       const changed = (...parts: (keyof MapScene)[]) =>
         parts.some((part) => scene[part] !== kept?.scene[part]);
       const layout = kept?.layout ?? layOut(scene.venue);
-      const building = kept?.building ?? createBuilding(renderer, motion, layout, scene.venue.models);
+      const building = kept?.building ?? createBuilding(renderer, motion, layout, models);
       await Promise.all([building.load(scene.level), hasSize]);
       if (!kept) {
         shown?.building.dispose();

@@ -198,6 +198,22 @@ test('the first ever opening works offline, with search, sessions and a step-fre
   await expect(map.pin).toHaveText(/Toilets/);
 });
 
+test('links from outside to a hall and to a session pick their levels', async ({ congress, open }) => {
+  const { delegate, hall, inLab } = await exhibition(congress);
+  const session = await inLab('Surgical airway', '14:00');
+  const page = await open(delegate, `map?hall=${hall.id}`, STILL);
+
+  async function expectLanding(pin, level, row) {
+    await expect(mapOn(page).pin).toHaveText(pin);
+    await expect(page.getByRole('radio', { name: level })).toBeChecked();
+    await expect(button(page, row)).toBeVisible();
+  }
+  await expectLanding('Hall 2', 'Ground floor', 'Halden Haemostatics');
+
+  await page.goto(`${congress.url}/app/map?session=${session.id}`);
+  await expectLanding('Sim Lab', 'Level 1', 'Surgical airway');
+});
+
 test('a link waits for sign-in, and the map invents nothing', async ({ congress, open }) => {
   const { delegate, onBooth } = await exhibition(congress, { confirmed: false });
   const page = await open({}, `map?exhibitor=${(await onBooth('Late Entry', 'Z99')).id}`, STILL);

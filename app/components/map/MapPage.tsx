@@ -16,6 +16,8 @@ export interface MapPageProps {
   title: string;
   /** The page starts while this is still missing. Keep each part the same object until it changes. */
   scene: MapScene | undefined;
+  /** One for each of the venue's levels. */
+  models?: string[];
   ref?: Ref<MapHandle>;
   onDrawn(): void;
   onPlace(placeId: string | null): void;
@@ -31,21 +33,41 @@ const changesBetween = (before: MapScene, after: MapScene): Partial<MapScene> =>
 const send = (frame: PageHandle | null, message: AppMessage) => frame?.post(JSON.stringify(message));
 
 /** Keeps the three.js page showing the scene: whole each time that the page starts, and after that by changes. */
-export function MapPage({ title, scene, ref, onDrawn, onPlace, onLevel, onCannotDraw }: MapPageProps) {
+export function MapPage({
+  title,
+  scene,
+  models,
+  ref,
+  onDrawn,
+  onPlace,
+  onLevel,
+  onCannotDraw,
+}: MapPageProps) {
   const { default: html } = use((pageDownload ??= import('@brassard/map/bundled/page')));
   const frame = useRef<PageHandle>(null);
   /** What the running page has been sent. It is null until a page says that it is ready. */
-  const page = useRef<{ scene?: MapScene }>(null);
+  const page = useRef<{ scene?: MapScene; models: Map<number, string> }>(null);
   const [deaths, setDeaths] = useState<number[]>([]);
+
+  /** A model is up to a megabyte of text, so each crosses only when its level is first shown. */
+  function sendModels({ venue, level: shown }: MapScene, sent: Map<number, string>) {
+    models?.forEach((glb, index) => {
+      const level = venue.levels[index]?.number;
+      if (level === undefined || (shown !== 'all' && shown !== level) || sent.get(level) === glb) return;
+      sent.set(level, glb);
+      send(frame.current, { type: 'model', level, glb });
+    });
+  }
 
   function catchUp() {
     if (!scene || !page.current) return;
+    sendModels(scene, page.current.models);
     const changes = page.current.scene && changesBetween(page.current.scene, scene);
     page.current.scene = scene;
     if (!changes) send(frame.current, { type: 'show', scene });
     else if (Object.keys(changes).length > 0) send(frame.current, { type: 'change', changes });
   }
-  useEffect(catchUp, [scene]);
+  useEffect(catchUp);
   useImperativeHandle(ref, () => ({ zoom: (factor) => send(frame.current, { type: 'zoom', factor }) }), []);
 
   function restart() {
@@ -59,7 +81,7 @@ export function MapPage({ title, scene, ref, onDrawn, onPlace, onLevel, onCannot
     const message = readPageMessage(data);
     switch (message?.type) {
       case 'ready':
-        page.current = {};
+        page.current = { models: new Map() };
         return catchUp();
       case 'drawn':
         return onDrawn();

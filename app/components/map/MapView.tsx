@@ -1,6 +1,6 @@
 import type { VenuePlan } from '@brassard/domain/venue/plan';
 import type { MapScene } from '@brassard/map/messages';
-import { Suspense, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useColours, useScheme, useTextScale } from '~/theme';
@@ -48,8 +48,8 @@ export function MapView(props: MapViewProps) {
     const places = plan.places.map((place) =>
       place.service ? { ...place, name: placeName(t, place) } : place,
     );
-    return models && { levels: plan.levels, places, models };
-  }, [t, plan, models]);
+    return { levels: plan.levels, places };
+  }, [t, plan]);
   const look = useMemo(() => ({ theme, reduceMotion, textScale }), [theme, reduceMotion, textScale]);
   const wording = useMemo(
     () => ({
@@ -68,14 +68,14 @@ export function MapView(props: MapViewProps) {
         { backgroundColor: theme === 'dark' ? colours.page : colours.mutedTint },
       ]}
     >
-      <Suspense>
-        <MapPage
-          {...page}
-          title={t('map.title')}
-          scene={venue && { venue, look, wording, marks, level, pin, route, insets, focus }}
-          onDrawn={() => setDrawn(true)}
-        />
-      </Suspense>
+      <MapPage
+        {...page}
+        title={t('map.title')}
+        models={models}
+        scene={models && { venue, look, wording, marks, level, pin, route, insets, focus }}
+        onDrawn={() => setDrawn(true)}
+      />
+
       {!isDrawn && (
         <ActivityIndicator
           aria-label={t('common.loading')}

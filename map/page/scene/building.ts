@@ -17,7 +17,7 @@ export function createBuilding(
   renderer: WebGLRenderer,
   motion: Motion,
   layout: Layout,
-  models: string[],
+  models: ReadonlyMap<number, string>,
 ): Building {
   const group = new Group();
   const loaded = new Map<number, LevelModel & { opacity: { value: number } }>();
@@ -28,7 +28,7 @@ export function createBuilding(
       for (const storey of layout.storeysOf(level)) {
         if (loaded.has(storey.number)) continue;
         const opacity = { value: 0 };
-        const glb = models[layout.storeys.indexOf(storey)] ?? '';
+        const glb = models.get(storey.number) ?? '';
         const model = await loadLevelModel(renderer, glb, storey.bounds, opacity);
         model.mesh.visible = false;
         model.mesh.position.y = storey.elevation;

@@ -1,7 +1,7 @@
 import { SURFACES } from '@brassard/domain/venue/plan';
 import { Mesh, PlaneGeometry, Vector2, type Box2, type BufferGeometry, type WebGLRenderer } from 'three';
 import { GLTFLoader } from 'three/addons/loaders/GLTFLoader.js';
-import { merged, painted, paintMaterial } from './paint';
+import { indexCount, merged, painted, paintMaterial } from './paint';
 import { bakeRelief } from './relief';
 
 const SHADOW_MARGIN = 8;
@@ -50,10 +50,7 @@ export async function loadLevelModel(
   ground.computeBoundingSphere();
   geometry.boundingSphere = ground.boundingSphere;
   // Only the solids cast shadows.
-  geometry.setDrawRange(
-    0,
-    solid.reduce((count, part) => count + (part.index?.count ?? 0), 0),
-  );
+  geometry.setDrawRange(0, indexCount(solid));
   const relief = bakeRelief(renderer, geometry, bounds);
   geometry.setDrawRange(0, Infinity);
   const material = paintMaterial(relief, opacity);

@@ -1,35 +1,60 @@
 import { BufferAttribute, BufferGeometry, ShaderMaterial, Vector4 } from 'three';
-import { mergeGeometries } from 'three/addons/utils/BufferGeometryUtils.js';
+import { mergeAttributes } from 'three/addons/utils/BufferGeometryUtils.js';
 import { PAINTS, type Paint } from '../../palettes';
+import { noShape } from './noShape';
 import { colours } from './palette';
 import { RELIEF_GLSL, type Relief } from './relief';
 
 /** The shape alone, with its paint on each vertex, ready to be merged with others into one draw call. */
 export function painted(shape: BufferGeometry, paint: Paint, opacity = 1): BufferGeometry {
   const position = shape.getAttribute('position');
-  const coat = new BufferAttribute(new Float32Array(position.count * 2), 2);
-  const paintIndex = PAINTS.indexOf(paint);
-  for (let vertex = 0; vertex < position.count; vertex++) coat.setXY(vertex, paintIndex, opacity);
+  const everywhere = (value: number) => new BufferAttribute(new Float32Array(position.count).fill(value), 1);
   return new BufferGeometry()
     .setAttribute('position', position)
-    .setAttribute('coat', coat)
+    .setAttribute('paint', everywhere(PAINTS.indexOf(paint)))
+    .setAttribute('cover', everywhere(opacity))
     .setIndex(shape.index ?? Array.from({ length: position.count }, (_, vertex) => vertex));
 }
 
+export const indexCount = (parts: BufferGeometry[]): number =>
+  parts.reduce((count, part) => count + (part.index?.count ?? 0), 0);
+
+/** three.js's own merge pushes each of a level's 130,000 indices on to a plain array, and then copies that. */
+function mergedIndex(parts: BufferGeometry[]): BufferAttribute {
+  const indices = new Uint32Array(indexCount(parts));
+  let [written, firstVertex] = [0, 0];
+  for (const part of parts) {
+    const own = part.index?.array ?? [];
+    for (let read = 0; read < own.length; read++) indices[written++] = firstVertex + (own[read] ?? 0);
+    firstVertex += part.getAttribute('position').count;
+  }
+  return new BufferAttribute(indices, 1);
+}
+
 /** Parts are drawn in their order, so those that can be seen through go last. */
-export const merged = (parts: BufferGeometry[]): BufferGeometry =>
-  parts.length ? mergeGeometries(parts) : new BufferGeometry();
+export function merged(parts: BufferGeometry[]): BufferGeometry {
+  if (parts.length === 0) return noShape();
+  const whole = new BufferGeometry().setIndex(mergedIndex(parts));
+  for (const name of ['position', 'paint', 'cover']) {
+    whole.setAttribute(
+      name,
+      mergeAttributes(parts.map((part) => part.getAttribute(name) as BufferAttribute)),
+    );
+  }
+  return whole;
+}
 
 const vertexShader = /* glsl */ `
   uniform vec3 paints[${PAINTS.length}];
-  attribute vec2 coat;
+  attribute float paint;
+  attribute float cover;
   varying vec4 colour;
   varying vec3 spot;
   varying float isGround;
 
   void main() {
-    colour = vec4(paints[int(coat.x)], coat.y);
-    isGround = float(int(coat.x) == ${PAINTS.indexOf('ground')});
+    colour = vec4(paints[int(paint)], cover);
+    isGround = float(int(paint) == ${PAINTS.indexOf('ground')});
     spot = position;
     gl_Position = projectionMatrix * modelViewMatrix * vec4(position, 1.0);
   }`;

@@ -14,6 +14,7 @@ import {
   type BufferGeometry,
   type WebGLRenderer,
 } from 'three';
+import { noShape } from './noShape';
 
 /**
  * A blurred picture of a level's heights, made once. Red is as the sun sees them, for cast shadows;
@@ -74,6 +75,8 @@ const blur = new Mesh(
       }`,
   }),
 );
+
+export const RELIEF_PASSES = [new Mesh(noShape(), heights), blur];
 
 export function bakeRelief(renderer: WebGLRenderer, model: BufferGeometry, bounds: Box2): Relief {
   const size = bounds.getSize(new Vector2());

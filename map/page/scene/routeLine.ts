@@ -6,6 +6,7 @@ import {
   ShaderMaterial,
   type Vector3,
 } from 'three';
+import { noShape } from './noShape';
 import { colours } from './palette';
 
 const HALF_WIDTH_PIXELS = 5.5;
@@ -59,7 +60,7 @@ const QUAD = [
 export function createRouteLine() {
   const uniforms = { ...colours, halfWidth: { value: 1 }, drawnMetres: { value: 0 } };
   const mesh = new Mesh(
-    new BufferGeometry(),
+    noShape(),
     new ShaderMaterial({
       vertexShader,
       fragmentShader,

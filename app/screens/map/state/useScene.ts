@@ -1,3 +1,4 @@
+import { remembered } from '@brassard/domain/remembered';
 import { dotted } from '@brassard/domain/text/dotted';
 import { placeOfEntry } from '@brassard/domain/venue/guide';
 import type { MapScene } from '@brassard/map/messages';
@@ -62,9 +63,10 @@ export function useOverlays(subject: Subject, { pin, route }: Spotlight, guide: 
 
   const captions = useMemo(() => {
     const byPlace: Record<string, string> = {};
-    for (const [{ id }, [firm, ...others]] of firmsOn) {
-      byPlace[id] = firm && others.length === 0 ? firm.name : t('map.firms', { count: others.length + 1 });
-    }
+    const several = remembered((count: number) => t('map.firms', { count }));
+    firmsOn.forEach((firms, { id }) => {
+      byPlace[id] = firms[0] && firms.length === 1 ? firms[0].name : several(firms.length);
+    });
     for (const entry of today) {
       const id = placeOfEntry(entry, links)?.id;
       if (id) byPlace[id] = dotted(byPlace[id], congress.time.clock(entry.start));
