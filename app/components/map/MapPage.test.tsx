@@ -14,8 +14,10 @@ jest.mock('react-native-webview', () => {
 });
 
 const handlers = { onDrawn: jest.fn(), onPlace: jest.fn(), onLevel: jest.fn(), onCannotDraw: jest.fn() };
-const scene = { venue: { models: ['glTF'] }, level: 0, pin: null };
-const page = (shown) => <MapPage title="Venue map" scene={shown} {...handlers} />;
+const scene = { venue: { levels: [{ number: -1 }, { number: 0 }, { number: 1 }] }, level: 0, pin: null };
+const page = (shown, models = []) => (
+  <MapPage title="Venue map" scene={shown} models={models} {...handlers} />
+);
 const webView = () => screen.getByLabelText('Venue map');
 const pageSays = (message) =>
   fireEventAsync(webView(), 'message', { nativeEvent: { data: JSON.stringify(message) } });
@@ -34,6 +36,24 @@ test('a page that is late gets the latest scene, and after that only changes', a
     { type: 'show', scene: { ...scene, level: 1 } },
     { type: 'change', changes: { level: 2 } },
   ]);
+});
+
+test('a page gets each model once, just before the first scene that shows its level', async () => {
+  const models = ['basement', 'ground', 'upstairs'];
+  const sent = () => mockPost.mock.calls.splice(0).map(([{ type, glb }]) => glb ?? type);
+  await renderAsync(page(scene, models));
+  await pageSays({ type: 'ready' });
+  expect(sent()).toEqual(['ground', 'show']);
+
+  await screen.rerenderAsync(page({ ...scene, level: 'all' }, models));
+  expect(sent()).toEqual(['basement', 'upstairs', 'change']);
+
+  await screen.rerenderAsync(page(scene, ['basement', 'revised', 'upstairs']));
+  expect(sent()).toEqual(['revised', 'change']);
+
+  await pageSays({ type: 'contextLost' });
+  await pageSays({ type: 'ready' });
+  expect(sent()).toEqual(['revised', 'show']);
 });
 
 test.each(['contentProcessDidTerminate', 'renderProcessGone'])(
