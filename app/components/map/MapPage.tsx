@@ -1,9 +1,7 @@
 import { readPageMessage, type AppMessage, type MapScene } from '@brassard/map/messages';
-import { use, useEffect, useImperativeHandle, useRef, useState, type Ref } from 'react';
+import { useEffect, useImperativeHandle, useRef, useState, type Ref } from 'react';
 import { PageFrame, type PageHandle } from '~/services/PageFrame';
-
-/** Its own download, because three.js is larger than all the screens around it. */
-let pageDownload: Promise<{ default: string }> | undefined;
+import { useMapPage } from './pageDownload';
 
 /** A page that dies this many times in a minute will go on dying. */
 const RESTARTS = { most: 3, withinMs: 60_000 };
@@ -43,7 +41,7 @@ export function MapPage({
   onLevel,
   onCannotDraw,
 }: MapPageProps) {
-  const { default: html } = use((pageDownload ??= import('@brassard/map/bundled/page')));
+  const html = useMapPage(onCannotDraw)?.default;
   const frame = useRef<PageHandle>(null);
   /** What the running page has been sent. It is null until a page says that it is ready. */
   const page = useRef<{ scene?: MapScene; models: Map<number, string> }>(null);
@@ -96,6 +94,7 @@ export function MapPage({
     }
   }
 
+  if (!html) return null;
   return (
     <PageFrame
       key={deaths.length}

@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { downloadMapPage } from '~/components/map/pageDownload';
 import { downloadLaterScreens } from '~/navigation/LaterScreen';
 import { useVenueModels } from '~/store/api/venue';
 
@@ -6,5 +7,5 @@ import { useVenueModels } from '~/store/api/venue';
 export function useMapDownloads(): void {
   useVenueModels();
   // The map tries again when it opens, and says so if that fails too.
-  useEffect(() => void downloadLaterScreens().catch(() => undefined), []);
+  useEffect(() => void Promise.allSettled([downloadLaterScreens(), downloadMapPage()]), []);
 }

@@ -16,6 +16,7 @@ import { Row } from '~/components/Stack';
 import { Txt } from '~/components/Txt';
 import { PlaceSketch, SKETCH_HEIGHT } from '~/components/venue/PlaceSketch';
 import { useGo } from '~/navigation/hooks';
+import { useMapDownloads } from '~/screens/map/state/useMapDownloads';
 import { useCongress } from '~/store/api/congress';
 import { useVenue } from '~/store/api/venue';
 import { space } from '~/theme';
@@ -32,6 +33,7 @@ interface LocatorProps {
 export function Locator({ title, hallId, find, saved = [], action }: LocatorProps) {
   const { t } = useTranslation();
   const { data: venue, error } = useVenue();
+  useMapDownloads();
   const hall = useCongress().hall(hallId);
   const exact = venue && find(venue.links);
   const target = exact ?? venue?.links.hall(hallId);
