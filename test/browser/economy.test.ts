@@ -13,7 +13,7 @@ const makeTalks = ({ make, at }) =>
     const start = at('08:00', 1) + (10 * Math.floor(index / 2) + (index % 2)) * MINUTE;
     return make.session({ title: `Talk ${index}`, start, end: start + 5 * MINUTE });
   });
-const makeFirms = ({ make }) => many(200, (index) => make.exhibitor({ name: `Firm ${index}` }));
+const makeFirms = ({ make }) => many(400, (index) => make.exhibitor({ name: `Firm ${index}` }));
 const openTomorrow = (page) => page.getByRole('main').getByRole('tab').nth(2).click();
 
 /** React keeps an element's props on its node, and replaces them whenever its component renders. */
@@ -91,6 +91,6 @@ test('opening the app downloads only what changed, and its lists mount few rows'
     await expect(starOf(page, 'Talk 119')).toBeAttached();
     await page.goto(`${url}/app/exhibitors`);
     expect(await mostRowsMounted(page, BOOKMARKS)).toBeLessThanOrEqual(40);
-    await expect(button(page, 'Firm 199')).toBeAttached();
+    await expect(button(page, 'Firm 399')).toBeAttached();
   });
 });

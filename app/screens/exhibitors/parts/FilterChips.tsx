@@ -7,7 +7,7 @@ import {
   type Filters,
 } from '@brassard/domain/exhibitors/filters';
 import type { Exhibitor } from '@brassard/domain/exhibitors/schemas';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '~/components/Chip';
 import { OptionSheet } from '~/components/OptionSheet';
@@ -23,15 +23,20 @@ interface FilterChipsProps {
   onChange(filters: Filters): void;
 }
 
-export function FilterChips({ facets, found, filters, onChange }: FilterChipsProps) {
-  const { t } = useTranslation();
+function useValueNames(): Record<Facet, (value: string) => string> {
   const congress = useCongress();
-  const [open, setOpen] = useState<Facet>();
-  const nameOf: Record<Facet, (value: string) => string> = {
-    hall: (id) => congress.hall(id)?.name ?? '',
-    category: String,
-    country: useFormat().country,
-  };
+  return { hall: (id) => congress.hall(id)?.name ?? '', category: String, country: useFormat().country };
+}
+
+interface ChipsProps extends Omit<FilterChipsProps, 'found'> {
+  foundNothing: boolean;
+  onOpen(facet: Facet): void;
+}
+
+/** Apart from the sheet, so that each key of a search does not redraw them. */
+const Chips = memo(function Chips({ facets, filters, foundNothing, onChange, onOpen }: ChipsProps) {
+  const { t } = useTranslation();
+  const nameOf = useValueNames();
 
   function chipLabel(facet: Facet): string {
     const [first, ...others] = filters[facet];
@@ -40,6 +45,31 @@ export function FilterChips({ facets, found, filters, onChange }: FilterChipsPro
       ? `${t(`exhibitors.filters.${facet}`)} · ${filters[facet].length}`
       : nameOf[facet](first);
   }
+
+  return (
+    <SideScroller>
+      {facets.map((facet) => (
+        <Chip
+          key={facet}
+          kind="menu"
+          label={chipLabel(facet)}
+          selected={filters[facet].length > 0}
+          disabled={foundNothing && filters[facet].length === 0}
+          onPress={() => onOpen(facet)}
+        />
+      ))}
+      {facetsInUse(filters).length > 0 && (
+        <Chip kind="button" icon="close" label={t('common.clear')} onPress={() => onChange(NO_FILTERS)} />
+      )}
+    </SideScroller>
+  );
+});
+
+export function FilterChips({ found, ...chips }: FilterChipsProps) {
+  const { filters, onChange } = chips;
+  const { t } = useTranslation();
+  const nameOf = useValueNames();
+  const [open, setOpen] = useState<Facet>();
 
   const optionsOf = (facet: Facet) =>
     sortByName(
@@ -52,21 +82,7 @@ export function FilterChips({ facets, found, filters, onChange }: FilterChipsPro
 
   return (
     <>
-      <SideScroller>
-        {facets.map((facet) => (
-          <Chip
-            key={facet}
-            kind="menu"
-            label={chipLabel(facet)}
-            selected={filters[facet].length > 0}
-            disabled={found.length === 0 && filters[facet].length === 0}
-            onPress={() => setOpen(facet)}
-          />
-        ))}
-        {facetsInUse(filters).length > 0 && (
-          <Chip kind="button" icon="close" label={t('common.clear')} onPress={() => onChange(NO_FILTERS)} />
-        )}
-      </SideScroller>
+      <Chips {...chips} foundNothing={found.length === 0} onOpen={setOpen} />
       {open && (
         <OptionSheet
           multiple
