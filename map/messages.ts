@@ -44,6 +44,8 @@ const sceneSchema = z.object({
   ),
   /** How much of each edge the app's own controls cover, in CSS pixels. */
   insets: z.object({ top: z.number(), right: z.number(), bottom: z.number(), left: z.number() }),
+  /** Another screen is in front, which a frame or a WebView cannot tell for itself. */
+  isCovered: z.boolean(),
   /** The camera flies each time that this is sent. With `nothing`, it stays where it is. */
   focus: z.discriminatedUnion('on', [
     z.object({ on: z.enum(['level', 'route', 'nothing']) }),

@@ -6,6 +6,8 @@ export interface Motion {
   stop(name: string): void;
   /** While true, animations jump to their end. */
   instant: boolean;
+  /** While true, nothing is drawn. Animations keep their time, and the next frame catches up. */
+  paused: boolean;
 }
 
 /** Draws only when asked or while something moves, so a map at rest costs no battery. */
@@ -15,6 +17,7 @@ export function createMotion(draw: (moving: boolean) => void): Motion {
 
   function frame() {
     requested = false;
+    if (motion.paused) return;
     const now = performance.now();
     for (const advance of running.values()) advance(now);
     draw(running.size > 0);
@@ -23,6 +26,7 @@ export function createMotion(draw: (moving: boolean) => void): Motion {
 
   const motion: Motion = {
     instant: false,
+    paused: false,
     redraw() {
       if (!requested) requestAnimationFrame(frame);
       requested = true;

@@ -46,7 +46,8 @@ export function createViewer(canvas: HTMLCanvasElement) {
   renderer.outputColorSpace = LinearSRGBColorSpace;
   // Each check waits for the graphics process.
   renderer.debug.checkShaderErrors = false;
-  const lens = new Lens(new Vector2(1, 1));
+  const screen = new Vector2(1, 1);
+  const lens = new Lens(screen.clone());
   const motion = createMotion(draw);
   const rig = new Rig(lens, motion);
   const labels = createLabelLayer(lens);
@@ -84,9 +85,9 @@ export function createViewer(canvas: HTMLCanvasElement) {
       rig.flyTo(framing({ ...scene, focus }, layout, lens.screen, everDrawn ? rig.pose.bearing : undefined));
   }
 
-  function resize(screen: Vector2) {
+  function resize() {
     motion.redraw();
-    if (screen.equals(lens.screen)) return;
+    if (motion.paused || screen.equals(lens.screen)) return;
     rig.pose.anchor.multiply(screen).divide(lens.screen);
     lens.screen.copy(screen);
     lens.aim(rig.pose);
@@ -94,7 +95,10 @@ export function createViewer(canvas: HTMLCanvasElement) {
     aim(isFollowing());
   }
 
-  const hasSize = watchSize(canvas, resize);
+  const hasSize = watchSize(canvas, (size) => {
+    screen.copy(size);
+    resize();
+  });
   listenForKeys(canvas, rig, () => aim(true, { on: 'level' }));
   listenForGestures(canvas, rig, (pixel) => {
     if (!shown) return;
@@ -119,10 +123,12 @@ export function createViewer(canvas: HTMLCanvasElement) {
         world.add(building.group);
       }
       shown = { scene, layout, building };
+      motion.paused = scene.isCovered;
+      resize();
 
       dress(canvas, scene);
       // The first picture of a venue is already the finished one.
-      motion.instant = scene.look.reduceMotion || !kept;
+      motion.instant = scene.look.reduceMotion || !kept || !everDrawn;
       if (changed('level')) building.show(scene.level);
       if (changed('level', 'marks', 'pin', 'route')) overlays.show(scene, kept?.scene, layout);
       if (changed('level', 'marks', 'pin', 'route', 'wording', 'look')) labels.show(labelsFor(scene, layout));

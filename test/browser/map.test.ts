@@ -134,6 +134,21 @@ test('the map answers fingers, mouse and keys, and draws only while it moves', a
     expect(await drawCalls()).toEqual(frames);
   });
 
+  await test.step('under another tab it draws nothing, whatever its size, until it shows again', async () => {
+    const { width, height } = page.viewportSize();
+    // A hidden frame may get no animation frames of its own.
+    const settle = () => page.screenshot({ clip: { x: 0, y: 0, width: 1, height: 1 } });
+    await openTab(page, 'More');
+    await settle();
+    const frames = await drawCalls();
+    await page.setViewportSize({ width, height: height - 60 });
+    await settle();
+    expect(await drawCalls()).toEqual(frames);
+    await openTab(page, 'Map');
+    await expect.poll(drawCalls).not.toEqual(frames);
+    expect(await map.canvas.evaluate((canvas) => canvas.height - canvas.clientHeight)).toBe(0);
+  });
+
   await test.step('after a lost context the same place is drawn again', async () => {
     await button(page, 'Sim Lab').click();
     await expect(map.pin).toHaveText('Sim Lab');

@@ -15,7 +15,7 @@ const NONE = {};
 interface MapViewProps
   extends
     Pick<MapScene, 'level' | 'focus' | 'pin' | 'insets'>,
-    Partial<Pick<MapScene, 'marks' | 'route'>>,
+    Partial<Pick<MapScene, 'marks' | 'route' | 'isCovered'>>,
     Pick<MapPageProps, 'ref' | 'onPlace' | 'onLevel' | 'onCannotDraw'> {
   plan: VenuePlan;
   models: string[] | undefined;
@@ -34,6 +34,7 @@ export function MapView(props: MapViewProps) {
     captions = NONE,
     marks = NONE,
     route = null,
+    isCovered = false,
     ...page
   } = props;
   const { t, i18n } = useTranslation();
@@ -72,7 +73,7 @@ export function MapView(props: MapViewProps) {
         {...page}
         title={t('map.title')}
         models={models}
-        scene={models && { venue, look, wording, marks, level, pin, route, insets, focus }}
+        scene={models && { venue, look, wording, marks, level, pin, route, insets, focus, isCovered }}
         onDrawn={() => setDrawn(true)}
       />
 

@@ -1,4 +1,5 @@
 import type { MapScene } from '@brassard/map/messages';
+import { useIsFocused } from '@react-navigation/native';
 import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
@@ -31,6 +32,7 @@ function VenueMap({ venue, models }: { venue: Venue; models: ReturnType<typeof u
   const overlays = useOverlays(subject, spotlight, guide);
   const page = useRef<MapHandle>(null);
   const isSideBySide = useIsSideBySide();
+  const isCovered = !useIsFocused();
   const [query, setQuery] = useState('');
   const [hasFailed, setFailed] = useState(false);
 
@@ -70,6 +72,7 @@ function VenueMap({ venue, models }: { venue: Venue; models: ReturnType<typeof u
       level={level}
       focus={focus}
       insets={insets}
+      isCovered={isCovered}
       onPlace={tap}
       onLevel={followRouteTo}
       onCannotDraw={() => setFailed(true)}
