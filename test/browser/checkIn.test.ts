@@ -148,6 +148,10 @@ test('staff replace a leaked code, scan a badge, and reject and restore its atte
     await door.goto(`${congress.url}/app/staff/workshops/${workshop.id}`);
     await press(door, 'Scan badges');
     await expect(heading(door, 'Badge is valid')).toBeVisible();
+    const reason = door.getByRole('textbox', { name: 'Reason' });
+    await reason.fill('Flat battery');
+    await press(door, 'Next badge');
+    await expect(reason).toHaveValue('Flat battery');
     await press(door, 'Add attendance');
     await expect(shown(door, 'Ada Sample is checked in')).toBeVisible();
     await press(door, 'Back');

@@ -16,6 +16,9 @@ test('Acceptance 1: Sign-in with a registered email', async ({ congress, open })
   await page.getByRole('searchbox').fill('cote');
   await page.getByRole('radio', { name: /Ivoire/ }).click();
   await page.getByRole('button', { name: 'Role' }).click();
+  await page.touchscreen.tap(200, 40);
+  await expect(page.getByRole('dialog'), 'a tap outside closes a sheet').toBeHidden();
+  await page.getByRole('button', { name: 'Role' }).click();
   await page.getByRole('radio', { name: 'Nurse' }).click();
   await page.getByRole('checkbox', { name: 'Evacuation' }).click();
   await page.getByRole('button', { name: 'Save and continue' }).click();
