@@ -106,6 +106,9 @@ test('without permission, reminders arrive in the inbox beside a cancellation', 
 
   await openTab(page, 'Home');
   await expect(button(page, 'Inbox, 1 new')).toBeVisible();
+  // Otherwise the cancellation's toast would time out in the same jump of the clock, and take the next one along.
+  await page.clock.fastForward(10 * SECOND);
+  await expect(toast(page)).toBeEmpty();
   expect(await notificationsAt('09:50')).toEqual([]);
   await expect(toast(page)).toContainText('Starts at 10:00 · Stage A');
   await button(page, 'Inbox, 2 new').click();

@@ -14,7 +14,7 @@ test('after one sign-in, a cold start offline shows everything, a week later too
   const { url, db } = congress;
   const { delegate } = await loadSample({ url, db, now: Date.now() });
   const firm = await db('exhibitors').where({ name: 'Halden Haemostatics' }).first();
-  const [{ count: logoCount }] = await db('logos').count();
+  const [{ count: logoCount }] = await db('exhibitors').countDistinct('logoPath');
 
   const firstVisit = await open(delegate, 'more', { serviceWorkers: 'allow', reducedMotion: 'reduce' });
   const context = firstVisit.context();
