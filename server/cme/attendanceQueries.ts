@@ -5,6 +5,8 @@ import type { TFunction } from 'i18next';
 import type { Knex } from 'knex';
 import { batched } from '../database/batched';
 import type { Db } from '../database/connect';
+import { preparedAs } from '../database/prepared';
+import { notFound } from '../refusal';
 import { selectAttendees } from './attendees';
 
 type AttendanceRow = KeptAttendance & Attendee;
@@ -13,29 +15,40 @@ export type AttendanceRecord = Assessed<AttendanceRow>;
 /** What an attendance takes from its workshop. */
 export const WORKSHOP_FACTS = ['title', 'start', 'end', 'cmeHours', 'checkInWindowMin'] as const;
 
-/** Narrow it by person, never by workshop: overlaps show only among all of someone's attendances. */
+/**
+ * Narrow it by person, never by workshop: overlaps show only among all of someone's attendances.
+ * `offset 0` keeps a plan to one look-up for each row, where a plain join may read a whole table.
+ */
 const selectAttendances = (db: Db): Knex.QueryBuilder =>
   selectAttendees(db)
     .join('attendances', 'attendances.registrantId', 'registrants.id')
-    .join('sessions', 'sessions.id', 'attendances.sessionId')
+    .joinRaw('cross join lateral (select * from sessions where id = "sessionId" offset 0) as workshop')
     .select('attendances.*', 'delegates.id as delegateId')
     .select(WORKSHOP_FACTS);
 
 export const byPerson = <Row extends { registrantId: string }>(rows: Row[]): Map<string, Row[]> =>
   groupBy(rows, ({ registrantId }) => registrantId);
 
-/** Gives every try of each of these people, those that a later one replaced too. */
-export async function readTries(db: Db, registrantIds: string[]) {
-  const tries = byPerson<AttendanceRow>(
-    await selectAttendances(db).whereRaw('attendances."registrantId" = any(?)', [registrantIds]),
-  );
-  return (registrantId: string): AttendanceRecord[] => assess(tries.get(registrantId) ?? []);
-}
-
-export const readRecord = batched(async (db, registrantIds: string[]) => {
-  const triesOf = await readTries(db, registrantIds);
-  return (registrantId) => standing(triesOf(registrantId));
+/** Every try of one person, those that a later one replaced too. */
+const readTries = batched(async (db, registrantIds: string[]) => {
+  const { rows } = await db
+    .raw<{ rows: AttendanceRow[] }>(
+      'select tries.* from unnest(?::uuid[]) as person, lateral (? offset 0) as tries',
+      [[...new Set(registrantIds)], selectAttendances(db).whereRaw('registrants.id = person')],
+    )
+    .options(preparedAs('tries'));
+  const tries = byPerson(rows);
+  return (registrantId): AttendanceRecord[] => assess(tries.get(registrantId) ?? []);
 });
+
+export const readRecord = async (db: Db, registrantId: string): Promise<AttendanceRecord[]> =>
+  standing(await readTries(db, registrantId));
+
+export async function readAttendance(db: Db, registrantId: string, id: string): Promise<AttendanceRecord> {
+  const attendance = (await readTries(db, registrantId)).find((one) => one.id === id);
+  if (!attendance) throw notFound();
+  return attendance;
+}
 
 export async function readAttendanceList(db: Db, sessionId: string): Promise<AttendanceRecord[]> {
   const rows: AttendanceRow[] = await selectAttendances(db)

@@ -11,8 +11,8 @@ import { toIso, toMillis } from '@brassard/domain/time/clock';
 import { MINUTE, SECOND } from '@brassard/domain/time/durations';
 import { batched } from '../database/batched';
 import type { Db } from '../database/connect';
-import { notFound, Refusal } from '../refusal';
-import { readRecord, readTries, type AttendanceRecord } from './attendanceQueries';
+import { Refusal } from '../refusal';
+import { readAttendance, readRecord, type AttendanceRecord } from './attendanceQueries';
 import {
   holdDoors,
   saveScans,
@@ -124,19 +124,12 @@ async function decideAll(trx: Db, scans: ReceivedScan[]) {
   for (const one of cases) verdicts.set(one.arrival, await decide(trx, one, unsaved));
   await saveScans(trx, unsaved);
 
-  const triesOf = await readTries(
-    trx,
-    scans.map(({ arrival }) => arrival.registrantId),
-  );
-  const attendanceOf = ({ registrantId, id }: Arrival) => triesOf(registrantId).find((one) => one.id === id);
   for (const { arrival, now } of scans) {
-    const untold = arrival.source === 'queued' && verdicts.get(arrival) === 'judged' && attendanceOf(arrival);
-    if (untold) await tellAttendance(trx, untold, now);
+    if (arrival.source === 'queued' && verdicts.get(arrival) === 'judged') {
+      await tellAttendance(trx, await readAttendance(trx, arrival.registrantId, arrival.id), now);
+    }
   }
-  return ({ arrival }: ReceivedScan) => {
-    const verdict = verdicts.get(arrival);
-    return verdict instanceof Refusal ? verdict : (attendanceOf(arrival) ?? notFound());
-  };
+  return ({ arrival }: ReceivedScan) => verdicts.get(arrival);
 }
 
 // A crowd at the doors shares one transaction. One person's scans depend on each other, so they take turns.
@@ -153,7 +146,7 @@ export async function checkIn(
   now: number,
 ): Promise<AttendanceRecord> {
   const arrival: Arrival = { id: scan.id, registrantId, source: scan.scannedAt ? 'queued' : 'live' };
-  const outcome = await decideWithOthers(db, { arrival, scan, now });
-  if (outcome instanceof Refusal) throw outcome;
-  return outcome;
+  const verdict = await decideWithOthers(db, { arrival, scan, now });
+  if (verdict instanceof Refusal) throw verdict;
+  return readAttendance(db, registrantId, scan.id);
 }
