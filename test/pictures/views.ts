@@ -25,7 +25,10 @@ export async function cameraOn(page: Page): Promise<(view: View) => Promise<Buff
         (device) => {
           document.documentElement.style.fontSize = device.textSize;
           dispatchEvent(new Event('resize'));
-          Object.defineProperty(navigator, 'languages', { value: [device.language], configurable: true });
+          Object.defineProperties(navigator, {
+            language: { value: device.language, configurable: true },
+            languages: { value: [device.language], configurable: true },
+          });
           dispatchEvent(new Event('languagechange'));
         },
         { language, textSize },
