@@ -7,7 +7,7 @@ import { ownMoves } from './ownMoves';
 import { startPhone } from './phone';
 import { createWorld } from './world';
 
-const IS_LONG = import.meta.env.MODE === 'long';
+const IS_LONG = process.env.SIMULATION === 'long';
 const [WRITES, PHONES, UPSETS] = IS_LONG ? [10_000, 12, 10] : [400, 8, 2];
 const SEED = Number(process.env.SEED ?? 1);
 const WRITES_FOR_EACH_RESTART = 40;
