@@ -151,8 +151,9 @@ export const networkMoves = [
         kind: deleteMeeting,
         payload: { id, personId: person.id },
         table: 'meetings',
-        where: { id },
-        leaves: { deleted: true },
+        // Its request may have been refused, and then it never had a row.
+        where: { id, deleted: false },
+        leaves: null,
       }
     );
   },
