@@ -14,11 +14,13 @@ export default defineConfig({
         test: {
           name: 'isolated',
           include: ['{app,dev,domain,map,test}/**/*.test.ts'],
-          exclude: [...defaultExclude, 'test/browser'],
+          exclude: [...defaultExclude, 'test/browser', 'test/release'],
         },
       },
       // Loading the server takes longer than most of these files run, so they share it, and mock no module.
       { extends: true, test: { name: 'server', include: ['server/**/*.test.ts'], isolate: false } },
+      // These read the phones' bundles, so they run after the export.
+      { extends: true, test: { name: 'release', include: ['test/release/*.test.ts'] } },
     ],
   },
 });
