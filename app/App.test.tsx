@@ -220,17 +220,21 @@ test('with the camera refused, a typed door code earns the workshop’s hours', 
 });
 
 test('the map’s WebView is sent the booth to show, and its taps open places', async () => {
+  const heard = (wanted) => mapPage.heard().filter(({ type }) => type === wanted);
   await openAt(`exhibitors/${firm.id}`);
   await press('Show booth');
   await mapPage.says({ type: 'ready' });
   await waitFor(() =>
-    expect(mapPage.heard()[0]).toMatchObject({ type: 'show', scene: { level: 0, pin: { text: firm.name } } }),
+    expect([heard('show'), heard('model')]).toMatchObject([
+      [{ scene: { level: 0, pin: { text: firm.name } } }],
+      [{ level: 0 }],
+    ]),
   );
-  const { places, models } = mapPage.heard()[0].scene.venue;
-  expect(models).toHaveLength(3);
+  const { places } = heard('show')[0].scene.venue;
 
   await press('Level 2', 'radio');
   expect(mapPage.heard().at(-1)).toMatchObject({ type: 'change', changes: { level: 2 } });
+  expect(heard('model').map(({ level }) => level)).toEqual([0, 2]);
   await mapPage.says({ type: 'placeTapped', placeId: places.find(({ name }) => name === 'Auditorium').id });
   await see(lecture.title);
 });

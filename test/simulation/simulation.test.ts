@@ -72,11 +72,20 @@ async function expectEachToHaveTakenEffectOnce(db, accepted) {
 async function expectToAgreeWithServer(phone) {
   const { client, read } = phone.account();
   const byId = (data) => (Array.isArray(data) ? data.toSorted((a, b) => a.id?.localeCompare(b.id)) : data);
+  // Only its sender is told that a message was delivered, which also moves the thread's revision.
+  const asShown = (data) =>
+    JSON.parse(JSON.stringify(byId(data) ?? null), function (field, value) {
+      return field === 'revision' || (field === 'deliveredAt' && this.senderId !== phone.me.id)
+        ? undefined
+        : value;
+    });
   // Matches are the server's own work, and are not pushed at every change.
   for (const document of areas
     .flatMap((area) => area.documents ?? [])
     .filter(({ name }) => name !== 'matches')) {
-    expect(byId(read(document)), document.name).toEqual(byId((await document.fetch(client, undefined)).data));
+    expect(asShown(read(document)), document.name).toEqual(
+      asShown((await document.fetch(client, undefined)).data),
+    );
   }
 }
 
