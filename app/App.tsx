@@ -2,7 +2,7 @@ import { venueTime } from '@brassard/domain/time/venueTime';
 import { hide as hideSplash, preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
-import { useColorScheme, View } from 'react-native';
+import { Platform, useColorScheme, View } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { KeyboardRoom } from './components/KeyboardRoom';
 import { ToastHost } from './components/toast';
@@ -19,6 +19,9 @@ import { loadFonts } from './theme/fonts';
 
 void preventAutoHideAsync();
 const fontsLoaded = loadFonts();
+
+/** A browser can still scroll what is merely hidden, and would shift the whole app to a toast that is sliding in. */
+const CLIPPED = Platform.select<object>({ web: { overflow: 'clip' }, default: { overflow: 'hidden' } });
 
 /** The app in the user's language and theme. */
 function Themed() {
@@ -45,7 +48,7 @@ function Themed() {
   return (
     <SchemeContext value={scheme}>
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-      <View style={{ flex: 1, overflow: 'hidden', backgroundColor: schemes[scheme].page }}>
+      <View style={[CLIPPED, { flex: 1, backgroundColor: schemes[scheme].page }]}>
         <AppGuard>
           <KeyboardRoom>
             {hasWords && <Stages />}

@@ -1,12 +1,13 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { initialWindowMetrics, useSafeAreaInsets } from 'react-native-safe-area-context';
-import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+import Toast, { type ToastConfig, type ToastConfigParams, type ToastProps } from 'react-native-toast-message';
 import { BAR_GROWTH, floating, radius, SchemeContext, size, space, themedStyles, type Tone } from '~/theme';
 import { TONE_ICONS } from './Callout';
 import { ActionButton, type Action } from './form/ActionButton';
 import { Icon } from './Icon';
 import { Ornament } from './largeText';
+import { useReducedMotion } from './motion/reducedMotion';
 import { Column, Row } from './Stack';
 import { Txt } from './Txt';
 
@@ -77,16 +78,18 @@ function ToastRegion({ isVisible, props }: ToastConfigParams<ToastContent>) {
 
 const config: ToastConfig = { message: (params) => <ToastRegion {...params} /> };
 
+/** The library's spring keeps moving Undo for most of a second. */
+const SLIDE = { type: 'timing', duration: 160 } as const;
+const AT_ONCE = { type: 'timing', duration: 0 } as const;
+
+const Host = (props: ToastProps) => (
+  <Toast {...props} config={config} type="message" animationConfig={useReducedMotion() ? AT_ONCE : SLIDE} />
+);
+
 /** Goes inside a `KeyboardRoom`, since the library avoids the keyboard only on iOS. */
 export function ToastHost() {
   return (
-    <Toast
-      config={config}
-      type="message"
-      position="bottom"
-      avoidKeyboard={false}
-      bottomOffset={useSafeAreaInsets().bottom + ABOVE_TAB_BAR}
-    />
+    <Host position="bottom" avoidKeyboard={false} bottomOffset={useSafeAreaInsets().bottom + ABOVE_TAB_BAR} />
   );
 }
 
@@ -99,7 +102,7 @@ export function SheetToastHost() {
     };
   }, []);
   const topOffset = (initialWindowMetrics?.insets.top ?? 0) + space.md;
-  return <Toast config={config} type="message" position="top" topOffset={topOffset} />;
+  return <Host position="top" topOffset={topOffset} />;
 }
 
 const useStyles = themedStyles((colours) => ({
