@@ -40,7 +40,19 @@ export async function settled(page: Page): Promise<void> {
     }
     watcher.disconnect();
   });
-  if (page.frames().length > 1 && (await page.locator('iframe').isVisible())) await mapOn(page).atRest();
+  if (page.frames().length > 1 && (await isMapInView(page))) await mapOn(page).atRest();
+}
+
+/** A map that is scrolled out of view is given no frames, and so never comes to rest. */
+async function isMapInView(page: Page): Promise<boolean> {
+  const frame = page.locator('iframe');
+  if (!(await frame.isVisible())) return false;
+  return frame.evaluate(
+    (element) =>
+      new Promise<boolean>((resolve) =>
+        new IntersectionObserver(([entry]) => resolve(Boolean(entry?.intersectionRatio))).observe(element),
+      ),
+  );
 }
 
 export async function loaded(page: Page): Promise<void> {
