@@ -34,7 +34,7 @@ async function planTomorrow({ congress, open }, answer) {
 
   const page = await open(
     await congress.make.delegate(),
-    `agenda?show=all&day=${congress.time.calendarDay(at('12:00'))}`,
+    `agenda?day=${congress.time.calendarDay(at('12:00'))}`,
   );
   await page.addInitScript(recordNotifications, answer);
   await page.clock.install();

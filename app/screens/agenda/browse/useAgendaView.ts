@@ -19,7 +19,7 @@ export function useAgendaView(programme: Programme, now: number) {
   const [query, setQuery] = useState<string>();
   const [asList, setAsList] = useLocalValue(isMine ? myAgendaAsList : programmeAsList);
 
-  if (link?.show && link !== followed) {
+  if ((link?.show || link?.day) && link !== followed) {
     setFollowed(link);
     setDay(link.day);
     setMine(link.show === 'mine');
