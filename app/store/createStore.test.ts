@@ -3,7 +3,7 @@ import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { ada, ben, lecture } from '../../test/standins/sampleCongress';
 import { startSampleServer } from '../../test/standins/sampleServer';
 import { memoryDevice } from '../../test/support/memoryServices';
-import { starWrites } from './api/agenda';
+import { readProgramme, starWrites } from './api/agenda';
 import { starsDocument } from './api/stars';
 import { createStore } from './createStore';
 
@@ -153,4 +153,21 @@ test('a full phone keeps the congress, without which the badge could not open', 
   await tab.signIn(ada);
   await tab.account().cache.makeRoom();
   expect([...browser.files.keys()]).toEqual(['congress.json']);
+});
+
+test('10,000 sessions open offline, and take none of the few megabytes that small records share', async () => {
+  const body = Array.from({ length: 10_000 }, (_, index) => ({
+    ...lecture,
+    id: `${index}`,
+    description: 'x'.repeat(1000),
+  }));
+  const first = await openTab();
+  first.interfere = ({ path }) =>
+    path === '/sessions' && { status: 200, headers: { [SERVER_HEADER]: '1' }, body };
+  await first.signIn(ada);
+  first.store.stop();
+
+  const second = await openTab({ isOnline: false });
+  expect(readProgramme(second.account()).sessions).toHaveLength(10_000);
+  expect([...browser.records.values()].join('').length).toBeLessThan(10_000);
 });
