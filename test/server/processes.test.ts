@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { DAY } from '@brassard/domain/time/durations';
-import { afterAll, expect, test } from 'vitest';
+import { afterAll, expect, test, vi } from 'vitest';
 import WebSocket from 'ws';
 import { walletEnvironment } from '../../dev/walletKeys';
 import { connect } from '../../server/database/connect';
@@ -154,7 +154,8 @@ async function expectToRecover(ada) {
   postgres.become('working');
   await eventually(async () => expect(await statusOf(over(one.url)('GET /health'))).toBe(200));
   expect(await statusOf(over(one.url, ada)('GET /me'))).toBe(200);
-  await expectChatToWork(one);
+  // Until the process hears events again it tells sockets to try later, as phones then do.
+  await vi.waitFor(() => expectChatToWork(one), { timeout: 40_000, interval: 600 });
 }
 
 test('with PostgreSQL down requests get 503, and afterwards even the job that was under way is done', async () => {
