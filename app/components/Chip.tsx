@@ -4,9 +4,6 @@ import { Icon, type IconName } from './Icon';
 import { Tappable } from './Tappable';
 import { Txt } from './Txt';
 
-/** Several chips share a line, often above a list that needs the room. */
-const MOST_GROWTH = 1.6;
-
 interface ChipProps {
   label: string;
   onPress: () => unknown;
@@ -26,13 +23,7 @@ export function Chip({ label, onPress, selected = false, icon, kind = 'checkbox'
     <Tappable {...toggle} onPress={onPress} disabled={disabled} style={styles.target}>
       <View style={[styles.pill, selected && styles.selected]}>
         {leading && <Icon name={leading} size={18} colour={colour} />}
-        <Txt
-          size="small"
-          weight="semibold"
-          colour={colour}
-          maxFontSizeMultiplier={MOST_GROWTH}
-          style={styles.label}
-        >
+        <Txt size="small" weight="semibold" colour={colour} style={styles.label}>
           {label}
         </Txt>
         {kind === 'menu' && !selected && <Icon name="chevron-down" size={18} />}

@@ -1,10 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { BAR_GROWTH, space } from '~/theme';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { space, textSize, useTextScale } from '~/theme';
 import { IconButton } from './IconButton';
 import { Txt } from './Txt';
+
+/** The narrowest window in which a title of the usual size fits between the buttons. */
+const ONE_ROW_WIDTH = 190;
 
 export interface ScreenHeaderProps {
   title: string;
@@ -17,25 +20,33 @@ export interface ScreenHeaderProps {
 export function ScreenHeader({ title, root, actions }: ScreenHeaderProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isOneRow = useWindowDimensions().width >= ONE_ROW_WIDTH * useTextScale() || !actions;
+  const heading = (
+    <Txt
+      role="heading"
+      size={root ? 'title' : 'heading'}
+      weight="bold"
+      style={[styles.title, !root && styles.close]}
+    >
+      {title}
+    </Txt>
+  );
   return (
     <View style={styles.header}>
-      {!root && <IconButton icon="arrow-left" label={t('common.back')} onPress={navigation.goBack} />}
-      <Txt
-        role="heading"
-        size={root ? 'title' : 'heading'}
-        weight="bold"
-        numberOfLines={2}
-        maxFontSizeMultiplier={BAR_GROWTH}
-        style={styles.title}
-      >
-        {title}
-      </Txt>
-      {actions}
+      <View style={styles.row}>
+        {!root && <IconButton icon="arrow-left" label={t('common.back')} onPress={navigation.goBack} />}
+        <View style={styles.middle}>{isOneRow && heading}</View>
+        {actions}
+      </View>
+      {!isOneRow && heading}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', minHeight: 56, paddingHorizontal: space.sm },
-  title: { flex: 1, paddingHorizontal: space.sm },
+  header: { paddingHorizontal: space.sm },
+  row: { flexDirection: 'row', alignItems: 'center', minHeight: 56 },
+  middle: { flex: 1 },
+  title: { paddingHorizontal: space.sm },
+  close: { lineHeight: textSize('body').lineHeight },
 });

@@ -2,7 +2,7 @@ import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions } from 'react-native';
 import { TabView } from 'react-native-tab-view';
-import { BAR_GROWTH, size, space, themedStyles } from '~/theme';
+import { size, space, themedStyles } from '~/theme';
 import { CountDot } from './CountDot';
 import { useReducedMotion } from './motion/reducedMotion';
 import { Offstage } from './Offstage';
@@ -55,7 +55,6 @@ function SegmentBar<Key extends string>({
         >
           <Txt
             size="small"
-            maxFontSizeMultiplier={BAR_GROWTH}
             weight={key === selected ? 'bold' : 'semibold'}
             colour={key === selected ? 'plum' : 'muted'}
           >

@@ -2,7 +2,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, Platform, StyleSheet, View } from 'react-native';
 import { initialWindowMetrics } from 'react-native-safe-area-context';
-import { BAR_GROWTH, radius, size, space, themedStyles } from '~/theme';
+import { radius, size, space, textSize, themedStyles } from '~/theme';
 import { IconButton } from './IconButton';
 import { KeyboardRoom } from './KeyboardRoom';
 import { Appear } from './motion/Appear';
@@ -35,14 +35,7 @@ export function Sheet({ title, onClose, footer, scroll = true, children }: Sheet
     <>
       <SheetHandle />
       <Row style={styles.header}>
-        <Txt
-          role="heading"
-          aria-level={2}
-          size="heading"
-          weight="bold"
-          maxFontSizeMultiplier={BAR_GROWTH}
-          style={styles.fill}
-        >
+        <Txt role="heading" aria-level={2} size="heading" weight="bold" style={styles.title}>
           {title}
         </Txt>
         <IconButton icon="close" colour="muted" label={t('common.close')} onPress={onClose} />
@@ -82,6 +75,7 @@ export function Sheet({ title, onClose, footer, scroll = true, children }: Sheet
 
 const useStyles = themedStyles((colours) => ({
   fill: { flex: 1 },
+  title: { flex: 1, lineHeight: textSize('body').lineHeight },
   scrim: { backgroundColor: colours.scrim },
   place: {
     width: '100%',

@@ -2,13 +2,13 @@ import { useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { initialWindowMetrics, useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams, type ToastProps } from 'react-native-toast-message';
-import { BAR_GROWTH, floating, radius, SchemeContext, size, space, themedStyles, type Tone } from '~/theme';
+import { floating, radius, SchemeContext, size, space, themedStyles, type Tone } from '~/theme';
 import { TONE_ICONS } from './Callout';
 import { ActionButton, type Action } from './form/ActionButton';
 import { Icon } from './Icon';
-import { Ornament } from './largeText';
+import { Ornament, TextColumn } from './largeText';
 import { useReducedMotion } from './motion/reducedMotion';
-import { Column, Row } from './Stack';
+import { Row } from './Stack';
 import { Txt } from './Txt';
 
 const ABOVE_TAB_BAR = 80;
@@ -48,20 +48,20 @@ function ToastCard({ title, detail, tone = 'green', action }: ToastContent) {
     action?.onPress();
   }
   return (
-    <Row gap="md" style={styles.card}>
+    <Row wrap style={styles.card}>
       <Ornament>
         <Icon name={TONE_ICONS[tone]} colour={tone} />
       </Ornament>
-      <Column grow>
-        <Txt size="small" weight="bold" numberOfLines={4} maxFontSizeMultiplier={BAR_GROWTH}>
+      <TextColumn>
+        <Txt size="small" weight="bold" numberOfLines={4}>
           {title}
         </Txt>
         {detail ? (
-          <Txt size="small" numberOfLines={8} maxFontSizeMultiplier={BAR_GROWTH}>
+          <Txt size="small" numberOfLines={10}>
             {detail}
           </Txt>
         ) : null}
-      </Column>
+      </TextColumn>
       {action && <ActionButton label={action.label} look="plain" compact onPress={act} />}
     </Row>
   );
@@ -109,6 +109,10 @@ const useStyles = themedStyles((colours) => ({
   region: { width: '100%', maxWidth: size.column, paddingHorizontal: space.md },
   card: {
     ...floating,
+    justifyContent: 'flex-end',
+    alignContent: 'center',
+    columnGap: space.md,
+    rowGap: 0,
     minHeight: 60,
     paddingVertical: space.sm,
     paddingLeft: space.lg,

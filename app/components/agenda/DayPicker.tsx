@@ -2,7 +2,7 @@ import { memo, useCallback, useRef } from 'react';
 import { ScrollView, useWindowDimensions, type LayoutRectangle } from 'react-native';
 import { useFormat } from '~/locales/useFormat';
 import { useRowTranslator } from '~/locales/useLanguage';
-import { BAR_GROWTH, space, themedStyles } from '~/theme';
+import { space, themedStyles } from '~/theme';
 import { Tappable } from '../Tappable';
 import { Txt } from '../Txt';
 
@@ -32,10 +32,10 @@ const DayTab = memo(function DayTab({ day, today, isSelected, onSelect, onSelect
       onLayout={({ nativeEvent }) => isSelected && onSelectedLayout(nativeEvent.layout)}
       style={[styles.day, isSelected && styles.selected]}
     >
-      <Txt size="caption" colour={colour} maxFontSizeMultiplier={BAR_GROWTH}>
+      <Txt size="caption" colour={colour}>
         {day === today ? t('common.today') : format.day(day, 'weekday')}
       </Txt>
-      <Txt weight="semibold" colour={colour} maxFontSizeMultiplier={BAR_GROWTH}>
+      <Txt weight="semibold" colour={colour}>
         {format.day(day, 'dayMonth')}
       </Txt>
     </Tappable>
@@ -75,7 +75,7 @@ const useStyles = themedStyles((colours) => ({
     flexGrow: 1,
     minWidth: 66,
     alignItems: 'center',
-    paddingHorizontal: space.xs,
+    paddingHorizontal: 6,
     paddingVertical: 6,
     borderRadius: space.md,
     borderWidth: 1,

@@ -5,7 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { Image, useWindowDimensions, View } from 'react-native';
 import armband from '~/assets/armband.png';
 import { useFormat } from '~/locales/useFormat';
-import { BAR_GROWTH, floating, radius, schemes, space, themedStyles, type Tone } from '~/theme';
+import { floating, radius, schemes, space, themedStyles, type Tone } from '~/theme';
+import { Ornament } from '../largeText';
 import { QrCode } from '../QrCode';
 import { Column, Row } from '../Stack';
 import { Txt } from '../Txt';
@@ -37,12 +38,14 @@ export function BadgeCard({ holder, congress }: { holder: Delegate; congress: Co
       <View style={styles.head}>
         <View style={styles.slot} />
         <Row gap="xs">
-          <Image source={armband} alt="" aria-hidden style={styles.mark} />
+          <Ornament>
+            <Image source={armband} alt="" aria-hidden style={styles.mark} />
+          </Ornament>
           <Column grow>
-            <Txt size="small" weight="bold" colour="onBar" maxFontSizeMultiplier={BAR_GROWTH}>
+            <Txt size="small" weight="bold" colour="onBar">
               {congress.name}
             </Txt>
-            <Txt size="caption" colour="onBarMuted" maxFontSizeMultiplier={BAR_GROWTH}>
+            <Txt size="caption" colour="onBarMuted">
               {whenAndWhere.filter(Boolean).join(' · ')}
             </Txt>
           </Column>
@@ -81,7 +84,6 @@ const useStyles = themedStyles((colours) => ({
   card: { ...floating, borderRadius: radius.hero, backgroundColor: colours.card },
   head: {
     padding: space.md,
-    paddingLeft: space.xs,
     gap: space.sm,
     borderTopLeftRadius: radius.hero,
     borderTopRightRadius: radius.hero,
@@ -91,11 +93,10 @@ const useStyles = themedStyles((colours) => ({
     alignSelf: 'center',
     width: 52,
     height: 8,
-    marginLeft: space.sm,
     borderRadius: 4,
     backgroundColor: colours.page,
   },
-  mark: { width: 72, height: 72, marginVertical: -space.lg },
+  mark: { width: 72, height: 72, marginVertical: -space.lg, marginLeft: -space.sm },
   code: { alignItems: 'center', paddingTop: space.lg },
   holder: { padding: space.lg, paddingTop: space.sm },
   band: { padding: space.md, borderBottomLeftRadius: radius.hero, borderBottomRightRadius: radius.hero },

@@ -42,7 +42,7 @@ export function CodeBoxes({ label, kind, value, onChange, onComplete, invalid }:
               key={index}
               style={[entry.box, styles.box, invalid && entry.wrong, isNext && entry.focused]}
             >
-              <Txt size="title" weight="bold" maxFontSizeMultiplier={1.5}>
+              <Txt size="title" weight="bold">
                 {value[index]}
               </Txt>
             </View>

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
-import { BAR_GROWTH, size, textSize, useColours } from '~/theme';
+import { size, useColours } from '~/theme';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
 import { useEntryStyles } from './entry';
@@ -33,7 +33,6 @@ export function SearchBox({ label, value, onChange, autoFocus }: SearchBoxProps)
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
         maxLength={MAX_QUERY_LENGTH}
-        maxFontSizeMultiplier={BAR_GROWTH}
         autoFocus={autoFocus}
         autoCapitalize="none"
         autoCorrect={false}
@@ -54,5 +53,5 @@ export function SearchBox({ label, value, onChange, autoFocus }: SearchBoxProps)
 
 const styles = StyleSheet.create({
   box: { paddingRight: 2 },
-  input: { minHeight: size.field - 2, fontSize: textSize('body', BAR_GROWTH).fontSize },
+  input: { minHeight: size.field - 2 },
 });

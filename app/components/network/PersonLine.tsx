@@ -1,6 +1,6 @@
 import type { Person } from '@brassard/domain/network/schemas';
 import { StyleSheet, View } from 'react-native';
-import { BAR_GROWTH, size, space } from '~/theme';
+import { size, space } from '~/theme';
 import { IconTile } from '../IconTile';
 import { Ornament } from '../largeText';
 import { Monogram } from '../Monogram';
@@ -27,18 +27,18 @@ interface PersonLineProps {
 /** Someone's picture, name, role and organisation. It takes the rest of its row. */
 export function PersonLine({ person, firm, compact, onPress }: PersonLineProps) {
   const detail = person.name ? roleAndOrganisation(person) : firm;
-  const inHeader = compact && { numberOfLines: 1, maxFontSizeMultiplier: BAR_GROWTH };
+  const lines = compact ? 1 : undefined;
   const content = (
     <>
       <Ornament>
         <Avatar person={person} size={compact ? 40 : 48} />
       </Ornament>
       <Column grow>
-        <Txt weight="semibold" {...inHeader} style={styles.name}>
+        <Txt weight="semibold" numberOfLines={lines} style={styles.name}>
           {nameOf(person, firm)}
         </Txt>
         {detail ? (
-          <Txt size={compact ? 'caption' : 'small'} colour="muted" {...inHeader}>
+          <Txt size={compact ? 'caption' : 'small'} colour="muted" numberOfLines={lines}>
             {detail}
           </Txt>
         ) : null}

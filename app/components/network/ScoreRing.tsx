@@ -2,7 +2,7 @@ import { MAX_SCORE } from '@brassard/domain/network/score';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
-import { useColours } from '~/theme';
+import { useColours, useTextScale } from '~/theme';
 import { Txt } from '../Txt';
 
 const SIZE = 48;
@@ -13,10 +13,16 @@ const LENGTH = 2 * Math.PI * RING.r;
 export function ScoreRing({ score }: { score: number }) {
   const { t } = useTranslation();
   const colours = useColours();
+  const side = SIZE * Math.max(1, useTextScale() * 0.7);
   return (
-    <View accessible role="img" aria-label={t('network.matches.score', { score })} style={styles.frame}>
+    <View
+      accessible
+      role="img"
+      aria-label={t('network.matches.score', { score })}
+      style={[styles.frame, { width: side, height: side }]}
+    >
       <View style={[StyleSheet.absoluteFill, styles.fromTop]}>
-        <Svg width={SIZE} height={SIZE}>
+        <Svg width={side} height={side} viewBox={`0 0 ${SIZE} ${SIZE}`}>
           <Circle {...RING} stroke={colours.greenTint} />
           <Circle
             {...RING}
@@ -26,7 +32,7 @@ export function ScoreRing({ score }: { score: number }) {
           />
         </Svg>
       </View>
-      <Txt size="small" weight="bold" maxFontSizeMultiplier={1.3}>
+      <Txt size="small" weight="bold">
         {score}
       </Txt>
     </View>
@@ -34,6 +40,6 @@ export function ScoreRing({ score }: { score: number }) {
 }
 
 const styles = StyleSheet.create({
-  frame: { width: SIZE, height: SIZE, alignItems: 'center', justifyContent: 'center' },
+  frame: { alignItems: 'center', justifyContent: 'center' },
   fromTop: { transform: [{ rotate: '-90deg' }] },
 });

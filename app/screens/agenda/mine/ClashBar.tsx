@@ -6,7 +6,7 @@ import { Tappable } from '~/components/Tappable';
 import { Txt } from '~/components/Txt';
 import { useGo } from '~/navigation/hooks';
 import { useAgendaSelection } from '~/store/api/agenda';
-import { BAR_GROWTH, radius, size, space, themedStyles } from '~/theme';
+import { radius, size, space, themedStyles } from '~/theme';
 import type { DayProps } from '../parts/props';
 import { useWords } from '../parts/useWords';
 
@@ -19,20 +19,14 @@ export function ClashBar({ programme, day, now }: DayProps) {
   if (count === 0) return null;
   return (
     <Tappable onPress={() => go('ResolveClashes', { day })} style={styles.target}>
-      <Row style={styles.pill}>
+      <Row wrap style={styles.pill}>
         <Ornament>
           <Icon name="alert" size={18} colour="amber" />
         </Ornament>
-        <Txt
-          size="small"
-          maxFontSizeMultiplier={BAR_GROWTH}
-          weight="semibold"
-          colour="amber"
-          style={styles.count}
-        >
+        <Txt size="small" weight="semibold" colour="amber" style={styles.count}>
           {t('agenda.clash.count', { count })}
         </Txt>
-        <Txt size="small" maxFontSizeMultiplier={BAR_GROWTH} weight="bold" colour="amber">
+        <Txt size="small" weight="bold" colour="amber">
           {t('agenda.clash.resolve')}
         </Txt>
       </Row>

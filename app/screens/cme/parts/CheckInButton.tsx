@@ -10,7 +10,6 @@ import { useGo } from '~/navigation/hooks';
 import { useCme } from '~/store/api/cme';
 import { useCongress } from '~/store/api/congress';
 import { useNow } from '~/store/useNow';
-import { BAR_GROWTH } from '~/theme';
 
 const TONES = { confirmed: 'green', pending: 'amber', rejected: 'muted' } as const;
 
@@ -38,7 +37,7 @@ function Door({ workshop }: { workshop: Session }) {
         look={door === 'open' ? 'filled' : 'outlined'}
         onPress={() => go('CheckIn', { sessionId: workshop.id })}
       />
-      <Txt size="caption" colour="muted" centred maxFontSizeMultiplier={BAR_GROWTH}>
+      <Txt size="caption" colour="muted" centred>
         {t(`cme.door.${door}`, { opens: time.clock(opensAt), closes: time.clock(closesAt) })}
       </Txt>
     </Column>

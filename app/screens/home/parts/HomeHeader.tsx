@@ -1,6 +1,7 @@
 import { congressPhase } from '@brassard/domain/congress/phase';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { Ornament } from '~/components/largeText';
 import { Monogram } from '~/components/Monogram';
 import { Column, Row } from '~/components/Stack';
 import { Tappable } from '~/components/Tappable';
@@ -12,7 +13,7 @@ import { ChatsButton } from '~/screens/network/parts/ChatsButton';
 import { useMe } from '~/store/api/account';
 import { useCongress } from '~/store/api/congress';
 import { useNow } from '~/store/useNow';
-import { BAR_GROWTH, space } from '~/theme';
+import { space } from '~/theme';
 
 function useDayLine(): string {
   const { t } = useTranslation();
@@ -38,12 +39,14 @@ export function HomeHeader() {
           onPress={() => go('EditProfile')}
           style={styles.person}
         >
-          <Monogram name={name} />
+          <Ornament>
+            <Monogram name={name} />
+          </Ornament>
           <Column grow>
-            <Txt weight="semibold" numberOfLines={1} maxFontSizeMultiplier={BAR_GROWTH}>
+            <Txt weight="semibold" numberOfLines={1}>
               {name}
             </Txt>
-            <Txt size="small" colour="muted" maxFontSizeMultiplier={BAR_GROWTH}>
+            <Txt size="small" colour="muted">
               {useDayLine()}
             </Txt>
           </Column>
