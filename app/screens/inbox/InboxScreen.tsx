@@ -11,13 +11,13 @@ import { useMyAgenda } from '~/store/api/agenda';
 import { useInbox } from '~/store/api/inbox';
 import { reminderKey, seenReminders, useInboxReminders, useReminderChannel } from '~/store/api/reminders';
 import { useLocalValue } from '~/store/hooks';
-import { useNow } from '~/store/useNow';
 import { DeviceTimeNote } from '../agenda/parts/DeviceTimeNote';
 import { openEntry } from '../agenda/parts/entryLinks';
 import { NotificationsOff } from '../agenda/parts/ReminderSettings';
 import { reminderOf } from '../agenda/parts/useReminders';
 import { useWords } from '../agenda/parts/useWords';
 import { Loaded } from '../Loaded';
+import { useWhen } from '../useWhen';
 import { useNewItems, useNewOnThisVisit } from './useNewItems';
 import { wordNotice } from './wording';
 
@@ -50,9 +50,9 @@ function useReminderRows(now: number): Row[] {
 
 function Items({ items }: { items: InboxItem[] }) {
   const words = useWords();
-  const { t, time } = words;
+  const { t } = words;
   const go = useGo();
-  const now = useNow();
+  const { now, moment } = useWhen();
   const { entries } = useMyAgenda();
   const lacksPermission = useReminderChannel() === 'inbox' && entries.length > 0;
   const newIds = new Set(useNewItems(() => true).map(({ id }) => id));
@@ -70,17 +70,13 @@ function Items({ items }: { items: InboxItem[] }) {
       onPress: open && (() => open(go)),
     };
   });
-  const when = (at: number) =>
-    time.calendarDay(at) === time.calendarDay(now)
-      ? `${t('common.today')}, ${time.clock(at)}`
-      : words.dayAndClock(at);
 
   return (
     <CardList
       data={[...useReminderRows(now), ...notices].sort((a, b) => b.at - a.at)}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => (
-        <NoticeCard {...item} caption={when(item.at)} flag={item.isNew ? t('inbox.new') : undefined} />
+        <NoticeCard {...item} caption={moment(item.at)} flag={item.isNew ? t('inbox.new') : undefined} />
       )}
       ListEmptyComponent={
         <EmptyState icon="bell-outline" title={t('inbox.none')} message={t('inbox.noneHint')} />

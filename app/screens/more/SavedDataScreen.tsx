@@ -15,13 +15,13 @@ import { useIsOnline, useLocalValue, useUnsentWrites } from '~/store/hooks';
 import { lastFresh } from '~/store/openAccount';
 import { progressOf, type Write } from '~/store/writes';
 import { space } from '~/theme';
-import { useMoment } from '../useMoment';
+import { useWhen } from '../useWhen';
 
 function ConnectionStatus() {
   const { t } = useTranslation();
   const { refreshAll } = useAccount();
   const isOnline = useIsOnline();
-  const moment = useMoment();
+  const { inSentence } = useWhen();
   const [savedAt] = useLocalValue(lastFresh);
   const [isRefreshing, startRefresh] = useTransition();
   return (
@@ -30,7 +30,9 @@ function ConnectionStatus() {
         tone={isOnline ? 'green' : 'amber'}
         icon={isOnline ? 'cloud-check-outline' : 'cloud-off-outline'}
         title={t(isOnline ? 'more.sync.online' : 'more.sync.offline')}
-        message={savedAt ? t('more.sync.savedAt', { moment: moment(savedAt) }) : t('more.sync.neverSaved')}
+        message={
+          savedAt ? t('more.sync.savedAt', { moment: inSentence(savedAt) }) : t('more.sync.neverSaved')
+        }
         action={{
           label: t('more.sync.refresh'),
           busy: isRefreshing,
@@ -48,7 +50,7 @@ function ConnectionStatus() {
 export function SavedDataScreen() {
   const { t } = useTranslation();
   const { outbox } = useAccount();
-  const moment = useMoment();
+  const { moment } = useWhen();
   const [discarding, setDiscarding] = useState<Write>();
   const describe = (write: Write) =>
     outbox.kindOf(write)?.describe(write.payload, t) ?? t('more.sync.unknownWrite');

@@ -16,7 +16,7 @@ import { useAnnounce, useAnnouncements } from '~/store/api/staffConsole';
 import { ErrorCallout } from '../errors';
 import { Loaded } from '../Loaded';
 import { FormScreen } from './parts/FormScreen';
-import { useMoment } from '~/screens/useMoment';
+import { useWhen } from '~/screens/useWhen';
 import { useStaffForm } from './parts/useStaffForm';
 
 const AnnouncementCard = ({ title, body, byline }: AnnouncementDraft & { byline?: string }) => (
@@ -33,7 +33,7 @@ const AnnouncementCard = ({ title, body, byline }: AnnouncementDraft & { byline?
 
 function SentAnnouncements() {
   const { t } = useTranslation();
-  const moment = useMoment();
+  const { moment } = useWhen();
   return (
     <Loaded from={useAnnouncements()}>
       {(sent) => (

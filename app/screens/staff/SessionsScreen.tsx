@@ -18,7 +18,7 @@ import { useAllSessions } from '~/store/api/staffConsole';
 import { useNow } from '~/store/useNow';
 import { Loaded } from '../Loaded';
 import { NoMatch, NotImported } from './parts/NothingListed';
-import { useMoment } from '~/screens/useMoment';
+import { useWhen } from '~/screens/useWhen';
 
 /** Each mark that some session has, with those that have it. A mark is both a tag and a filter. */
 function useMarks(sessions: Session[]) {
@@ -37,7 +37,7 @@ function useMarks(sessions: Session[]) {
 function SessionList({ all }: { all: Session[] }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const moment = useMoment();
+  const { moment } = useWhen();
   const go = useGo();
   const { time, days, stage } = useCongress();
   const today = time.programmeDay(useNow());

@@ -27,7 +27,7 @@ function eyebrowOf({ start, end }: AgendaEntry, now: number, { t, time, day, dur
   const today = time.programmeDay(now);
   const soon = {
     [today]: t('agenda.startsIn', { duration: duration(minutesBetween(now, start)) }),
-    [addDays(time.calendarDay(now), 1)]: t('agenda.upNext.tomorrow'),
+    [addDays(time.calendarDay(now), 1)]: t('common.tomorrow'),
   };
   return dotted(t('agenda.upNext.next'), soon[time.programmeDay(start)] ?? day(start, 'long'));
 }

@@ -8,7 +8,7 @@ import { HoursHero } from '~/components/cme/HoursHero';
 import { overlapTags, reasonOf, statusTag } from '~/components/cme/wording';
 import { SectionHeading } from '~/components/SectionHeading';
 import { Column } from '~/components/Stack';
-import { useMoment } from './useMoment';
+import { useWhen } from '../../useWhen';
 
 interface CmeRecordProps extends PropsWithChildren {
   summary: CmeSummary;
@@ -19,7 +19,7 @@ interface CmeRecordProps extends PropsWithChildren {
 /** One person's hours, as they and staff see them. Its children head the list of workshops. */
 export function CmeRecord({ summary, attendances, onOpen, children }: CmeRecordProps) {
   const { t } = useTranslation();
-  const { moment } = useMoment();
+  const { moment } = useWhen();
   return (
     <>
       <HoursHero {...summary} />

@@ -4,11 +4,11 @@ import { AttendanceCard } from '~/components/cme/AttendanceCard';
 import { statusTag } from '~/components/cme/wording';
 import { ActionButton } from '~/components/form/ActionButton';
 import type { PendingScan } from '~/store/api/cme';
-import { useMoment } from './useMoment';
+import { useWhen } from '../../useWhen';
 
 export function PendingCard({ scan }: { scan: PendingScan }) {
   const { t } = useTranslation();
-  const { moment } = useMoment();
+  const { moment } = useWhen();
   const door = expectedDoor(scan) ?? 'open';
   return (
     <AttendanceCard

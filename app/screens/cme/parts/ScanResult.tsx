@@ -8,7 +8,7 @@ import { StatTile, StatTiles } from '~/components/StatTile';
 import { useFormat } from '~/locales/useFormat';
 import { useCme, useFollowedScan, type SentScan } from '~/store/api/cme';
 import { describeScan, outcomeOf, workshopOf, type OutcomeName } from './describeScan';
-import { useMoment } from './useMoment';
+import { useWhen } from '../../useWhen';
 import { WorkshopSummary } from './WorkshopSummary';
 
 const WORTH_ANOTHER_TRY: OutcomeName[] = ['tooEarly', 'full', 'codeReplaced', 'notOurs', 'failed'];
@@ -16,7 +16,7 @@ const WORTH_ANOTHER_TRY: OutcomeName[] = ['tooEarly', 'full', 'codeReplaced', 'n
 export function ScanResult({ sent, onAgain }: { sent: SentScan | null; onAgain(): void }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { when } = useMoment();
+  const { inSentence } = useWhen();
   const { goBack } = useNavigation();
   const cme = useCme().data;
   const latest = useFollowedScan(sent);
@@ -34,7 +34,7 @@ export function ScanResult({ sent, onAgain }: { sent: SentScan | null; onAgain()
   );
   return (
     <Screen title={t('cme.checkIn')} footer={footer}>
-      <Outcome {...describeScan(latest, t, when)}>
+      <Outcome {...describeScan(latest, t, inSentence)}>
         {workshop && <WorkshopSummary workshop={workshop} />}
         {hours > 0 && (
           <StatTiles>

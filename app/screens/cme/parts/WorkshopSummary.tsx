@@ -5,14 +5,14 @@ import { IconTile } from '~/components/IconTile';
 import { Ornament } from '~/components/largeText';
 import { Column, Row } from '~/components/Stack';
 import { Txt } from '~/components/Txt';
-import { useMoment } from './useMoment';
+import { useDoorHours } from './useDoorHours';
 
 interface WorkshopSummaryProps extends PropsWithChildren {
   workshop: Pick<Session, 'title' | 'start' | 'checkInWindowMin'>;
 }
 
 export function WorkshopSummary({ workshop, children }: WorkshopSummaryProps) {
-  const { doorHours } = useMoment();
+  const doorHours = useDoorHours();
   return (
     <Card>
       <Row gap="md">

@@ -11,7 +11,7 @@ import { Tag } from '~/components/Tag';
 import { useGo, useParams } from '~/navigation/hooks';
 import { Loaded } from '~/screens/Loaded';
 import { useCmeRecord } from '~/store/api/cmeStaff';
-import { useMoment } from '../parts/useMoment';
+import { useWhen } from '../../useWhen';
 import { WorkshopSummary } from '../parts/WorkshopSummary';
 import { AttendeeCard } from './parts/AttendeeCard';
 import { DecisionForm } from './parts/DecisionForm';
@@ -39,7 +39,7 @@ export function AttendanceScreen() {
 function Review({ attendance }: { attendance: StaffAttendance }) {
   const { t } = useTranslation();
   const go = useGo();
-  const { when } = useMoment();
+  const { inSentence } = useWhen();
   const { id, registrantId, status, scannedAt, receivedAt } = attendance;
   return (
     <>
@@ -55,7 +55,10 @@ function Review({ attendance }: { attendance: StaffAttendance }) {
         <Callout
           icon="cloud-clock-outline"
           title={t('cme.staff.arrivedLate')}
-          message={t('cme.staff.lateDetail', { scanned: when(scannedAt), received: when(receivedAt) })}
+          message={t('cme.staff.lateDetail', {
+            scanned: inSentence(scannedAt),
+            received: inSentence(receivedAt),
+          })}
         />
       )}
       <DecisionForm attendance={attendance} />

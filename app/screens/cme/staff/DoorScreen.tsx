@@ -14,7 +14,7 @@ import { holdScreenReadable } from '~/services/readableScreen';
 import { useWorkshop } from '~/store/api/cmeStaff';
 import { radius, SchemeContext, space } from '~/theme';
 import { DownloadButton } from '../parts/DownloadButton';
-import { useMoment } from '../parts/useMoment';
+import { useDoorHours } from '../parts/useDoorHours';
 import { ReplaceCodeButton } from './parts/ReplaceCodeButton';
 import { SeatCount } from './parts/SeatCount';
 
@@ -33,7 +33,7 @@ export function DoorScreen() {
 function Door({ workshop }: { workshop: Workshop }) {
   const { t } = useTranslation();
   const { width, height } = useWindowDimensions();
-  const { doorHours } = useMoment();
+  const doorHours = useDoorHours();
   const isWide = useIsWide();
   const side = Math.floor(
     isWide ? Math.min(width * 0.48, height * 0.68) : Math.min(width - 2 * space.lg - 2, height * 0.5),

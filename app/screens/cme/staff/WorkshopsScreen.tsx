@@ -11,7 +11,7 @@ import { useWorkshops } from '~/store/api/cmeStaff';
 import { useCongress } from '~/store/api/congress';
 import { useNow } from '~/store/useNow';
 import { DownloadButton } from '../parts/DownloadButton';
-import { useMoment } from '../parts/useMoment';
+import { useWhen } from '../../useWhen';
 import { SearchedList } from './parts/SearchedList';
 import { seatsTaken } from './parts/SeatCount';
 import { doorTags, isOpen } from './parts/tags';
@@ -22,7 +22,7 @@ export function WorkshopsScreen() {
   const { t } = useTranslation();
   const { time } = useCongress();
   const format = useFormat();
-  const { moment } = useMoment();
+  const { moment } = useWhen();
   const go = useGo();
   const now = useNow();
   const workshops = useWorkshops(useIsFocused());

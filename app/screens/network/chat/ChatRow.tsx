@@ -15,7 +15,7 @@ import { Txt } from '~/components/Txt';
 import { useGo } from '~/navigation/hooks';
 import { useDraft } from '~/store/api/network/chats';
 import { space } from '~/theme';
-import { useWhen } from '../useWhen';
+import { useWhen } from '../../useWhen';
 
 function previewOf(chat: Chat, draft: string, t: TFunction): string {
   const latest = latestOf(chat);

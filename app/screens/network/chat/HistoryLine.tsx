@@ -11,7 +11,7 @@ import { useChatActions } from '~/store/api/network/chats';
 import { useAccount } from '~/store/context';
 import { space, themedStyles } from '~/theme';
 import { MeetingCard } from '../meetings/MeetingCard';
-import { useWhen } from '../useWhen';
+import { useWhen } from '../../useWhen';
 
 interface MessageLineProps {
   message: ShownMessage;

@@ -6,7 +6,7 @@ import { useGo } from '~/navigation/hooks';
 import { copyText } from '~/services/clipboard';
 import { useMe } from '~/store/api/account';
 import { useChatActions } from '~/store/api/network/chats';
-import { useWhen } from '../useWhen';
+import { useWhen } from '../../useWhen';
 
 export function MessageMenu({ message, onClose }: { message: ShownMessage; onClose(): void }) {
   const { t } = useTranslation();

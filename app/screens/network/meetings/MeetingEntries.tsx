@@ -16,7 +16,7 @@ import { useCongress } from '~/store/api/congress';
 import { useSuggestedStarts } from '~/store/api/network/meetings';
 import { size } from '~/theme';
 import { DeviceTimeNote } from '../../agenda/parts/DeviceTimeNote';
-import { useWhen } from '../useWhen';
+import { useWhen } from '../../useWhen';
 import { ClashWarning } from './ClashWarning';
 import type { Invitee } from './useInvitees';
 import type { MeetingForm } from './useMeetingForm';

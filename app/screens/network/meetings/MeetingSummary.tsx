@@ -10,7 +10,7 @@ import { Tag } from '~/components/Tag';
 import { Txt } from '~/components/Txt';
 import type { HeldMeeting } from '~/store/api/network/documents';
 import type { Tone } from '~/theme';
-import { useWhen } from '../useWhen';
+import { useWhen } from '../../useWhen';
 
 const LOOKS: Record<HeldMeeting['status'] | 'unsent' | 'returned', { tone: Tone; icon: IconName }> = {
   unsent: { tone: 'amber', icon: 'clock-outline' },

@@ -12,7 +12,7 @@ import { Txt } from '~/components/Txt';
 import { useHandleReport } from '~/store/api/network/reports';
 import { space } from '~/theme';
 import { ErrorCallout } from '../../errors';
-import { useWhen } from '../useWhen';
+import { useWhen } from '../../useWhen';
 
 const LOOKS: Record<ReportOutcome, Pick<Choice, 'icon' | 'tone'>> = {
   dismissed: { icon: 'check', tone: 'green' },

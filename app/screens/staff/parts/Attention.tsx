@@ -12,7 +12,7 @@ import { Column } from '~/components/Stack';
 import { Txt } from '~/components/Txt';
 import { useGo } from '~/navigation/hooks';
 import { shortened } from '@brassard/domain/text/shortened';
-import { useMoment } from '~/screens/useMoment';
+import { useWhen } from '~/screens/useWhen';
 
 /** For trouble that only whoever runs the server can mend. */
 interface Advice {
@@ -32,7 +32,7 @@ const listed = ({ count, examples }: Finding) =>
 function useConcerns(overview: Overview, advise: (advice: Advice) => void): ListRowProps[] {
   const { t } = useTranslation();
   const go = useGo();
-  const moment = useMoment();
+  const { moment } = useWhen();
   const { incidents, openReports, programmeFaults, unplaced, wallets, done } = overview;
   const concerns: ListRowProps[] = [];
   const explained = (advice: Advice) => ({ title: advice.title, onPress: () => advise(advice) });

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { WordedEntry } from '~/components/staff/LogCard';
 import { useFormat } from '~/locales/useFormat';
 import { shortened } from '@brassard/domain/text/shortened';
-import { useMoment } from '~/screens/useMoment';
+import { useWhen } from '~/screens/useWhen';
 
 const SAID_BY_THE_ACTION = ['cancelled', 'isStaff', 'withdrawnAt'];
 const LONGEST_VALUE = 160;
@@ -11,7 +11,7 @@ const LONGEST_VALUE = 160;
 export function useLogWording(): (entry: LogEntry) => WordedEntry {
   const { t } = useTranslation();
   const format = useFormat();
-  const moment = useMoment();
+  const { moment } = useWhen();
   const wordFor = (group: string, name: string) => t(`${group}.${name}`, { defaultValue: name });
 
   function valueInWords(field: string, value: LoggedValue): string {

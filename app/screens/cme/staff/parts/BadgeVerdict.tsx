@@ -6,12 +6,12 @@ import { Row } from '~/components/Stack';
 import { Tag } from '~/components/Tag';
 import { errorText } from '~/screens/errors';
 import { isRefusal } from '~/store/errors';
-import { useMoment } from '../../parts/useMoment';
+import { useWhen } from '../../../useWhen';
 import { AttendeeCard } from './AttendeeCard';
 
 export function BadgeVerdict({ holder, error }: { holder: BadgeHolder | undefined; error: unknown }) {
   const { t } = useTranslation();
-  const { when } = useMoment();
+  const { inSentence } = useWhen();
 
   if (!holder) {
     return isRefusal(error) ? (
@@ -36,7 +36,7 @@ export function BadgeVerdict({ holder, error }: { holder: BadgeHolder | undefine
         tone: 'red',
         icon: 'account-cancel',
         title: t('cme.staff.badge.void'),
-        message: t('cme.staff.badge.withdrawnOn', { moment: when(withdrawnAt) }),
+        message: t('cme.staff.badge.withdrawnOn', { moment: inSentence(withdrawnAt) }),
       }
     : { tone: 'green', icon: 'check-decagram', title: t('cme.staff.badge.valid') };
 

@@ -4,7 +4,7 @@ import type { IconName } from '~/components/Icon';
 import { ListGroup, ListRow } from '~/components/ListRow';
 import { Loaded } from '~/screens/Loaded';
 import { useAttendanceHistory } from '~/store/api/cmeStaff';
-import { useMoment } from '../../parts/useMoment';
+import { useWhen } from '../../../useWhen';
 
 const ICONS: Record<AttendanceChange['action'], IconName> = {
   scan: 'qrcode-scan',
@@ -16,7 +16,7 @@ const ICONS: Record<AttendanceChange['action'], IconName> = {
 
 export function History({ attendanceId }: { attendanceId: string }) {
   const { t } = useTranslation();
-  const { moment } = useMoment();
+  const { moment } = useWhen();
   return (
     <Loaded from={useAttendanceHistory(attendanceId)}>
       {(changes) => (

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ListGroup, ListRow } from '~/components/ListRow';
 import { OptionSheet } from '~/components/OptionSheet';
 import { useNow } from '~/store/useNow';
-import { useMoment } from '../../parts/useMoment';
+import { useWhen } from '../../../useWhen';
 import { seatsTaken } from './SeatCount';
 
 interface WorkshopChoiceProps {
@@ -17,7 +17,7 @@ interface WorkshopChoiceProps {
 /** Offers the workshops nearest in time first. */
 export function WorkshopChoice({ workshops, chosen, onChoose }: WorkshopChoiceProps) {
   const { t } = useTranslation();
-  const { moment } = useMoment();
+  const { moment } = useWhen();
   const now = useNow();
   const [isOpen, setOpen] = useState(false);
   const distance = ({ start }: Workshop) => Math.abs(toMillis(start) - now);
