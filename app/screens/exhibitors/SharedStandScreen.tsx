@@ -1,7 +1,7 @@
 import { firmsOnStand } from '@brassard/domain/exhibitors/directory';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '~/components/EmptyState';
-import { GroupedList } from '~/components/exhibitors/GroupedList';
+import { GroupedList } from '~/components/GroupedList';
 import { Screen } from '~/components/Screen';
 import { useParams } from '~/navigation/hooks';
 import { useCongress } from '~/store/api/congress';
@@ -20,6 +20,7 @@ export function SharedStandScreen() {
         {(directory) => (
           <GroupedList
             groups={[{ title: t('exhibitors.stand.firms'), items: firmsOnStand(directory, stand) }]}
+            keyOf={({ id }) => id}
             ListEmptyComponent={<EmptyState icon="store-off-outline" title={t('exhibitors.stand.empty')} />}
           >
             {(firm) => <FirmCard firm={firm} />}

@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '~/components/Card';
 import { EmptyState } from '~/components/EmptyState';
-import { GroupedList, type Group } from '~/components/exhibitors/GroupedList';
+import { GroupedList, type Group } from '~/components/GroupedList';
 import { LabelledMeter } from '~/components/Meter';
 import { ActionButton } from '~/components/form/ActionButton';
 import { OptionSheet } from '~/components/OptionSheet';
@@ -72,7 +72,12 @@ function LogoUploader({ directory }: { directory: Directory }) {
 
   return (
     <Screen title={t('exhibitors.logos.title')} scroll={false} footer={footer}>
-      <GroupedList groups={groups} subject={batch.files[0]?.id} ListHeaderComponent={header}>
+      <GroupedList
+        groups={groups}
+        keyOf={({ id }) => id}
+        subject={batch.files[0]?.id}
+        ListHeaderComponent={header}
+      >
         {(item) =>
           'state' in item ? (
             <LogoFileRow file={item} batch={batch} onChooseFirm={() => setAssigning(item)} />

@@ -5,7 +5,7 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { EmptyState } from '~/components/EmptyState';
-import { GroupedList } from '~/components/exhibitors/GroupedList';
+import { GroupedList } from '~/components/GroupedList';
 import { LabelledMeter } from '~/components/Meter';
 import { NoMatch, SearchBar } from '~/components/exhibitors/SearchBar';
 import { Row } from '~/components/Stack';
@@ -62,6 +62,7 @@ export function SavedList({ listed, onBrowse }: { listed: ListedVisit[]; onBrows
       <SearchBar label={t('exhibitors.searchSaved')} value={query} onChange={setQuery} />
       <GroupedList
         groups={groups}
+        keyOf={({ id }) => id}
         subject={query}
         ListHeaderComponent={query.trim() === '' ? header : null}
         ListEmptyComponent={<NoMatch onClear={() => setQuery('')} />}

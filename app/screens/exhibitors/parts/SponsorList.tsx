@@ -5,7 +5,7 @@ import { createSearch } from '@brassard/domain/search/createSearch';
 import { memo, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '~/components/EmptyState';
-import { GroupedList } from '~/components/exhibitors/GroupedList';
+import { GroupedList } from '~/components/GroupedList';
 import { NoMatch, SearchBar } from '~/components/exhibitors/SearchBar';
 import { Excerpt } from '~/components/largeText';
 import { useSearch } from '~/hooks/useSearch';
@@ -63,6 +63,7 @@ export const SponsorList = memo(function SponsorList({ directory }: { directory:
       <SearchBar label={t('exhibitors.searchSponsors')} value={query} onChange={setQuery} />
       <GroupedList
         groups={groups}
+        keyOf={({ id }) => id}
         subject={query}
         ListEmptyComponent={isComplete ? <NoMatch onClear={() => setQuery('')} /> : null}
       >

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '~/components/EmptyState';
-import { GroupedList } from '~/components/network/GroupedList';
+import { GroupedList } from '~/components/GroupedList';
 import { useListedChats } from '~/store/api/network/chats';
 import { Loaded } from '../../Loaded';
 import { useSeeMatches } from '../people/useSeeMatches';
@@ -19,7 +19,7 @@ export function ChatsPage() {
   return (
     <Loaded from={useListedChats()} padded>
       {(chats) => (
-        <GroupedList groups={[{ items: chats }]} keyOf={({ id }) => id} gap="sm" empty={empty}>
+        <GroupedList groups={[{ items: chats }]} keyOf={({ id }) => id} gap="sm" ListEmptyComponent={empty}>
           {(chat) => <ChatRow chat={chat} />}
         </GroupedList>
       )}

@@ -3,7 +3,7 @@ import type { Meeting } from '@brassard/domain/network/schemas';
 import { toMillis } from '@brassard/domain/time/clock';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '~/components/EmptyState';
-import { GroupedList, type Group } from '~/components/network/GroupedList';
+import { GroupedList, type Group } from '~/components/GroupedList';
 import { useGo } from '~/navigation/hooks';
 import { useMeetings, useReturnedRequests } from '~/store/api/network/meetings';
 import { useAccount } from '~/store/context';
@@ -46,8 +46,8 @@ export function MeetingsPage() {
         <GroupedList
           groups={grouped(meetings)}
           keyOf={({ id }) => id}
-          header={<DeviceTimeNote at={now} asDifference style={{ marginTop: space.md }} />}
-          empty={empty}
+          ListHeaderComponent={<DeviceTimeNote at={now} asDifference style={{ marginTop: space.sm }} />}
+          ListEmptyComponent={empty}
         >
           {(item) =>
             'payload' in item ? <ReturnedCard key={item.id} write={item} /> : <MeetingCard meeting={item} />

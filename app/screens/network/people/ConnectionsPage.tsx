@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '~/components/EmptyState';
 import { SearchBox } from '~/components/form/SearchBox';
-import { GroupedList } from '~/components/network/GroupedList';
+import { GroupedList } from '~/components/GroupedList';
 import { Skeleton } from '~/components/Skeleton';
 import { Column } from '~/components/Stack';
 import { Txt } from '~/components/Txt';
@@ -34,18 +34,18 @@ function Results({ connections, query }: { connections: Connection[]; query: str
   );
   return (
     <GroupedList<Person>
-      key={query}
+      subject={query}
       groups={groups}
       keyOf={({ id }) => id}
       gap="sm"
-      header={
+      ListHeaderComponent={
         isLocalOnly ? (
-          <Txt size="small" colour="amber" style={{ marginTop: space.md }}>
+          <Txt size="small" colour="amber" style={{ marginVertical: space.xs }}>
             {t('network.connections.searchOffline')}
           </Txt>
         ) : null
       }
-      empty={isSearching ? <Skeleton cards={2} /> : nobody}
+      ListEmptyComponent={isSearching ? <Skeleton cards={2} /> : nobody}
     >
       {(person) => <PersonCard person={person} />}
     </GroupedList>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '~/components/Card';
 import { EmptyState } from '~/components/EmptyState';
 import { ActionButton } from '~/components/form/ActionButton';
-import { GroupedList } from '~/components/network/GroupedList';
+import { GroupedList } from '~/components/GroupedList';
 import { PersonLine } from '~/components/network/PersonLine';
 import { nameOf } from '~/components/network/personWords';
 import { Screen } from '~/components/Screen';
@@ -54,7 +54,7 @@ export function HiddenAndBlockedScreen() {
             }))}
             keyOf={({ kind, person }) => `${kind} ${person.id}`}
             gap="sm"
-            empty={
+            ListEmptyComponent={
               <EmptyState
                 icon="eye-off-outline"
                 title={t('network.avoided.none')}

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Card } from '~/components/Card';
 import { ListRow } from '~/components/ListRow';
-import { GroupedList } from '~/components/network/GroupedList';
+import { GroupedList } from '~/components/GroupedList';
 import { useGo } from '~/navigation/hooks';
 import { useMe } from '~/store/api/account';
 import { useMatches } from '~/store/api/network/people';
@@ -15,7 +15,7 @@ export function MatchesPage() {
   const go = useGo();
   const { discoverable } = useMe();
   const reminder = (
-    <Card style={{ marginTop: space.md, paddingVertical: space.xs }}>
+    <Card style={{ marginBottom: space.md, paddingVertical: space.xs }}>
       <ListRow
         icon="eye-off-outline"
         tone="navy"
@@ -31,8 +31,8 @@ export function MatchesPage() {
         <GroupedList
           groups={[{ items: matches }]}
           keyOf={({ otherId }) => otherId}
-          header={discoverable || matches.length === 0 ? null : reminder}
-          empty={<NoMatches />}
+          ListHeaderComponent={discoverable || matches.length === 0 ? null : reminder}
+          ListEmptyComponent={<NoMatches />}
         >
           {(match) => <MatchCard match={match} />}
         </GroupedList>

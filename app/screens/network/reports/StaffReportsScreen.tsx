@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '~/components/EmptyState';
-import { GroupedList } from '~/components/network/GroupedList';
+import { GroupedList } from '~/components/GroupedList';
 import { Screen } from '~/components/Screen';
 import { useReports } from '~/store/api/network/reports';
 import { Loaded } from '../../Loaded';
@@ -18,7 +18,7 @@ export function StaffReportsScreen() {
               { title: t('network.staff.handled'), items: reports.filter(({ outcome }) => outcome) },
             ]}
             keyOf={({ id }) => id}
-            empty={
+            ListEmptyComponent={
               <EmptyState
                 icon="shield-check-outline"
                 tone="green"
