@@ -1,5 +1,6 @@
 import { expect, shown, test } from '../support/browserTest';
-import { chooseFiles, logoFile, publishExhibition } from '../support/exhibition';
+import { chooseFiles } from '../support/chooseFile';
+import { logoFile, publishExhibition } from '../support/exhibition';
 
 const notAnImage = (name, size = 100) => ({ name, mimeType: 'image/png', buffer: Buffer.alloc(size, 'x') });
 

@@ -1,7 +1,7 @@
 import { expect, shown, test } from '../support/browserTest';
+import { chooseDrawings } from '../support/chooseFile';
 import { pavilion, rect } from '../support/drawings';
 import { starVenue } from '../support/starVenue';
-import { uploadDrawings } from '../support/uploadDrawings';
 
 const press = (page, name) => page.getByRole('button', { name, exact: true }).click();
 const drawn = (page, label) => page.frameLocator('iframe').getByText(label).filter({ visible: true }).first();
@@ -23,12 +23,12 @@ test('staff publish a venue of their own with 1,000 booths, and phones keep it',
   });
 
   await test.step('a faulty drawing is refused with the name of its shape', async () => {
-    await uploadDrawings(staff, [pavilion({ Booths: rect('&lt;Z9>', 30, 1, 4, 4) })]);
+    await chooseDrawings(staff, [pavilion({ Booths: rect('&lt;Z9>', 30, 1, 4, 4) })]);
     await expect(shown(staff, '“<Z9>” cannot be reached from the entrance.')).toBeVisible();
   });
 
   await test.step('a good one is shown in 3D, and published', async () => {
-    await uploadDrawings(staff, starVenue());
+    await chooseDrawings(staff, starVenue());
     await expect(drawn(staff, 'Wing')).toBeVisible();
     await expect(shown(staff, '1,000')).toBeVisible();
     await expect(shown(staff, '1 hall, stage or booth is not on this plan')).toBeVisible();

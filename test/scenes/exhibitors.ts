@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
-import { chooseFiles, logoFile } from '../support/exhibition';
+import { chooseFiles } from '../support/chooseFile';
+import { logoFile } from '../support/exhibition';
 import type { ReleaseServer } from '../support/releaseServer';
 import type { Scene } from './scene';
 import { answer, idOf, nothingPublished, press, sees } from './steps';

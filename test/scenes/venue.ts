@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
+import { chooseDrawings } from '../support/chooseFile';
 import { pavilion, rect } from '../support/drawings';
 import { starVenue } from '../support/starVenue';
-import { uploadDrawings } from '../support/uploadDrawings';
 import type { Scene } from './scene';
 import { provisionalPlan } from './steps';
 
@@ -25,7 +25,7 @@ export const scenes: Scene[] = [
     ...floorPlan,
     name: 'Floor plan preview',
     async act(page) {
-      await uploadDrawings(page, starVenue());
+      await chooseDrawings(page, starVenue());
       await drawn(page, 'Wing');
     },
   },
@@ -33,7 +33,7 @@ export const scenes: Scene[] = [
     ...floorPlan,
     name: 'Floor plan problems',
     async act(page) {
-      await uploadDrawings(page, [
+      await chooseDrawings(page, [
         pavilion({ Booths: [rect('A01', 30, 13, 4, 4), rect('A02', 40, 1, 4, 4)] }),
       ]);
       await page.getByText('2 problems to fix').waitFor();
