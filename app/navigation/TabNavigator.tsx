@@ -1,11 +1,11 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { memo, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { CoveredEdge } from '~/components/CoveredEdge';
 import { allScreens, screenNamed } from './allScreens';
 import { ScreenGuard, StaffOnly } from './ScreenGuard';
 import { TabBar } from './TabBar';
-import { isTabName, TAB_NAMES, tabRoute, type TabName } from './tabs';
+import { isTabName, StartTab, TAB_NAMES, tabRoute, type TabName } from './tabs';
 
 const Tab = createBottomTabNavigator();
 const Stack = createNativeStackNavigator();
@@ -31,16 +31,22 @@ const TabStack = memo(({ tab }: { tab: TabName }) => (
   </Stack.Navigator>
 ));
 
-export const TabNavigator = () => (
-  <Tab.Navigator
-    backBehavior="fullHistory"
-    screenOptions={{ headerShown: false }}
-    tabBar={(props) => <TabBar {...props} />}
-  >
-    {TAB_NAMES.map((tab) => (
-      <Tab.Screen key={tab} name={tabRoute(tab)}>
-        {() => <TabStack tab={tab} />}
-      </Tab.Screen>
-    ))}
-  </Tab.Navigator>
-);
+export function TabNavigator() {
+  const [started, start] = useState<TabName>();
+  return (
+    <StartTab value={start}>
+      {' '}
+      <Tab.Navigator
+        backBehavior="fullHistory"
+        screenOptions={{ headerShown: false }}
+        tabBar={(props) => <TabBar {...props} />}
+      >
+        {TAB_NAMES.map((tab) => (
+          <Tab.Screen key={tab} name={tabRoute(tab)} options={{ lazy: tab !== started }}>
+            {() => <TabStack tab={tab} />}
+          </Tab.Screen>
+        ))}
+      </Tab.Navigator>
+    </StartTab>
+  );
+}
