@@ -1,6 +1,13 @@
 const SCRIPTS = '\\.[jt]sx?$';
 /** Packages whose names start like this are published as Flow, TypeScript or ES modules. */
-const UNCOMPILED = ['@?react-native', '@?expo', '@react-navigation', 'standard-navigation', 'flatqueue'];
+const UNCOMPILED = [
+  '@?react-native',
+  '@?expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@shopify',
+  'flatqueue',
+];
 
 function projectFor(platform) {
   const [, babelOptions] = require(`jest-expo/${platform}/jest-preset`).transform[SCRIPTS];

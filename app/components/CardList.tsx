@@ -1,12 +1,19 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useLayoutEffect, useMemo, useRef, type RefObject } from 'react';
+import { useRef, type RefObject } from 'react';
 import { StyleSheet } from 'react-native';
-import { useSettled } from '~/hooks/useSettled';
 import { space } from '~/theme';
+import { Frozen } from './Frozen';
+import { useFirstRows } from './list/useFirstRows';
+import { useOpening } from './list/useOpening';
 
-export interface CardListProps<Item> extends FlashListProps<Item> {
-  /** Names what is listed, such as the search. When it changes, the list returns to its top and reuses its rows. */
+export interface CardListProps<Item> extends Omit<
+  FlashListProps<Item>,
+  keyof ReturnType<typeof useOpening>['props']
+> {
+  /** Names what is listed, such as the search. When it changes, the list opens afresh and reuses its rows. */
   subject?: unknown;
+  /** The row at which a new subject opens. */
+  openAt?: number;
   ref?: RefObject<FlashListRef<Item> | null>;
 }
 
@@ -15,46 +22,28 @@ const DRAW_DISTANCE = 150;
 /** A better match must come into view, where FlashList would hold on to the row that was first before. */
 const STAY_AT_OFFSET = { disabled: true };
 
-/** More than anyone can scroll past before the rest follows. */
-const FIRST_ROWS = 300;
-const UNSEEN = Symbol();
-
-/** FlashList plans a place for every row before it draws one, so a new subject's first frames get only its first rows. */
-function useFirstRows<Item>(subject: unknown, props: FlashListProps<Item>) {
-  const { data, stickyHeaderIndices, initialScrollIndex } = props;
-  const end = useSettled(subject, UNSEEN) === subject ? Infinity : (initialScrollIndex ?? 0) + FIRST_ROWS;
-  return useMemo(() => {
-    if (!data || data.length <= end) return undefined;
-    return {
-      data: data.slice(0, end),
-      stickyHeaderIndices: stickyHeaderIndices?.filter((index) => index < end),
-    };
-  }, [data, stickyHeaderIndices, end]);
-}
-
 /** A virtualised list with a screen's padding. Each row brings the space below it. */
-export function CardList<Item>({ subject, ref, ...props }: CardListProps<Item>) {
-  const firstRows = useFirstRows(subject, props);
+export function CardList<Item>({ subject, openAt = 0, ref, ...props }: CardListProps<Item>) {
   const own = useRef<FlashListRef<Item>>(null);
   const list = ref ?? own;
-  const listed = useRef(subject);
-  useLayoutEffect(() => {
-    if (listed.current !== subject) list.current?.scrollToOffset({ offset: 0, animated: false });
-    listed.current = subject;
-  }, [list, subject]);
+  const opening = useOpening(list, subject, openAt);
+  const firstRows = useFirstRows(subject, openAt, props);
 
   return (
-    <FlashList
-      ref={list}
-      drawDistance={DRAW_DISTANCE}
-      maintainVisibleContentPosition={STAY_AT_OFFSET}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
-      ListHeaderComponentStyle={styles.spaced}
-      ListFooterComponentStyle={styles.spaced}
-      {...props}
-      {...firstRows}
-    />
+    <Frozen when={opening.mustMove}>
+      <FlashList
+        ref={list}
+        drawDistance={DRAW_DISTANCE}
+        maintainVisibleContentPosition={STAY_AT_OFFSET}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+        ListHeaderComponentStyle={styles.spaced}
+        ListFooterComponentStyle={styles.spaced}
+        {...props}
+        {...opening.props}
+        {...firstRows}
+      />
+    </Frozen>
   );
 }
 

@@ -8,9 +8,6 @@ jest.mock(
 );
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 
-// FlashList's set-up gives lists a size, but also swaps the list for an export that this release does not have.
-jest.unmock('@shopify/flash-list');
-
 // There are no native views here, so what is sent to one is only recorded.
 jest.mock('react-native/Libraries/ReactNative/RendererProxy', () => ({
   ...jest.requireActual('react-native/Libraries/ReactNative/RendererProxy'),

@@ -2,7 +2,7 @@ import { headingAt, underHeadings, type StartHeading } from '@brassard/domain/ag
 import { minutesBetween } from '@brassard/domain/agenda/progress';
 import type { Session } from '@brassard/domain/agenda/schemas';
 import { toMillis } from '@brassard/domain/time/clock';
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { CardList } from '~/components/CardList';
 import { Row } from '~/components/Stack';
 import { Tag } from '~/components/Tag';
@@ -45,27 +45,17 @@ export function DayList({
 }: DayProps & { sessions: readonly Session[]; subject: string }) {
   const { rows, headings } = useMemo(() => underHeadings(sessions), [sessions]);
   const stickyIndices = useMemo(() => headings.map(({ index }) => index), [headings]);
-
-  // Where to open is settled once for each subject, so that the passing of time never moves the list.
-  const indexOfNow = () =>
-    (day === programme.time.programmeDay(now) && headingAt(headings, now)?.index) || undefined;
-  const [opening, setOpening] = useState(() => ({ subject, count: 0, key: 0, index: indexOfNow() }));
-  if (opening.subject !== subject) {
-    const index = indexOfNow();
-    // Only a new list can open at a row. To open at the top, the rows already drawn are reused.
-    setOpening({ subject, count: opening.count + 1, key: opening.key + (index ? 1 : 0), index });
-  }
+  const isToday = day === programme.time.programmeDay(now);
 
   return (
     <CardList
-      key={opening.key}
       subject={subject}
       data={rows}
-      initialScrollIndex={opening.index}
+      openAt={isToday ? headingAt(headings, now)?.index : 0}
       stickyHeaderIndices={stickyIndices}
       getItemType={(row) => (isHeading(row) ? 'heading' : 'session')}
       maintainVisibleContentPosition={HOLD_FIRST_ROW}
-      keyExtractor={(row) => `${opening.count} ${isHeading(row) ? row.start : row.id}`}
+      keyExtractor={(row) => `${subject} ${isHeading(row) ? row.start : row.id}`}
       renderItem={({ item, target }) =>
         isHeading(item) ? (
           <TimeHeading start={item.start} now={now} isStuck={target === 'StickyHeader'} />

@@ -2,7 +2,6 @@ import type { Gap, TightWalk } from '@brassard/domain/agenda/gaps';
 import type { MeetingEntry } from '@brassard/domain/agenda/myAgenda';
 import { progressOf } from '@brassard/domain/agenda/progress';
 import { dotted } from '@brassard/domain/text/dotted';
-import { useState } from 'react';
 import { View } from 'react-native';
 import { EntryCard } from '~/components/agenda/EntryCard';
 import { CardList } from '~/components/CardList';
@@ -46,7 +45,7 @@ function GapRow({ gap, programme, now }: ProgrammeProps & { gap: Gap }) {
 export function MyList(props: MyDayProps) {
   const { programme, now } = props;
   const items = useDayItems(props);
-  const [firstToCome] = useState(() => items.findIndex(({ end }) => end > now));
+  const firstToCome = items.findIndex(({ end }) => end > now);
   const walks = useTightWalks(props.entries);
 
   function row(item: DayItem) {
@@ -59,7 +58,7 @@ export function MyList(props: MyDayProps) {
   return (
     <CardList
       data={items}
-      initialScrollIndex={firstToCome > 0 ? firstToCome : undefined}
+      openAt={Math.max(0, firstToCome)}
       keyExtractor={({ id }) => id}
       getItemType={({ kind }) => kind}
       renderItem={({ item }) => row(item)}

@@ -1,0 +1,86 @@
+import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
+import {
+  useEffectEvent,
+  useImperativeHandle,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  useState,
+  type Ref,
+  type RefObject,
+} from 'react';
+import {
+  ScrollView,
+  type NativeScrollEvent,
+  type NativeSyntheticEvent,
+  type ScrollViewProps,
+} from 'react-native';
+
+type ScrollEvent = NativeSyntheticEvent<NativeScrollEvent>;
+type ScrollListener = ScrollViewProps['onScroll'];
+
+/** FlashList's own two rows at a time take a round of layout each. */
+const ROWS_AT_A_TIME = 12;
+
+/** Gives access to the listener through which FlashList learns where it is. */
+function Scroller({ listener, ...props }: ScrollViewProps & { listener?: Ref<ScrollListener> }) {
+  useImperativeHandle(listener, () => props.onScroll, [props.onScroll]);
+  return <ScrollView scrollEventThrottle={1} {...props} />;
+}
+
+function offsetOf<Item>(list: FlashListRef<Item>, row: number): number {
+  const top = row > 0 && list.getLayout(row)?.y;
+  if (!top) return 0;
+  const last = list.getChildContainerDimensions().height - list.getWindowSize().height;
+  return Math.max(0, Math.min(top, last) + list.getFirstItemOffset());
+}
+
+/**
+ * Opens each new subject at its row. FlashList hears of a jump a frame late, and would first draw the new
+ * subject's rows at the old place. So the list is moved and told so, and only then gets the rows.
+ */
+export function useOpening<Item>(
+  list: RefObject<FlashListRef<Item> | null>,
+  subject: unknown,
+  openAt: number,
+) {
+  const listener = useRef<ScrollListener>(undefined);
+  const isOpening = useRef(false);
+  const [initialScrollIndex] = useState(openAt || undefined);
+  const [isAtTop, setAtTop] = useState(openAt === 0);
+  const [opened, setOpened] = useState({ subject });
+  const isNew = opened.subject !== subject;
+  const mustMove = isNew && !(isAtTop && openAt === 0);
+  if (isNew && !mustMove) setOpened({ subject });
+
+  function move() {
+    if (!list.current) return;
+    const y = offsetOf(list.current, openAt);
+    list.current.scrollToOffset({ offset: y, animated: false });
+    if (Math.abs(y - list.current.getAbsoluteLastScrollOffset()) >= 1)
+      listener.current?.({ nativeEvent: { contentOffset: { x: 0, y } } } as ScrollEvent);
+  }
+  const moveToLatest = useEffectEvent(move);
+
+  useLayoutEffect(() => {
+    if (!mustMove) return;
+    moveToLatest();
+    isOpening.current = true;
+    setOpened({ subject });
+    // A phone may have scrolled before its list was long enough.
+    requestAnimationFrame(() => {
+      moveToLatest();
+      isOpening.current = false;
+    });
+  }, [mustMove, subject]);
+
+  const props = {
+    initialScrollIndex,
+    renderScrollComponent: Scroller,
+    overrideProps: useMemo(() => ({ listener, initialDrawBatchSize: ROWS_AT_A_TIME }), []),
+    onScroll: ({ nativeEvent }) => setAtTop(nativeEvent.contentOffset.y <= 0),
+    // Until the new rows are measured, the row's place is an estimate.
+    onCommitLayoutEffect: () => isOpening.current && move(),
+  } satisfies Partial<FlashListProps<Item>>;
+  return { mustMove, props };
+}
