@@ -1,9 +1,10 @@
 import { remembered } from '@brassard/domain/remembered';
 import { memo } from 'react';
-import { StyleSheet, Text, type TextProps } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { mostGrowth, textSize, typeface, useInks, type ColourName, type TextSize } from '~/theme';
+import { textElement, type TextElementProps } from './textElement';
 
-export interface TxtProps extends TextProps {
+export interface TxtProps extends TextElementProps {
   size?: TextSize;
   weight?: keyof typeof weights;
   colour?: ColourName;
@@ -21,20 +22,18 @@ export const Txt = memo(function Txt({
   ...props
 }: TxtProps) {
   const inks = useInks();
-  return (
-    <Text
-      {...props}
-      maxFontSizeMultiplier={most ?? mostGrowth[size]}
-      style={[
-        styles.shrinkable,
-        sized(size)(most || undefined),
-        weights[weight],
-        inks[colour],
-        centred && styles.centred,
-        style,
-      ]}
-    />
-  );
+  return textElement({
+    ...props,
+    maxFontSizeMultiplier: most ?? mostGrowth[size],
+    style: [
+      styles.shrinkable,
+      sized(size)(most || undefined),
+      weights[weight],
+      inks[colour],
+      centred && styles.centred,
+      style,
+    ],
+  });
 });
 
 const sized = remembered((size: TextSize) =>

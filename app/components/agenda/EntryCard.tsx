@@ -22,13 +22,15 @@ interface EntryCardProps {
   onPress(): void;
 }
 
+const ICON = 16;
+
 const Fact = ({ icon, text }: { icon: IconName; text: string }) => (
-  <View style={styles.fact}>
-    <Icon name={icon} size={16} colour="muted" />
+  <>
+    <Icon name={icon} size={ICON} colour="muted" style={styles.factIcon} />
     <Excerpt size="small" colour="muted" lines={2} style={styles.factText}>
       {text}
     </Excerpt>
-  </View>
+  </>
 );
 
 /** A session or a meeting in a list. */
@@ -66,7 +68,8 @@ const styles = StyleSheet.create({
   faded: { backgroundColor: 'transparent' },
   title: { marginRight: size.target - space.md },
   struck: { textDecorationLine: 'line-through' },
-  fact: { flexDirection: 'row', alignItems: 'flex-start', gap: 6, paddingTop: 2 },
-  factText: { flex: 1, marginTop: -2 },
+  // The icon gives its height back, and so stands beside the text with no row around the two.
+  factIcon: { lineHeight: ICON, top: 2, marginBottom: -ICON - space.xs },
+  factText: { marginLeft: ICON + 6 },
   control: { position: 'absolute', top: space.xs, right: space.xs },
 });

@@ -4,12 +4,12 @@ import type { DayStyle } from '@brassard/domain/time/formatDay';
 import type { Span } from '@brassard/domain/time/spans';
 import type { VenueTime } from '@brassard/domain/time/venueTime';
 import memoizeOne from 'memoize-one';
-import { i18n } from '~/locales/i18n';
 import { useFormat, type Format } from '~/locales/useFormat';
+import { translatorFor } from '~/locales/useLanguage';
 import { useCongress } from '~/store/api/congress';
 
 const wordsFor = memoizeOne((format: Format, time: VenueTime) => {
-  const t = i18n.getFixedT(format.language);
+  const t = translatorFor(format.language);
   const day = (instant: Instant, style: DayStyle = 'short') => format.day(time.calendarDay(instant), style);
   const span = ({ start, end }: Span) => `${time.clock(start)}–${time.clock(end)}`;
   return {

@@ -1,0 +1,4 @@
+// The package publishes no types.
+declare module 'react-native-web' {
+  export function unstable_createElement(tag: string, props: object): import('react').ReactElement;
+}
