@@ -15,7 +15,7 @@ import { useLocalValue } from './store/hooks';
 import { languageChoice, themeChoice } from './store/preferences';
 import type { Store } from './store/store';
 import { SchemeContext, schemes } from './theme';
-import { loadFonts } from './theme/fonts';
+import { loadFonts } from './theme/loadFonts';
 
 void preventAutoHideAsync();
 const fontsLoaded = loadFonts();
