@@ -8,6 +8,7 @@ import { useCongressDocument } from '~/store/api/congress';
 import { useSignInState } from '~/store/api/signIn';
 import { AccountContext } from '~/store/context';
 import { forgetAddress } from './links';
+import { NavigationRoot } from './NavigationRoot';
 import { OfflineFrame } from './OfflineFrame';
 import { RootStack } from './RootStack';
 import { loadedLater } from './screenTable';
@@ -20,9 +21,10 @@ function SignedInStages() {
   if (!useCongressDocument().data) return <RootStack name="FirstLoad" screen={FirstLoadScreen} />;
   if (!profileComplete) return <RootStack name="ProfileSetup" screen={ProfileSetupScreen} />;
   return (
-    <RootStack name="Tabs" screen={TabNavigator}>
+    <NavigationRoot followsLinks>
+      <TabNavigator />
       <AgendaWatcher />
-    </RootStack>
+    </NavigationRoot>
   );
 }
 

@@ -35,7 +35,6 @@ export function TabNavigator() {
   const [started, start] = useState<TabName>();
   return (
     <StartTab value={start}>
-      {' '}
       <Tab.Navigator
         backBehavior="fullHistory"
         screenOptions={{ headerShown: false }}

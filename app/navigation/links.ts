@@ -35,7 +35,7 @@ function stateFromPath(path: string) {
   const tab = screenNamed(name)?.tab ?? 'Home';
   const routes = [...(name === tab ? [] : [{ name: tab }]), { name, params }];
   const stack = { index: routes.length - 1, routes };
-  return { routes: [{ name: 'Tabs', state: { routes: [{ name: tabRoute(tab), state: stack }] } }] };
+  return { routes: [{ name: tabRoute(tab), state: stack }] };
 }
 
 /** A browser's address still names the last screen after sign-out, and the next sign-in would open it. */
@@ -76,6 +76,6 @@ export const linking = (serverUrl: string): LinkingOptions<ParamListBase> => ({
     const { name, params } = findFocusedRoute(state) ?? { name: 'Home' };
     const tab = screenNamed(name)?.tab ?? 'Home';
     const inTab = { screen: name, params, pop: name === tab, initial: name === tab };
-    return { type: 'NAVIGATE', payload: { name: 'Tabs', params: { screen: tabRoute(tab), params: inTab } } };
+    return { type: 'NAVIGATE', payload: { name: tabRoute(tab), params: inTab } };
   },
 });
