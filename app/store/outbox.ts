@@ -166,7 +166,9 @@ export function createOutbox({ services, connection, client, link, cache, storag
       return { outcome: 'unsaved' };
     }
     state.setState({ writes: [...writes(), write] });
-    sendDue(write.id);
+    // The frame that shows the write goes before its request, unless someone waits for the answer.
+    if (waitMs === 0) setTimeout(() => sendDue(write.id));
+    else sendDue(write.id);
     if (waitMs === 0 || !connection.isOnline()) return { outcome: 'queued' };
 
     return new Promise((resolve) => {
