@@ -19,6 +19,7 @@ export const noticeSchema = z.discriminatedUnion('kind', [
     after: slotSchema,
   }),
   z.object({ kind: z.literal('announcement'), title: z.string(), body: z.string() }),
+  z.object({ kind: z.literal('emailChanged'), staffName: z.string(), from: z.string(), to: z.string() }),
   z.object({
     kind: z.enum(['connectionRequested', 'connectionAccepted']),
     personId: idSchema,

@@ -9,6 +9,7 @@ import { createNetwork } from './008-network';
 import { createCme } from './009-cme';
 import { createImports } from './010-imports';
 import { createStaff } from './011-staff';
+import { addSafeguards } from './012-safeguards';
 
 /** In order. A released migration never changes: add a new one. */
 export const migrations = {
@@ -23,4 +24,5 @@ export const migrations = {
   '009-cme': createCme,
   '010-imports': createImports,
   '011-staff': createStaff,
+  '012-safeguards': addSafeguards,
 };

@@ -4,11 +4,11 @@ import { toIso } from '@brassard/domain/time/clock';
 import { newBadgeNumbers } from '../account/badgeNumbers';
 import type { Caller } from '../auth/tokens';
 import type { Db } from '../database/connect';
-import { addJob } from '../database/jobQueue';
 import { afterStandingChanged, STANDING_FIELDS } from '../network/standing';
 import { Refusal } from '../refusal';
 import { tellChanged } from '../sync/events';
 import { describeEdit, editRow, takeTurn, type Edited } from './edits';
+import { afterEmailChanged } from './emailChanges';
 import { logStaffAction } from './log';
 
 interface RegistrantRow extends Registration {
@@ -78,13 +78,15 @@ export async function editRegistrant(
       ? { ...edit, withdrawnAt: withdrawnAt ?? toIso(now), isStaff: false }
       : { ...edit, withdrawnAt: null },
   ).catch(refuseDuplicate);
-  const { before, changed } = edited;
+  const { before, after, changed } = edited;
   if (changed.length === 0) return;
 
   if (before.isStaff && !(await trx('registrants').where({ isStaff: true, withdrawnAt: null }).first('id'))) {
     throw new Refusal(409, 'staff.errors.last_staff');
   }
-  if (changed.includes('email')) await addJob(trx, 'tellOldAddress', { registrantId, email: before.email });
+  if (changed.includes('email')) {
+    await afterEmailChanged(trx, staff, { registrantId, from: before.email, to: after.email }, now);
+  }
   const [delegateId] = await trx('delegates').where({ registrantId }).pluck<string[]>('id');
   if (delegateId) await tellChanged(trx, [delegateId], 'me');
   if (STANDING_FIELDS.some((field) => changed.includes(field))) {

@@ -66,6 +66,50 @@ test('a changed email keeps the account, signs its phones out, tells the old add
   });
 });
 
+test('nobody’s account can be moved to a mailbox that a console holder has or had', async () => {
+  const [victim, colleague] = [await make.delegate(), await make.delegate({ email: 'eve.staff@gmail.com' })];
+  const moveTo = async (person, email) => (await staff.patch(pathOf(person), { email })).json();
+  await staff.patch(pathOf(colleague), { isStaff: true });
+  await moveTo(colleague, 'eve@example.org');
+  await staff.patch(pathOf(colleague), { isStaff: false, email: 'parked@example.org' });
+
+  for (const email of [
+    'eve.staff@gmail.com',
+    'evestaff+x@googlemail.com',
+    'eve@example.org',
+    'Eve+2@example.org',
+  ]) {
+    expect(await moveTo(victim, email), email).toMatchObject({ code: 'console_address', field: 'email' });
+  }
+  expect((await as(victim).get('/me')).json().email).toBe(victim.email);
+  expect(await moveTo(colleague, 'eve@example.org')).toMatchObject({ email: 'eve@example.org' });
+});
+
+test('an account that was moved and moved back tells its owner, whatever its borrower did', async () => {
+  const person = await make.delegate({ email: 'own@example.org' });
+  async function moveAndSignIn(email) {
+    await staff.patch(pathOf(person), { email });
+    await as().post('/auth/request-code', { email });
+    const [code] = mails
+      .findLast(({ to, subject }) => to === email && subject.includes('code'))
+      .text.match(/\d{6}/);
+    return as((await as().post('/auth/verify', { email, code })).json());
+  }
+  const borrower = await moveAndSignIn('borrowed@example.org');
+  await borrower.post('/inbox/seen', { ids: (await borrower.get('/inbox')).json().map(({ id }) => id) });
+
+  const owner = await moveAndSignIn('own@example.org');
+  expect((await owner.get('/inbox')).json()[0]).toMatchObject({
+    seenAt: null,
+    notice: {
+      kind: 'emailChanged',
+      staffName: 'Miriam Castell',
+      from: 'borrowed@example.org',
+      to: 'own@example.org',
+    },
+  });
+});
+
 test('a withdrawal signs the person out and takes their rights, which do not come back with them', async () => {
   const person = await make.delegate({ name: 'Owen Pryce', isStaff: true });
   const phone = await openSocket(url, person);

@@ -54,6 +54,13 @@ export function wordNotice(notice: Notice, words: Words, entries?: readonly Agen
     }
     case 'announcement':
       return { icon: 'bullhorn-outline', tone: 'plum', title: notice.title, text: notice.body };
+    case 'emailChanged':
+      return {
+        icon: 'email-outline',
+        tone: 'red',
+        title: t('inbox.emailChanged'),
+        text: t('inbox.emailChangedHint', { name: notice.staffName, from: notice.from, to: notice.to }),
+      };
     case 'connectionRequested':
     case 'connectionAccepted':
       return {
