@@ -21,18 +21,22 @@ interface ReportCase {
   delegateId: string | null;
 }
 
+async function readReceived(trx: Db, recipientId: string, senderId: string, id: string): Promise<string> {
+  const [body] = await trx('messages')
+    .where({ id, senderId })
+    .whereIn('threadId', ownThreads(trx, recipientId).select('id'))
+    .pluck<string[]>('body');
+  if (body === undefined) throw notFound();
+  return body;
+}
+
+/** Until it is closed, a report quotes its message, so that the sender cannot take the evidence away. */
 export async function fileReport(trx: Db, reporter: Caller, draft: ReportDraft, now: number): Promise<void> {
   const { personId, ...report } = draft;
   const { registrantId: reportedId } = await readAcquaintance(trx, reporter.id, personId);
-  if (report.messageId) {
-    const received = await trx('messages')
-      .where({ id: report.messageId, senderId: personId })
-      .whereIn('threadId', ownThreads(trx, reporter.id).select('id'))
-      .first('id');
-    if (!received) throw notFound();
-  }
+  const quote = report.messageId ? await readReceived(trx, reporter.id, personId, report.messageId) : '';
   await trx('reports')
-    .insert({ ...report, reporterId: reporter.registrantId, reportedId, createdAt: toIso(now) })
+    .insert({ ...report, quote, reporterId: reporter.registrantId, reportedId, createdAt: toIso(now) })
     .onConflict('id')
     .ignore();
 }
@@ -70,6 +74,6 @@ export async function handleReport(trx: Db, staff: Caller, id: string, outcome: 
   if (report.outcome) throw new Refusal(409, 'network.errors.already_handled');
 
   await sanction(trx, staff, report, outcome, now);
-  await trx('reports').where({ id }).update({ outcome, handledBy: staff.name });
+  await trx('reports').where({ id }).update({ outcome, handledBy: staff.name, quote: '' });
   await logStaffAction(trx, staff, 'reportHandled', report.name, { outcome });
 }

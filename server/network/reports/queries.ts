@@ -8,7 +8,7 @@ export async function countOpenReports(db: Db): Promise<number> {
   return count;
 }
 
-/** Open reports come first. A reported message is read from its thread, so deleting it erases it here too. */
+/** Open reports come first. A closed one shows its message only for as long as the chat does. */
 export async function readReports(db: Db): Promise<Report[]> {
   const { rows } = await db.raw<{ rows: Report[] }>(
     `select reports.id, reason, note, reports."createdAt", outcome, "handledBy",
@@ -18,7 +18,7 @@ export async function readReports(db: Db): Promise<Report[]> {
          'bio', case when account.discoverable then account.bio else '' end,
          'reportCount', count(*) over (partition by "reportedId")) as reported,
        case when "messageId" is not null then
-         json_build_object('body', coalesce(body, ''), 'deleted', coalesce(deleted, true)) end as message
+         json_build_object('body', coalesce(nullif(body, ''), quote), 'deleted', coalesce(deleted, true)) end as message
      from reports
        join registrants as reporter on reporter.id = "reporterId"
        join registrants as reported on reported.id = "reportedId"

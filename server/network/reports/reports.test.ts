@@ -54,6 +54,23 @@ test('staff read only the message that its recipient reported, and can remove it
   expect(await db('staffLog')).toMatchObject([{ action: 'reportHandled', subject: 'Pest' }]);
 });
 
+test.each([
+  ['message', ({ id }) => `/messages/${id}`],
+  ['account', () => '/me'],
+])('a reported text outlives its deleted %s only until the report is closed', async (_name, pathOf) => {
+  const { ada, pest, rude } = await quarrel();
+  const filed = await report(ada, pest, rude.id);
+  expect((await as(pest).delete(pathOf(rude))).statusCode).toBe(204);
+  expect((await as(ada).get('/me/data')).body).not.toContain('Buy now');
+  expect(await read(staff, '/staff/reports')).toMatchObject([
+    { message: { body: 'Buy now', deleted: true } },
+  ]);
+
+  await handle(filed, 'dismissed');
+  const stored = [await db('reports'), await db('messages').where({ id: rude.id })];
+  expect(JSON.stringify(stored)).not.toContain('Buy now');
+});
+
 test('clearing a profile restores the registered name and hides it', async () => {
   const { ada, pest } = await quarrel();
   await as(pest).put('/me', { ...pest, name: 'Surgeon General', bio: 'Trust me' });
