@@ -62,7 +62,7 @@ export function possibleStarts(day: string, durationMin: number, congress: Calen
 interface SuggestionInput {
   day: string;
   durationMin: number;
-  /** The starred sessions and accepted meetings of both people. */
+  /** The accepted meetings of both people, and the asker's starred sessions. */
   busy: Span[];
   /** Decides which of the free times are offered. The asker must not know it. */
   secret: string;

@@ -2,6 +2,7 @@ import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import type { Db } from '../database/connect';
 import { addJob } from '../database/jobQueue';
 import { settleThread } from './chat/threads';
+import { callOffMeetingsOf } from './meetings/changes';
 import { lockPair } from './pairs';
 import { afterProfileSaved } from './profileSaved';
 
@@ -13,7 +14,7 @@ declare global {
   }
 }
 
-/** The fields of a registration that decide who can find its holder and chat with them. */
+/** The fields of a registration that decide who can find its holder, meet them and chat with them. */
 export const STANDING_FIELDS = ['withdrawnAt', 'exhibitorId'] as const;
 
 /** Runs in the transaction that changes one of those fields. */
@@ -24,7 +25,17 @@ export async function afterStandingChanged(trx: Db, registrants: { id: string }[
   if (delegateIds.length > 0) await addJob(trx, 'settleStanding', { delegateIds });
 }
 
-async function settleStanding(db: Db, delegateId: string): Promise<void> {
+const isWithdrawn = async (db: Db, delegateId: string) =>
+  Boolean(
+    await db('delegates')
+      .join('registrants', 'registrants.id', 'registrantId')
+      .where('delegates.id', delegateId)
+      .whereNotNull('withdrawnAt')
+      .first('withdrawnAt'),
+  );
+
+async function settleStanding(db: Db, delegateId: string, now: number): Promise<void> {
+  if (await isWithdrawn(db, delegateId)) await callOffMeetingsOf(db, delegateId, now);
   for (const otherId of await db('introductions').where({ delegateId }).pluck<string[]>('toId')) {
     await db.transaction(async (trx) => {
       await lockPair(trx, delegateId, otherId);
@@ -35,8 +46,8 @@ async function settleStanding(db: Db, delegateId: string): Promise<void> {
 }
 
 /** It is a job because one import can change thousands of people, each with many chats. */
-export const standingJob: FastifyPluginAsyncZod = async ({ db, jobs }) => {
+export const standingJob: FastifyPluginAsyncZod = async ({ db, clock, jobs }) => {
   jobs.define('settleStanding', async ({ delegateIds }) => {
-    for (const delegateId of delegateIds) await settleStanding(db, delegateId);
+    for (const delegateId of delegateIds) await settleStanding(db, delegateId, clock.now());
   });
 };

@@ -19,7 +19,7 @@ import { settleThread } from '../chat/threads';
 import { lockPair, takesEffect } from '../pairs';
 import { introduce, readCounterpart, readPeople } from '../people/queries';
 import { book, checkInviteeIsFree } from './bookings';
-import { findOwnMeeting } from './queries';
+import { findOwnMeeting, selectOwnMeetings } from './queries';
 
 const NOTICE_KINDS = {
   requested: 'meetingRequested',
@@ -114,6 +114,21 @@ export async function changeMeeting(
   const changed = { ...meeting, status };
   await announce(trx, changed, actorId, now);
   return changed;
+}
+
+/** Declines or cancels a meeting that is still ahead, as the actor could have. The caller holds the pair's lock. */
+export async function callOff(trx: Db, meeting: MeetingRecord, actorId: string, now: number): Promise<void> {
+  if (!isLive(meeting) || isOver(meeting, now)) return;
+  const wasAsked = meeting.inviteeId === actorId && meeting.status === 'requested';
+  await changeMeeting(trx, meeting, actorId, wasAsked ? 'declined' : 'cancelled', now);
+}
+
+export async function callOffMeetingsOf(db: Db, delegateId: string, now: number): Promise<void> {
+  for (const { id } of (await selectOwnMeetings(db, delegateId)).filter(isLive)) {
+    await db.transaction(async (trx) =>
+      callOff(trx, await lockOwnMeeting(trx, delegateId, id), delegateId, now),
+    );
+  }
 }
 
 export async function answerMeeting(trx: Db, actorId: string, id: string, answer: Answer, now: number) {

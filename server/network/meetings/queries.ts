@@ -17,11 +17,11 @@ export const selectMeetings = (db: Db) =>
       'exhibitors.name as exhibitorName',
     );
 
-const selectOwn = (db: Db, delegateId: string) =>
+export const selectOwnMeetings = (db: Db, delegateId: string) =>
   selectMeetings(db).whereRaw('? in ("organiserId", "inviteeId")', [delegateId]);
 
 export const findOwnMeeting = (db: Db, delegateId: string, id: string) =>
-  selectOwn(db, delegateId).where('meetings.id', id).first<MeetingRecord | undefined>();
+  selectOwnMeetings(db, delegateId).where('meetings.id', id).first<MeetingRecord | undefined>();
 
 export async function showMeeting(db: Db, viewerId: string, record: MeetingRecord): Promise<Meeting> {
   const [meeting] = await withPeople(db, viewerId, [record], otherAttendee);
@@ -30,22 +30,23 @@ export async function showMeeting(db: Db, viewerId: string, record: MeetingRecor
 }
 
 export async function readMeetings(db: Db, viewerId: string): Promise<Meeting[]> {
-  const records = await selectOwn(db, viewerId).where({ deleted: false }).orderBy(['start', 'meetings.id']);
+  const records = await selectOwnMeetings(db, viewerId)
+    .where({ deleted: false })
+    .orderBy(['start', 'meetings.id']);
   return withPeople(db, viewerId, records, otherAttendee);
 }
 
-/** The times of accepted meetings and starred sessions. They never leave the server. */
-export const readBusyTimes = (
-  db: Db,
-  { meetingsOf, starsOf }: { meetingsOf: string[]; starsOf: string[] },
-): Promise<Span[]> =>
+/**
+ * The accepted meetings of both, and the asker's stars. The invitee's stars take no part: an asker who left one
+ * time free after another could otherwise tell them all from what is offered.
+ */
+export const readBusyTimes = (db: Db, askerId: string, inviteeId: string): Promise<Span[]> =>
   db('bookings')
-    .whereIn('delegateId', meetingsOf)
+    .whereIn('delegateId', [askerId, inviteeId])
     .select('start', 'end')
     .union(
       db('agendaItems')
         .join('sessions', 'sessions.id', 'sessionId')
-        .whereIn('delegateId', starsOf)
-        .where({ cancelled: false })
+        .where({ delegateId: askerId, cancelled: false })
         .select('start', 'end'),
     );

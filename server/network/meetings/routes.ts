@@ -30,10 +30,8 @@ export const meetingRoutes: FastifyPluginAsyncZod = async (server) => {
     { config, schema: { querystring: suggestionQuerySchema, response: { 200: z.array(instantSchema) } } },
     async ({ caller, query: { inviteeId, day, durationMin } }) => {
       await spend(server, TIME_SUGGESTIONS, caller.id);
-      const { connected } = await checkMayInvite(db, caller.id, inviteeId);
-      const both = [caller.id, inviteeId];
-      // Anyone may ask about a rep, and times that are never offered would hint at the rep's stars.
-      const busy = await readBusyTimes(db, { meetingsOf: both, starsOf: connected ? both : [caller.id] });
+      await checkMayInvite(db, caller.id, inviteeId);
+      const busy = await readBusyTimes(db, caller.id, inviteeId);
       // Everyone who asks draws the same lots, so several people together learn hardly more than one.
       const secret = createHmac('sha256', settings.APP_SECRET)
         .update(`suggestions ${inviteeId} ${day}`)

@@ -1,4 +1,3 @@
-import { isLive, isOver } from '@brassard/domain/network/meetings';
 import type { Avoidance } from '@brassard/domain/network/schemas';
 import type { Db } from '../../database/connect';
 import { tellChanged } from '../../sync/events';
@@ -6,7 +5,7 @@ import { settleThread } from '../chat/threads';
 import { changeConnection } from '../connections/changes';
 import { readStandingRequest } from '../connections/queries';
 import { PEOPLE_DOCUMENTS } from '../documents';
-import { changeMeeting } from '../meetings/changes';
+import { callOff } from '../meetings/changes';
 import { selectMeetings } from '../meetings/queries';
 import { eitherWay, lockPair } from '../pairs';
 import { withPeople } from './queries';
@@ -36,10 +35,7 @@ async function endEverything(trx: Db, { delegateId, otherId }: AvoidanceRow, now
     ['organiserId', 'inviteeId'],
     eitherWay(delegateId, otherId),
   );
-  for (const meeting of meetings.filter((meeting) => isLive(meeting) && !isOver(meeting, now))) {
-    const wasAsked = meeting.inviteeId === delegateId && meeting.status === 'requested';
-    await changeMeeting(trx, meeting, delegateId, wasAsked ? 'declined' : 'cancelled', now);
-  }
+  for (const meeting of meetings) await callOff(trx, meeting, delegateId, now);
 }
 
 async function announce(trx: Db, { delegateId, otherId, kind }: AvoidanceRow): Promise<void> {
