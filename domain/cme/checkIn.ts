@@ -34,6 +34,8 @@ export interface Door extends Timed, Pick<Session, 'capacity' | 'cancelled'> {
   /** Null for the workshop's first code. */
   inForceFrom: string | null;
   replacedAt: string | null;
+  /** When the workshop was last cancelled. */
+  cancelledAt: string | null;
 }
 
 export interface ScanFacts {
@@ -69,10 +71,13 @@ const wasInForce = ({ inForceFrom, replacedAt }: Door, at: number) =>
   (inForceFrom === null || at >= toMillis(inForceFrom) - CLOCK_TOLERANCE) &&
   (replacedAt === null || at < toMillis(replacedAt));
 
+const wasCancelled = ({ cancelled, cancelledAt }: Door, at: number) =>
+  cancelled && (cancelledAt === null || at >= toMillis(cancelledAt));
+
 /** Null confirms the scan. A live one is judged by the server's clock, a queued one by the phone's. */
 export function rejectionOf(door: Door, { now, scannedAt, confirmedCount }: ScanFacts): Rejection | null {
   const at = toMillis(scannedAt ?? now);
-  if (door.cancelled) return 'cancelled';
+  if (wasCancelled(door, at)) return 'cancelled';
   if (!wasInForce(door, at)) return 'codeReplaced';
   const state = doorState(door, at, scannedAt ? CLOCK_TOLERANCE : 0);
   if (state !== 'open') return state;

@@ -74,6 +74,17 @@ test('a certificate holds no two workshops at one time, and drops one only for a
   );
 });
 
+test('of three workshops that each overlap the next, only the last counts: each scan left the one before', () => {
+  const time = (clock) => `2037-05-12T${clock}:00Z`;
+  const kept = ['09:00-10:30', '10:00-11:30', '11:00-12:30'].map((id) => {
+    const [start, end] = id.split('-').map(time);
+    return { id, start, end, scannedAt: start, receivedAt: start, rejection: null, allowedWith: [] };
+  });
+  const counted = (tries) => assess(tries).map(({ onCertificate }) => onCertificate);
+  expect(counted(kept)).toEqual([false, false, true]);
+  expect(counted(kept.with(1, { ...kept[1], rejection: 'byStaff' }))).toEqual([true, false, true]);
+});
+
 test('a door scanned several times offline is pending once, and not at all once it is confirmed', () => {
   const workshop = { id: SESSION_ID, start: '2037-05-12T10:00:00Z', checkInWindowMin: 15, cmeHours: 1.5 };
   const held = ['09:00', '09:50', '11:00'].map((id) => ({

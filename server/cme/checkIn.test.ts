@@ -190,6 +190,18 @@ test('a typed code ignores case and spaces, and a cancelled workshop takes nobod
   expect((await scan(ada, { checkInCode: typed })).json().reason).toBe('Workshop cancelled');
 });
 
+test('a queued scan counts if it was made before the workshop was cancelled', async () => {
+  const door = await workshop();
+  clock.set(at('10:10'));
+  await staff.patch(`/staff/sessions/${door.id}`, { cancelled: true });
+  clock.set(at('10:20'));
+  const rejection = async (scannedAt) => (await scan(ada, door, { scannedAt })).json().rejection;
+
+  expect(await rejection(undefined)).toBe('cancelled');
+  expect(await rejection(at('10:10'))).toBe('cancelled');
+  expect(await rejection(at('10:10') - SECOND)).toBeNull();
+});
+
 test('wrong codes are limited by account, and the limit then stops a right guess too', async () => {
   const door = await workshop();
   for (let tries = 0; tries < MAX_WRONG_CODES; tries++) {

@@ -46,7 +46,7 @@ const lockDoors = prepared<HeldDoor & { code: string }>(`
   select code, workshop.*, "sessionId", "inForceFrom", "replacedAt"
   from (select * from "doorCodes" where code = any(:codes) order by "sessionId") as door,
   lateral (
-    select title, start, "checkInWindowMin", capacity, cancelled from sessions
+    select title, start, "checkInWindowMin", capacity, cancelled, "cancelledAt" from sessions
     where id = "sessionId" and "isWorkshop" for no key update
   ) as workshop`);
 

@@ -44,6 +44,11 @@ export async function editSession(
   }));
   const { before, after, changed } = edited;
   if (changed.length === 0) return;
+  if (after.cancelled && !before.cancelled) {
+    await trx('sessions')
+      .where({ id: sessionId })
+      .update({ cancelledAt: toIso(now) });
+  }
 
   const change = {
     sessionId,

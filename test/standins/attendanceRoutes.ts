@@ -35,7 +35,7 @@ function judge({ records, caller, now }: Call, { id, code, scannedAt }: Scan): K
     source: scannedAt ? 'queued' : 'live',
     scannedAt: toIso(scannedAt ?? now),
     receivedAt: toIso(now),
-    rejection: rejectionOf({ ...workshop, inForceFrom: null, replacedAt: null }, facts),
+    rejection: rejectionOf({ ...workshop, inForceFrom: null, replacedAt: null, cancelledAt: null }, facts),
     staffNote: '',
     allowedWith: [],
   };

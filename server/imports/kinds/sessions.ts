@@ -8,6 +8,7 @@ import {
   type ImportedSession,
   type Programme,
 } from '@brassard/domain/imports/kinds/sessions';
+import { toIso } from '@brassard/domain/time/clock';
 import { announceSessionChanges } from '../../agenda/announceChanges';
 import { selectSessions } from '../../agenda/sessionQueries';
 import { readCongressSummary } from '../../congress/queries';
@@ -73,7 +74,7 @@ export const sessionImporter: Importer = {
 
       // Cancelled, not deleted: stars, notes and attendances hang on a session.
       async removeMissing(now) {
-        await markRemoved(db, 'sessions', plan, { cancelled: true }, 'yes');
+        await markRemoved(db, 'sessions', plan, { cancelled: true, cancelledAt: toIso(now) }, 'yes');
         await dropEmptied(db, programme.sessions);
         await announceSessionChanges(db, cancellations, now);
       },
