@@ -126,6 +126,8 @@ export const importReportSchema = z.object({
   created: z.int(),
   updated: z.int(),
   unchanged: z.int(),
+  /** Those of the unchanged whose rows still hold something new for later imports to go by, such as an `id`. */
+  remembered: z.int(),
   /** Records that an earlier file of this kind brought and this one lacks. */
   missing: z.int(),
   /** A bad row could be any of the missing records, and a file without rows is a failed export. */

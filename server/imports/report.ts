@@ -1,6 +1,6 @@
 import type { Language } from '@brassard/domain/fields';
 import type { Finding } from '@brassard/domain/imports/findings';
-import { changesOf } from '@brassard/domain/imports/merge';
+import { changesOf, needsSaving } from '@brassard/domain/imports/merge';
 import type {
   ImportOptions,
   ImportReport,
@@ -54,6 +54,7 @@ export function reportOn(
     missing: [],
   };
   const told = new Set<string>();
+  let toRemember = 0;
 
   function add(id: string, record: Omit<ReportedRecord, 'told'>): void {
     const audience = plan.audiences?.get(id) ?? [];
@@ -63,6 +64,7 @@ export function reportOn(
   for (const entry of plan.entries) {
     const changes = changesOf(entry);
     const outcome = !entry.stored ? 'created' : changes.length > 0 ? 'updated' : 'unchanged';
+    if (outcome === 'unchanged' && needsSaving(entry)) toRemember++;
     add(entry.id, { outcome, row: entry.row.number, values: entry.values, changes, kept: entry.kept });
   }
   for (const { id, values } of plan.missing)
@@ -74,6 +76,7 @@ export function reportOn(
     created: created.length,
     updated: updated.length,
     unchanged: unchanged.length,
+    remembered: toRemember,
     missing: missing.length,
     canRemove,
     removed: removes ? missing.length : 0,

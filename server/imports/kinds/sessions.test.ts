@@ -16,6 +16,15 @@ const sessions = () => get('/sessions');
 const names = async (list) => (await get('/congress'))[list].map(({ name }) => name);
 
 describe('a session is known', () => {
+  test('by an id that a later file adds, which is worth applying though nothing changes', async () => {
+    await load('track', 'Triage,9h-10h,Trauma');
+    const withIds = programme('id', 'Triage,9h-10h,T1');
+    expect(await preview('sessions', withIds)).toMatchObject({ updated: 0, unchanged: 1, remembered: 1 });
+    await apply('sessions', withIds);
+    expect(await preview('sessions', withIds)).toMatchObject({ unchanged: 1, remembered: 0 });
+    expect(await load('id', 'Mass triage,11h-12h,T1')).toMatchObject({ created: 0, updated: 1 });
+  });
+
   test('by its id, whatever else changes', async () => {
     await load('id', 'Triage,9h-10h,007');
     const [{ id }] = await sessions();
