@@ -1,3 +1,4 @@
+import { EventEmitter } from 'node:events';
 import { setTimeout as pause } from 'node:timers/promises';
 import { SECOND } from '@brassard/domain/time/durations';
 import fastifyPlugin from 'fastify-plugin';
@@ -9,9 +10,11 @@ import {
   type Runner,
   type Task,
   type TaskList,
+  type WorkerEvents,
 } from 'graphile-worker';
 import pg from 'pg';
 import { connectionTo } from '../database/connect';
+import { beat, freeJobsOf, RUNNER_BEAT } from '../database/jobRunners';
 import { inTurn } from '../database/migrate';
 import { loggable } from '../logging';
 
@@ -36,8 +39,9 @@ export const jobs = fastifyPlugin(async (server) => {
   const { db, databaseLine, log, settings } = server;
   const taskList: TaskList = {};
   const schedule: CronItem[] = [];
-  /** Runners that lost the database while they held a job. The queue would keep it locked for four hours. */
+  /** Runners of this process that lost the database while they held a job. */
   const lostRunners: string[] = [];
+  let heartbeat: NodeJS.Timeout | undefined;
   let runner: Runner | undefined;
   let running: Promise<void> | undefined;
   let isClosing = false;
@@ -45,6 +49,13 @@ export const jobs = fastifyPlugin(async (server) => {
   const note = (err: unknown) => log.debug({ err }, 'the job queue lost its connection');
   const pgPool = new pg.Pool({ ...connectionTo(settings.DATABASE_URL, databaseLine), max: 3 });
   pgPool.on('error', note).on('connect', (client) => client.on('error', note));
+
+  const events: WorkerEvents = new EventEmitter();
+  events.on('pool:fatalError', ({ workerPool }) => lostRunners.push(workerPool.id));
+  events.on('pool:create', ({ workerPool }) => {
+    clearInterval(heartbeat);
+    heartbeat = setInterval(() => beat(db, workerPool.id).catch(note), RUNNER_BEAT);
+  });
 
   server.decorate<Jobs>('jobs', {
     define(name, task, cron) {
@@ -57,10 +68,10 @@ export const jobs = fastifyPlugin(async (server) => {
 
   const start = () =>
     inTurn(db, 'migrations', async () => {
-      if (lostRunners.length > 0)
-        await db.raw('select graphile_worker.force_unlock_workers(?)', [lostRunners]);
+      await freeJobsOf(db, lostRunners);
       runner = await run({
         pgPool,
+        events,
         concurrency: 2,
         noHandleSignals: true,
         logger: new Logger(() => (level, message) => log[level === 'error' ? 'error' : 'debug'](message)),
@@ -69,7 +80,6 @@ export const jobs = fastifyPlugin(async (server) => {
         // Unbatched, a failure to record a job's end is an unhandled rejection, which ends the whole process.
         preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
       });
-      runner.events.once('pool:fatalError', ({ workerPool }) => lostRunners.push(workerPool.id));
     });
 
   const stop = async () => runner?.stop().catch(note);
@@ -90,6 +100,7 @@ export const jobs = fastifyPlugin(async (server) => {
   server.addHook('onClose', async () => {
     isClosing = true;
     await Promise.all([stop(), running]);
+    clearInterval(heartbeat);
     await pgPool.end();
   });
 });

@@ -36,7 +36,7 @@ const call = (route, sample, { token }) => server.inject(requestFor(route, sampl
 const ownersData = async () => (await as(owner).get('/me/data')).json();
 
 async function everythingStored() {
-  const changingAnyway = ['rateLimits', 'shortlists', 'savedProfiles'];
+  const changingAnyway = ['rateLimits', 'shortlists', 'savedProfiles', 'jobRunners'];
   const tables = await db('pg_tables')
     .where({ schemaname: 'public' })
     .whereNotIn('tablename', changingAnyway)
