@@ -91,6 +91,27 @@ test('every tab follows a sign-in and a sign-out, also one that the server never
   expect(second.account().delegate.id).toBe(ben.id);
 });
 
+test('a sign-out made offline ends the token once the phone is online, without keeping it', async () => {
+  const tab = await openTab();
+  await tab.signIn(ada);
+  const token = await browser.services.tokenVault.read();
+  const headers = { authorization: `Bearer ${token}` };
+  const statusOfToken = async () => (await server.http({ method: 'GET', path: '/me', headers })).status;
+
+  tab.setOnline(false);
+  await tab.store.signOut();
+  tab.store.stop();
+  const restarted = await openTab({ isOnline: false });
+  await wait(1);
+  expect(await statusOfToken()).toBe(200);
+  expect(JSON.stringify([...browser.records])).not.toContain(token);
+
+  restarted.setOnline(true);
+  await wait(1);
+  expect(await statusOfToken()).toBe(401);
+  expect(JSON.stringify([...browser.records])).not.toContain(token.slice(0, 8));
+});
+
 test('sign-out takes away the reminders that are already on show', async () => {
   const { store, signIn } = await openTab();
   await signIn(ada);

@@ -10,6 +10,7 @@ import { jsonRecords } from './jsonRecords';
 import { createLocalValues, type LocalValue } from './localValues';
 import { openAccount } from './openAccount';
 import { outboxRecords } from './outboxStorage';
+import { createSignOuts } from './signOuts';
 import type { SignInState, Store } from './store';
 
 /** Whose data the phone holds. Kept apart from the saved documents, so that the account opens even without them. */
@@ -19,6 +20,9 @@ export function createStore(services: Services, language: () => string): Store {
   const connection = createConnection(services, language);
   const deviceValues = createLocalValues(jsonRecords(services.records, 'device/'));
   const state = createState<SignInState>(() => ({}));
+  const publicClient = createClient(connection.send);
+  const signOuts = createSignOuts(publicClient, deviceValues);
+  let openToken: string | undefined;
 
   async function open(signedIn: SignedIn): Promise<void> {
     const account = await openAccount(signedIn, { services, connection, deviceValues, areas, onTokenEnded });
@@ -28,11 +32,13 @@ export function createStore(services: Services, language: () => string): Store {
       if (isCurrent && delegate && delegate !== deviceValues.get(holder))
         void deviceValues.set(holder, delegate);
     });
+    openToken = signedIn.token;
     state.setState({ account, endedEmail: undefined });
   }
 
   function close(endedEmail?: string): void {
     state.getState().account?.close();
+    openToken = undefined;
     state.setState({ account: undefined, endedEmail });
   }
 
@@ -50,11 +56,13 @@ export function createStore(services: Services, language: () => string): Store {
     const [token] = await Promise.all([services.tokenVault.read().catch(() => null), deviceValues.load()]);
     const delegate = deviceValues.get(holder);
     close(delegate?.email);
+    signOuts.sendUnconfirmed();
     if (token && delegate?.id) await open({ token, delegate });
   }
 
   const inOrder = oneAtATime();
   const start = () => inOrder(resume);
+  const stopRevoking = connection.onReconnect(signOuts.sendUnconfirmed);
   const stopFollowing = services.tokenVault.watch?.(() => start().catch(services.crashes.report));
 
   return {
@@ -62,7 +70,7 @@ export function createStore(services: Services, language: () => string): Store {
     connection,
     deviceValues,
     state,
-    publicClient: createClient(connection.send),
+    publicClient,
     start,
 
     async signIn(signedIn) {
@@ -76,12 +84,10 @@ export function createStore(services: Services, language: () => string): Store {
     async signOut() {
       // When an account is deleted, the server may have ended its token by now.
       const accountId = deviceValues.get(holder)?.id;
-      state
-        .getState()
-        .account?.client.post('/auth/sign-out')
-        .catch(() => {});
+      const told = openToken && signOuts.send(openToken);
       close();
       await Promise.allSettled([
+        told,
         deviceValues.set(holder, null),
         services.tokenVault.clear(),
         services.push.cancelAll(),
@@ -93,6 +99,7 @@ export function createStore(services: Services, language: () => string): Store {
 
     stop() {
       close();
+      stopRevoking();
       stopFollowing?.();
       connection.stop();
     },

@@ -78,3 +78,5 @@ export const codeRequestSchema = z.object({ email: emailSchema });
 export const verificationSchema = z.object({ email: emailSchema, code: requiredText(20) });
 export const signedInSchema = z.object({ token: z.string(), delegate: delegateSchema });
 export type SignedIn = z.infer<typeof signedInSchema>;
+
+export const revocationSchema = z.object({ stub: z.string() });

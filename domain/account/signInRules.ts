@@ -63,3 +63,6 @@ export function judgeCode(
         changes: { ...usedUp, lockedUntil: toIso(now + LOCK_DURATION) },
       };
 }
+
+/** A token's first characters. They can end it and do nothing else, so a phone may keep them after sign-out. */
+export const stubOf = (token: string): string => token.slice(0, 20);

@@ -1,4 +1,9 @@
-import { codeRequestSchema, signedInSchema, verificationSchema } from '@brassard/domain/account/schemas';
+import {
+  codeRequestSchema,
+  revocationSchema,
+  signedInSchema,
+  verificationSchema,
+} from '@brassard/domain/account/schemas';
 import { RESEND_DELAY } from '@brassard/domain/account/signInRules';
 import { SECOND } from '@brassard/domain/time/durations';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
@@ -11,7 +16,7 @@ import { Refusal } from '../refusal';
 import { codeLetter } from './codeLetter';
 import { holdRegistrant, issueCode, redeemCode, withdrawCode } from './codes';
 import { slowFloods } from './flood';
-import { issueToken } from './tokens';
+import { hashToken, issueToken } from './tokens';
 
 export const signInRoutes: FastifyPluginAsyncZod = async (server) => {
   const { db, clock, settings } = server;
@@ -64,6 +69,13 @@ export const signInRoutes: FastifyPluginAsyncZod = async (server) => {
 
   server.post('/auth/sign-out', { config: { access: 'delegate' } }, async ({ caller }, reply) => {
     await db('tokens').where({ hash: caller.tokenHash }).delete();
+    return reply.code(204).send();
+  });
+
+  server.post('/auth/revoke', { ...open, schema: { body: revocationSchema } }, async ({ body }, reply) => {
+    await db('tokens')
+      .where({ stubHash: hashToken(body.stub) })
+      .delete();
     return reply.code(204).send();
   });
 };

@@ -1,4 +1,5 @@
 import { hash, randomBytes } from 'node:crypto';
+import { stubOf } from '@brassard/domain/account/signInRules';
 import { toIso, type Clock } from '@brassard/domain/time/clock';
 import { DAY } from '@brassard/domain/time/durations';
 import { batched } from '../database/batched';
@@ -23,8 +24,13 @@ export interface Caller {
 export const hashToken = (token: string) => hash('sha256', token, 'base64url');
 
 export async function issueToken(db: Db, delegateId: string, now: number): Promise<string> {
-  const token = randomBytes(32).toString('base64url');
-  await db('tokens').insert({ hash: hashToken(token), delegateId, expiresAt: toIso(now + TOKEN_LIFETIME) });
+  const token = randomBytes(48).toString('base64url');
+  await db('tokens').insert({
+    hash: hashToken(token),
+    stubHash: hashToken(stubOf(token)),
+    delegateId,
+    expiresAt: toIso(now + TOKEN_LIFETIME),
+  });
   return token;
 }
 

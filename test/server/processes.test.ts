@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
+import { stubOf } from '@brassard/domain/account/signInRules';
 import { DAY } from '@brassard/domain/time/durations';
 import { afterAll, expect, test, vi } from 'vitest';
 import WebSocket from 'ws';
@@ -97,6 +98,7 @@ const asStaff = async ({ authUserId }, edit) =>
 
 test.each([
   ['signing out', (ada) => over(one.url, ada)('POST /auth/sign-out')],
+  ['revoking', ({ token }) => over(one.url)('POST /auth/revoke', { stub: stubOf(token) })],
   ['deleting the account', (ada) => over(one.url, ada)('DELETE /me')],
   ['a withdrawal', (ada) => asStaff(ada, { withdrawn: true })],
   ['a changed email', (ada) => asStaff(ada, { email: 'changed@example.org' })],

@@ -175,6 +175,7 @@ export function routeRules(server: FurnishedServer): { route: string; who: Who; 
       'GET /.well-known/assetlinks.json': {},
       'GET /chat': {},
       'POST /auth/request-code': { body: { email: 'nobody@example.org' } },
+      'POST /auth/revoke': { body: { stub: 'unknown' } },
       'POST /auth/verify': { body: { email: server.people.keeper.email, code: '000000' } },
     }),
     ...forWhom('ticket', {

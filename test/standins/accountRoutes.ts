@@ -4,11 +4,12 @@ import {
   delegateSchema,
   preferencesSchema,
   profileSchemaFor,
+  revocationSchema,
   verificationSchema,
   type Delegate,
   type SignedIn,
 } from '@brassard/domain/account/schemas';
-import { judgeCode, refusalOfNewCode, RESEND_DELAY } from '@brassard/domain/account/signInRules';
+import { judgeCode, refusalOfNewCode, RESEND_DELAY, stubOf } from '@brassard/domain/account/signInRules';
 import { toIso } from '@brassard/domain/time/clock';
 import { SECOND } from '@brassard/domain/time/durations';
 import { signInRefusal } from '../../server/auth/codes';
@@ -47,6 +48,11 @@ export const openRoutes: Routes<OpenCall> = {
     const token = randomUUID();
     records.tokens.set(token, account);
     return { token, delegate: delegateSchema.parse(account) };
+  },
+
+  'POST /auth/revoke'({ records: { tokens }, body }) {
+    const { stub } = revocationSchema.parse(body);
+    for (const token of tokens.keys()) if (stubOf(token) === stub) tokens.delete(token);
   },
 };
 
