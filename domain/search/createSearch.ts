@@ -1,3 +1,4 @@
+import { MAX_QUERY_LENGTH } from './limits';
 import { createVocabulary } from './vocabulary';
 import { wordsOfQuery, wordsOfText } from './words';
 
@@ -5,7 +6,6 @@ import { wordsOfQuery, wordsOfText } from './words';
 const CHARACTERS_IN_A_SLICE = 5000;
 /** What reading a text costs whatever its length, counted in characters. */
 const COST_OF_A_TEXT = 20;
-const MAX_QUERY_LENGTH = 200;
 
 export interface Search<Item> {
   /** The items that have every word of the query, best first. It finishes the index, so keep it for short lists. */

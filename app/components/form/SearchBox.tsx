@@ -1,3 +1,4 @@
+import { MAX_QUERY_LENGTH } from '@brassard/domain/search/limits';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
@@ -5,8 +6,6 @@ import { size, useColours } from '~/theme';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
 import { useEntryStyles } from './entry';
-
-const MAX_QUERY_LENGTH = 200;
 
 interface SearchBoxProps {
   /** Its placeholder and its name. */
