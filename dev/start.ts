@@ -2,6 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import { buildServer } from '../server/buildServer';
 import { readSettings } from '../server/settings';
+import { choresInPlace } from './choresInPlace';
 import { DATABASE_URL } from './database';
 import { checkPortIsFree, expoAnswers, startExpo, writeForwardingPage } from './expo';
 import { openMailbox } from './mailbox';
@@ -57,6 +58,7 @@ async function run(): Promise<number> {
     settings,
     mailer,
     clock: Date,
+    startChores: choresInPlace,
     webRoot: writeForwardingPage(EXPO_PORT),
   });
   await server.listen({ host: settings.HOST, port: SERVER_PORT });

@@ -2,7 +2,7 @@ import { build } from 'esbuild';
 import manifest from './package.json';
 
 await build({
-  entryPoints: ['main.ts'],
+  entryPoints: ['main.ts', 'choreThread.ts'],
   outdir: 'dist',
   bundle: true,
   platform: 'node',

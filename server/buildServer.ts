@@ -14,6 +14,8 @@ import { network } from './network';
 import { access } from './plugins/access';
 import { appLinks } from './plugins/appLinks';
 import { bus } from './plugins/bus';
+import { changeLog } from './plugins/changeLog';
+import { chores } from './plugins/chores';
 import { database } from './plugins/database';
 import { drain } from './plugins/drain';
 import { errors, sendError } from './plugins/errors';
@@ -28,6 +30,7 @@ import { staff } from './staff';
 import { venue } from './venue';
 
 const PLUGINS = [
+  services,
   database,
   errors,
   drain,
@@ -35,7 +38,9 @@ const PLUGINS = [
   schemas,
   access,
   bus,
+  changeLog,
   jobs,
+  chores,
   sockets,
   health,
   webApp,
@@ -69,8 +74,7 @@ export async function buildServer(given: ServerServices) {
     // A process may wait here for another one's migration.
     pluginTimeout: 120_000,
   });
-  server.register(services, given);
-  for (const plugin of [...PLUGINS, ...AREAS]) server.register(plugin);
+  for (const plugin of [...PLUGINS, ...AREAS]) server.register(plugin, given);
   await server.ready();
   return server;
 }

@@ -1,6 +1,7 @@
 import { fileURLToPath } from 'node:url';
 import { SECOND } from '@brassard/domain/time/durations';
 import { buildServer } from './buildServer';
+import { choresInThread } from './chores/inThread';
 import { createSmtpMailer } from './mail/smtpMailer';
 import { readSettings } from './settings';
 
@@ -12,6 +13,7 @@ try {
     settings,
     mailer: createSmtpMailer(settings),
     clock: Date,
+    startChores: () => choresInThread(new URL('choreThread.js', import.meta.url), settings.DATABASE_URL),
     webRoot: fileURLToPath(new URL('../../app/dist', import.meta.url)),
   });
   // Not `once`: npm passes on a signal that its whole process group has already had.

@@ -51,10 +51,12 @@ test('thirty of them at once make no more queries than one does', async () => {
   const [first, ...crowd] = await Promise.all(Array.from({ length: 31 }, someone));
   const door = await openDoor();
   await staff.get('/sessions');
+  for (const person of [first, ...crowd]) await as(person).get('/matches');
+  const documents = `/sessions /congress /me /agenda /agenda/notes /inbox /visits /matches /avoided /connections
+    /threads /meetings /attendance`;
 
   for (const request of [
-    (person) => as(person).get('/sessions'),
-    (person) => as(person).get('/congress'),
+    ...documents.split(/\s+/).map((path) => (person) => as(person).get(path)),
     (person) => as(person).put(`/agenda/${door.id}`),
     (person) => scan(person, door),
   ]) {
@@ -72,6 +74,7 @@ test('no list takes more queries as it grows', async () => {
     await say(other, threadId);
     await queriesOf(async () => [
       await invite(other, ada, '15:00'),
+      await as(ada).put(`/threads/${threadId}/read`, { position: 1 }),
       await scan(ada, session),
       await scan(other, door),
       await as(ada).put(`/agenda/${session.id}`),

@@ -1,12 +1,14 @@
-import type { ChangedFrame } from '@brassard/domain/sync/documents';
-import { MINUTE, SECOND } from '@brassard/domain/time/durations';
+import type { ChangedFrame, ReadyFrame } from '@brassard/domain/sync/documents';
+import { HOUR, MINUTE, SECOND } from '@brassard/domain/time/durations';
 import type { Connection } from './connection';
 import type { SavedDocument } from './documents';
 import type { LiveLink } from './liveLink';
 import type { SavedCache } from './savedCache';
 
-/** A socket that opens refreshes everything, so it gets a moment to do so before we ask without it. */
-const SOCKET_GRACE = SECOND;
+/** A socket that opens says what to refresh, so it gets a moment to do so before we ask for everything. */
+const SOCKET_GRACE = 3 * SECOND;
+/** A few changes have no event, such as a request that lapses, so a reconnection checks everything this often. */
+const FULL_CHECK_INTERVAL = HOUR;
 
 interface Parts {
   connection: Connection;
@@ -16,12 +18,15 @@ interface Parts {
   onFresh(): void;
 }
 
-/** Refreshes documents when the server says that they changed, and all of them after any time out of touch. */
+/** Refreshes documents when the server says that they changed, and all of them when it cannot say which. */
 export function keepFresh({ connection, link, cache, documents, onFresh }: Parts) {
   const known = () => [
     ...new Map([...cache.openDocuments(), ...documents].map((one) => [one.name, one])).values(),
   ];
   const timers = new Map<string, ReturnType<typeof setTimeout>>();
+  /** A socket tells of each change only once, even if the fetch then fails. */
+  const unfetched = new Set<string>();
+  let isFullCheckDue = false;
 
   /** While one is waiting under this name, another is not needed. */
   function soon(name: string, delay: number, action: () => unknown): void {
@@ -32,42 +37,65 @@ export function keepFresh({ connection, link, cache, documents, onFresh }: Parts
     );
   }
 
+  const isFetched = (document: SavedDocument<unknown>) => cache.stateOf(document)?.status === 'success';
+  const isBehind = (document: SavedDocument<unknown>) => unfetched.has(document.name) || !isFetched(document);
+
   async function refresh(stale: SavedDocument<unknown>[]): Promise<void> {
-    await Promise.all(stale.map(cache.refresh));
-    if (documents.every((document) => cache.stateOf(document)?.status === 'success')) onFresh();
+    await Promise.all(
+      stale.map(async (document) => {
+        await cache.refresh(document);
+        if (isFetched(document)) unfetched.delete(document.name);
+        else unfetched.add(document.name);
+      }),
+    );
+    if (!documents.some(isBehind)) onFresh();
   }
+
+  const refreshLiveLists = () => void cache.queryClient.invalidateQueries({ queryKey: ['live'] });
 
   function refreshAll(): Promise<void> {
     timers.forEach((timer) => clearTimeout(timer));
     timers.clear();
-    void cache.queryClient.invalidateQueries({ queryKey: ['live'] });
+    isFullCheckDue = false;
+    refreshLiveLists();
     return refresh(known());
   }
 
-  /** Some networks let no socket through, and a socket tells of each change only once, even if the fetch then fails. */
+  function resume({ documents: changed }: ReadyFrame): Promise<void> {
+    if (!changed || isFullCheckDue) return refreshAll();
+    refreshLiveLists();
+    return refresh(known().filter((document) => changed.includes(document.name) || isBehind(document)));
+  }
+
+  /** Some networks let no socket through. */
   function catchUp(): void {
-    const failed = known().filter((document) => cache.stateOf(document)?.status === 'error');
+    const behind = known().filter(isBehind);
     if (!link.isReady()) void refreshAll();
-    else if (failed.length > 0) void refresh(failed);
+    else if (behind.length > 0) void refresh(behind);
   }
 
   const subscriptions = [
-    link.on('ready', refreshAll),
+    link.on('ready', resume),
     link.on<ChangedFrame>('changed', ({ documents: names, spreadMs }) => {
       for (const document of known().filter(({ name }) => names.includes(name))) {
         soon(document.name, Math.random() * spreadMs, () => refresh([document]));
       }
     }),
-    connection.onReconnect(() => soon('*', SOCKET_GRACE, refreshAll)),
+    connection.onReconnect(() => {
+      if (link.isReady()) refreshLiveLists();
+      soon('*', SOCKET_GRACE, catchUp);
+    }),
   ];
-  // On an old phone, drawing the first screen alone can use up the usual grace.
-  soon('*', 3 * SOCKET_GRACE, refreshAll);
-  const polling = setInterval(() => connection.isOnline() && catchUp(), MINUTE);
+  soon('*', SOCKET_GRACE, refreshAll);
+  const intervals = [
+    setInterval(() => connection.isOnline() && catchUp(), MINUTE),
+    setInterval(() => (isFullCheckDue = true), FULL_CHECK_INTERVAL),
+  ];
 
   return {
     refreshAll,
     stop() {
-      clearInterval(polling);
+      intervals.forEach((interval) => clearInterval(interval));
       timers.forEach((timer) => clearTimeout(timer));
       subscriptions.forEach((unsubscribe) => unsubscribe());
     },

@@ -1,5 +1,5 @@
 import { backoffDelay } from '@brassard/domain/sync/backoff';
-import { CLOSE_SIGNED_OUT, type Frame } from '@brassard/domain/sync/documents';
+import { CLOSE_SIGNED_OUT, type Frame, type ReadyFrame } from '@brassard/domain/sync/documents';
 import { SECOND } from '@brassard/domain/time/durations';
 import type { Services, Socket } from '~/services/services';
 import type { Connection } from './connection';
@@ -23,6 +23,8 @@ export function createLiveLink(
   let ready = false;
   let stopped = false;
   let failures = 0;
+  /** Where the last socket began, so that the next one can say what has changed since. */
+  let since: string | null = null;
   /** Whatever comes next: a reconnection, a heartbeat, or giving up on an answer. */
   let timer: ReturnType<typeof setTimeout> | undefined;
 
@@ -34,7 +36,7 @@ export function createLiveLink(
   function connect(): void {
     if (socket || stopped || !connection.isOnline()) return;
     const opened: Socket = services.openSocket({
-      onOpen: () => opened.send(JSON.stringify({ type: 'auth', token })),
+      onOpen: () => opened.send(JSON.stringify({ type: 'auth', token, since })),
       onMessage: (text) => opened === socket && receive(JSON.parse(text) as Frame),
       onClose(code) {
         if (opened !== socket) return;
@@ -47,7 +49,7 @@ export function createLiveLink(
   }
 
   function receive(frame: Frame): void {
-    if (frame.type === 'ready') [ready, failures] = [true, 0];
+    if (frame.type === 'ready') [ready, failures, since] = [true, 0, (frame as ReadyFrame).mark ?? null];
     next(check, HEARTBEAT_INTERVAL);
     emit(frame);
   }

@@ -14,7 +14,6 @@ export const ROLES = [
 export type Role = (typeof ROLES)[number];
 
 export const GOALS = ['learn', 'partner', 'procure', 'recruit', 'present'] as const;
-export type Goal = (typeof GOALS)[number];
 
 export const CATEGORIES = ['delegate', 'speaker', 'exhibitor', 'staff', 'press'] as const;
 export type Category = (typeof CATEGORIES)[number];

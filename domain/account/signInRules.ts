@@ -4,8 +4,8 @@ import { MINUTE, SECOND } from '../time/durations';
 export const CODE_LENGTH = 6;
 export const CODE_LIFETIME = 10 * MINUTE;
 export const RESEND_DELAY = 60 * SECOND;
-export const MAX_WRONG_TRIES = 5;
-export const LOCK_DURATION = 15 * MINUTE;
+const MAX_WRONG_TRIES = 5;
+const LOCK_DURATION = 15 * MINUTE;
 
 /** What is kept of one person's sign-in. The hash is null once the code is used up. */
 export interface CodeState {

@@ -1,6 +1,6 @@
 import { DAY } from '../time/durations';
 
-export type CongressPhase =
+type CongressPhase =
   | { name: 'undated' | 'after' }
   | { name: 'before'; daysToGo: number }
   | { name: 'during'; dayNumber: number };

@@ -47,7 +47,7 @@ type Note =
   | 'secondStage'
   | 'inactive';
 
-export type MessageKey = `rules.${BrokenRule}` | `imports.problems.${Problem}` | `imports.notes.${Note}`;
+type MessageKey = `rules.${BrokenRule}` | `imports.problems.${Problem}` | `imports.notes.${Note}`;
 type Facts = Record<string, string | number | undefined>;
 
 /** Something to say about a cell. The server words it in its reader's language. */

@@ -19,7 +19,7 @@ export interface StoredRecord extends Omit<Provenance, 'madeByImport'> {
 }
 
 /** One way to recognise a record. A row and a record with the same key, if not empty, belong together. */
-export interface Recognition {
+interface Recognition {
   ofRow(values: Values): string | false | undefined;
   ofRecord(record: StoredRecord): string | false | null | undefined;
 }

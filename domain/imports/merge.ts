@@ -12,7 +12,7 @@ export interface Entry {
   kept: FieldDifference[];
 }
 
-export interface MergeRules {
+interface MergeRules {
   newId(): string;
   /** Two fields that make sense only together. A file that overrules an edit to one overrules both. */
   pair?: [Field, Field];

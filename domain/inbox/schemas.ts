@@ -10,7 +10,7 @@ const slotSchema = z.object({
 export type SessionSlot = z.infer<typeof slotSchema>;
 
 /** Notices hold facts, not sentences, so each phone and each mail words them in its reader's language. */
-export const noticeSchema = z.discriminatedUnion('kind', [
+const noticeSchema = z.discriminatedUnion('kind', [
   z.object({
     kind: z.literal('sessionChanged'),
     sessionId: idSchema,

@@ -51,7 +51,7 @@ export const answeredConnection = <Record extends ConnectionRecord>(
   at: string,
 ): Record => ({ ...connection, status, updatedAt: status === 'declined' ? connection.updatedAt : at });
 
-export type Relation = 'none' | 'incoming' | 'outgoing' | 'accepted';
+type Relation = 'none' | 'incoming' | 'outgoing' | 'accepted';
 
 export function relationOf(connection: Connection | undefined): Relation {
   if (!connection) return 'none';

@@ -34,7 +34,7 @@ export const otherAttendee = ({ organiserId, inviteeId }: MeetingRecord, viewerI
 export const awaitsAnswerFrom = (meeting: MeetingRecord, delegateId: string, now: number): boolean =>
   meeting.status === 'requested' && meeting.inviteeId === delegateId && !isOver(meeting, now);
 
-export type TimeProblem = 'outside_congress' | 'outside_hours' | 'in_the_past';
+type TimeProblem = 'outside_congress' | 'outside_hours' | 'in_the_past';
 
 export function meetingTimeProblem(slot: Slot, congress: Calendar, now: number): TimeProblem | null {
   const time = venueTime(congress.timeZone);

@@ -50,7 +50,6 @@ export const logQuerySchema = z.object({
   /** The id of the last entry already seen. */
   before: z.coerce.number<number>().int().positive().optional(),
 });
-export type LogQuery = z.infer<typeof logQuerySchema>;
 
 export const logAuthorSchema = z.object({ id: idSchema, name: z.string() });
 export type LogAuthor = z.infer<typeof logAuthorSchema>;

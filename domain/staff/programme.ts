@@ -21,7 +21,7 @@ export type NewStage = z.infer<typeof newStageSchema>;
 export const stageFormSchema = newStageSchema.pick({ name: true }).extend({ hallId: pickedId });
 
 export const PROGRAMME_FAULTS = ['doubleBooked', 'withoutHours', 'outsideCongress'] as const;
-export type ProgrammeFault = (typeof PROGRAMME_FAULTS)[number];
+type ProgrammeFault = (typeof PROGRAMME_FAULTS)[number];
 
 export type Scheduled = Pick<Session, 'start' | 'end' | 'stageId' | 'isWorkshop' | 'cmeHours' | 'cancelled'>;
 

@@ -16,6 +16,15 @@ export interface ChangedFrame extends Frame {
   spreadMs: number;
 }
 
+/** Answers `{ type: "auth", token, since }`. Without a `since`, which is null at first, it has no other fields. */
+export interface ReadyFrame extends Frame {
+  type: 'ready';
+  /** What to give as `since` on the next socket. */
+  mark?: string;
+  /** The documents that may have changed since then. Absent when the server cannot tell: then any may have. */
+  documents?: string[];
+}
+
 /** The socket's close code for a token that is not, or no longer, valid. */
 export const CLOSE_SIGNED_OUT = 4401;
 

@@ -47,7 +47,8 @@ export const profileRoutes: FastifyPluginAsyncZod = async (server) => {
     { config, schema: { body: preferencesSchema, response } },
     async ({ caller, body }) => {
       await db('delegates').where({ id: caller.id }).update(body);
-      await tellChanged(db, [caller.id], 'me');
+      // The last two give their reasons in the reader's language.
+      await tellChanged(db, [caller.id], 'me', 'matches', 'attendance');
       return readDelegate(db, caller.id);
     },
   );

@@ -1,6 +1,7 @@
 import type { AgendaItem, SessionNote } from '@brassard/domain/agenda/schemas';
 import { groupBy } from '@brassard/domain/groupBy';
 import { batched } from '../database/batched';
+import { ownRows } from '../database/batchedRows';
 import type { Db } from '../database/connect';
 import { prepared } from '../database/prepared';
 import { notFound } from '../refusal';
@@ -17,8 +18,9 @@ async function readAgendas(db: Db, delegateIds: string[]) {
 
 export const readAgenda = batched(readAgendas);
 
-export const readNotes = (db: Db, delegateId: string): Promise<SessionNote[]> =>
-  db('sessionNotes').where({ delegateId }).orderBy('sessionId');
+export const readNotes = ownRows<SessionNote>(
+  'select * from "sessionNotes" where "delegateId" = asked.id order by "sessionId"',
+);
 
 // In one order, so that two processes' batches cannot deadlock.
 const insertStars = prepared(`

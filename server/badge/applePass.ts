@@ -1,3 +1,4 @@
+import { remembered } from '@brassard/domain/remembered';
 import { PKPass } from 'passkit-generator';
 import sharp from 'sharp';
 import { MARK, PLUM } from './mark';
@@ -8,7 +9,7 @@ import type { AppleKeys } from './walletKeys';
 const PICTURES = { icon: 38, logo: 50 };
 const SCALES = { '': 1, '@2x': 2, '@3x': 3 };
 
-const drawMark = (pixels: number) =>
+const drawMark = remembered((pixels: number) =>
   sharp(
     Buffer.from(
       `<svg xmlns="http://www.w3.org/2000/svg" width="${pixels}" height="${pixels}" viewBox="0 0 ${MARK.side} ${MARK.side}">
@@ -20,9 +21,10 @@ const drawMark = (pixels: number) =>
     ),
   )
     .png()
-    .toBuffer();
+    .toBuffer(),
+);
 
-export async function signApplePass(pass: Pass, keys: AppleKeys): Promise<Buffer> {
+export async function signApplePass({ pass, keys }: { pass: Pass; keys: AppleKeys }): Promise<Uint8Array> {
   const file = new PKPass(
     {},
     // As Buffers, because the library's warnings quote a key that is given as a string.

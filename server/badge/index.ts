@@ -1,4 +1,4 @@
-import { APPLE_PASS_TYPE, passLinkSchema } from '@brassard/domain/badge/schemas';
+import { passLinkSchema } from '@brassard/domain/badge/schemas';
 import { languageSchema, type Language } from '@brassard/domain/fields';
 import { MINUTE } from '@brassard/domain/time/durations';
 import type { FastifyReply } from 'fastify';
@@ -7,13 +7,11 @@ import * as z from 'zod';
 import { sendAttachment } from '../attachment';
 import { spend, type RateLimit } from '../database/rateLimit';
 import { languageOf } from '../locales';
-import { signApplePass } from './applePass';
 import { googleSaveLink } from './googlePass';
 import { issuePass } from './pass';
 import { issueTicket, redeemTicket } from './passTickets';
 import { inspectAppleKeys, inspectGoogleKeys, requireKeys } from './walletKeys';
 
-/** Signing a pass holds up the whole process for a moment. */
 const SIGNING_LIMIT: RateLimit = { name: 'pass', max: 10, windowMs: MINUTE };
 
 export const badge: FastifyPluginAsyncZod = async (server) => {
@@ -25,8 +23,9 @@ export const badge: FastifyPluginAsyncZod = async (server) => {
   async function sendApplePass(reply: FastifyReply, delegateId: string, language: Language) {
     const keys = appleKeys();
     await spend(server, SIGNING_LIMIT, delegateId);
-    const file = await signApplePass(await issuePass(server, delegateId, language), keys);
-    return sendAttachment(reply, 'badge.pkpass', APPLE_PASS_TYPE, file);
+    const pass = await issuePass(server, delegateId, language);
+    const file = await server.chores.ofDelegates.run('signApplePass', { pass, keys });
+    return sendAttachment(reply, 'badge', 'pkpass', file);
   }
 
   server.get('/wallets/apple/pass', { config }, (request, reply) =>

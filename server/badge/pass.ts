@@ -10,7 +10,7 @@ import { translator } from '../locales';
 
 type FieldKey = 'name' | 'organisation' | 'category' | 'number' | 'congress' | 'dates' | 'venue';
 
-export interface PassField {
+interface PassField {
   key: FieldKey;
   label: string;
   value: string;

@@ -5,7 +5,6 @@ import type { TFunction } from 'i18next';
 import type { Knex } from 'knex';
 import { batched } from '../database/batched';
 import type { Db } from '../database/connect';
-import { preparedAs } from '../database/prepared';
 import { notFound } from '../refusal';
 import { selectAttendees } from './attendees';
 
@@ -36,7 +35,7 @@ const readTries = batched(async (db, registrantIds: string[]) => {
       'select tries.* from unnest(?::uuid[]) as person, lateral (? offset 0) as tries',
       [[...new Set(registrantIds)], selectAttendances(db).whereRaw('registrants.id = person')],
     )
-    .options(preparedAs('tries'));
+    .options({ name: 'tries' });
   const tries = byPerson(rows);
   return (registrantId): AttendanceRecord[] => assess(tries.get(registrantId) ?? []);
 });

@@ -1,48 +1,38 @@
-import { idSchema, type Language } from '@brassard/domain/fields';
+import { idSchema } from '@brassard/domain/fields';
 import { MINUTE } from '@brassard/domain/time/durations';
 import type { FastifyReply } from 'fastify';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import * as z from 'zod';
 import { sendAttachment } from '../attachment';
-import { readCongressSummary, readOrganiserTexts } from '../congress/queries';
 import { spend, type RateLimit } from '../database/rateLimit';
 import { languageOf, translator } from '../locales';
-import { notFound, Refusal } from '../refusal';
-import { readRecord } from './attendanceQueries';
-import { selectBadgeHolder } from './attendees';
-import { writeCertificate } from './pdf/certificate';
-import { writePosters } from './pdf/posters';
-import { attendanceCsv, totalsCsv } from './spreadsheets';
 import { readWorkshops } from './workshops';
 
-const PDF = 'application/pdf';
-const CSV = 'text/csv; charset=utf-8';
 const CERTIFICATE_LIMIT: RateLimit = { name: 'certificate', max: 20, windowMs: MINUTE };
 
 export const fileRoutes: FastifyPluginAsyncZod = async (server) => {
-  const { db, clock } = server;
+  const { chores, clock } = server;
   const config = { access: 'staff' } as const;
 
-  async function sendCertificate(reply: FastifyReply, registrantId: string, language: Language) {
-    const holder = await selectBadgeHolder(db).where('registrants.id', registrantId);
-    if (!holder) throw notFound();
-    const record = await readRecord(db, registrantId);
-    if (!record.some((one) => one.onCertificate)) throw new Refusal(409, 'cme.errors.nothing_to_certify');
-    const congress = await readCongressSummary(db);
-    const { certificateWording: wording } = await readOrganiserTexts(db);
-    const file = await writeCertificate({ congress, holder, record, wording, language, now: clock.now() });
-    return sendAttachment(reply, translator(language)('cme.certificate.fileName'), PDF, file);
+  async function sendCertificate(reply: FastifyReply, registrantId: string) {
+    const language = languageOf(reply.request);
+    const file = await chores.ofDelegates.run('certificateFile', {
+      registrantId,
+      language,
+      now: clock.now(),
+    });
+    return sendAttachment(reply, translator(language)('cme.certificate.fileName'), 'pdf', file);
   }
 
-  server.get('/cme/certificate.pdf', { config: { access: 'delegate' } }, async (request, reply) => {
-    await spend(server, CERTIFICATE_LIMIT, request.caller.id);
-    return sendCertificate(reply, request.caller.registrantId, languageOf(request));
+  server.get('/cme/certificate.pdf', { config: { access: 'delegate' } }, async ({ caller }, reply) => {
+    await spend(server, CERTIFICATE_LIMIT, caller.id);
+    return sendCertificate(reply, caller.registrantId);
   });
 
   server.get(
     '/staff/cme/:id/certificate.pdf',
     { config, schema: { params: z.object({ id: idSchema }) } },
-    (request, reply) => sendCertificate(reply, request.params.id, languageOf(request)),
+    ({ params }, reply) => sendCertificate(reply, params.id),
   );
 
   server.get(
@@ -50,20 +40,22 @@ export const fileRoutes: FastifyPluginAsyncZod = async (server) => {
     { config, schema: { querystring: z.object({ sessionId: idSchema.optional() }) } },
     async (request, reply) => {
       const language = languageOf(request);
-      const workshops = (await readWorkshops(server, request.query.sessionId)).filter(
-        (one) => !one.cancelled,
-      );
-      if (workshops.length === 0) throw new Refusal(409, 'cme.errors.no_workshops');
-      const file = await writePosters(await readCongressSummary(db), workshops, language);
-      return sendAttachment(reply, translator(language)('cme.poster.fileName'), PDF, file);
+      const workshops = await readWorkshops(server, request.query.sessionId);
+      const file = await chores.ofStaff.run('postersFile', { workshops, language });
+      return sendAttachment(reply, translator(language)('cme.poster.fileName'), 'pdf', file);
     },
   );
 
-  server.get('/staff/cme.csv', { config }, async (_request, reply) =>
-    sendAttachment(reply, 'cme.csv', CSV, await totalsCsv(db)),
-  );
-
-  server.get('/staff/attendance.csv', { config }, async (request, reply) =>
-    sendAttachment(reply, 'attendance.csv', CSV, await attendanceCsv(db, translator(languageOf(request)))),
-  );
+  for (const name of ['cme', 'attendance'] as const) {
+    for (const format of ['csv', 'xlsx'] as const) {
+      server.get(`/staff/${name}.${format}`, { config }, async (request, reply) => {
+        const file = await chores.ofStaff.run('cmeSpreadsheet', {
+          name,
+          format,
+          language: languageOf(request),
+        });
+        return sendAttachment(reply, name, format, file);
+      });
+    }
+  }
 };

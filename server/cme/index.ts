@@ -17,6 +17,7 @@ export const cme: FastifyPluginAsyncZod = async (server) => {
   await server.register(fileRoutes);
 
   server.bus.on('attendanceChanged', (delegateId) => {
+    server.changeLog.note([delegateId], ['attendance']);
     for (const phone of server.sockets.of(delegateId))
       phone.send<ChangedFrame>({ type: 'changed', documents: ['attendance'], spreadMs: 0 });
   });

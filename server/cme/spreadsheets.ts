@@ -1,14 +1,17 @@
 import { arrivedLate } from '@brassard/domain/cme/checkIn';
-import { moreCsv, toCsv } from '@brassard/domain/text/csv';
+import type { Language } from '@brassard/domain/fields';
+import { remembered } from '@brassard/domain/remembered';
+import { toCsv, type Cell } from '@brassard/domain/text/csv';
 import { venueTime } from '@brassard/domain/time/venueTime';
-import type { TFunction } from 'i18next';
 import { readCongressSummary } from '../congress/queries';
 import type { Db } from '../database/connect';
+import { translator } from '../locales';
 import { reasonFor } from './attendanceQueries';
 import { readAllRecords, totalOf, type Contact, type Counted } from './totals';
+import { toWorkbook } from './toWorkbook';
 
 /** Scripts read these files too, so the headings are the same in every language. */
-type Columns<Row> = Record<string, (row: Row) => string | number | null>;
+type Columns<Row> = Record<string, (row: Row) => Cell>;
 
 const PERSON: Columns<Contact> = {
   name: (row) => row.name,
@@ -22,22 +25,20 @@ const cellsOf = <Row>(columns: Columns<Row>, row: Row) => Object.values(columns)
 
 /** Each row starts with the person whom it is about. */
 async function table<Row>(db: Db, rowsOf: (record: Counted[]) => Row[], columns: NoInfer<Columns<Row>>) {
-  let csv = toCsv([Object.keys({ ...PERSON, ...columns })]);
+  const rows: Cell[][] = [Object.keys({ ...PERSON, ...columns })];
   for await (const records of readAllRecords(db)) {
-    csv += moreCsv(
-      records.flatMap(({ person, record }) => {
-        const who = cellsOf(PERSON, person);
-        return rowsOf(record).map((row) => who.concat(cellsOf(columns, row)));
-      }),
-    );
+    for (const { person, record } of records) {
+      const who = cellsOf(PERSON, person);
+      for (const row of rowsOf(record)) rows.push(who.concat(cellsOf(columns, row)));
+    }
   }
-  return csv;
+  return rows;
 }
 
 const yesOrNo = (value: boolean) => (value ? 'yes' : 'no');
 
 /** One row for each person. */
-export const totalsCsv = async (db: Db): Promise<string> =>
+const totalsTable = (db: Db) =>
   table(db, (record) => [totalOf(record)], {
     workshops: (row) => row.workshops,
     total_hours: (row) => row.totalHours,
@@ -47,9 +48,10 @@ export const totalsCsv = async (db: Db): Promise<string> =>
   });
 
 /** One row for each person and workshop, in venue time: the evidence that an accrediting body asks for. */
-export async function attendanceCsv(db: Db, t: TFunction): Promise<string> {
+async function attendanceTable(db: Db, language: Language) {
+  const t = translator(language);
   const { calendarDay, clock } = venueTime((await readCongressSummary(db)).timeZone);
-  const wallTime = (instant: string) => `${calendarDay(instant)} ${clock(instant)}`;
+  const wallTime = remembered((instant: string) => `${calendarDay(instant)} ${clock(instant)}`);
   return table(db, (record) => record, {
     workshop: (row) => row.title,
     start: (row) => wallTime(row.start),
@@ -63,4 +65,14 @@ export async function attendanceCsv(db: Db, t: TFunction): Promise<string> {
     received_at: (row) => wallTime(row.receivedAt),
     arrived_late: (row) => yesOrNo(arrivedLate(row)),
   });
+}
+
+const TABLES = { cme: totalsTable, attendance: attendanceTable };
+
+export async function cmeSpreadsheet(
+  { name, format, language }: { name: keyof typeof TABLES; format: 'csv' | 'xlsx'; language: Language },
+  db: Db,
+): Promise<Uint8Array> {
+  const rows = await TABLES[name](db, language);
+  return format === 'csv' ? Buffer.from(toCsv(rows)) : toWorkbook(name, rows);
 }

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { readDoor } from '@brassard/domain/cme/doorCodes';
 import Papa from 'papaparse';
+import { readSheet } from 'read-excel-file/universal';
 import { afterAll, beforeEach, expect, test } from 'vitest';
 import { startDoors } from '../../test/support/checkIns';
 import { at, startTestServer } from '../../test/support/testServer';
@@ -154,4 +155,16 @@ test('the exports open as UTF-8 in Excel, show late scans, and hold no formula',
     received_at: '2037-05-12 14:00',
     arrived_late: 'yes',
   });
+});
+
+test('the workbooks hold the same columns, with badge numbers and formulas as text and hours as numbers', async () => {
+  const name = '=1+1 <b> & "Łukasz" 北京';
+  await scan(await make.delegate({ name, badgeNumber: '00417' }), await workshop({ title: 'Bell\u0007' }));
+
+  for (const file of ['cme', 'attendance']) {
+    const [headings, ...rows] = await readSheet((await staff.get(`/staff/${file}.xlsx`)).rawPayload);
+    const csv = await rowsOf(`/staff/${file}.csv`);
+    expect([headings, rows.length]).toEqual([Object.keys(csv[0]), csv.length]);
+    expect(rows.find((row) => row[0] === name)).toEqual(expect.arrayContaining(['00417', 1.5]));
+  }
 });

@@ -10,7 +10,7 @@ import {
   workshopSchema,
 } from '@brassard/domain/cme/staffSchemas';
 import { idSchema } from '@brassard/domain/fields';
-import type { FastifyRequest } from 'fastify';
+import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import * as z from 'zod';
 import { languageOf, translator } from '../locales';
@@ -24,7 +24,6 @@ import {
 } from './attendanceQueries';
 import { selectBadgeHolder } from './attendees';
 import { addAttendance, decideAttendance } from './decisions';
-import { readTotals } from './totals';
 import { readWorkshop, readWorkshops, retireCode } from './workshops';
 
 const wordedFor = (request: FastifyRequest) => (attendance: AttendanceRecord) =>
@@ -100,8 +99,11 @@ export const staffRoutes: FastifyPluginAsyncZod = async (server) => {
     },
   );
 
-  server.get('/staff/cme', { config, schema: { response: { 200: z.array(cmeTotalSchema) } } }, () =>
-    readTotals(db),
+  server.get(
+    '/staff/cme',
+    { config, schema: { response: { 200: z.array(cmeTotalSchema) } } },
+    async (_request, reply: FastifyReply) =>
+      reply.type('application/json').send(await server.chores.ofStaff.run('totalsJson', null)),
   );
 
   server.get('/staff/cme/:id', { config, schema: { params, response: attendances } }, async (request) =>

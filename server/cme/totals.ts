@@ -17,7 +17,7 @@ export type Counted = Assessed<KeptAttendance>;
 type Try = KeptAttendance & { registrantId: string };
 type WorkshopFacts = Pick<Try, 'sessionId' | (typeof WORKSHOP_FACTS)[number]>;
 
-/** Few enough that scans at the doors do not wait for a large congress's export. */
+/** Few enough that each lot is soon done with, and its memory freed. */
 const PEOPLE_AT_A_TIME = 400;
 
 /**
@@ -65,14 +65,16 @@ export function totalOf(record: Counted[]) {
   };
 }
 
-export async function readTotals(db: Db): Promise<CmeTotal[]> {
+/** Everyone's totals, ready to send. */
+export async function totalsJson(_nothing: null, db: Db): Promise<Uint8Array> {
   const totals: CmeTotal[] = [];
   for await (const records of readAllRecords(db)) {
-    totals.push(
-      ...records.map(({ person, record }) => ({ id: person.registrantId, ...person, ...totalOf(record) })),
-    );
+    for (const { person, record } of records) {
+      const { registrantId: id, name, organisation, badgeNumber } = person;
+      totals.push({ id, name, organisation, badgeNumber, ...totalOf(record) });
+    }
   }
-  return totals;
+  return Buffer.from(JSON.stringify(totals));
 }
 
 /** Everyone's confirmed hours and attendances together, for each day of the congress. */

@@ -37,15 +37,27 @@ export const connectionTo = (connectionString: string, line?: Line) => ({
   keepAliveInitialDelayMillis: 10 * SECOND,
   // Frees the locks of a process whose machine has vanished.
   idle_in_transaction_session_timeout: 2 * MINUTE,
+  // Compiling a query takes PostgreSQL longer than any of ours takes to run.
+  options: '-c jit=off',
 });
 
-export const connect = (connectionString: string, line?: Line, log?: Knex.Logger): Db =>
+interface PoolOptions {
+  line?: Line;
+  max?: number;
+  /** Hears what Knex would print to the console. Each also fails a query, which is logged where it is handled. */
+  note?(message: unknown): void;
+}
+
+export const connect = (
+  connectionString: string,
+  { line, max = 10, note = () => {} }: PoolOptions = {},
+): Db =>
   knex({
     client: 'pg',
     connection: { ...connectionTo(connectionString, line), types },
     // Each failed connection turns away one waiting query, so the pause between them is how fast a queue is told.
-    pool: { min: 0, max: 10, createRetryIntervalMillis: 5 },
-    log,
+    pool: { min: 0, max, createRetryIntervalMillis: 5 },
+    log: { warn: note, error: note, deprecate: note },
     acquireConnectionTimeout: 20_000,
     // Values can be private text, so they stay out of error messages.
     compileSqlOnError: false,

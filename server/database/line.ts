@@ -8,6 +8,7 @@ export type Line = ReturnType<typeof createLine>;
  */
 export function createLine() {
   const sockets = new Set<Socket>();
+  const listeners: (() => unknown)[] = [];
   let isCut = false;
 
   return {
@@ -22,7 +23,9 @@ export function createLine() {
     cut(): void {
       isCut = true;
       for (const socket of sockets) socket.destroy();
+      for (const listener of listeners) listener();
     },
+    onCut: (listener: () => unknown) => void listeners.push(listener),
     mend: () => void (isCut = false),
     isCut: () => isCut,
   };

@@ -8,6 +8,3 @@ export function prepared<Row>(sql: string) {
   return async (db: Db, values: Knex.ValueDict): Promise<Row[]> =>
     (await db.raw<{ rows: Row[] }>(sql, values).options({ name })).rows;
 }
-
-/** The same for the `options` of a built query, whose text must be the same each time. */
-export const preparedAs = (name: string) => ({ name });

@@ -1,15 +1,11 @@
 import { visitSchema, type Visit, type VisitChange } from '@brassard/domain/exhibitors/schemas';
+import { columnsOf, ownRows } from '../database/batchedRows';
 import type { Db } from '../database/connect';
 import { notFound } from '../refusal';
 
-const VISIT_COLUMNS = Object.keys(visitSchema.shape);
-
-export const readVisits = (db: Db, delegateId: string): Promise<Visit[]> =>
-  db('visits')
-    .select<Visit[]>(VISIT_COLUMNS)
-    .where({ delegateId })
-    .whereRaw(`(saved or visited or note <> '')`)
-    .orderBy('exhibitorId');
+export const readVisits = ownRows<Visit>(`
+  select ${columnsOf(visitSchema)} from visits
+  where "delegateId" = asked.id and (saved or visited or note <> '') order by "exhibitorId"`);
 
 /** The firm must be in the directory, or have been when the delegate first marked it. */
 export async function changeVisit(
@@ -26,5 +22,5 @@ export async function changeVisit(
     .insert({ ...key, ...named, ...change })
     .onConflict(['delegateId', 'exhibitorId'])
     .merge();
-  return db('visits').where(key).first<Visit>(VISIT_COLUMNS);
+  return db('visits').where(key).first<Visit>();
 }

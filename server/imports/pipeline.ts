@@ -1,4 +1,5 @@
 import type { Language } from '@brassard/domain/fields';
+import { exportRows } from '@brassard/domain/imports/exportRows';
 import { UnreadableFile } from '@brassard/domain/imports/findings';
 import {
   MAX_IMPORT_COLUMNS,
@@ -9,7 +10,9 @@ import {
   type ImportReport,
 } from '@brassard/domain/imports/schemas';
 import { readTable, type Table } from '@brassard/domain/imports/table/readTable';
+import { toCsv } from '@brassard/domain/text/csv';
 import type { Caller } from '../auth/tokens';
+import { readCongressSummary } from '../congress/queries';
 import type { Db } from '../database/connect';
 import { Refusal } from '../refusal';
 import { takeTurn } from '../staff/edits';
@@ -19,9 +22,10 @@ import type { Importer, ImportPlan } from './importer';
 import { firmImporter } from './kinds/firms';
 import { registrantImporter } from './kinds/registrants';
 import { sessionImporter } from './kinds/sessions';
+import { problemRowsCsv } from './problemRows';
 import { reportOn } from './report';
 
-export const IMPORTERS: Record<ImportKind, Importer> = {
+const IMPORTERS: Record<ImportKind, Importer> = {
   registrants: registrantImporter,
   sessions: sessionImporter,
   exhibitors: firmImporter('exhibitors'),
@@ -30,7 +34,7 @@ export const IMPORTERS: Record<ImportKind, Importer> = {
 
 export interface Upload {
   kind: ImportKind;
-  table: Table;
+  bytes: Uint8Array;
   options: ImportOptions;
   language: Language;
 }
@@ -41,17 +45,12 @@ const LIMITS: Partial<Record<UnreadableFile['code'], number>> = {
   workbook_too_large: MAX_IMPORT_MEGABYTES,
 };
 
-export async function readUpload(
-  kind: ImportKind,
-  bytes: Buffer,
-  options: ImportOptions,
-  language: Language,
-): Promise<Upload> {
+async function tableIn({ kind, bytes, options }: Upload): Promise<Table> {
   try {
-    const table = readTable(kind, await readSheets(bytes, kind), options);
+    const table = readTable(kind, await readSheets(Buffer.from(bytes), kind), options);
     const { layout } = table;
     const { missingColumns: missing, headerRow: row } = layout;
-    if (missing.length === 0) return { kind, table, options, language };
+    if (missing.length === 0) return table;
     throw new Refusal(422, 'imports.errors.missing_columns', { missing, row, layout });
   } catch (error) {
     if (!(error instanceof UnreadableFile)) throw error;
@@ -60,20 +59,34 @@ export async function readUpload(
   }
 }
 
-export const inSnapshot = <Result>(db: Db, read: (trx: Db) => Promise<Result>): Promise<Result> =>
+const inSnapshot = <Result>(db: Db, read: (trx: Db) => Promise<Result>): Promise<Result> =>
   db.transaction(read, { isolationLevel: 'repeatable read', readOnly: true });
 
-export const previewImport = (db: Db, { kind, table, options }: Upload): Promise<ImportPlan> =>
+const preview = (db: Db, { kind, options }: Upload, table: Table): Promise<ImportPlan> =>
   inSnapshot(db, (trx) => IMPORTERS[kind].plan(trx, table, options));
 
+export async function problemsCsv(upload: Upload, db: Db): Promise<Uint8Array> {
+  const table = await tableIn(upload);
+  return Buffer.from(problemRowsCsv(await preview(db, upload, table), table, upload.language));
+}
+
+export async function currentRecordsCsv(kind: ImportKind, db: Db): Promise<Uint8Array> {
+  const rows = await inSnapshot(db, async (trx) =>
+    exportRows(kind, await IMPORTERS[kind].readRecords(trx), await readCongressSummary(trx)),
+  );
+  return Buffer.from(toCsv(rows));
+}
+
 /** Plans and writes in one transaction, so an import happens whole or not at all. */
-export const applyImport = (
+export async function importFile(
+  upload: Upload & { staff: Caller; now: number },
   db: Db,
-  { kind, table, options, language }: Upload,
-  staff: Caller,
-  now: number,
-): Promise<ImportReport> =>
-  db.transaction(async (trx) => {
+): Promise<ImportReport> {
+  const { kind, options, language, staff, now } = upload;
+  const table = await tableIn(upload);
+  if (options.preview) return reportOn(await preview(db, upload, table), table, options, language);
+
+  return db.transaction(async (trx) => {
     const importer = IMPORTERS[kind];
     // Imports take turns, as they share halls and firms. Edits wait too, so that none is overwritten unseen.
     for (const name of ['imports', ...importer.tables]) await takeTurn(trx, name);
@@ -94,3 +107,4 @@ export const applyImport = (
     });
     return report;
   });
+}

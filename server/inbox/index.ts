@@ -1,10 +1,9 @@
-import { INBOX_LENGTH, inboxItemSchema, seenItemsSchema } from '@brassard/domain/inbox/schemas';
+import { inboxItemSchema, seenItemsSchema } from '@brassard/domain/inbox/schemas';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import * as z from 'zod';
-import { preparedAs } from '../database/prepared';
 import { tellChanged } from '../sync/events';
 import { mailDigests } from './digest';
-import { markSeen, selectInbox } from './queries';
+import { markSeen, readInbox } from './queries';
 
 const EVERY_MINUTE = '* * * * *';
 
@@ -12,10 +11,8 @@ export const inbox: FastifyPluginAsyncZod = async (server) => {
   const { db, clock } = server;
   const config = { access: 'delegate' } as const;
   const response = { 200: z.array(inboxItemSchema) };
-  const readInbox = async (delegateId: string) =>
-    selectInbox(db, delegateId).limit(INBOX_LENGTH, { skipBinding: true }).options(preparedAs('inbox'));
 
-  server.get('/inbox', { config, schema: { response } }, ({ caller }) => readInbox(caller.id));
+  server.get('/inbox', { config, schema: { response } }, ({ caller }) => readInbox(db, caller.id));
 
   server.post(
     '/inbox/seen',
@@ -23,7 +20,7 @@ export const inbox: FastifyPluginAsyncZod = async (server) => {
     async ({ caller, body }) => {
       await markSeen(db, caller.id, body.ids, clock.now());
       await tellChanged(db, [caller.id], 'inbox');
-      return readInbox(caller.id);
+      return readInbox(db, caller.id);
     },
   );
 

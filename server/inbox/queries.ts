@@ -1,15 +1,15 @@
-import { inboxItemSchema, type InboxItem, type Notice } from '@brassard/domain/inbox/schemas';
+import { INBOX_LENGTH, inboxItemSchema, type InboxItem, type Notice } from '@brassard/domain/inbox/schemas';
 import { toIso } from '@brassard/domain/time/clock';
+import { columnsOf, ownRows } from '../database/batchedRows';
 import type { Db } from '../database/connect';
 import { tellChanged } from '../sync/events';
 
-/** Newest first. */
-export const selectInbox = (db: Db, delegateId: string) =>
-  db('inboxItems')
-    .where({ delegateId })
-    .select<InboxItem[]>(Object.keys(inboxItemSchema.shape))
-    .orderBy('createdAt', 'desc')
-    .orderBy('arrival', 'desc');
+const NEWEST_FIRST = `
+  select ${columnsOf(inboxItemSchema)} from "inboxItems" where "delegateId" = asked.id
+  order by "createdAt" desc, arrival desc`;
+
+export const readInbox = ownRows<InboxItem>(`${NEWEST_FIRST} limit ${INBOX_LENGTH}`);
+export const readWholeInbox = ownRows<InboxItem>(NEWEST_FIRST);
 
 const unseenOf = (db: Db, delegateId: string) => db('inboxItems').where({ delegateId, seenAt: null });
 

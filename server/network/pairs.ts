@@ -7,12 +7,6 @@ export async function lockPair(trx: Db, oneId: string, otherId: string): Promise
   await trx.raw('select pg_advisory_xact_lock(hashtextextended(?, 0))', [[oneId, otherId].sort().join()]);
 }
 
-/** For `whereIn` on two columns that may hold the pair in either order. */
-export const eitherWay = (oneId: string, otherId: string): string[][] => [
-  [oneId, otherId],
-  [otherId, oneId],
-];
-
 /** Whether an answer to a request changes it. One that may not be given is refused. */
 export function takesEffect(verdict: AnswerVerdict): boolean {
   if (verdict === 'notYours') throw new Refusal(403, 'network.errors.not_yours_to_answer');

@@ -1,3 +1,4 @@
+import { groupBy } from '@brassard/domain/groupBy';
 import type { Caller } from '../auth/tokens';
 import type { Db } from '../database/connect';
 import { selectMessages } from './chat/messages';
@@ -15,12 +16,10 @@ export async function exportNetworkData(db: Db, caller: Caller, now: number) {
       threads.map(({ id }) => id),
     )
     .orderBy('position');
+  const byThread = groupBy(messages, ({ threadId }) => threadId);
   return {
     connections: await readConnections(db, caller.id, now),
-    chats: threads.map(({ id, person }) => ({
-      person,
-      messages: messages.filter(({ threadId }) => threadId === id),
-    })),
+    chats: threads.map(({ id, person }) => ({ person, messages: byThread.get(id) ?? [] })),
     meetings: await readMeetings(db, caller.id),
     hiddenAndBlocked: await readAvoidances(db, caller.id),
     reports: await db('reports')

@@ -11,7 +11,7 @@ const MAY_ENTER = {
   rep: (caller: Caller) => caller.exhibitorId !== null,
   staff: (caller: Caller) => caller.isStaff,
 };
-export type Access = 'anyone' | keyof typeof MAY_ENTER;
+type Access = 'anyone' | keyof typeof MAY_ENTER;
 
 /** Requests and frames together. It stops a runaway script; costly routes have tighter limits of their own. */
 export const ACCOUNT_CALLS: RateLimit = { name: 'calls', max: 60_000, windowMs: MINUTE };

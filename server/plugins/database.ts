@@ -12,9 +12,8 @@ declare module 'fastify' {
 
 export const database = fastifyPlugin(async (server) => {
   const line = createLine();
-  // Knex would print these to the console. Each also fails a query, which is logged where it is handled.
   const note = (message: unknown) => server.log.debug(String(message));
-  const db = connect(server.settings.DATABASE_URL, line, { warn: note, error: note, deprecate: note });
+  const db = connect(server.settings.DATABASE_URL, { line, note });
   // Knex is a function, which Fastify would take for a method to bind.
   server.decorate('db', { getter: () => db });
   server.decorate('databaseLine', line);

@@ -1,7 +1,6 @@
 import { brokenRule } from '@brassard/domain/issues';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import fastifyPlugin from 'fastify-plugin';
-import pg from 'pg';
 import * as z from 'zod';
 import { languageOf, translator } from '../locales';
 import { notFound, Refusal } from '../refusal';
@@ -15,10 +14,10 @@ const NETWORK_FAULT = /^E(CONN[A-Z]+|[A-Z]+UNREACH|TIMEDOUT|PIPE|NOTFOUND|AI_AGA
 /** pg and Knex give these no code. */
 const LOST_CONNECTION = /Connection terminated|timeout expired|Timeout acquiring a connection|not queryable/;
 
-const isWorthAnotherTry = (error: FastifyError) =>
-  error instanceof pg.DatabaseError
-    ? error.severity === 'FATAL' || DATABASE_FAULT.test(error.code)
-    : NETWORK_FAULT.test(error.code) || LOST_CONNECTION.test(error.message);
+const isWorthAnotherTry = ({ severity, code, message }: FastifyError & { severity?: string }) =>
+  severity
+    ? severity === 'FATAL' || DATABASE_FAULT.test(code)
+    : NETWORK_FAULT.test(code) || LOST_CONNECTION.test(message);
 
 function asRefusal(error: FastifyError, request: FastifyRequest): Refusal {
   if (error instanceof Refusal) return error;

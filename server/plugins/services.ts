@@ -1,5 +1,7 @@
 import type { Clock } from '@brassard/domain/time/clock';
 import fastifyPlugin from 'fastify-plugin';
+import type { ChoreRunner } from '../chores/choreRunner';
+import type { Db } from '../database/connect';
 import type { Mailer } from '../mail/mailer';
 import type { Settings } from '../settings';
 
@@ -8,6 +10,7 @@ export interface ServerServices {
   settings: Settings;
   mailer: Mailer;
   clock: Clock;
+  startChores(db: Db): ChoreRunner;
   /** The folder of the web build, when this server is to serve it. */
   webRoot?: string;
 }

@@ -1,5 +1,10 @@
 import { EventEmitter } from 'node:events';
-import { CLOSE_SIGNED_OUT, type ChangedFrame, type Frame } from '@brassard/domain/sync/documents';
+import {
+  CLOSE_SIGNED_OUT,
+  type ChangedFrame,
+  type Frame,
+  type ReadyFrame,
+} from '@brassard/domain/sync/documents';
 import { SECOND } from '@brassard/domain/time/durations';
 import websocket from '@fastify/websocket';
 import fastifyPlugin from 'fastify-plugin';
@@ -18,7 +23,7 @@ const CLOSE_DEADLINE = 2 * SECOND;
 const CLOSE_TRY_AGAIN = 1013;
 
 const frameSchema = z.looseObject({ type: z.string() });
-const authSchema = z.object({ type: z.literal('auth'), token: z.string() });
+const authSchema = z.object({ type: z.literal('auth'), token: z.string(), since: z.string().nullish() });
 
 type FrameHandler = (frame: Frame, phone: Phone) => unknown;
 
@@ -53,10 +58,10 @@ export const sockets = fastifyPlugin(async (server) => {
     for (const phone of delegateIds.flatMap(phones.of)) phone.send(frame);
   });
   server.bus.on('documentChanged', (document) => {
-    const everyone = phones.all();
-    const spreadMs = everyone.length * SPREAD_MS_PER_PHONE;
-    for (const phone of everyone)
-      phone.send<ChangedFrame>({ type: 'changed', documents: [document], spreadMs });
+    const spreadMs = phones.count() * SPREAD_MS_PER_PHONE;
+    return phones.forEach((phone) =>
+      phone.send<ChangedFrame>({ type: 'changed', documents: [document], spreadMs }),
+    );
   });
   server.bus.on('tokenEnded', (hash) => endings.emit(hash));
   // Reconnecting makes each phone prove its token again and catch up on what it missed.
@@ -69,7 +74,7 @@ export const sockets = fastifyPlugin(async (server) => {
     let queue = Promise.resolve();
     let waiting = 0;
 
-    async function signIn(token: string): Promise<void> {
+    async function signIn({ token, since }: z.infer<typeof authSchema>): Promise<void> {
       // The watch starts before the look-up, or a token that ended between the two would keep its socket.
       const hash = hashToken(token);
       const signOut = () => socket.close(CLOSE_SIGNED_OUT);
@@ -82,13 +87,14 @@ export const sockets = fastifyPlugin(async (server) => {
       if (socket.readyState !== socket.OPEN) return;
       clearTimeout(deadline);
       phone = phones.add(socket, caller);
-      phone.send({ type: 'ready' });
+      const missed = since === undefined ? {} : server.changeLog.since(since, caller.id);
+      phone.send<ReadyFrame>({ type: 'ready', ...missed });
     }
 
     async function handle(text: string): Promise<void> {
       if (socket.readyState !== socket.OPEN) return;
       const frame = frameSchema.parse(JSON.parse(text));
-      if (!phone) return signIn(authSchema.parse(frame).token);
+      if (!phone) return signIn(authSchema.parse(frame));
       await server.countCall(phone.caller.id);
       if (phone.check()) await handlers.get(frame.type)?.(frame, phone);
     }

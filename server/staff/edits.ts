@@ -1,8 +1,11 @@
 import type { Booth } from '@brassard/domain/exhibitors/schemas';
+import type { StaffAction } from '@brassard/domain/staff/actions';
 import { changedFields } from '@brassard/domain/staff/changes';
 import type { FieldChange, LoggedValue } from '@brassard/domain/staff/log';
+import type { Caller } from '../auth/tokens';
 import type { Db } from '../database/connect';
 import { notFound } from '../refusal';
+import { logStaffAction } from './log';
 
 export interface Edited<Row> {
   before: Row;
@@ -60,8 +63,15 @@ async function readable(db: Db, field: string, value: unknown): Promise<LoggedVa
   return booths;
 }
 
-/** An edit as the log keeps it. */
-export async function describeEdit<Row>(db: Db, { before, after, changed }: Edited<Row>) {
+/** Logs the old and new value of each changed field, if any. */
+export async function logEdit<Row>(
+  db: Db,
+  staff: Caller,
+  action: StaffAction,
+  subject: string,
+  { before, after, changed }: Edited<Row>,
+): Promise<void> {
+  if (changed.length === 0) return;
   const changes: FieldChange[] = [];
   for (const field of changed) {
     changes.push({
@@ -70,5 +80,5 @@ export async function describeEdit<Row>(db: Db, { before, after, changed }: Edit
       to: await readable(db, field, after[field]),
     });
   }
-  return { changes };
+  await logStaffAction(db, staff, action, subject, { changes });
 }

@@ -3,8 +3,7 @@ import { exhibitorFieldsSchema, type ExhibitorFields } from '@brassard/domain/st
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { readExhibitor } from '../exhibitors/exhibitorQueries';
 import { notFound } from '../refusal';
-import { describeEdit, editRow } from './edits';
-import { logStaffAction } from './log';
+import { editRow, logEdit } from './edits';
 import { config, params } from './routeOptions';
 
 export const exhibitorRoutes: FastifyPluginAsyncZod = async (server) => {
@@ -18,15 +17,7 @@ export const exhibitorRoutes: FastifyPluginAsyncZod = async (server) => {
         if (body.booths?.some(({ hallId }) => hallId && !hallIds.includes(hallId))) throw notFound();
 
         const edited = await editRow<ExhibitorFields>(trx, 'exhibitors', id, () => body);
-        if (edited.changed.length > 0) {
-          await logStaffAction(
-            trx,
-            caller,
-            'exhibitorEdited',
-            edited.after.name,
-            await describeEdit(trx, edited),
-          );
-        }
+        await logEdit(trx, caller, 'exhibitorEdited', edited.after.name, edited);
         return readExhibitor(trx, id);
       }),
   );

@@ -2,8 +2,6 @@ import type { Finding, Incident, Overview } from '@brassard/domain/staff/overvie
 import { findProgrammeFaults, type Scheduled } from '@brassard/domain/staff/programme';
 import { toIso } from '@brassard/domain/time/clock';
 import { DAY } from '@brassard/domain/time/durations';
-import type { FastifyInstance } from 'fastify';
-import { walletStatus } from '../badge/walletKeys';
 import { cmeHoursByDay } from '../cme/totals';
 import { readCongressSummary, readOrganiserTexts } from '../congress/queries';
 import type { Db } from '../database/connect';
@@ -27,8 +25,7 @@ const readIncidents = (db: Db, now: number) =>
     .orWhere('at', '>', toIso(now - DAY))
     .orderBy('kind');
 
-export async function readOverview({ db, clock, settings }: FastifyInstance): Promise<Overview> {
-  const now = clock.now();
+export async function readOverview(now: number, db: Db): Promise<Omit<Overview, 'wallets'>> {
   const congress = await readCongressSummary(db);
   const { contact, privacyNotice } = await readOrganiserTexts(db);
   const sessions = await db('sessions')
@@ -74,7 +71,6 @@ export async function readOverview({ db, clock, settings }: FastifyInstance): Pr
       stages: finding(unlinked.stages),
       booths: finding(unlinked.booths),
     },
-    wallets: walletStatus(settings, now),
     signIns: await readSignIns(db, congress.timeZone, now),
     mostStarred: await readMostStarred(db),
     cmeHours: await cmeHoursByDay(db),

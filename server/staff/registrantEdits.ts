@@ -7,7 +7,7 @@ import type { Db } from '../database/connect';
 import { afterStandingChanged, STANDING_FIELDS } from '../network/standing';
 import { Refusal } from '../refusal';
 import { tellChanged } from '../sync/events';
-import { describeEdit, editRow, takeTurn, type Edited } from './edits';
+import { editRow, logEdit, takeTurn, type Edited } from './edits';
 import { afterEmailChanged } from './emailChanges';
 import { logStaffAction } from './log';
 
@@ -51,17 +51,11 @@ function actionFor(field: keyof RegistrantRow, after: RegistrantRow): StaffActio
 }
 
 /** Each change to who may get in has a line of its own. */
-async function logEdit(trx: Db, staff: Caller, edited: Edited<RegistrantRow>): Promise<void> {
+async function logChanges(trx: Db, staff: Caller, edited: Edited<RegistrantRow>): Promise<void> {
   const { after, changed } = edited;
   for (const action of new Set(changed.map((field) => actionFor(field, after)))) {
     const fields = changed.filter((field) => actionFor(field, after) === action);
-    await logStaffAction(
-      trx,
-      staff,
-      action,
-      after.name,
-      await describeEdit(trx, { ...edited, changed: fields }),
-    );
+    await logEdit(trx, staff, action, after.name, { ...edited, changed: fields });
   }
 }
 
@@ -92,5 +86,5 @@ export async function editRegistrant(
   if (STANDING_FIELDS.some((field) => changed.includes(field))) {
     await afterStandingChanged(trx, [{ id: registrantId }]);
   }
-  await logEdit(trx, staff, edited);
+  await logChanges(trx, staff, edited);
 }

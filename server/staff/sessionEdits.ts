@@ -6,7 +6,7 @@ import { announceSessionChanges } from '../agenda/announceChanges';
 import type { Caller } from '../auth/tokens';
 import type { Db } from '../database/connect';
 import { Refusal } from '../refusal';
-import { describeEdit, editRow, nameOf } from './edits';
+import { editRow, logEdit, nameOf } from './edits';
 import { logStaffAction } from './log';
 
 /** In the form that rows have, so that the same instant at another offset is no change. */
@@ -59,5 +59,5 @@ export async function editSession(
   await announceSessionChanges(trx, [change], now);
   const turn = after.cancelled ? 'sessionCancelled' : 'sessionRestored';
   const action = changed.includes('cancelled') ? turn : 'sessionEdited';
-  await logStaffAction(trx, staff, action, after.title, await describeEdit(trx, edited));
+  await logEdit(trx, staff, action, after.title, edited);
 }

@@ -4,7 +4,7 @@ import { fold } from '@brassard/domain/text/fold';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { Refusal } from '../refusal';
 import { saveLinksByName } from '../venue/links';
-import { describeEdit, editRow, takeTurn } from './edits';
+import { editRow, logEdit, takeTurn } from './edits';
 import { logStaffAction } from './log';
 import { config, params } from './routeOptions';
 
@@ -47,15 +47,7 @@ export const stageRoutes: FastifyPluginAsyncZod = async (server) => {
     ({ caller, params: { id }, body }) =>
       db.transaction(async (trx) => {
         const edited = await editRow<Stage>(trx, 'stages', id, () => body);
-        if (edited.changed.length > 0) {
-          await logStaffAction(
-            trx,
-            caller,
-            'stageEdited',
-            edited.after.name,
-            await describeEdit(trx, edited),
-          );
-        }
+        await logEdit(trx, caller, 'stageEdited', edited.after.name, edited);
         return edited.after;
       }),
   );

@@ -11,6 +11,10 @@ export interface BusEvents {
   /** Carries the token's hash. */
   tokenEnded: string;
   frame: { delegateIds: string[]; frame: Frame };
+  /** No phone is told, but one that reconnects fetches these documents. */
+  changedQuietly: { delegateId: string; documents: string[] };
+  /** Names a place in the order of events. */
+  mark: string;
 }
 
 const notify = prepared(

@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { CLOSE_SIGNED_OUT, type Frame } from '@brassard/domain/sync/documents';
 import { toMillis, type Clock } from '@brassard/domain/time/clock';
 import { SECOND } from '@brassard/domain/time/durations';
@@ -6,6 +7,7 @@ import type { Caller } from '../auth/tokens';
 
 const HEARTBEAT_INTERVAL = 30 * SECOND;
 const MAX_UNSENT_BYTES = 4 * 2 ** 20;
+const PHONES_AT_A_TIME = 100;
 export const MAX_SOCKETS_OF_AN_ACCOUNT = 20;
 export const CLOSE_POLICY = 1008;
 
@@ -27,13 +29,20 @@ export function createPhones(clock: Clock) {
   const of = (delegateId: string): Phone[] => byDelegate.get(delegateId) ?? [];
   const all = (): Phone[] => [...byDelegate.values()].flat();
 
-  const heartbeat = setInterval(() => {
-    for (const { socket, check } of all()) {
-      if (unanswered.has(socket)) socket.terminate();
-      else if (check()) socket.ping();
-      unanswered.add(socket);
+  /** Gives way now and then, because writing to a whole congress's sockets takes a good part of a second. */
+  async function forEach(visit: (phone: Phone) => void): Promise<void> {
+    for (const [index, phone] of all().entries()) {
+      if (index % PHONES_AT_A_TIME === PHONES_AT_A_TIME - 1) await setImmediate();
+      visit(phone);
     }
-  }, HEARTBEAT_INTERVAL);
+  }
+
+  function checkPulse({ socket, check }: Phone): void {
+    if (unanswered.has(socket)) socket.terminate();
+    else if (check()) socket.ping();
+    unanswered.add(socket);
+  }
+  const heartbeat = setInterval(() => forEach(checkPulse), HEARTBEAT_INTERVAL);
 
   function add(socket: WebSocket, caller: Caller): Phone {
     const expiresAt = toMillis(caller.tokenExpiresAt);
@@ -60,5 +69,5 @@ export function createPhones(clock: Clock) {
     return phone;
   }
 
-  return { of, all, add, stop: () => clearInterval(heartbeat) };
+  return { of, add, forEach, count: () => all().length, stop: () => clearInterval(heartbeat) };
 }

@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { promisify } from 'node:util';
 import { gzip } from 'node:zlib';
 import { idSchema } from '@brassard/domain/fields';
@@ -12,6 +13,7 @@ import { prepared } from '../database/prepared';
 import { notFound } from '../refusal';
 
 const CACHE_BYTES = 96 * 2 ** 20;
+const RECORDS_AT_A_TIME = 250;
 
 interface RecordsDocument {
   /** The table, the route and the phone's saved copy all have this name. */
@@ -30,6 +32,16 @@ const selectRevision = prepared<{ max: number }>(
   'select max(revision) from revisions where document = :name',
 );
 
+/** A list as JSON. It gives way now and then, because a large programme is many megabytes. */
+async function listJson(records: unknown[]): Promise<Buffer[]> {
+  const parts = [Buffer.from('[')];
+  for (let from = 0; from < records.length; from += RECORDS_AT_A_TIME) {
+    if (from > 0) parts.push(await setImmediate(Buffer.from(',')));
+    parts.push(Buffer.from(JSON.stringify(records.slice(from, from + RECORDS_AT_A_TIME))).subarray(1, -1));
+  }
+  return [...parts, Buffer.from(']')];
+}
+
 /**
  * Serves a table that every phone holds: whole, or as the changes since an earlier ETag. Thousands of phones
  * ask for the same thing, so each answer is read, serialised and compressed once.
@@ -39,13 +51,13 @@ export function serveRecordsDocument(
   { name, schema, select }: RecordsDocument,
 ): void {
   const { db } = server;
-  const bodies = new LRUCache<string, PreparedBody, () => PromiseLike<unknown>>({
+  const bodies = new LRUCache<string, PreparedBody, () => Promise<Buffer[]>>({
     max: 8,
     maxSize: CACHE_BYTES,
     sizeCalculation: ({ plain, gzipped }) => plain.length + gzipped.length,
     ignoreFetchAbort: true,
     async fetchMethod(_key, _stale, { context: read }) {
-      const plain = Buffer.from(JSON.stringify(await read()));
+      const plain = Buffer.concat(await read());
       return { plain, gzipped: await promisify(gzip)(plain) };
     },
   });
@@ -54,13 +66,16 @@ export function serveRecordsDocument(
 
   async function readChanges(since: number) {
     if (!(await db('revisions').where({ document: name, revision: since }).first())) throw notFound();
-    return {
-      changed: await select(db).where(`${name}.revision`, '>', since),
-      removedIds: await db('removedRecords')
-        .where({ document: name })
-        .where('revision', '>', since)
-        .pluck('id'),
-    };
+    const changed = await listJson(await select(db).where(`${name}.revision`, '>', since));
+    const removedIds = await db('removedRecords')
+      .where({ document: name })
+      .where('revision', '>', since)
+      .pluck('id');
+    return [
+      Buffer.from('{"changed":'),
+      ...changed,
+      Buffer.from(`,"removedIds":${JSON.stringify(removedIds)}}`),
+    ];
   }
 
   // The revision is read before the rows. So a body can be newer than its ETag, which is harmless, but never older.
@@ -68,7 +83,7 @@ export function serveRecordsDocument(
     request: FastifyRequest,
     reply: FastifyReply,
     key: string,
-    read: () => PromiseLike<unknown>,
+    read: () => Promise<Buffer[]>,
   ) {
     const revision = await readRevision(db);
     const etag = `W/"${revision}"`;
@@ -86,7 +101,7 @@ export function serveRecordsDocument(
   const options = { config: { access: 'delegate' }, compress: false } as const;
 
   routes.get(`/${name}`, { ...options, schema: { response: { 200: z.array(schema) } } }, (request, reply) =>
-    answer(request, reply, 'whole', () => select(db)),
+    answer(request, reply, 'whole', async () => listJson(await select(db))),
   );
 
   routes.get(

@@ -112,6 +112,13 @@ test.each([
   expect(await statusOf(fetch(link))).toBe(401);
 });
 
+test('a refusal from a chore’s thread keeps its status and its words', async () => {
+  expect(await over(one.url, await delegate())('GET /cme/certificate.pdf')).toMatchObject({
+    status: 409,
+    body: { code: 'nothing_to_certify', message: 'A certificate needs at least one confirmed workshop.' },
+  });
+});
+
 test('on SIGTERM a process finishes its requests, lets its phones go and exits cleanly', async () => {
   const [ada, session] = [await delegate(), await make.session()];
   const phone = await openSocket(other.url, ada);
@@ -180,14 +187,20 @@ test('a silent PostgreSQL or SMTP hangs no request, and a token that ended meanw
   const mailing = askCode(one, leaver.email);
   await eventually(() => expect(smtp.connections()).toBe(1));
 
+  const download = () => statusOf(over(one.url, ada)('GET /me/data'));
+  const visits = await holdTable(db, 'visits');
+  const inItsThread = download();
+  await visits.reached();
+
   await expectAnOutage('silent', ada);
-  expect(await statusOf(mailing)).toBe(503);
+  expect([await statusOf(mailing), await inItsThread]).toEqual([503, 503]);
+  await visits.release();
   await db('tokens').where({ delegateId: leaver.id }).delete();
 
   smtp.become('working');
   await expectToRecover(ada);
   expect(await socket.closed).toBe(1013);
-  expect(await statusOf(askCode(one, ada.email))).toBe(200);
+  expect([await statusOf(askCode(one, ada.email)), await download()]).toEqual([200, 200]);
 });
 
 test('through all of that, the log is lines of JSON with no code, token, key, address or message', async () => {

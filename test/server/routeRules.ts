@@ -137,6 +137,8 @@ function staffRules({ ids, people, hall, stage, firm, workshop, logo, ...rest }:
     'GET /staff/badge': { query: { number: people.owner.badgeNumber } },
     'GET /staff/cme': {},
     'GET /staff/cme.csv': {},
+    'GET /staff/cme.xlsx': {},
+    'GET /staff/attendance.xlsx': {},
     'GET /staff/cme/:id': holder,
     'GET /staff/cme/:id/certificate.pdf': holder,
     'GET /staff/attendance.csv': {},

@@ -18,7 +18,7 @@ import {
 } from '@brassard/domain/network/schemas';
 import { matchGrounds } from '@brassard/domain/network/score';
 import { toIso } from '@brassard/domain/time/clock';
-import { inWords } from '../../server/network/matches/inWords';
+import { reasonsInWords } from '../../server/network/matches/inWords';
 import { takesEffect } from '../../server/network/pairs';
 import { notFound, Refusal } from '../../server/refusal';
 import { afterPairChanged, ownConnections, personFor, tiesTo } from './people';
@@ -55,7 +55,7 @@ export const connectionRoutes: Routes = {
           delegateId: caller.id,
           otherId: other.id,
           person: personFor(call, other.id),
-          reasons: inWords(grounds, records.congress.tracks, language),
+          reasons: reasonsInWords(records.congress.tracks, language)(grounds),
           hidden: false,
           computedAt: toIso(now),
         };

@@ -6,11 +6,11 @@ import { toIso } from '@brassard/domain/time/clock';
 import type { HttpReply, HttpRequest, Services } from '../../app/services/services';
 import { berlin } from '../support/programme';
 
-export interface Reachable extends Pick<Services, 'http' | 'openSocket'> {
+interface Reachable extends Pick<Services, 'http' | 'openSocket'> {
   codeSentTo(email: string): string;
 }
 
-export type Visitor = Awaited<ReturnType<typeof visit>>;
+type Visitor = Awaited<ReturnType<typeof visit>>;
 
 /** Signs someone in, to act without the app on the real server or its stand-in alike. */
 export async function visit({ http, openSocket, codeSentTo }: Reachable, { email }: Pick<Delegate, 'email'>) {

@@ -1,6 +1,7 @@
 import { toMillis, type Instant } from '@brassard/domain/time/clock';
 import { venueTime } from '@brassard/domain/time/venueTime';
 import type { InjectOptions } from 'fastify';
+import { choresInPlace } from '../../dev/choresInPlace';
 import { buildServer } from '../../server/buildServer';
 import type { Mail } from '../../server/mail/mailer';
 import { readSettings } from '../../server/settings';
@@ -37,7 +38,7 @@ export async function startTestServer(environment: Record<string, string> = {}, 
   const mails: Mail[] = [];
   const mailer = { send: async (mail: Mail) => void mails.push(mail) };
 
-  const server = await buildServer({ settings, mailer, clock, webRoot });
+  const server = await buildServer({ settings, mailer, clock, webRoot, startChores: choresInPlace });
   const make = createFactories(server.db, clock);
   if (database) await make.congress(TEST_CONGRESS);
 

@@ -9,7 +9,7 @@ import { boothsIn, boothValues, completeBooths } from './booths';
 import type { FirmKind, FirmName } from './firmNames';
 import { readFirmRows, rejectNamesakes } from './firmRows';
 
-export type ImportedFirm = FirmName &
+type ImportedFirm = FirmName &
   Pick<Exhibitor, 'description' | 'website' | 'country' | 'categories' | 'booths'> & { sponsorTier: string };
 
 export interface Directory {

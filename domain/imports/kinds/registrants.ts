@@ -7,7 +7,7 @@ import { rejectTakenBadgeNumbers } from './badgeNumbers';
 import { firmFinder, type FirmName } from './firmNames';
 import { matchRegistrants, readRegistrantRows } from './registrantRows';
 
-export interface ImportedRegistrant extends Provenance {
+interface ImportedRegistrant extends Provenance {
   id: string;
   email: string;
   name: string;

@@ -1,6 +1,16 @@
 import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
-import { create } from 'fontkit';
+import { remembered } from '@brassard/domain/remembered';
+import { create, type Font } from 'fontkit';
+
+declare global {
+  namespace PDFKit.Mixins {
+    interface PDFFont {
+      /** pdfkit takes a parsed font, which its types do not yet say. Parsing is most of a certificate's work. */
+      font(parsed: Font): this;
+    }
+  }
+}
 
 /** A letter is set in the first font that has it. */
 const FONT_FILES = {
@@ -21,30 +31,12 @@ const FONT_FILES = {
 } as const;
 export type Weight = keyof typeof FONT_FILES;
 
-export interface PdfFont {
-  bytes: Buffer;
-  has(codePoint: number): boolean;
-}
-
 const packages = createRequire(import.meta.url);
-const opened = new Map<string, PdfFont>();
 
 /** The Chinese and Korean fonts are large, so each is read only once a text needs it. */
-function open(file: string): PdfFont {
-  let font = opened.get(file);
-  if (!font) {
-    const bytes = readFileSync(packages.resolve(file));
-    const face = create(bytes);
-    font = {
-      bytes,
-      has: (codePoint) => 'hasGlyphForCodePoint' in face && face.hasGlyphForCodePoint(codePoint),
-    };
-    opened.set(file, font);
-  }
-  return font;
-}
+const open = remembered((file: string) => create(readFileSync(packages.resolve(file))) as Font);
 
-export function fontFor(letter: string, weight: Weight): PdfFont {
+export function fontFor(letter: string, weight: Weight): Font {
   const files = FONT_FILES[weight];
-  return open(files.find((file) => open(file).has(letter.codePointAt(0) ?? 0)) ?? files[0]);
+  return open(files.find((file) => open(file).hasGlyphForCodePoint(letter.codePointAt(0) ?? 0)) ?? files[0]);
 }

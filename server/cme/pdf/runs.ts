@@ -1,10 +1,11 @@
 import bidiFactory from 'bidi-js';
-import { fontFor, type PdfFont, type Weight } from './fonts';
+import type { Font } from 'fontkit';
+import { fontFor, type Weight } from './fonts';
 
 /** Text that one font can set in one direction. A right-to-left run is one word: pdfkit lays words out from the left. */
 export interface Run {
   text: string;
-  font: PdfFont;
+  font: Font;
 }
 
 const bidi = bidiFactory();
@@ -14,7 +15,7 @@ const letters = new Intl.Segmenter(undefined, { granularity: 'grapheme' });
 const TURNED_BY_FONT = /^[\p{Script=Arabic}\p{Script=Hebrew}]/u;
 const JOINS_TURNED_RUN = /^[\p{Script=Arabic}\p{Script=Hebrew}\u0640]/u;
 
-export type Direction = 'ltr' | 'rtl';
+type Direction = 'ltr' | 'rtl';
 
 export const directionOf = (paragraph: string): Direction =>
   bidi.getEmbeddingLevels(paragraph).paragraphs[0]?.level === 1 ? 'rtl' : 'ltr';

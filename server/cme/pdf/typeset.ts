@@ -47,7 +47,7 @@ function breakLines(paragraph: string, width: number, measure: (text: string) =>
 /** Sets text in any mix of scripts, which pdfkit cannot: it knows one font and one direction at a time. */
 export function typeset(pdf: PDFKit.PDFDocument, text: string, width: number, style: TextStyle): TextBlock {
   const { size, weight = 'regular', colour = INK, align = 'left', maxHeight = Infinity } = style;
-  const inFontOf = ({ font }: Run) => pdf.font(font.bytes).fontSize(size);
+  const inFontOf = ({ font }: Run) => pdf.font(font).fontSize(size);
   const widthOf = (...runs: Run[]) =>
     runs.reduce((sum, run) => sum + inFontOf(run).widthOfString(run.text, ON_BASELINE), 0);
 

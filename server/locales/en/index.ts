@@ -1,6 +1,4 @@
 import { ruleMessages } from '@brassard/domain/locales/rules';
-import account from './account.json' with { type: 'json' };
-import agenda from './agenda.json' with { type: 'json' };
 import auth from './auth.json' with { type: 'json' };
 import badge from './badge.json' with { type: 'json' };
 import cme from './cme.json' with { type: 'json' };
@@ -16,8 +14,6 @@ export const en = {
   rules: ruleMessages.en,
   common,
   auth,
-  account,
-  agenda,
   inbox,
   exhibitors,
   venue,

@@ -22,7 +22,7 @@ function labelOf(phone: Phone): string {
   return label;
 }
 
-export const chatSocket: FastifyPluginAsyncZod = async ({ db, clock, sockets, bus, log }) => {
+export const chatSocket: FastifyPluginAsyncZod = async ({ db, clock, sockets, bus, changeLog, log }) => {
   const logFailure = (err: Error) => log.error({ err }, 'a message could not be passed on');
 
   async function refuse(phone: Phone, id: string, code: RefusedFrame['code']): Promise<void> {
@@ -61,6 +61,10 @@ export const chatSocket: FastifyPluginAsyncZod = async ({ db, clock, sockets, bu
   // A long message has to be read first, and the short one after it must not overtake it.
   let relayed = Promise.resolve();
   bus.on('messageStored', (event) => {
+    changeLog.note(event.memberIds, ['threads']);
     relayed = relayed.then(() => relay(event)).catch(logFailure);
+  });
+  bus.on('frame', ({ delegateIds, frame }) => {
+    if (frame.type.startsWith('message.')) changeLog.note(delegateIds, ['threads']);
   });
 };

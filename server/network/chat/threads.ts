@@ -1,11 +1,10 @@
 import { mayChat } from '@brassard/domain/network/privacy';
-import type { Thread } from '@brassard/domain/network/schemas';
+import { messageSchema, type Message, type Thread } from '@brassard/domain/network/schemas';
+import { columnsOf, ownRows } from '../../database/batchedRows';
 import type { Db } from '../../database/connect';
-import { preparedAs } from '../../database/prepared';
 import { notFound } from '../../refusal';
 import { tellChanged } from '../../sync/events';
 import { readCounterpart, withPeople } from '../people/queries';
-import { selectMessages } from './messages';
 
 type ThreadRow = Omit<Thread, 'person' | 'lastMessage'>;
 
@@ -16,27 +15,23 @@ export async function checkMember(db: Db, delegateId: string, threadId: string):
   if (!(await ownThreads(db, delegateId).where({ id: threadId }).first('id'))) throw notFound();
 }
 
+const selectThreads = ownRows<ThreadRow>(`
+  select id, open, revision, "lastMessageAt", json_build_array("firstId", "secondId") as "memberIds",
+    (select count(*) from messages where "lastPosition" > 0
+       and "threadId" = threads.id and "readAt" is null and not deleted and "senderId" <> asked.id) as "unreadCount"
+  from threads where asked.id in ("firstId", "secondId") order by "lastMessageAt" desc nulls last, id`);
+
+const selectLatestMessages = ownRows<Message>(`
+  select latest.* from threads, lateral (
+    select ${columnsOf(messageSchema)} from messages
+    where "threadId" = threads.id and position = "lastPosition" limit 1
+  ) as latest
+  where asked.id in ("firstId", "secondId")`);
+
 export async function readThreads(db: Db, viewerId: string): Promise<Thread[]> {
-  const rows = await ownThreads(db, viewerId)
-    .select<ThreadRow[]>(
-      'id',
-      'open',
-      'revision',
-      'lastMessageAt',
-      db.raw('array["firstId", "secondId"] as "memberIds"'),
-      db.raw(
-        `(select count(*) from messages where "threadId" = threads.id
-          and "readAt" is null and not deleted and "senderId" <> ?) as "unreadCount"`,
-        [viewerId],
-      ),
-    )
-    .orderByRaw('"lastMessageAt" desc nulls last, id')
-    .options(preparedAs('threads'));
+  const rows = await selectThreads(db, viewerId);
   if (rows.length === 0) return [];
-  const latest = await selectMessages(db).whereIn(
-    ['threadId', 'position'],
-    ownThreads(db, viewerId).select('id', 'lastPosition'),
-  );
+  const latest = await selectLatestMessages(db, viewerId);
   const latestByThread = new Map(latest.map((message) => [message.threadId, message]));
   return withPeople(
     db,

@@ -6,27 +6,34 @@ import {
 } from '@brassard/domain/network/connections';
 import type { Connection } from '@brassard/domain/network/schemas';
 import { readCongressSummary } from '../../congress/queries';
+import { ownRows } from '../../database/batchedRows';
 import type { Db } from '../../database/connect';
-import { preparedAs } from '../../database/prepared';
 import { notFound } from '../../refusal';
-import { eitherWay } from '../pairs';
 import { withPeople } from '../people/queries';
 
 const selectConnections = (db: Db) =>
   db('connections').select<ConnectionRecord[]>('id', 'fromId', 'toId', 'status', 'updatedAt');
 
-const selectOwn = (db: Db, delegateId: string) =>
-  selectConnections(db).whereRaw('? in ("fromId", "toId")', [delegateId]);
+const selectStanding = ownRows<ConnectionRecord>(`
+  select id, "fromId", "toId", status, "updatedAt" from connections
+  where asked.id in ("fromId", "toId") and status <> 'cancelled' order by "updatedAt" desc, id`);
 
 export const findOwnConnection = (db: Db, delegateId: string, id: string) =>
-  selectOwn(db, delegateId)
+  selectConnections(db)
+    .whereRaw('? in ("fromId", "toId")', [delegateId])
     .whereRaw('? = any(id || "mergedIds")', [id])
     .first<ConnectionRecord | undefined>();
 
 /** The one request or connection that two people can have at a time. */
 export const readStandingRequest = (db: Db, oneId: string, otherId: string) =>
   selectConnections(db)
-    .whereIn(['fromId', 'toId'], eitherWay(oneId, otherId))
+    .whereIn(
+      ['fromId', 'toId'],
+      [
+        [oneId, otherId],
+        [otherId, oneId],
+      ],
+    )
     .whereNot({ status: 'cancelled' })
     .first<ConnectionRecord | undefined>();
 
@@ -41,14 +48,7 @@ export async function showConnection(
 }
 
 export async function readConnections(db: Db, viewerId: string, now: number): Promise<Connection[]> {
-  const [congress, records] = await Promise.all([
-    readCongressSummary(db),
-    selectOwn(db, viewerId)
-      .whereNot({ status: 'cancelled' })
-      .orderBy('updatedAt', 'desc')
-      .orderBy('id')
-      .options(preparedAs('connections')),
-  ]);
+  const [congress, records] = await Promise.all([readCongressSummary(db), selectStanding(db, viewerId)]);
   const current = records
     .filter((record) => !hasExpired(record, congress, now))
     .map((record) => connectionAsSeen(record, viewerId))

@@ -5,13 +5,14 @@ import {
   type Candidate,
 } from '@brassard/domain/network/ranking';
 import { batched } from '../../database/batched';
+import { batchedRows, ownRows } from '../../database/batchedRows';
 import type { Db } from '../../database/connect';
-import { preparedAs } from '../../database/prepared';
-import { selectDiscoverable, sinceMargin } from '../people/queries';
+import { IS_DISCOVERABLE, sinceMargin } from '../people/queries';
 import {
-  candidateColumns,
+  CANDIDATE_COLUMNS,
+  EXCLUSIONS,
   saveShortlists,
-  selectExclusions,
+  selectCandidates,
   sharesAnInterest,
   shortlistLength,
   toShortlist,
@@ -21,7 +22,24 @@ import {
 
 type Ranking = ReturnType<typeof createRanking<Candidate>>;
 
-const selectCandidates = (db: Db) => selectDiscoverable(db).select<Candidate[]>(candidateColumns(db));
+const selectShortlist = ownRows<Omit<Shortlist, 'delegateId'>>(`
+  select to_json("otherIds") as "otherIds", cutoff, "madeFor", "computedAt" from shortlists
+  where "delegateId" = asked.id`);
+
+const selectExcluded = ownRows<{ otherId: string }>(
+  `select "otherId" from ${EXCLUSIONS} where "delegateId" = asked.id`,
+);
+
+/** Those on a shortlist, and those who have saved their profile since it was made. */
+const selectContenders = batchedRows<{ ids: string[]; since: string }, Candidate>(
+  'ids uuid[], since timestamptz',
+  `select candidate.* from (
+     select unnest(asked.ids)
+     union (select id from delegates where "profileSavedAt" between asked.since and 'infinity')
+   ) as contender (id), lateral (
+     select ${CANDIDATE_COLUMNS} from delegates where id = contender.id and ${IS_DISCOVERABLE} offset 0
+   ) as candidate`,
+);
 
 /** Ranks all who can reach the floor. A rush of sign-ins shares one reading of the profiles. */
 const rankAfresh = batched(async (db, searches: { viewer: Viewer; floor: number }[]) => {
@@ -40,15 +58,12 @@ const rankAfresh = batched(async (db, searches: { viewer: Viewer; floor: number 
 
 /** The viewer's matches as of now. The congress is searched only when their shortlist is missing or used up. */
 export async function findBest(db: Db, viewer: Viewer, now: string) {
-  const [saved, excludedIds] = await Promise.all([
-    db<Shortlist>('shortlists').where({ delegateId: viewer.id }).first(),
-    selectExclusions(db)
-      .where({ delegateId: viewer.id })
-      .options(preparedAs('exclusions'))
-      .pluck<string[]>('otherId'),
+  const [[saved], exclusions] = await Promise.all([
+    selectShortlist(db, viewer.id),
+    selectExcluded(db, viewer.id),
   ]);
-  const excluded = new Set(excludedIds);
-  const length = shortlistLength(excludedIds.length);
+  const excluded = new Set(exclusions.map(({ otherId }) => otherId));
+  const length = shortlistLength(exclusions.length);
 
   function choose(bestFor: Ranking, floor: number) {
     const best = bestFor(viewer, length).filter(({ rank }) => rank >= floor);
@@ -60,11 +75,8 @@ export async function findBest(db: Db, viewer: Viewer, now: string) {
     };
   }
 
-  async function chooseFrom({ otherIds, cutoff, computedAt }: Shortlist) {
-    const candidates = await selectCandidates(db).whereRaw('(id = any(?) or "profileSavedAt" > ?)', [
-      otherIds,
-      sinceMargin(computedAt),
-    ]);
+  async function chooseFrom({ otherIds, cutoff, computedAt }: Omit<Shortlist, 'delegateId'>) {
+    const candidates = await selectContenders(db, { ids: otherIds, since: sinceMargin(computedAt) });
     return choose(createRanking(candidates), cutoff);
   }
 

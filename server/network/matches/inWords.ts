@@ -4,11 +4,15 @@ import { matchReasons } from '@brassard/domain/locales/matchReasons';
 import type { MatchGrounds } from '@brassard/domain/network/schemas';
 import { translator } from '../../locales';
 
-export function inWords(grounds: MatchGrounds, tracks: Track[], language: Language): string[] {
+/** Words the grounds of matches for someone who is interested in these tracks. */
+export function reasonsInWords(tracks: Track[], language: Language) {
   const words = matchReasons[language];
-  const reasons: string[] = tracks
-    .filter(({ id }) => grounds.sharedInterests.includes(id))
-    .map(({ name }) => translator(language)('network.sharedInterest', { name }));
-  if (grounds.goalPairing) reasons.push(words[grounds.goalPairing]);
-  return [...reasons, grounds.rolesDiffer ? words.otherRole : words.sameRole];
+  const t = translator(language);
+  const interests = tracks.map(({ id, name }) => ({ id, text: t('network.sharedInterest', { name }) }));
+
+  return ({ sharedInterests, goalPairing, rolesDiffer }: MatchGrounds): string[] => [
+    ...interests.filter(({ id }) => sharedInterests.includes(id)).map(({ text }) => text),
+    ...(goalPairing ? [words[goalPairing]] : []),
+    rolesDiffer ? words.otherRole : words.sameRole,
+  ];
 }

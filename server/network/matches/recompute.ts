@@ -2,11 +2,12 @@ import { setImmediate } from 'node:timers/promises';
 import { createRanking, LIKE_MINDED_RANK, type Candidate } from '@brassard/domain/network/ranking';
 import type { Db } from '../../database/connect';
 import { tellChanged } from '../../sync/events';
-import { databaseNow, selectAttending, selectDiscoverable } from '../people/queries';
+import { databaseNow, selectAttending } from '../people/queries';
 import {
-  candidateColumns,
+  CANDIDATE_COLUMNS,
+  EXCLUSIONS,
   saveShortlists,
-  selectExclusions,
+  selectCandidates,
   sharesAnInterest,
   shortlistLength,
   toShortlist,
@@ -23,7 +24,7 @@ type ListOwner = Candidate & Pick<Shortlist, 'cutoff'>;
 export async function matchEveryone(db: Db): Promise<void> {
   const computedAt = await databaseNow(db);
   const viewers = await selectAttending(db).select<(Viewer & { discoverable: boolean })[]>(
-    candidateColumns(db),
+    db.raw(CANDIDATE_COLUMNS),
     'profileSavedAt',
     'discoverable',
   );
@@ -32,7 +33,8 @@ export async function matchEveryone(db: Db): Promise<void> {
 
   for (let start = 0; start < viewers.length; start += LISTS_IN_A_WRITE) {
     const batch = viewers.slice(start, start + LISTS_IN_A_WRITE);
-    const counts = await selectExclusions(db)
+    const counts = await db
+      .fromRaw(EXCLUSIONS)
       .whereIn(
         'delegateId',
         batch.map(({ id }) => id),
@@ -60,15 +62,15 @@ export async function matchSavedProfiles(db: Db): Promise<void> {
     .delete<{ delegateId: string }[]>(['delegateId']);
   if (waiting.length === 0) return;
 
-  const newcomers = await selectDiscoverable(db)
-    .whereRaw('id = any(?)', [waiting.map(({ delegateId }) => delegateId)])
-    .select<Candidate[]>(candidateColumns(db));
+  const newcomers = await selectCandidates(db).whereRaw('id = any(?)', [
+    waiting.map(({ delegateId }) => delegateId),
+  ]);
   if (newcomers.length === 0) return;
 
   const viewers = await selectAttending(db)
     .join('shortlists', 'delegateId', 'id')
     .whereRaw('(? or cutoff < ?)', [sharesAnInterest(db, newcomers), LIKE_MINDED_RANK])
-    .select<ListOwner[]>(candidateColumns(db), 'cutoff');
+    .select<ListOwner[]>(db.raw(CANDIDATE_COLUMNS), 'cutoff');
   const bestNewcomerFor = createRanking(newcomers);
   const isReached = (viewer: ListOwner) => (bestNewcomerFor(viewer, 1)[0]?.rank ?? -1) >= viewer.cutoff;
   const reached: ListOwner[] = [];

@@ -1,12 +1,15 @@
 import { MATCHES_SHOWN, type Candidate, type Ranked } from '@brassard/domain/network/ranking';
 import type { Db } from '../../database/connect';
+import { selectDiscoverable } from '../people/queries';
 
 /** Kept beyond those shown, so that hiding or connecting with a few needs no new search. */
 const SPARES = 10;
 
 /** Lists come as JSON, which is parsed several times faster than PostgreSQL's own arrays. */
-export const candidateColumns = (db: Db) =>
-  db.raw('id, role, to_json(goals) as goals, to_json(interests) as interests');
+export const CANDIDATE_COLUMNS = 'id, role, to_json(goals) as goals, to_json(interests) as interests';
+
+export const selectCandidates = (db: Db) =>
+  selectDiscoverable(db).select<Candidate[]>(db.raw(CANDIDATE_COLUMNS));
 
 export const sharesAnInterest = (db: Db, people: Candidate[]) =>
   db.raw('interests && ?', [[...new Set(people.flatMap(({ interests }) => interests))]]);
@@ -53,10 +56,9 @@ export async function saveShortlists(db: Db, shortlists: Shortlist[]): Promise<v
 }
 
 /** Who must not be in whose matches: the hidden, the connected, and the blocked in both directions. */
-export const selectExclusions = (db: Db) =>
-  db.fromRaw(`(
+export const EXCLUSIONS = `(
     select "delegateId", "otherId" from avoidances
     union all select "otherId", "delegateId" from avoidances where kind = 'blocked'
     union all select "fromId", "toId" from connections where status = 'accepted'
     union all select "toId", "fromId" from connections where status = 'accepted'
-  ) as exclusions`);
+  ) as exclusions`;

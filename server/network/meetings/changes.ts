@@ -94,7 +94,7 @@ export async function requestMeeting(
 }
 
 /** The caller holds the pair's lock. */
-export async function changeMeeting(
+async function changeMeeting(
   trx: Db,
   meeting: MeetingRecord,
   actorId: string,

@@ -1,27 +1,31 @@
 import { otherAttendee, type MeetingRecord } from '@brassard/domain/network/meetings';
 import { meetingRequestSchema, type Meeting } from '@brassard/domain/network/schemas';
 import type { Span } from '@brassard/domain/time/spans';
+import { batchedRows, columnsOf, ownRows } from '../../database/batchedRows';
 import type { Db } from '../../database/connect';
 import { notFound } from '../../refusal';
 import { withPeople } from '../people/queries';
 
-const COLUMNS = [...Object.keys(meetingRequestSchema.shape), 'organiserId', 'status', 'requestedAt'];
+const OWN_MEETINGS = `
+  select ${columnsOf(meetingRequestSchema)}, "organiserId", status, "requestedAt",
+    (select exhibitors.name from delegates
+       join registrants on registrants.id = "registrantId" join exhibitors on exhibitors.id = "exhibitorId"
+     where delegates.id = "inviteeId") as "exhibitorName"
+  from (
+    select * from meetings where "organiserId" = asked.id union all select * from meetings where "inviteeId" = asked.id
+  ) as meetings`;
 
-export const selectMeetings = (db: Db) =>
-  db('meetings')
-    .join('delegates', 'delegates.id', 'inviteeId')
-    .join('registrants', 'registrants.id', 'registrantId')
-    .leftJoin('exhibitors', 'exhibitors.id', 'exhibitorId')
-    .select<MeetingRecord[]>(
-      ...COLUMNS.map((column) => `meetings.${column}`),
-      'exhibitors.name as exhibitorName',
-    );
+export const selectOwnMeetings = ownRows<MeetingRecord>(
+  `${OWN_MEETINGS} where not deleted order by start, id`,
+);
 
-export const selectOwnMeetings = (db: Db, delegateId: string) =>
-  selectMeetings(db).whereRaw('? in ("organiserId", "inviteeId")', [delegateId]);
+const selectOwnMeeting = batchedRows<{ id: string; meetingId: string }, MeetingRecord>(
+  'id uuid, "meetingId" uuid',
+  `${OWN_MEETINGS} where id = asked."meetingId"`,
+);
 
-export const findOwnMeeting = (db: Db, delegateId: string, id: string) =>
-  selectOwnMeetings(db, delegateId).where('meetings.id', id).first<MeetingRecord | undefined>();
+export const findOwnMeeting = async (db: Db, delegateId: string, meetingId: string) =>
+  (await selectOwnMeeting(db, { id: delegateId, meetingId })).at(0);
 
 export async function showMeeting(db: Db, viewerId: string, record: MeetingRecord): Promise<Meeting> {
   const [meeting] = await withPeople(db, viewerId, [record], otherAttendee);
@@ -30,9 +34,7 @@ export async function showMeeting(db: Db, viewerId: string, record: MeetingRecor
 }
 
 export async function readMeetings(db: Db, viewerId: string): Promise<Meeting[]> {
-  const records = await selectOwnMeetings(db, viewerId)
-    .where({ deleted: false })
-    .orderBy(['start', 'meetings.id']);
+  const records = await selectOwnMeetings(db, viewerId);
   return withPeople(db, viewerId, records, otherAttendee);
 }
 

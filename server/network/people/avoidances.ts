@@ -1,13 +1,15 @@
+import { otherAttendee } from '@brassard/domain/network/meetings';
 import type { Avoidance } from '@brassard/domain/network/schemas';
+import { ownRows } from '../../database/batchedRows';
 import type { Db } from '../../database/connect';
-import { tellChanged } from '../../sync/events';
+import { publish, tellChanged } from '../../sync/events';
 import { settleThread } from '../chat/threads';
 import { changeConnection } from '../connections/changes';
 import { readStandingRequest } from '../connections/queries';
 import { PEOPLE_DOCUMENTS } from '../documents';
 import { callOff } from '../meetings/changes';
-import { selectMeetings } from '../meetings/queries';
-import { eitherWay, lockPair } from '../pairs';
+import { selectOwnMeetings } from '../meetings/queries';
+import { lockPair } from '../pairs';
 import { withPeople } from './queries';
 
 interface AvoidanceRow {
@@ -16,9 +18,13 @@ interface AvoidanceRow {
   kind: Avoidance['kind'];
 }
 
+const selectAvoidances = ownRows<AvoidanceRow>(
+  'select * from avoidances where "delegateId" = asked.id order by "otherId", kind',
+);
+
 /** Someone blocked stays listed even without a name, so that the block can always be lifted. */
 export async function readAvoidances(db: Db, delegateId: string): Promise<Avoidance[]> {
-  const rows = await db<AvoidanceRow>('avoidances').where({ delegateId }).orderBy('otherId');
+  const rows = await selectAvoidances(db, delegateId);
   return (await withPeople(db, delegateId, rows, ({ otherId }) => otherId))
     .filter(({ kind, person }) => kind === 'blocked' || person.name)
     .map(({ kind, person }) => ({ kind, person }));
@@ -31,17 +37,16 @@ async function endEverything(trx: Db, { delegateId, otherId }: AvoidanceRow, now
     const wasAsked = connection.toId === delegateId && connection.status !== 'accepted';
     await changeConnection(trx, connection, wasAsked ? 'declined' : 'cancelled', now);
   }
-  const meetings = await selectMeetings(trx).whereIn(
-    ['organiserId', 'inviteeId'],
-    eitherWay(delegateId, otherId),
-  );
-  for (const meeting of meetings) await callOff(trx, meeting, delegateId, now);
+  for (const meeting of await selectOwnMeetings(trx, delegateId)) {
+    if (otherAttendee(meeting, delegateId) === otherId) await callOff(trx, meeting, delegateId, now);
+  }
 }
 
 async function announce(trx: Db, { delegateId, otherId, kind }: AvoidanceRow): Promise<void> {
   if (kind === 'hidden') return tellChanged(trx, [delegateId], 'avoided', 'matches');
   await settleThread(trx, delegateId, otherId);
   await tellChanged(trx, [delegateId], ...PEOPLE_DOCUMENTS);
+  await publish(trx, 'changedQuietly', { delegateId: otherId, documents: PEOPLE_DOCUMENTS });
 }
 
 export async function avoid(trx: Db, row: AvoidanceRow, now: number): Promise<void> {

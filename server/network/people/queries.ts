@@ -1,13 +1,14 @@
-import { profileSchema, type Profile } from '@brassard/domain/account/schemas';
+import type { Profile } from '@brassard/domain/account/schemas';
 import { personAsSeen, type Standing, type Ties } from '@brassard/domain/network/privacy';
 import type { Person } from '@brassard/domain/network/schemas';
 import { toIso, toMillis } from '@brassard/domain/time/clock';
 import { SECOND } from '@brassard/domain/time/durations';
+import { batchedRows } from '../../database/batchedRows';
 import type { Db } from '../../database/connect';
 import { notFound } from '../../refusal';
 
 type Other = Profile & Standing & { id: string };
-export type Counterpart = Other & Ties & { registrantId: string };
+type Counterpart = Other & Ties & { registrantId: string };
 
 /** A profile is stamped a moment before its transaction commits, so "since" reaches back this far. */
 const COMMIT_MARGIN = 10 * SECOND;
@@ -18,36 +19,50 @@ export const sinceMargin = (instant: string): string => toIso(toMillis(instant) 
 export const databaseNow = async (db: Db): Promise<string> =>
   (await db.first<{ now: string }>(db.raw('now()'))).now;
 
-export const selectAttending = (db: Db) =>
-  db('delegates')
-    .where({ profileComplete: true })
-    .whereNotIn('registrantId', db('registrants').whereNotNull('withdrawnAt').select('id'));
+const IS_ATTENDING = `"profileComplete"
+  and not exists (select from registrants where registrants.id = "registrantId" and "withdrawnAt" is not null)`;
+export const IS_DISCOVERABLE = `discoverable and ${IS_ATTENDING}`;
 
-export const selectDiscoverable = (db: Db) => selectAttending(db).where({ discoverable: true });
+export const selectAttending = (db: Db) => db('delegates').whereRaw(IS_ATTENDING);
+export const selectDiscoverable = (db: Db) => db('delegates').whereRaw(IS_DISCOVERABLE);
 
 const blocks = (blocker: string, blocked: string) =>
   `exists (select from avoidances where ("delegateId", "otherId", kind) = (${blocker}, ${blocked}, 'blocked'))`;
 
+const VIEWER = 'asked."viewerId"';
+
 const accepted = (table: string, columns: string) =>
   `exists (select from ${table} where status = 'accepted'
-           and (${columns}) in ((:viewerId, other.id), (other.id, :viewerId)))`;
+           and (${columns}) in ((${VIEWER}, other.id), (other.id, ${VIEWER})))`;
 
-const selectOthers = (db: Db, viewerId: string) =>
-  db('delegates as other')
-    .join('registrants', 'registrants.id', 'other.registrantId')
-    .select<Other[]>(
-      ...['id', ...Object.keys(profileSchema.shape)].map((column) => `other.${column}`),
-      db.raw(
-        `exists (select from introductions where ("delegateId", "toId") = (other.id, :viewerId)) as introduced,
-         "withdrawnAt" is not null or ${blocks('other.id', ':viewerId')} as "outOfReach"`,
-        { viewerId },
-      ),
-    );
+/** `offset 0` keeps the plan to one look-up for each person. */
+const othersWith = <Row>(moreColumns: string) =>
+  batchedRows<{ viewerId: string; ids: string[] }, Row>(
+    '"viewerId" uuid, ids uuid[]',
+    `select person.* from unnest(asked.ids) as wanted, lateral (
+       select other.id, other.name, other.organisation, other.country, role, bio, discoverable,
+         to_json(interests) as interests, to_json(goals) as goals ${moreColumns},
+         exists (select from introductions where ("delegateId", "toId") = (other.id, ${VIEWER})) as introduced,
+         "withdrawnAt" is not null or ${blocks('other.id', VIEWER)} as "outOfReach"
+       from delegates as other join registrants on registrants.id = other."registrantId"
+       where other.id = wanted offset 0
+     ) as person`,
+  );
 
-/** These people, as far as the viewer may see them. */
+const selectOthers = othersWith<Other>('');
+
+const selectCounterparts = othersWith<Counterpart>(`,
+  other."registrantId", "exhibitorId" is not null as "isRep",
+  exists (select from delegates join registrants on registrants.id = "registrantId"
+          where delegates.id = ${VIEWER} and "exhibitorId" is not null) as "viewerIsRep",
+  ${blocks(VIEWER, 'other.id')} as "blockedByViewer",
+  ${accepted('connections', '"fromId", "toId"')} as connected,
+  ${accepted('meetings', '"organiserId", "inviteeId"')} as "meetingAccepted"`);
+
+/** These people, each once and in the order given, as far as the viewer may see them. */
 export async function readPeople(db: Db, viewerId: string, ids: string[]): Promise<Person[]> {
   if (ids.length === 0) return [];
-  return (await selectOthers(db, viewerId).whereRaw('other.id = any(?)', [ids])).map(personAsSeen);
+  return (await selectOthers(db, { viewerId, ids: [...new Set(ids)] })).map(personAsSeen);
 }
 
 /** Adds to each record the person whom it is about. */
@@ -67,20 +82,7 @@ export async function withPeople<Row>(
 
 /** Someone's whole profile and their ties to the viewer. It is for decisions, never for a reply. */
 export async function readCounterpart(db: Db, viewerId: string, otherId: string): Promise<Counterpart> {
-  const counterpart = await selectOthers(db, viewerId)
-    .where('other.id', otherId)
-    .first<Counterpart | undefined>(
-      'other.registrantId',
-      db.raw(
-        `"exhibitorId" is not null as "isRep",
-         exists (select from delegates join registrants on registrants.id = "registrantId"
-                 where delegates.id = :viewerId and "exhibitorId" is not null) as "viewerIsRep",
-         ${blocks(':viewerId', 'other.id')} as "blockedByViewer",
-         ${accepted('connections', '"fromId", "toId"')} as connected,
-         ${accepted('meetings', '"organiserId", "inviteeId"')} as "meetingAccepted"`,
-        { viewerId },
-      ),
-    );
+  const [counterpart] = await selectCounterparts(db, { viewerId, ids: [otherId] });
   if (!counterpart) throw notFound();
   return counterpart;
 }

@@ -33,9 +33,9 @@ export function createPeopleFinder(db: Db) {
     const { builtAt, search } = await indexes.forceFetch('everyone');
     const newer = searchPeople(await selectEntries().where('profileSavedAt', '>', sinceMargin(builtAt)));
     const leads = [search, newer].flatMap(({ find }) => find(query).slice(0, LEADS)).map(({ id }) => id);
-    const shown = (await readPeople(db, viewerId, leads))
-      .filter(({ id, profile }) => profile && id !== viewerId)
-      .sort((a, b) => leads.indexOf(a.id) - leads.indexOf(b.id));
+    const shown = (await readPeople(db, viewerId, leads)).filter(
+      ({ id, profile }) => profile && id !== viewerId,
+    );
     return searchPeople(shown).find(query).slice(0, RESULTS);
   };
 }
