@@ -4,8 +4,8 @@ import type { Db } from '../server/database/connect';
 
 const chores: ChoreTable = CHORES;
 
-/** A thread needs the built server, so one that runs from its source does its chores itself. */
+/** A thread needs the built server, so one that runs from its source does its chores itself, on copies too. */
 export const choresInPlace = (db: Db): ChoreRunner => ({
-  run: async (name, input) => structuredClone(await chores[name](structuredClone(input), db)),
+  run: (name, input) => chores[name](structuredClone(input), db).then((output) => structuredClone(output)),
   abort: async () => {},
 });
