@@ -1,5 +1,5 @@
 import { SERVER_HEADER } from '@brassard/domain/sync/documents';
-import { HOUR, SECOND } from '@brassard/domain/time/durations';
+import { HOUR, MINUTE, SECOND } from '@brassard/domain/time/durations';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { ada } from '../../test/standins/sampleCongress';
 import { startSampleServer } from '../../test/standins/sampleServer';
@@ -61,13 +61,28 @@ test('a reconnection fetches only what the server names, and everything when it 
   expect(sent.map(({ since }) => since)).toEqual([null, 'a', 'b']);
 });
 
-test('a change that could not be fetched is not forgotten, though a write has touched the copy since', async () => {
+const touchInbox = () => store.state.getState().account.cache.update(inboxDocument, (items) => [...items]);
+
+async function missAChange() {
   await reconnect({ mark: 'a' });
   isBusy = true;
   await reconnect({ mark: 'b', documents: ['inbox'] });
   isBusy = false;
-  await store.state.getState().account.cache.update(inboxDocument, (items) => [...items]);
+}
+
+test('a reconnection also fetches what failed before, and what the phone changed by itself', async () => {
+  await missAChange();
   expect(await reconnect({ mark: 'c', documents: [] })).toEqual(['/inbox']);
+  await touchInbox();
+  expect(await reconnect({ mark: 'd', documents: [] })).toEqual(['/inbox']);
+});
+
+test('a change that could not be fetched is not forgotten, though a write has touched the copy since', async () => {
+  await missAChange();
+  await touchInbox();
+  asked = [];
+  await vi.advanceTimersByTimeAsync(MINUTE);
+  expect(asked).toEqual(['/inbox']);
 });
 
 test('once an hour a reconnection checks everything', async () => {

@@ -64,7 +64,10 @@ export function keepFresh({ connection, link, cache, documents, onFresh }: Parts
   function resume({ documents: changed }: ReadyFrame): Promise<void> {
     if (!changed || isFullCheckDue) return refreshAll();
     refreshLiveLists();
-    return refresh(known().filter((document) => changed.includes(document.name) || isBehind(document)));
+    // A copy without an ETag was last changed by this phone, and the server has not confirmed it since.
+    const mayDiffer = (document: SavedDocument<unknown>) =>
+      changed.includes(document.name) || isBehind(document) || !cache.stateOf(document)?.data?.etag;
+    return refresh(known().filter(mayDiffer));
   }
 
   /** Some networks let no socket through. */
