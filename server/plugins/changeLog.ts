@@ -1,8 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import type { ChangedFrame } from '@brassard/domain/sync/documents';
 import fastifyPlugin from 'fastify-plugin';
 import { createChangeLog, MARK_INTERVAL, type ChangeLog } from '../sync/changeLog';
-import { publish } from '../sync/events';
+import { isChange, publish } from '../sync/events';
 
 declare module 'fastify' {
   interface FastifyInstance {
@@ -21,7 +20,7 @@ export const changeLog = fastifyPlugin(async (server) => {
   bus.on('documentChanged', log.noteForEveryone);
   bus.on('changedQuietly', ({ delegateId, documents }) => log.note([delegateId], documents));
   bus.on('frame', ({ delegateIds, frame }) => {
-    if (frame.type === 'changed') log.note(delegateIds, (frame as ChangedFrame).documents);
+    if (isChange(frame)) log.note(delegateIds, frame.documents);
   });
 
   const mark = () => publish(db, 'mark', randomUUID());

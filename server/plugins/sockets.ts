@@ -1,4 +1,6 @@
 import { EventEmitter } from 'node:events';
+import { setImmediate } from 'node:timers/promises';
+import { oneAtATime } from '@brassard/domain/oneAtATime';
 import {
   CLOSE_SIGNED_OUT,
   type ChangedFrame,
@@ -11,7 +13,7 @@ import fastifyPlugin from 'fastify-plugin';
 import * as z from 'zod';
 import { findCaller, hashToken } from '../auth/tokens';
 import { Refusal } from '../refusal';
-import { SPREAD_MS_PER_PHONE } from '../sync/events';
+import { isChange, SPREAD_MS_PER_PHONE } from '../sync/events';
 import { CLOSE_POLICY, createPhones, type Phone, type Phones } from '../sync/phones';
 
 export const MAX_FRAME_BYTES = 32 * 1024;
@@ -54,7 +56,10 @@ export const sockets = fastifyPlugin(async (server) => {
   });
   server.addHook('onClose', async () => phones.stop());
 
-  server.bus.on('frame', ({ delegateIds, frame }) => {
+  const inTurn = oneAtATime();
+  server.bus.on('frame', async ({ delegateIds, frame }) => {
+    // Word to a crowd comes as a burst of events and is in no hurry, so requests get their turn in between.
+    if (isChange(frame) && frame.spreadMs > 0) await inTurn(() => setImmediate());
     for (const phone of delegateIds.flatMap(phones.of)) phone.send(frame);
   });
   server.bus.on('documentChanged', (document) => {

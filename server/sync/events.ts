@@ -42,6 +42,8 @@ export function sendFrame<Sent extends Frame>(db: Db, delegateIds: string[], fra
   return publish(db, 'frame', ...events);
 }
 
+export const isChange = (frame: Frame): frame is ChangedFrame => frame.type === 'changed';
+
 /** Each phone that is told of a change widens the window over which all of them fetch it. */
 export const SPREAD_MS_PER_PHONE = 1;
 const PHONES_AT_ONCE = 100;
