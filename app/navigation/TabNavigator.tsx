@@ -4,6 +4,7 @@ import { memo, useState, type ReactElement } from 'react';
 import { CoveredEdge } from '~/components/CoveredEdge';
 import { allScreens, screenNamed } from './allScreens';
 import { ScreenGuard, StaffOnly } from './ScreenGuard';
+import { stackRecords } from './stackRecords';
 import { TabBar } from './TabBar';
 import { isTabName, StartTab, TAB_NAMES, tabRoute, type TabName } from './tabs';
 
@@ -22,7 +23,12 @@ function frame({ route, children }: { route: { name: string }; children: ReactEl
 }
 
 const TabStack = memo(({ tab }: { tab: TabName }) => (
-  <Stack.Navigator initialRouteName={tab} screenOptions={{ headerShown: false }} screenLayout={frame}>
+  <Stack.Navigator
+    initialRouteName={tab}
+    screenOptions={{ headerShown: false }}
+    screenLayout={frame}
+    UNSTABLE_router={stackRecords}
+  >
     {allScreens
       .filter(({ name }) => name === tab || !isTabName(name))
       .map(({ name, screen }) => (
