@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { berlin, sessionAt } from '../../test/support/programme';
-import { headingAt, inStageColumns, underHeadings } from './dayLayout';
+import { headingAt, inStageColumns, openingColumn, underHeadings } from './dayLayout';
 
 const sessions = [
   sessionAt('posters', '08:00', '17:00', { stageId: 'gallery' }),
@@ -26,4 +26,13 @@ test('the timetable has the busiest stage first, no empty one, and a column for 
     ['gallery', 1],
     [undefined, 1],
   ]);
+});
+
+test.each([
+  ['10:00', '11:00', 'hall'],
+  ['12:00', '13:00', 'gallery'],
+  ['20:00', '21:00', 'hall'],
+])('from %s to %s a timetable one column wide opens on "%s"', (from, until, id) => {
+  const columns = inStageColumns(sessions, [{ id: 'gallery' }, { id: 'hall' }]);
+  expect(columns[openingColumn(columns, 1, { start: berlin(from), end: berlin(until) })].stage.id).toBe(id);
 });

@@ -1,5 +1,6 @@
 import type { Stage } from '../congress/schemas';
 import { toIso, toMillis } from '../time/clock';
+import { overlapMinutes, overlaps, type Span } from '../time/spans';
 import type { Session } from './schemas';
 import { placeInLanes } from './timeline';
 
@@ -34,6 +35,19 @@ export function headingAt(headings: readonly StartHeading[], now: number): Start
   const begun = headings.filter(({ start }) => start <= instant);
   const latest = begun.at(-1);
   return latest && latest.end > instant ? latest : (headings[begun.length] ?? latest);
+}
+
+/** Where a window that holds `shown` columns has most to show of the span: the first such place. */
+export function openingColumn(
+  columns: readonly { blocks: readonly { item: Span }[] }[],
+  shown: number,
+  span: Span,
+): number {
+  const minutes = columns.map(({ blocks }) =>
+    blocks.reduce((sum, { item }) => sum + (overlaps(item, span) ? overlapMinutes(item, span) : 0), 0),
+  );
+  const totals = minutes.map((_, first) => minutes.slice(first, first + shown).reduce((a, b) => a + b));
+  return totals.indexOf(Math.max(...totals));
 }
 
 /** A column for each stage in use, the busiest first, and a last one for sessions that have no stage. */

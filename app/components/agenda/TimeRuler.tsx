@@ -20,15 +20,15 @@ export interface Ruler {
 
 export const openingOffset = ({ now }: Ruler): number => Math.max(0, (now?.top ?? 0) - LEAD_IN);
 
-/** Props that make a scroll view open at now, once it is laid out and its blocks have their heights. */
-export function useOpenAtNow(ruler: Ruler, isMeasured = true) {
+/** Props that make a scroll view open at a place, once it is laid out and its blocks have their heights. */
+export function useOpenAt(place: { x: number } | { y: number }, isMeasured = true) {
   const ref = useRef<ScrollView>(null);
   const [isLaidOut, setLaidOut] = useState(false);
   const hasOpened = useRef(false);
   useLayoutEffect(() => {
     if (hasOpened.current || !isLaidOut || !isMeasured) return;
     hasOpened.current = true;
-    ref.current?.scrollTo({ y: openingOffset(ruler), animated: false });
+    ref.current?.scrollTo({ ...place, animated: false });
   });
   return { ref, onContentSizeChange: () => setLaidOut(true) };
 }

@@ -1,8 +1,8 @@
-import { inStageColumns } from '@brassard/domain/agenda/dayLayout';
+import { inStageColumns, openingColumn } from '@brassard/domain/agenda/dayLayout';
 import type { Session } from '@brassard/domain/agenda/schemas';
 import { timeScale } from '@brassard/domain/agenda/timeline';
 import type { Stage } from '@brassard/domain/congress/schemas';
-import { MINUTE } from '@brassard/domain/time/durations';
+import { HOUR, MINUTE } from '@brassard/domain/time/durations';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -19,7 +19,7 @@ import {
   openingOffset,
   RulerLabels,
   RulerLines,
-  useOpenAtNow,
+  useOpenAt,
 } from '~/components/agenda/TimeRuler';
 import { Txt } from '~/components/Txt';
 import { size, space, themedStyles, useTextScale } from '~/theme';
@@ -57,9 +57,9 @@ function layOut(sessions: readonly Session[], stages: Stage[], windowWidth: numb
       top: scale.offsetOf(start),
       height: scale.offsetOf(end) - scale.offsetOf(start) - BLOCK_GAP,
     }));
-    return { stage, left, width, cells };
+    return { stage, blocks, left, width, cells };
   });
-  return { columns: placed, scale, width: right };
+  return { columns: placed, scale, laneWidth, width: right };
 }
 
 const stepOf = (offset: number) => Math.floor(offset / MARGIN) * MARGIN;
@@ -72,13 +72,18 @@ export function Timetable({ programme, now, sessions }: DayProps & { sessions: r
   const styles = useStyles();
   const window = useWindowDimensions();
   const fontScale = useTextScale();
-  const { columns, scale, width } = useMemo(
+  const { columns, scale, laneWidth, width } = useMemo(
     () => layOut(sessions, programme.stages, window.width, fontScale),
     [sessions, programme, window.width, fontScale],
   );
   const ruler = rulerOf(scale, programme.time, now, TICK_STEP);
 
-  const [x, setX] = useState(0);
+  const [openingX] = useState(() => {
+    const start = ruler.now ? now : scale.start;
+    const shown = Math.max(1, Math.floor((window.width - LABELS_WIDTH * fontScale) / laneWidth));
+    return columns[openingColumn(columns, shown, { start, end: start + HOUR })]?.left ?? 0;
+  });
+  const [x, setX] = useState(stepOf(openingX));
   const [y, setY] = useState(stepOf(openingOffset(ruler)));
   const [{ onScroll, translateY }] = useState(() => {
     const scrolled = new Animated.Value(0);
@@ -107,6 +112,7 @@ export function Timetable({ programme, now, sessions }: DayProps & { sessions: r
         </Animated.View>
       </View>
       <ScrollView
+        {...useOpenAt({ x: openingX })}
         horizontal
         scrollEventThrottle={16}
         onScroll={({ nativeEvent }) => setX(stepOf(nativeEvent.contentOffset.x))}
@@ -126,7 +132,7 @@ export function Timetable({ programme, now, sessions }: DayProps & { sessions: r
             ))}
           </View>
           <Animated.ScrollView
-            {...useOpenAtNow(ruler)}
+            {...useOpenAt({ y: openingOffset(ruler) })}
             tabIndex={0}
             nestedScrollEnabled
             scrollEventThrottle={16}

@@ -6,7 +6,7 @@ import { dotted } from '@brassard/domain/text/dotted';
 import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { BLOCK_GAP, TimeBlock, type BlockPlace } from '~/components/agenda/TimeBlock';
-import { RulerLabels, RulerLines, useOpenAtNow } from '~/components/agenda/TimeRuler';
+import { RulerLabels, RulerLines, openingOffset, useOpenAt } from '~/components/agenda/TimeRuler';
 import { useTrackPaint } from '~/components/agenda/trackPaint';
 import { useAgendaSelection } from '~/store/api/agenda';
 import { size, space, useColours, useTextScale } from '~/theme';
@@ -107,10 +107,11 @@ export function MyTimeline(props: MyDayProps) {
 
   return (
     <ScrollView
-      {...useOpenAtNow(
+      {...(openingOffset,
+      useOpenAt(
         ruler,
         items.every(({ id }) => id in textHeights),
-      )}
+      ))}
       contentContainerStyle={styles.day}
     >
       <RulerLabels {...ruler} />
