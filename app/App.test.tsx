@@ -92,6 +92,25 @@ test('a link that arrives before sign-in opens after it, and only once', async (
   await find('tab', 'Home', { selected: true });
 });
 
+test('a link to a session opens over the one in view, and only once', async () => {
+  await openAt(`sessions/${lecture.id}`);
+  await find('heading', lecture.title);
+  await followLink(`sessions/${workshop.id}`);
+  await find('heading', workshop.title);
+  await followLink(`sessions/${workshop.id}`);
+  await press('Back');
+  await find('heading', lecture.title);
+  await press('Back');
+  await find('heading', 'Agenda');
+});
+
+test('My profile shows the private details, and its switch hides the profile from others', async () => {
+  await openAt('my-profile');
+  await see(sample.ada.email);
+  await press(/^Discoverable/, 'switch');
+  await serverHas(ada, '/me', { name: sample.ada.name, discoverable: false });
+});
+
 test('a star that clashes names the other session, and both stay starred', async () => {
   await openAt('agenda');
   await press(`Star ${lecture.title}`, 'checkbox');

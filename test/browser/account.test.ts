@@ -100,6 +100,7 @@ test('an edited profile is not left without a question, and saving leads to Home
 }) => {
   const page = await open(await congress.make.delegate());
   await openTab(page, 'More');
+  await press(page, 'My profile');
   await press(page, 'Edit profile');
   await page.getByRole('textbox', { name: 'Name' }).fill('Ада Образец');
   await press(page, 'Back');

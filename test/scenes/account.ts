@@ -30,6 +30,7 @@ export const scenes: Scene[] = [
   { name: 'Profile setup', as: 'newcomer', path: '' },
   { name: 'More', path: 'more' },
   { name: 'More for staff', as: 'staff', path: 'more' },
+  { name: 'My profile', path: 'my-profile' },
   { name: 'Edit profile', path: 'profile' },
   { name: 'Country picker', path: 'profile', act: (page) => press(page, 'Country') },
   { name: 'Settings', path: 'settings' },

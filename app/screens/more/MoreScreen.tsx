@@ -20,7 +20,7 @@ export function MoreScreen() {
           leading={<Monogram name={me.name} size={56} />}
           title={me.name}
           detail={t(me.discoverable ? 'more.profileShown' : 'more.profileHidden')}
-          onPress={() => go('EditProfile')}
+          onPress={() => go('MyProfile')}
         />
       </ListGroup>
       {(me.isStaff || me.exhibitorId !== null) && (

@@ -1,5 +1,6 @@
 export type MoreParams = {
   More: undefined;
+  MyProfile: undefined;
   EditProfile: undefined;
   Settings: undefined;
   SavedData: undefined;

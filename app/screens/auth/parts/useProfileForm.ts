@@ -5,16 +5,17 @@ import { useSchemaForm } from '~/components/form/useSchemaForm';
 import { showToast } from '~/components/toast';
 import { useMe, useSaveProfile } from '~/store/api/account';
 import { useCongress } from '~/store/api/congress';
+import { useMyProfile } from './useMyProfile';
 
 export function useProfileForm(onSaved?: () => void) {
   const { t } = useTranslation();
-  const { name, organisation, country, role, interests, goals, bio, discoverable, profileComplete } = useMe();
-  const { tracks, track } = useCongress();
+  const { profileComplete } = useMe();
+  const saved = useMyProfile();
+  const { tracks } = useCongress();
   const saveProfile = useSaveProfile();
   const { control, handleSubmit, formState } = useSchemaForm(profileSchemaFor(tracks.length), {
-    ...{ name, organisation, country, goals, bio, discoverable },
-    role: profileComplete ? role : undefined,
-    interests: interests.filter(track),
+    ...saved,
+    role: profileComplete ? saved.role : undefined,
   });
 
   const save = handleSubmit(

@@ -35,8 +35,8 @@ export function HomeHeader() {
     <Row gap="xs" style={styles.header}>
       <Column grow role="heading">
         <Tappable
-          accessibilityHint={t('account.profile.edit')}
-          onPress={() => go('EditProfile')}
+          accessibilityHint={t('account.profile.mine')}
+          onPress={() => go('MyProfile')}
           style={styles.person}
         >
           <Ornament>

@@ -18,7 +18,7 @@ import { useMayInvite } from '../meetings/useInvitees';
 import { BlockedNotice } from './BlockedNotice';
 import { ConnectButtons } from './ConnectButtons';
 import { PersonMenu } from './PersonMenu';
-import { ProfileDetails, ProfileHeading } from './ProfileDetails';
+import { ProfileDetails, ProfileHeading, WhyYouMatch } from './ProfileDetails';
 import { WithPerson } from './WithPerson';
 
 function NextSteps({ person, isConnected }: { person: Person; isConnected: boolean }) {
@@ -69,6 +69,7 @@ function Profile({ person }: { person: Person }) {
       {meetings?.map((meeting) => (
         <MeetingCard key={meeting.id} meeting={meeting} withoutPerson />
       ))}
+      {isOther && person.profile && <WhyYouMatch profile={person.profile} />}
       {person.profile ? (
         <ProfileDetails profile={person.profile} />
       ) : (

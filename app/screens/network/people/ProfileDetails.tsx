@@ -17,7 +17,7 @@ import { Txt } from '~/components/Txt';
 import { useFormat } from '~/locales/useFormat';
 import { useMe } from '~/store/api/account';
 import { useCongress } from '~/store/api/congress';
-import type { Tone } from '~/theme';
+import { space, type Tone } from '~/theme';
 
 const ROLE_TONES: Record<Role, Tone> = {
   clinician: 'plum',
@@ -68,25 +68,36 @@ const TagSection = ({ title, children }: { title: string; children: ReactElement
     </Column>
   );
 
-export function ProfileDetails({ profile }: { profile: NonNullable<Person['profile']> }) {
+interface ProfileProps {
+  profile: NonNullable<Person['profile']>;
+}
+
+export function WhyYouMatch({ profile }: ProfileProps) {
   const { t } = useTranslation();
   const me = useMe();
   const { tracks } = useCongress();
+  if (me.interests.length === 0) return null;
   const grounds = matchGrounds(me, profile);
-  const interests = tracks.filter(({ id }) => profile.interests.includes(id));
   return (
-    <>
-      {me.interests.length > 0 && (
-        <Card>
-          <Row gap="md">
-            <ScoreRing score={grounds.score} />
-            <Column grow>
-              <SectionHeading title={t('network.person.why')} />
-            </Column>
-          </Row>
-          <ReasonTags grounds={grounds} tracks={tracks} />
-        </Card>
-      )}
+    <Card>
+      <Row gap="md">
+        <ScoreRing score={grounds.score} />
+        <Column grow>
+          <SectionHeading title={t('network.person.why')} />
+        </Column>
+      </Row>
+      <ReasonTags grounds={grounds} tracks={tracks} />
+    </Card>
+  );
+}
+
+export function ProfileDetails({ profile }: ProfileProps) {
+  const { t } = useTranslation();
+  const { tracks } = useCongress();
+  const interests = tracks.filter(({ id }) => profile.interests.includes(id));
+  if (!profile.bio && interests.length + profile.goals.length === 0) return null;
+  return (
+    <Card style={styles.details}>
       {profile.bio ? (
         <Column gap="xs">
           <SectionHeading title={t('network.person.about')} />
@@ -103,8 +114,8 @@ export function ProfileDetails({ profile }: { profile: NonNullable<Person['profi
           <Tag key={goal} tone="muted" label={t(`common.goals.${goal}`)} />
         ))}
       </TagSection>
-    </>
+    </Card>
   );
 }
 
-const styles = StyleSheet.create({ centred: { justifyContent: 'center' } });
+const styles = StyleSheet.create({ centred: { justifyContent: 'center' }, details: { gap: space.lg } });
