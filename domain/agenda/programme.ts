@@ -70,7 +70,7 @@ export const sessionsOfSpeaker = ({ sessions }: Programme, name: string): Sessio
 
 const speakersOf = ({ speakerNames }: Session) => [...speakerNames].sort().join(';');
 
-const areRunsOfOne = (a: Session, b: Session): boolean =>
+export const areRunsOfOne = (a: Session, b: Session): boolean =>
   a.series && b.series ? a.series === b.series : a.title === b.title && speakersOf(a) === speakersOf(b);
 
 export const otherRuns = ({ sessions }: Programme, session: Session): Session[] =>

@@ -9,6 +9,9 @@ import { PeopleToMeet } from '../network/parts/PeopleToMeet';
 import { UnreadChatsTile } from '../network/parts/UnreadChatsTile';
 import { AroundTheCongress } from './parts/AroundTheCongress';
 import { HomeHeader } from './parts/HomeHeader';
+import { LatestAnnouncement } from './parts/LatestAnnouncement';
+import { OwnBooth } from './parts/OwnBooth';
+import { SuggestedSessions } from './parts/SuggestedSessions';
 
 export const HomeScreen = () => (
   <Screen header={<HomeHeader />}>
@@ -20,7 +23,10 @@ export const HomeScreen = () => (
       <MeetingRequestsTile />
       <UnreadChatsTile />
     </StatTiles>
+    <LatestAnnouncement />
+    <OwnBooth />
     <PeopleToMeet />
+    <SuggestedSessions />
     <SponsorRow />
   </Screen>
 );
