@@ -9,6 +9,7 @@ import { useHardwareBack } from '~/navigation/useHardwareBack';
 import { useCongressSummary, useSignInState, type SentCode } from '~/store/api/signIn';
 import { CodeStep } from './parts/CodeStep';
 import { EmailStep } from './parts/EmailStep';
+import { OtherLanguages } from './parts/OtherLanguages';
 
 export function SignInFlow() {
   const format = useFormat();
@@ -26,6 +27,7 @@ export function SignInFlow() {
 
   return (
     <Screen>
+      <OtherLanguages />
       <Column gap="lg" style={styles.steps}>
         <Column style={styles.mark}>
           <BrandMark />
@@ -52,5 +54,5 @@ export function SignInFlow() {
 
 const styles = StyleSheet.create({
   steps: { flexGrow: 1, width: '100%', maxWidth: 420, alignSelf: 'center' },
-  mark: { alignItems: 'center', paddingTop: 56 },
+  mark: { alignItems: 'center' },
 });

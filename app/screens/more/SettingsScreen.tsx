@@ -5,6 +5,7 @@ import { ListGroup, ListRow } from '~/components/ListRow';
 import { Screen } from '~/components/Screen';
 import { SectionHeading } from '~/components/SectionHeading';
 import { Txt } from '~/components/Txt';
+import { LANGUAGE_OPTIONS } from '~/locales/languageOptions';
 import { useGo } from '~/navigation/hooks';
 import { version } from '~/package.json';
 import { useMe, useSavePreferences } from '~/store/api/account';
@@ -13,11 +14,6 @@ import { languageChoice, stepFreeChoice, themeChoice } from '~/store/preferences
 import { ReminderSettings } from '../agenda/parts/ReminderSettings';
 import { AccountActions } from './parts/AccountActions';
 
-/** Each language is named in itself, for someone who cannot read the current one. */
-const LANGUAGES = [
-  { value: 'en', label: 'English' },
-  { value: 'fr', label: 'Français' },
-] as const;
 const THEMES = ['system', 'light', 'dark'] as const;
 
 export function SettingsScreen() {
@@ -36,7 +32,7 @@ export function SettingsScreen() {
         <ChoiceRow
           icon="translate"
           title={t('more.settings.language')}
-          options={[{ value: 'system', label: t('more.settings.system') }, ...LANGUAGES]}
+          options={[{ value: 'system', label: t('more.settings.system') }, ...LANGUAGE_OPTIONS]}
           value={language}
           onChange={setLanguage}
         />
