@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Platform, StyleSheet, View } from 'react-native';
+import { Modal, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { initialWindowMetrics } from 'react-native-safe-area-context';
 import { radius, size, space, textSize, themedStyles } from '~/theme';
 import { IconButton } from './IconButton';
@@ -12,6 +12,9 @@ import { Row } from './Stack';
 import { SheetToastHost } from './toast';
 import { Txt } from './Txt';
 
+/** From this width there is a mouse, and the window's lower edge is far from it. */
+const DIALOG_FROM = 900;
+
 interface SheetProps extends PropsWithChildren {
   title: string;
   onClose(): void;
@@ -22,10 +25,11 @@ interface SheetProps extends PropsWithChildren {
 
 export const SheetHandle = () => <View style={useStyles().handle} />;
 
-/** A modal sheet, open for as long as it is rendered. */
+/** A modal sheet, open for as long as it is rendered. In a wide window it is a centred dialog. */
 export function Sheet({ title, onClose, footer, scroll = true, children }: SheetProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isDialog = useWindowDimensions().width >= DIALOG_FROM;
   // A browser would give the keyboard's focus to a Pressable, where nobody could see it.
   const tapOutside = Platform.select<object>({
     web: { onClick: onClose },
@@ -33,8 +37,8 @@ export function Sheet({ title, onClose, footer, scroll = true, children }: Sheet
   });
   const grip = (
     <>
-      <SheetHandle />
-      <Row style={styles.header}>
+      {!isDialog && <SheetHandle />}
+      <Row style={[styles.header, isDialog && styles.dialogHeader]}>
         <Txt role="heading" aria-level={2} size="heading" weight="bold" style={styles.title}>
           {title}
         </Txt>
@@ -52,12 +56,13 @@ export function Sheet({ title, onClose, footer, scroll = true, children }: Sheet
     >
       <View style={[StyleSheet.absoluteFill, styles.scrim]} />
       <KeyboardRoom>
-        <View {...tapOutside} style={styles.fill} />
-        <Appear how="rise" style={[styles.place, !scroll && styles.tall]}>
+        <View {...tapOutside} style={StyleSheet.absoluteFill} />
+        <View style={styles.spacer} />
+        <Appear how="rise" style={[styles.place, isDialog && styles.dialogPlace, !scroll && styles.tall]}>
           <DragPanel
             grip={grip}
             onSwipe={(direction) => direction === 'down' && onClose()}
-            style={styles.panel}
+            style={[styles.panel, isDialog && styles.dialog]}
           >
             {scroll ? (
               <PageScroller contentContainerStyle={styles.content}>{children}</PageScroller>
@@ -67,6 +72,7 @@ export function Sheet({ title, onClose, footer, scroll = true, children }: Sheet
             {footer ? <View style={styles.footer}>{footer}</View> : null}
           </DragPanel>
         </Appear>
+        {isDialog && <View style={styles.spacer} />}
       </KeyboardRoom>
       <SheetToastHost />
     </Modal>
@@ -75,6 +81,7 @@ export function Sheet({ title, onClose, footer, scroll = true, children }: Sheet
 
 const useStyles = themedStyles((colours) => ({
   fill: { flex: 1 },
+  spacer: { flex: 1, pointerEvents: 'none' },
   title: { flex: 1, lineHeight: textSize('body').lineHeight },
   scrim: { backgroundColor: colours.scrim },
   place: {
@@ -95,6 +102,9 @@ const useStyles = themedStyles((colours) => ({
     borderTopRightRadius: radius.sheet,
     backgroundColor: colours.card,
   },
+  dialogPlace: { maxWidth: 520 },
+  dialog: { borderRadius: radius.sheet, overflow: 'hidden' },
+  dialogHeader: { paddingTop: space.sm },
   handle: {
     alignSelf: 'center',
     width: 36,

@@ -33,7 +33,7 @@ export function SheetEntry({ label, hint, error, chosen, icon, children }: Sheet
         <Excerpt
           colour={chosen ? 'ink' : 'muted'}
           lines={3}
-          style={[styles.fill, { marginVertical: space.sm }]}
+          style={[styles.fill, { marginVertical: space.xs }]}
         >
           {shown}
         </Excerpt>

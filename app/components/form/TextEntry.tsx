@@ -1,4 +1,5 @@
 import { useController, type FieldValues } from 'react-hook-form';
+import { useFormat } from '~/locales/useFormat';
 import { EntryFrame, type EntryProps } from './entry';
 import { TextBox, type TextBoxProps } from './TextBox';
 
@@ -17,13 +18,14 @@ export function TextEntry<Values extends FieldValues, Output>({
   ...input
 }: TextEntryProps<Values, Output>) {
   const { field, fieldState } = useController({ control, name });
+  const { number } = useFormat();
   const text = String(field.value ?? '');
   return (
     <EntryFrame
       label={label}
       hint={hint}
       error={fieldState.error?.message}
-      aside={countUpTo ? `${text.length} / ${countUpTo}` : undefined}
+      aside={countUpTo ? `${number(text.length)} / ${number(countUpTo)}` : undefined}
     >
       <TextBox
         {...input}

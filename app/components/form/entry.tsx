@@ -73,6 +73,7 @@ export const useEntryStyles = themedStyles((colours) => ({
   text: {
     ...typeface('medium'),
     fontSize: textSize('body').fontSize,
+    paddingVertical: 9,
     color: colours.ink,
     outlineStyle: 'solid',
     outlineWidth: 0,
