@@ -7,8 +7,8 @@ export type NetworkParams = {
   Person: { id: string };
   Chat: { id: string };
   Meeting: { id: string };
-  /** `returned` names a refused request in the outbox, whose text fills the form. */
-  NewMeeting: { invitee?: string; exhibitor?: string; returned?: string } | undefined;
+  /** The form is filled from `returned`, a refused request in the outbox, or `like`, a meeting that fell through. */
+  NewMeeting: { invitee?: string; exhibitor?: string; returned?: string; like?: string } | undefined;
   ReportPerson: { id: string; message?: string };
   HiddenAndBlocked: undefined;
   StaffReports: undefined;

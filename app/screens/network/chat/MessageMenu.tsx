@@ -1,6 +1,7 @@
 import type { ShownMessage } from '@brassard/domain/network/chats';
 import { useTranslation } from 'react-i18next';
-import { MenuSheet } from '~/components/MenuSheet';
+import { linksIn, openLink } from '~/components/links';
+import { MenuSheet, type Choice } from '~/components/MenuSheet';
 import { showToast } from '~/components/toast';
 import { useGo } from '~/navigation/hooks';
 import { copyText } from '~/services/clipboard';
@@ -25,6 +26,12 @@ export function MessageMenu({ message, onClose }: { message: ShownMessage; onClo
       onClose={onClose}
       choices={[
         { icon: 'content-copy', title: t('network.chat.copy'), onChoose: copy },
+        ...linksIn(message.body).map((link): Choice => ({
+          icon: 'open-in-new',
+          tone: 'navy',
+          title: t('network.chat.open', { link }),
+          onChoose: () => openLink(link),
+        })),
         isOwn
           ? {
               icon: 'delete-outline',

@@ -23,6 +23,7 @@ import { AnswerButtons } from './AnswerButtons';
 import { ClashWarning } from './ClashWarning';
 import { EndButton } from './EndButton';
 import { MeetingSummary } from './MeetingSummary';
+import { useMayInvite } from './useInvitees';
 
 function Details({ meeting }: { meeting: HeldMeeting }) {
   const { t } = useTranslation();
@@ -32,6 +33,7 @@ function Details({ meeting }: { meeting: HeldMeeting }) {
   const { id: myId } = useAccount().delegate;
   const { person } = meeting;
   const chatId = useOpenChatIdWith(person.id);
+  const mayInvite = useMayInvite(person.id);
   const isOrganiser = meeting.organiserId === myId;
   const isAhead = isLive(meeting) && !isOver(meeting, now);
 
@@ -52,6 +54,15 @@ function Details({ meeting }: { meeting: HeldMeeting }) {
       <Card style={{ gap: space.md }}>
         <MeetingSummary meeting={meeting} withoutPerson />
         <DeviceTimeNote at={meeting.start} />
+        {!isLive(meeting) && mayInvite && (
+          <ActionButton
+            label={t('network.meetings.again')}
+            icon="calendar-plus"
+            look="outlined"
+            compact
+            onPress={() => go('NewMeeting', { like: meeting.id })}
+          />
+        )}
       </Card>
       {isAhead && <ClashWarning slot={meeting} />}
       <Card style={{ gap: space.md }}>

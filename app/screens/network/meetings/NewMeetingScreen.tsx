@@ -8,7 +8,7 @@ import { Screen } from '~/components/Screen';
 import { Column } from '~/components/Stack';
 import { useParams } from '~/navigation/hooks';
 import { useCongress } from '~/store/api/congress';
-import { useReturnedRequests } from '~/store/api/network/meetings';
+import { useMeetings, useReturnedRequests } from '~/store/api/network/meetings';
 import { Loaded } from '../../Loaded';
 import { useSeeMatches } from '../people/useSeeMatches';
 import { MeetingEntries } from './MeetingEntries';
@@ -18,9 +18,14 @@ import { useMeetingForm, type Prefill } from './useMeetingForm';
 function usePrefill(invitees: Invitee[]): Prefill {
   const { t } = useTranslation();
   const congress = useCongress();
-  const { invitee, exhibitor, returned } = useParams<'NewMeeting'>() ?? {};
+  const { invitee, exhibitor, returned, like } = useParams<'NewMeeting'>() ?? {};
   const refused = useReturnedRequests().find(({ id }) => id === returned);
+  const earlier = useMeetings().data?.find(({ id }) => id === like);
   if (refused) return { ...refused.payload, replaces: refused.id };
+  if (earlier) {
+    const { person, inviteeId, durationMin, place, hallId, note } = earlier;
+    return { inviteeId: person.id, durationMin, place, hallId, note: inviteeId === person.id ? note : '' };
+  }
 
   const { person, firm } =
     invitees.find((one) => (exhibitor ? one.firm?.id === exhibitor : one.person.id === invitee)) ?? {};
