@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import type { ReleaseServer } from '../support/releaseServer';
 import type { Scene } from './scene';
-import { answer, answers, delegatesStars, nothingPublished, press, sees } from './steps';
+import { answer, answers, delegatesStars, nothingPublished, press, sees, waitingFor } from './steps';
 
 const after = (button: string | RegExp, text: string | RegExp) => (page: Page) =>
   press(page, button).then(() => sees(text)(page));
@@ -54,16 +54,7 @@ export const scenes: Scene[] = [
     prepare: nothingPublished,
     act: sees('not yet published'),
   },
-  {
-    name: 'Programme loading',
-    path: 'agenda',
-    staysLoading: true,
-    prepare: (page, { url }) => page.route(`${url}/sessions`, () => {}),
-    async act(page) {
-      await page.getByRole('heading', { name: 'Agenda' }).waitFor();
-      await page.getByRole('progressbar').locator('div').first().waitFor();
-    },
-  },
+  { name: 'Programme loading', path: 'agenda', ...waitingFor('/sessions') },
   { name: 'Track filter', path: 'agenda', act: after(/^Track$/, 'Done') },
   { name: 'Timetable', path: 'agenda', act: after('Show as a timetable', /^\d\d:\d\d–\d\d:\d\d$/) },
   { name: 'Session search', path: 'agenda', act: (page) => search(page, 'turniquet') },
@@ -86,6 +77,22 @@ export const scenes: Scene[] = [
   },
   { name: 'Speaker', path: 'speakers/Nkechi%20Adeyemi', act: sees(/\d sessions/) },
   { name: 'Notes', path: 'notes', act: sees('Halden') },
+  { name: 'No notes', as: 'staff', path: 'notes', act: sees('No notes yet') },
+  {
+    name: 'No clashes',
+    as: 'staff',
+    path: 'agenda/clashes',
+    prepare: answers({ '/agenda': [] }),
+    act: sees('No clashes'),
+  },
+  { name: 'Unknown session', path: 'sessions/gone', act: sees('not in the programme') },
+  {
+    name: 'Empty inbox',
+    path: 'inbox',
+    prepare: answers({ '/inbox': [] }),
+    as: 'staff',
+    act: sees('Nothing new'),
+  },
   {
     name: 'Inbox',
     path: 'more',

@@ -3,9 +3,7 @@ import { chooseFiles } from '../support/chooseFile';
 import { logoFile } from '../support/exhibition';
 import type { ReleaseServer } from '../support/releaseServer';
 import type { Scene } from './scene';
-import { answer, idOf, nothingPublished, press, sees } from './steps';
-
-const SERVER_FAULT = { code: 'internal', message: 'Something went wrong on our side. Try again.' };
+import { fails, idOf, nothingPublished, press, sees } from './steps';
 
 const firmWhere =
   (condition: string) =>
@@ -38,7 +36,7 @@ export const scenes: Scene[] = [
   {
     name: 'Directory not loaded',
     path: 'exhibitors',
-    prepare: (page, { url }) => page.route(`${url}/exhibitors`, (route) => answer(route, SERVER_FAULT, 500)),
+    prepare: fails('/exhibitors'),
     act: sees('This could not be loaded'),
   },
   { name: 'Sponsors', path: 'exhibitors?segment=sponsors' },

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import type { ReleaseServer } from '../support/releaseServer';
 import type { Scene } from './scene';
-import { goOffline, idOf, press, sees } from './steps';
+import { answers, fails, goOffline, idOf, press, sees, waitingFor } from './steps';
 
 const personId = (congress: ReleaseServer, name: string) => idOf(congress, 'delegates', { name });
 
@@ -16,6 +16,21 @@ const MEETINGS = 'network?section=meetings';
 
 export const scenes: Scene[] = [
   { name: 'Matches', path: 'network' },
+  { name: 'Matches loading', path: 'network', ...waitingFor('/matches') },
+  {
+    name: 'Matches not loaded',
+    path: 'network',
+    prepare: fails('/matches'),
+    act: sees('could not be loaded'),
+  },
+  { name: 'No matches', path: 'network', prepare: answers({ '/matches': [] }), act: sees('No matches yet') },
+  {
+    name: 'No connections',
+    as: 'staff',
+    path: 'network?section=connections',
+    prepare: answers({ '/connections': [] }),
+    act: sees('No connections yet'),
+  },
   { name: 'Connections', path: 'network?section=connections' },
   {
     name: 'Find people',
@@ -30,7 +45,9 @@ export const scenes: Scene[] = [
     name: 'Connected person',
     path: async (congress) => `people/${await personId(congress, 'Ingrid Solheim')}`,
   },
+  { name: 'Unknown person', path: `people/${crypto.randomUUID()}`, act: sees('not available') },
   { name: 'Chats', path: CHATS },
+  { name: 'No chats', path: CHATS, prepare: answers({ '/threads': [] }), act: sees('No chats yet') },
   {
     name: 'Chat offline',
     path: CHATS,

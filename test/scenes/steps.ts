@@ -3,7 +3,7 @@ import { SERVER_HEADER } from '@brassard/domain/sync/documents';
 import type { Page, Route } from '@playwright/test';
 import { shown } from '../support/browserTest';
 import type { ReleaseServer } from '../support/releaseServer';
-import type { Step } from './scene';
+import type { Scene, Step } from './scene';
 
 const WEB_BUILD = `${import.meta.dirname}/../../app/dist`;
 
@@ -11,6 +11,9 @@ export const press = (page: Page, name: string | RegExp, role: 'button' | 'radio
   page.getByRole(role, { name }).first().click();
 
 export const sees = (text: string | RegExp) => (page: Page) => shown(page, text).first().waitFor();
+
+export const scrollsTo = (heading: string) => (page: Page) =>
+  page.getByRole('heading', { name: heading }).evaluate((element) => element.scrollIntoView());
 
 export const idOf = async ({ db }: ReleaseServer, table: string, where: object): Promise<string> =>
   (await db(table).where(where).first('id')).id;
@@ -26,6 +29,23 @@ export const answers =
       await page.route(url + path, (route) => answer(route, json));
     }
   };
+
+const SERVER_FAULT = { code: 'internal', message: 'Something went wrong on our side. Try again.' };
+
+export const fails =
+  (path: string): Step =>
+  (page, { url }) =>
+    page.route(url + path, (route) => answer(route, SERVER_FAULT, 500));
+
+/** A scene of the skeleton that shows while the server has not answered this path. */
+export const waitingFor = (path: string): Pick<Scene, 'staysLoading' | 'prepare' | 'act'> => ({
+  staysLoading: true,
+  prepare: (page, { url }) => page.route(url + path, () => {}),
+  async act(page) {
+    await page.getByRole('tab', { name: 'Home' }).waitFor();
+    await page.getByRole('progressbar').locator('div').first().waitFor();
+  },
+});
 
 export const provisionalPlan = answers({
   '/venue': { version: null, provisional: true, decidedAt: null, boothLinks: [] },
