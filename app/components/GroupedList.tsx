@@ -12,7 +12,7 @@ export interface Group<Item> {
 
 interface GroupedListProps<Item> extends Pick<
   FlashListProps<unknown>,
-  'ListHeaderComponent' | 'ListEmptyComponent'
+  'ListHeaderComponent' | 'ListFooterComponent' | 'ListEmptyComponent'
 > {
   groups: Group<Item>[];
   keyOf(item: Item): string;

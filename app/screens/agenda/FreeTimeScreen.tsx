@@ -11,6 +11,7 @@ import { useProgramme } from '~/store/api/agenda';
 import { useNow } from '~/store/useNow';
 import { Loaded } from '../Loaded';
 import { useGapIdeas } from './mine/useMyDay';
+import { DeviceTimeNote } from './parts/DeviceTimeNote';
 import { SessionList } from './parts/SessionList';
 import { useWords } from './parts/useWords';
 
@@ -45,6 +46,7 @@ function Ideas({ gap, programme }: { gap: Gap; programme: Programme }) {
           />
         )}
       </ListGroup>
+      <DeviceTimeNote asDifference at={gap.start} />
       {fit ? <SectionHeading title={fit} /> : <NothingFits />}
     </Column>
   );

@@ -12,7 +12,9 @@ import { useGo } from '~/navigation/hooks';
 import { useProgramme } from '~/store/api/agenda';
 import { useExhibitors, useVisits } from '~/store/api/exhibitors';
 import { useSessionNotes } from '~/store/api/sessionNotes';
+import { useNow } from '~/store/useNow';
 import { Loaded } from '../Loaded';
+import { DeviceTimeNote } from './parts/DeviceTimeNote';
 import { useWords } from './parts/useWords';
 
 type Note = NoticeCardProps & { id: string };
@@ -62,6 +64,7 @@ function useAllNotes(sessionNotes: SessionNote[], programme: Programme): Note[] 
 
 function Notes({ sessionNotes, programme }: { sessionNotes: SessionNote[]; programme: Programme }) {
   const { t } = useWords();
+  const now = useNow();
   const [query, setQuery] = useState('');
   const notes = useAllNotes(sessionNotes, programme);
   const search = useMemo(() => createSearch(notes, [({ title }) => title, ({ text }) => text]), [notes]);
@@ -80,6 +83,7 @@ function Notes({ sessionNotes, programme }: { sessionNotes: SessionNote[]; progr
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <NoticeCard {...item} />}
       ListHeaderComponent={<SearchBox label={t('agenda.notes.search')} value={query} onChange={setQuery} />}
+      ListFooterComponent={<DeviceTimeNote asDifference at={now} />}
       ListEmptyComponent={isComplete ? <EmptyState icon="magnify" title={t('common.noOptions')} /> : null}
     />
   );

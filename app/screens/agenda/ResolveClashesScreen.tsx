@@ -13,6 +13,7 @@ import { useAnswerMeeting } from '~/store/api/network/meetings';
 import { useNow } from '~/store/useNow';
 import { Loaded } from '../Loaded';
 import { ClashCard } from './mine/ClashCard';
+import { DeviceTimeNote } from './parts/DeviceTimeNote';
 
 function CancelMeetingSheet({ meeting, onClose }: { meeting: MeetingEntry; onClose(): void }) {
   const { t } = useTranslation();
@@ -52,6 +53,7 @@ function Clashes({ programme }: { programme: Programme }) {
             onDropMeeting={setDropping}
           />
         )}
+        ListFooterComponent={clashes[0] && <DeviceTimeNote asDifference at={clashes[0].second.start} />}
         ListEmptyComponent={
           <EmptyState
             icon="check"

@@ -8,6 +8,7 @@ import { HoursHero } from '~/components/cme/HoursHero';
 import { overlapTags, reasonOf, statusTag } from '~/components/cme/wording';
 import { SectionHeading } from '~/components/SectionHeading';
 import { Column } from '~/components/Stack';
+import { DeviceTimeNote } from '../../agenda/parts/DeviceTimeNote';
 import { useWhen } from '../../useWhen';
 
 interface CmeRecordProps extends PropsWithChildren {
@@ -19,7 +20,7 @@ interface CmeRecordProps extends PropsWithChildren {
 /** One person's hours, as they and staff see them. Its children head the list of workshops. */
 export function CmeRecord({ summary, attendances, onOpen, children }: CmeRecordProps) {
   const { t } = useTranslation();
-  const { moment } = useWhen();
+  const { now, moment } = useWhen();
   return (
     <>
       <HoursHero {...summary} />
@@ -33,6 +34,7 @@ export function CmeRecord({ summary, attendances, onOpen, children }: CmeRecordP
       {summary.days.length > 0 && <HoursByDay days={summary.days} />}
       <Column gap="sm">
         <SectionHeading title={t('cme.workshops')} />
+        {attendances.length > 0 && <DeviceTimeNote asDifference at={now} />}
         {children}
         {[...attendances].reverse().map((attendance) => (
           <AttendanceCard

@@ -5,6 +5,7 @@ import { IconTile } from '~/components/IconTile';
 import { Ornament } from '~/components/largeText';
 import { Column, Row } from '~/components/Stack';
 import { Txt } from '~/components/Txt';
+import { DeviceTimeNote } from '../../agenda/parts/DeviceTimeNote';
 import { useDoorHours } from './useDoorHours';
 
 interface WorkshopSummaryProps extends PropsWithChildren {
@@ -24,6 +25,7 @@ export function WorkshopSummary({ workshop, children }: WorkshopSummaryProps) {
           <Txt size="small" colour="muted">
             {doorHours(workshop)}
           </Txt>
+          <DeviceTimeNote asDifference at={workshop.start} />
         </Column>
       </Row>
       {children}

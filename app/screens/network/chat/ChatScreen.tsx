@@ -12,7 +12,9 @@ import { Row } from '~/components/Stack';
 import { useGo, useParams } from '~/navigation/hooks';
 import { useAllChats, useChatActions, useDraft } from '~/store/api/network/chats';
 import { useIsBlocked } from '~/store/api/network/people';
+import { useNow } from '~/store/useNow';
 import { space, themedStyles } from '~/theme';
+import { DeviceTimeNote } from '../../agenda/parts/DeviceTimeNote';
 import { Loaded } from '../../Loaded';
 import { useMayInvite } from '../meetings/useInvitees';
 import { BlockedNotice } from '../people/BlockedNotice';
@@ -66,6 +68,7 @@ function OpenChat({ chat }: { chat: Chat }) {
   useMarkRead(chat);
   return (
     <Screen header={<Header chat={chat} />} footer={<Footer chat={chat} />} scroll={false}>
+      <DeviceTimeNote asDifference centred at={useNow()} style={useStyles().note} />
       <History chat={chat} />
     </Screen>
   );
@@ -93,6 +96,7 @@ export function ChatScreen() {
 }
 
 const useStyles = themedStyles((colours) => ({
+  note: { padding: space.xs },
   header: {
     minHeight: 60,
     paddingHorizontal: space.sm,

@@ -45,6 +45,7 @@ export function MeetingsPage() {
       {(meetings) => (
         <GroupedList
           groups={grouped(meetings)}
+          gap="md"
           keyOf={({ id }) => id}
           ListHeaderComponent={<DeviceTimeNote at={now} asDifference style={{ marginTop: space.sm }} />}
           ListEmptyComponent={empty}

@@ -30,6 +30,7 @@ export function MatchesPage() {
       {(matches) => (
         <GroupedList
           groups={[{ items: matches }]}
+          gap="md"
           keyOf={({ otherId }) => otherId}
           ListHeaderComponent={discoverable || matches.length === 0 ? null : reminder}
           ListEmptyComponent={<NoMatches />}

@@ -17,6 +17,7 @@ export function StaffReportsScreen() {
               { title: t('network.staff.open'), items: reports.filter(({ outcome }) => !outcome) },
               { title: t('network.staff.handled'), items: reports.filter(({ outcome }) => outcome) },
             ]}
+            gap="md"
             keyOf={({ id }) => id}
             ListEmptyComponent={
               <EmptyState
