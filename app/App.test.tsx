@@ -205,6 +205,24 @@ test('a message written offline waits, then is sent, delivered and read', async 
   void ben.listen().then(({ say }) => say(threadId, 'No hurry'));
   await see('No hurry');
   await serverHas(ada, '/threads', [{ unreadCount: 0 }]);
+  expect(screen.queryByText(/^New message from/)).toBeNull();
+
+  await press('Back');
+  void ben.listen().then(({ say }) => say(threadId, 'Slides: https://example.org/talk.'));
+  await see(`New message from ${sample.ben.name}`);
+  await press('View');
+  await press(/^Slides/);
+  await find('button', 'Open https://example.org/talk');
+});
+
+test('a cancelled meeting can be suggested again, at the same place', async () => {
+  await connect(ada, ben);
+  const { id, place } = await meet(ben, ada, '14:00');
+  await ben.send('PATCH', `/meetings/${id}`, { status: 'cancelled' });
+  await openAt(`meetings/${id}`);
+  await press('Suggest another time');
+  await find('button', new RegExp(`^Invitee: ${sample.ben.name}`));
+  expect(await screen.findByLabelText('Place')).toHaveDisplayValue(place);
 });
 
 test('a meeting is refused while the invitee is busy, and its form is kept for another time', async () => {

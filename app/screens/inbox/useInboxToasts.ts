@@ -1,6 +1,6 @@
 import { reminderTime } from '@brassard/domain/agenda/reminders';
-import { useEffect, useEffectEvent, useRef } from 'react';
 import { showToast } from '~/components/toast';
+import { useOnChange } from '~/hooks/useOnChange';
 import { readMyAgenda } from '~/store/api/agenda';
 import { useInbox } from '~/store/api/inbox';
 import { useInboxReminders } from '~/store/api/reminders';
@@ -9,15 +9,6 @@ import { useNow } from '~/store/useNow';
 import { reminderOf } from '../agenda/parts/useReminders';
 import { useWords } from '../agenda/parts/useWords';
 import { wordNotice } from './wording';
-
-function useOnChange<Value>(value: Value, onChange: (before: Value) => void): void {
-  const previous = useRef(value);
-  const tell = useEffectEvent(onChange);
-  useEffect(() => {
-    if (previous.current !== value) tell(previous.current);
-    previous.current = value;
-  }, [value]);
-}
 
 /** Announces what reaches the inbox while the app is open. What is there at the first load is not announced. */
 export function useInboxToasts(open: (path: string) => void): void {

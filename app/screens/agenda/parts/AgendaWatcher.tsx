@@ -2,6 +2,7 @@ import { NavigationContainerRefContext, useLinkTo } from '@react-navigation/nati
 import { use, useEffect, useEffectEvent } from 'react';
 import { useServices } from '~/store/context';
 import { useInboxToasts } from '../../inbox/useInboxToasts';
+import { useMessageToasts } from '../../network/chat/useMessageToasts';
 import { useScheduledReminders } from './useReminders';
 
 /** Mounted beside the tabs for as long as someone is signed in. */
@@ -17,6 +18,7 @@ export function AgendaWatcher() {
 
   useScheduledReminders();
   useInboxToasts(open);
+  useMessageToasts(open);
   const openTapped = useEffectEvent(open);
   useEffect(() => push.onReceive(({ path }) => openTapped(path)), [push]);
   return null;
