@@ -57,6 +57,7 @@ export const scenes: Scene[] = [
   { name: 'Programme loading', path: 'agenda', ...waitingFor('/sessions') },
   { name: 'Track filter', path: 'agenda', act: after(/^Track$/, 'Done') },
   { name: 'Timetable', path: 'agenda', act: after('Show as a timetable', /^\d\d:\d\d–\d\d:\d\d$/) },
+  { name: 'Timetable at lunch', at: '2 12:35', path: 'agenda', act: after('Show as a timetable', /^12:40/) },
   { name: 'Session search', path: 'agenda', act: (page) => search(page, 'turniquet') },
   { name: 'My timeline', path: 'agenda?show=mine', act: sees('min walk') },
   { name: 'My list', path: 'agenda?show=mine', act: after('Show as a list', 'CME h') },

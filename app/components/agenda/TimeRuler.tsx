@@ -20,14 +20,18 @@ export interface Ruler {
 
 export const openingOffset = ({ now }: Ruler): number => Math.max(0, (now?.top ?? 0) - LEAD_IN);
 
-/** Props that make a scroll view open at a place, once it is laid out and its blocks have their heights. */
+/**
+ * Props that make a scroll view open at a place, once it is laid out and its blocks have their heights.
+ * A new text size moves everything, so the view then returns there.
+ */
 export function useOpenAt(place: { x: number } | { y: number }, isMeasured = true) {
   const ref = useRef<ScrollView>(null);
   const [isLaidOut, setLaidOut] = useState(false);
-  const hasOpened = useRef(false);
+  const fontScale = useTextScale();
+  const openedAtScale = useRef<number>(undefined);
   useLayoutEffect(() => {
-    if (hasOpened.current || !isLaidOut || !isMeasured) return;
-    hasOpened.current = true;
+    if (openedAtScale.current === fontScale || !isLaidOut || !isMeasured) return;
+    openedAtScale.current = fontScale;
     ref.current?.scrollTo({ ...place, animated: false });
   });
   return { ref, onContentSizeChange: () => setLaidOut(true) };

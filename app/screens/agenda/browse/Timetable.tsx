@@ -78,11 +78,11 @@ export function Timetable({ programme, now, sessions }: DayProps & { sessions: r
   );
   const ruler = rulerOf(scale, programme.time, now, TICK_STEP);
 
-  const [openingX] = useState(() => {
-    const start = ruler.now ? now : scale.start;
+  const start = ruler.now ? now : scale.start;
+  const openingX = useMemo(() => {
     const shown = Math.max(1, Math.floor((window.width - LABELS_WIDTH * fontScale) / laneWidth));
     return columns[openingColumn(columns, shown, { start, end: start + HOUR })]?.left ?? 0;
-  });
+  }, [columns, start, window.width, fontScale, laneWidth]);
   const [x, setX] = useState(stepOf(openingX));
   const [y, setY] = useState(stepOf(openingOffset(ruler)));
   const [{ onScroll, translateY }] = useState(() => {

@@ -17,6 +17,8 @@ import { useWords } from '../parts/useWords';
 
 const BORDER = 1.5;
 const PADDING = 6;
+/** The time and four lines of title come first. */
+const LINES_FOR_SPEAKERS = 6;
 
 type TimetableCellProps = SessionProps & Record<'left' | 'top' | 'width' | 'height', number>;
 
@@ -42,6 +44,8 @@ export const TimetableCell = memo(function TimetableCell({
     (frame.height - 2 * (BORDER + PADDING)) / (typeScale.caption.lineHeight * fontScale),
   );
 
+  const speakers = lines >= LINES_FOR_SPEAKERS ? session.speakerNames.join(', ') : '';
+
   return (
     <Tappable
       aria-label={dotted(words.span(session), session.title, programme.stageOf(session)?.name, ...said)}
@@ -58,10 +62,15 @@ export const TimetableCell = memo(function TimetableCell({
         size="caption"
         weight="bold"
         colour={progress === 'finished' ? 'muted' : 'ink'}
-        numberOfLines={Math.max(1, lines - 1)}
+        numberOfLines={Math.max(1, lines - (speakers ? 2 : 1))}
       >
         {session.title}
       </Txt>
+      {speakers ? (
+        <Txt size="caption" numberOfLines={1} style={{ color: ink }}>
+          {speakers}
+        </Txt>
+      ) : null}
     </Tappable>
   );
 });
