@@ -24,5 +24,5 @@ export const SideScroller = ({ gap = 'sm', bleed, children }: SideScrollerProps)
 const styles = StyleSheet.create({
   scroller: { flexGrow: 0, flexShrink: 0 },
   bleed: { marginHorizontal: -space.lg },
-  content: { paddingHorizontal: space.lg },
+  content: { flexGrow: 1, paddingHorizontal: space.lg },
 });

@@ -12,11 +12,20 @@ export function errorText(error: unknown): string {
 export const toastError = (error: unknown): void => showToast({ tone: 'red', title: errorText(error) });
 
 /** Shows nothing while there is no error. */
-export function ErrorCallout({ error, onRetry }: { error: unknown; onRetry?: () => unknown }) {
+export function ErrorCallout({
+  title,
+  error,
+  onRetry,
+}: {
+  title?: string;
+  error: unknown;
+  onRetry?: () => unknown;
+}) {
   if (!error) return null;
   return (
     <Callout
       tone="red"
+      title={title}
       message={errorText(error)}
       action={onRetry && { label: i18n.t('common.retry'), onPress: onRetry }}
     />

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { radius, SchemeContext, schemes, space, themedStyles } from '~/theme';
 import { ActionButton, type Action } from '../form/ActionButton';
 import { Excerpt } from '../largeText';
+import { PulseLine } from '../PulseLine';
 import { Column, Row } from '../Stack';
 import type { TagProps } from '../Tag';
 import { Tappable } from '../Tappable';
@@ -23,6 +24,7 @@ export function Hero({ eyebrow, title, lines, tags = [], action, onPress }: Hero
   const Top = onPress ? Tappable : View;
   return (
     <Column gap="sm" style={styles.hero}>
+      <PulseLine style={styles.pulse} />
       <Top onPress={onPress} style={styles.top}>
         {eyebrow ? (
           <Txt size="caption" weight="bold" colour="onBarMuted" style={styles.eyebrow}>
@@ -54,6 +56,7 @@ export function Hero({ eyebrow, title, lines, tags = [], action, onPress }: Hero
 
 const useStyles = themedStyles((colours) => ({
   hero: { padding: 20, borderRadius: radius.hero, backgroundColor: colours.bar },
+  pulse: { top: 0, right: 0 },
   top: { gap: space.xs },
   eyebrow: { textTransform: 'uppercase', letterSpacing: 0.4 },
   lines: { flexGrow: 1, flexShrink: 1 },

@@ -15,12 +15,14 @@ import { Txt } from '~/components/Txt';
 import { useGo } from '~/navigation/hooks';
 import { useAgendaSelection, useProgramme } from '~/store/api/agenda';
 import { useNow } from '~/store/useNow';
-import { space } from '~/theme';
+import { space, useTextScale } from '~/theme';
 import { ErrorCallout } from '../../errors';
 import { DeviceTimeNote } from './DeviceTimeNote';
 import { useOpenEntry } from './entryLinks';
 import { useMarks } from './marks';
 import { useWords, type Words } from './useWords';
+
+const CLOCK_WIDTH = 40;
 
 function eyebrowOf({ start, end }: AgendaEntry, now: number, { t, time, day, duration }: Words): string {
   if (start <= now) return t('agenda.upNext.now', { duration: duration(minutesBetween(now, end)) });
@@ -58,7 +60,7 @@ function LaterEntry({ entry }: { entry: AgendaEntry }) {
   const words = useWords();
   return (
     <Tappable onPress={useOpenEntry(entry)} style={styles.row}>
-      <Txt size="small" weight="bold" style={styles.time}>
+      <Txt size="small" weight="bold" style={{ minWidth: CLOCK_WIDTH * useTextScale() }}>
         {words.time.clock(entry.start)}
       </Txt>
       <Row grow wrap gap="xs">
@@ -121,12 +123,16 @@ function NextEntries({ programme }: { programme: Programme }) {
 
 /** The top of Home: the next three items of the delegate's agenda. */
 export function UpNext() {
+  const { t } = useWords();
   const { data: programme, error, refetch } = useProgramme();
   if (programme) return <NextEntries programme={programme} />;
-  return error ? <ErrorCallout error={error} onRetry={refetch} /> : <Skeleton cards={1} />;
+  return error ? (
+    <ErrorCallout title={t('agenda.upNext.notLoaded')} error={error} onRetry={refetch} />
+  ) : (
+    <Skeleton cards={1} />
+  );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: space.md },
-  time: { minWidth: 38 },
 });

@@ -1,3 +1,4 @@
+import { dotted } from '@brassard/domain/text/dotted';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Tags } from '~/components/agenda/Tags';
 import { useTrackPaint } from '~/components/agenda/trackPaint';
@@ -36,9 +37,12 @@ export function SuggestionCard({ session, programme, when }: Omit<SessionProps, 
             {session.title}
           </Excerpt>
           <Txt size="caption" colour="muted">
-            {programme.stageOf(session)?.name ?? words.t('agenda.noStage')}
+            {dotted(
+              programme.stageOf(session)?.name ?? words.t('agenda.noStage'),
+              cmeTags(session, words)[0]?.label,
+            )}
           </Txt>
-          <Tags tags={[...cmeTags(session, words), ...useMarks(session, words)]} />
+          <Tags tags={useMarks(session, words)} />
         </Column>
       </Card>
       <View style={styles.star}>

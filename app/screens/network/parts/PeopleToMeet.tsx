@@ -66,6 +66,6 @@ export function PeopleToMeet() {
 }
 
 const styles = StyleSheet.create({
-  card: { minWidth: 132, maxWidth: 260, alignItems: 'center', padding: space.md },
+  card: { flexGrow: 1, minWidth: 132, maxWidth: 260, alignItems: 'center', padding: space.md },
   words: { flexGrow: 1, alignSelf: 'stretch' },
 });
