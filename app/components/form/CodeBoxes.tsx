@@ -67,7 +67,14 @@ export function CodeBoxes({ label, kind, value, onChange, onComplete, invalid }:
 }
 
 const styles = StyleSheet.create({
-  box: { flex: 1, minHeight: 56, paddingHorizontal: 0, alignItems: 'center', justifyContent: 'center' },
+  box: {
+    flex: 1,
+    alignSelf: 'stretch',
+    minHeight: 56,
+    paddingHorizontal: 0,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   // iOS gives no touches, and so no Paste, to a view that is wholly transparent.
   field: { opacity: 0.02, color: 'transparent' },
 });

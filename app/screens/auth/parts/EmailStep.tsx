@@ -9,6 +9,7 @@ import { Txt } from '~/components/Txt';
 import { ErrorCallout } from '~/screens/errors';
 import { useRequestCode, type SentCode } from '~/store/api/signIn';
 import { ServerError } from '~/store/errors';
+import { WhatIsInside } from './WhatIsInside';
 
 interface EmailStepProps {
   email: string;
@@ -55,6 +56,7 @@ export function EmailStep({ email, wasSignedOut, onSent }: EmailStepProps) {
         <ErrorCallout error={isMalformed ? null : error} onRetry={send} />
       )}
       <ActionButton label={t('auth.sendCode')} busy={isPending} onPress={send} />
+      {!wasSignedOut && <WhatIsInside />}
     </>
   );
 }
