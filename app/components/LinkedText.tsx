@@ -1,10 +1,11 @@
 import { StyleSheet } from 'react-native';
+import type { TextSize } from '~/theme';
 import { openLink, splitAtLinks } from './links';
 import { Txt } from './Txt';
 
 /** The organiser's plain text, in which addresses and phone numbers can be tapped. */
-export const LinkedText = ({ text }: { text: string }) => (
-  <Txt selectable>
+export const LinkedText = ({ text, size }: { text: string; size?: TextSize }) => (
+  <Txt size={size} selectable>
     {splitAtLinks(text).map((part, index) =>
       index % 2 === 0 ? (
         part
@@ -12,6 +13,7 @@ export const LinkedText = ({ text }: { text: string }) => (
         <Txt
           key={index}
           role="link"
+          size={size}
           weight="semibold"
           colour="plum"
           style={styles.link}

@@ -8,7 +8,10 @@ import { Ornament, TextColumn } from './largeText';
 import { Tappable, type TappableProps } from './Tappable';
 import { Txt } from './Txt';
 
-export interface ListRowProps extends Pick<TappableProps, 'onPress' | 'role' | 'aria-checked' | 'disabled'> {
+export interface ListRowProps extends Pick<
+  TappableProps,
+  'onPress' | 'role' | 'aria-checked' | 'aria-expanded' | 'disabled'
+> {
   title: string;
   detail?: string;
   icon?: IconName;

@@ -36,7 +36,7 @@ export const scenes: Scene[] = [
   { name: 'Settings', path: 'settings' },
   { name: 'Delete account', path: 'settings', act: (page) => press(page, 'Delete my account') },
   { name: 'Sign out', path: 'settings', act: (page) => press(page, 'Sign out') },
-  { name: 'Help', path: 'help' },
+  { name: 'Help', path: 'help', act: (page) => press(page, 'What works without') },
   { name: 'Privacy notice', path: 'privacy' },
   {
     name: 'Saved data offline',

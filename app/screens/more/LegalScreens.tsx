@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { Card } from '~/components/Card';
 import { EmptyState } from '~/components/EmptyState';
 import { LinkedText } from '~/components/LinkedText';
 import { Screen } from '~/components/Screen';
@@ -12,7 +13,9 @@ function LegalText({ name }: { name: 'privacyNotice' | 'terms' }) {
       <Loaded from={useOrganiserTexts()}>
         {(texts) =>
           texts[name] ? (
-            <LinkedText text={texts[name]} />
+            <Card>
+              <LinkedText text={texts[name]} />
+            </Card>
           ) : (
             <EmptyState
               icon="file-document-outline"

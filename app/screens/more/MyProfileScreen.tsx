@@ -5,13 +5,13 @@ import { ActionButton } from '~/components/form/ActionButton';
 import { SwitchRow } from '~/components/form/SwitchRow';
 import { ListGroup, ListRow } from '~/components/ListRow';
 import { Screen } from '~/components/Screen';
-import { SectionHeading } from '~/components/SectionHeading';
 import { useGo } from '~/navigation/hooks';
 import { useMe, useSaveProfile } from '~/store/api/account';
 import { useCme } from '~/store/api/cme';
 import { space } from '~/theme';
 import { useMyProfile } from '../auth/parts/useMyProfile';
 import { ProfileDetails, ProfileHeading } from '../network/people/ProfileDetails';
+import { Section } from './parts/Section';
 
 export function MyProfileScreen() {
   const { t } = useTranslation();
@@ -42,26 +42,27 @@ export function MyProfileScreen() {
         />
       </ListGroup>
       <ProfileDetails profile={profile} />
-      <SectionHeading title={t('account.profile.neverShown')} />
-      <ListGroup>
-        <ListRow icon="email-outline" tone="navy" title={t('auth.email')} detail={me.email} />
-        <ListRow
-          icon="qrcode"
-          title={t('common.tabs.Badge')}
-          detail={dotted(
-            t(`common.categories.${me.category}`),
-            t('badge.number', { number: me.badgeNumber }),
-          )}
-          onPress={() => go('Badge')}
-        />
-        <ListRow
-          icon="school-outline"
-          tone="green"
-          title={t('more.cme')}
-          detail={cme && t('cme.shortHours', { hours: cme.totalHours })}
-          onPress={() => go('Cme')}
-        />
-      </ListGroup>
+      <Section title={t('account.profile.neverShown')}>
+        <ListGroup>
+          <ListRow icon="email-outline" tone="navy" title={t('auth.email')} detail={me.email} />
+          <ListRow
+            icon="qrcode"
+            title={t('common.tabs.Badge')}
+            detail={dotted(
+              t(`common.categories.${me.category}`),
+              t('badge.number', { number: me.badgeNumber }),
+            )}
+            onPress={() => go('Badge')}
+          />
+          <ListRow
+            icon="school-outline"
+            tone="green"
+            title={t('more.cme')}
+            detail={cme && t('cme.shortHours', { hours: cme.totalHours })}
+            onPress={() => go('Cme')}
+          />
+        </ListGroup>
+      </Section>
     </Screen>
   );
 }

@@ -3,7 +3,6 @@ import { ChoiceRow } from '~/components/ChoiceRow';
 import { SwitchRow } from '~/components/form/SwitchRow';
 import { ListGroup, ListRow } from '~/components/ListRow';
 import { Screen } from '~/components/Screen';
-import { SectionHeading } from '~/components/SectionHeading';
 import { Txt } from '~/components/Txt';
 import { LANGUAGE_OPTIONS } from '~/locales/languageOptions';
 import { useGo } from '~/navigation/hooks';
@@ -13,6 +12,7 @@ import { useLocalValue } from '~/store/hooks';
 import { languageChoice, stepFreeChoice, themeChoice } from '~/store/preferences';
 import { ReminderSettings } from '../agenda/parts/ReminderSettings';
 import { AccountActions } from './parts/AccountActions';
+import { Section } from './parts/Section';
 
 const THEMES = ['system', 'light', 'dark'] as const;
 
@@ -27,72 +27,77 @@ export function SettingsScreen() {
 
   return (
     <Screen title={t('more.settings.title')}>
-      <SectionHeading title={t('more.settings.display')} />
-      <ListGroup>
-        <ChoiceRow
-          icon="translate"
-          title={t('more.settings.language')}
-          options={[{ value: 'system', label: t('more.settings.system') }, ...LANGUAGE_OPTIONS]}
-          value={language}
-          onChange={setLanguage}
-        />
-        <ChoiceRow
-          icon="theme-light-dark"
-          title={t('more.settings.theme')}
-          options={THEMES.map((value) => ({ value, label: t(`more.settings.${value}`) }))}
-          value={theme}
-          onChange={setTheme}
-        />
-      </ListGroup>
+      <Section title={t('more.settings.display')}>
+        <ListGroup>
+          <ChoiceRow
+            icon="translate"
+            title={t('more.settings.language')}
+            options={[{ value: 'system', label: t('more.settings.system') }, ...LANGUAGE_OPTIONS]}
+            value={language}
+            onChange={setLanguage}
+          />
+          <ChoiceRow
+            icon="theme-light-dark"
+            title={t('more.settings.theme')}
+            options={THEMES.map((value) => ({ value, label: t(`more.settings.${value}`) }))}
+            value={theme}
+            onChange={setTheme}
+          />
+        </ListGroup>
+      </Section>
 
-      <SectionHeading title={t('more.settings.alerts')} />
-      <ListGroup>
-        <ReminderSettings />
-        <SwitchRow
-          icon="email-outline"
-          title={t('more.settings.mail')}
-          detail={t('more.settings.mailDetail')}
-          value={me.mailDigest}
-          onChange={(mailDigest) => savePreferences({ language: me.language, mailDigest })}
-        />
-      </ListGroup>
+      <Section title={t('more.settings.alerts')}>
+        <ListGroup>
+          <ReminderSettings />
+          <SwitchRow
+            icon="email-outline"
+            title={t('more.settings.mail')}
+            detail={t('more.settings.mailDetail')}
+            value={me.mailDigest}
+            onChange={(mailDigest) => savePreferences({ language: me.language, mailDigest })}
+          />
+        </ListGroup>
+      </Section>
 
-      <SectionHeading title={t('more.settings.gettingAround')} />
-      <ListGroup>
-        <SwitchRow
-          icon="wheelchair-accessibility"
-          tone="navy"
-          title={t('more.settings.stepFree')}
-          detail={t('more.settings.stepFreeDetail')}
-          value={stepFree}
-          onChange={setStepFree}
-        />
-      </ListGroup>
+      <Section title={t('more.settings.gettingAround')}>
+        <ListGroup>
+          <SwitchRow
+            icon="wheelchair-accessibility"
+            tone="navy"
+            title={t('more.settings.stepFree')}
+            detail={t('more.settings.stepFreeDetail')}
+            value={stepFree}
+            onChange={setStepFree}
+          />
+        </ListGroup>
+      </Section>
 
-      <SectionHeading title={t('more.settings.privacy')} />
-      <ListGroup>
-        <ListRow
-          icon="account-cancel-outline"
-          tone="green"
-          title={t('more.settings.hiddenAndBlocked')}
-          onPress={() => go('HiddenAndBlocked')}
-        />
-        <ListRow
-          icon="shield-lock-outline"
-          tone="green"
-          title={t('more.texts.privacyNotice')}
-          onPress={() => go('PrivacyNotice')}
-        />
-        <ListRow
-          icon="file-document-outline"
-          tone="green"
-          title={t('more.texts.terms')}
-          onPress={() => go('Terms')}
-        />
-      </ListGroup>
+      <Section title={t('more.settings.privacy')}>
+        <ListGroup>
+          <ListRow
+            icon="account-cancel-outline"
+            tone="green"
+            title={t('more.settings.hiddenAndBlocked')}
+            onPress={() => go('HiddenAndBlocked')}
+          />
+          <ListRow
+            icon="shield-lock-outline"
+            tone="green"
+            title={t('more.texts.privacyNotice')}
+            onPress={() => go('PrivacyNotice')}
+          />
+          <ListRow
+            icon="file-document-outline"
+            tone="green"
+            title={t('more.texts.terms')}
+            onPress={() => go('Terms')}
+          />
+        </ListGroup>
+      </Section>
 
-      <SectionHeading title={t('more.settings.account')} />
-      <AccountActions />
+      <Section title={t('more.settings.account')}>
+        <AccountActions />
+      </Section>
       <Txt size="caption" colour="muted" centred>
         {t('more.settings.version', { version })}
       </Txt>
