@@ -1,8 +1,9 @@
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { space, type Tone } from '~/theme';
 import { ActionButton, type Action } from './form/ActionButton';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
+import { useIsTextLarge } from './largeText';
 import { Column } from './Stack';
 import { Txt } from './Txt';
 
@@ -15,7 +16,7 @@ interface EmptyStateProps {
   action?: Action;
 }
 
-export const EmptyState = ({ icon, title, message, tone, action }: EmptyStateProps) => (
+const Notice = ({ icon, title, message, tone, action }: EmptyStateProps) => (
   <Column gap="md" style={styles.frame}>
     <IconTile icon={icon} tone={tone} size={64} round />
     <Column gap="xs" style={styles.words}>
@@ -32,7 +33,18 @@ export const EmptyState = ({ icon, title, message, tone, action }: EmptyStatePro
   </Column>
 );
 
+/** With large text it can outgrow a screen that does not scroll, and so scrolls itself. */
+export const EmptyState = (props: EmptyStateProps) =>
+  useIsTextLarge() ? (
+    <ScrollView keyboardShouldPersistTaps="handled" style={styles.scroller}>
+      <Notice {...props} />
+    </ScrollView>
+  ) : (
+    <Notice {...props} />
+  );
+
 const styles = StyleSheet.create({
+  scroller: { flexGrow: 0 },
   frame: { alignItems: 'center', paddingVertical: space.xxl, paddingHorizontal: space.lg },
   words: { width: '100%', maxWidth: 360 },
 });

@@ -15,6 +15,8 @@ import { Row } from './Stack';
 import { Txt } from './Txt';
 
 const SEARCH_FROM = 10;
+/** A choice further down than this is scrolled to. */
+const ROWS_IN_VIEW = 6;
 const MARKS = {
   checkbox: ['checkbox-blank-outline', 'checkbox-marked'],
   radio: ['radiobox-blank', 'radiobox-marked'],
@@ -39,6 +41,10 @@ export function OptionSheet<Value extends string | number>(props: OptionSheetPro
     () => options.filter(({ label }) => fold(label).includes(fold(query.trim()))),
     [options, query],
   );
+  const [openingRow] = useState(() => {
+    const chosen = multiple ? -1 : options.findIndex(({ value }) => selected.includes(value));
+    return chosen < ROWS_IN_VIEW ? undefined : chosen - 2;
+  });
   const isLong = options.length >= SEARCH_FROM;
   const role = multiple ? 'checkbox' : 'radio';
 
@@ -90,6 +96,7 @@ export function OptionSheet<Value extends string | number>(props: OptionSheetPro
           <FlashList
             key={query}
             data={shown}
+            initialScrollIndex={query ? undefined : openingRow}
             extraData={selected}
             keyExtractor={({ value }) => String(value)}
             renderItem={({ item }) => row(item)}

@@ -1,6 +1,7 @@
 import { sessionsOfSpeaker, type Programme } from '@brassard/domain/agenda/programme';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '~/components/EmptyState';
+import { Ornament } from '~/components/largeText';
 import { Monogram } from '~/components/Monogram';
 import { Screen } from '~/components/Screen';
 import { Column, Row } from '~/components/Stack';
@@ -26,7 +27,9 @@ function SpeakerSessions({ programme }: { programme: Programme }) {
     );
   const header = (
     <Row gap="lg">
-      <Monogram name={name} size={64} />
+      <Ornament>
+        <Monogram name={name} size={64} />
+      </Ornament>
       <Column grow>
         <Txt role="heading" aria-level={2} size="title" weight="bold">
           {name}
