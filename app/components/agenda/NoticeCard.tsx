@@ -4,6 +4,7 @@ import { Card } from '../Card';
 import type { IconName } from '../Icon';
 import { IconTile } from '../IconTile';
 import { Excerpt, Ornament } from '../largeText';
+import { LinkedText } from '../LinkedText';
 import { Column, Row } from '../Stack';
 import { Tag } from '../Tag';
 import { Txt } from '../Txt';
@@ -16,7 +17,7 @@ export interface NoticeCardProps {
   /** The small line at the foot, such as a time. */
   caption: string;
   flag?: string;
-  /** A card that leads somewhere shortens a long text. One that does not shows it all. */
+  /** A card that leads somewhere shortens a long text. One that does not shows it all, with its links. */
   onPress?: () => void;
 }
 
@@ -30,11 +31,14 @@ export const NoticeCard = ({ icon, tone, title, text, caption, flag, onPress }: 
     </Ornament>
     <Column grow gap="xs">
       <Txt weight="semibold">{title}</Txt>
-      {text ? (
-        <Excerpt size="small" selectable={!onPress} lines={onPress && LINES_OF_A_PREVIEW}>
-          {text}
-        </Excerpt>
-      ) : null}
+      {text !== '' &&
+        (onPress ? (
+          <Excerpt size="small" lines={LINES_OF_A_PREVIEW}>
+            {text}
+          </Excerpt>
+        ) : (
+          <LinkedText text={text} size="small" />
+        ))}
       <Row wrap>
         {flag ? <Tag label={flag} /> : null}
         <Txt size="caption" colour="muted">

@@ -6,13 +6,17 @@ import { NoticeCard, type NoticeCardProps } from '~/components/agenda/NoticeCard
 import { CardList } from '~/components/CardList';
 import { EmptyState } from '~/components/EmptyState';
 import { SearchBox } from '~/components/form/SearchBox';
+import { IconButton } from '~/components/IconButton';
 import { Screen } from '~/components/Screen';
+import { Column, Row } from '~/components/Stack';
 import { useSearch } from '~/hooks/useSearch';
 import { useGo } from '~/navigation/hooks';
+import { saveFile } from '~/services/saveFile';
 import { useProgramme } from '~/store/api/agenda';
 import { useExhibitors, useVisits } from '~/store/api/exhibitors';
 import { useSessionNotes } from '~/store/api/sessionNotes';
 import { useNow } from '~/store/useNow';
+import { toastError } from '../errors';
 import { Loaded } from '../Loaded';
 import { DeviceTimeNote } from './parts/DeviceTimeNote';
 import { useWords } from './parts/useWords';
@@ -62,6 +66,13 @@ function useAllNotes(sessionNotes: SessionNote[], programme: Programme): Note[] 
   }, [sessionNotes, programme, visits, directory, go, t, dayAndSpan]);
 }
 
+const exportNotes = async (notes: Note[]) =>
+  saveFile({
+    name: 'notes.txt',
+    mimeType: 'text/plain',
+    content: notes.map(({ title, caption, text }) => `${title}\n${caption}\n\n${text}\n`).join('\n\n'),
+  });
+
 function Notes({ sessionNotes, programme }: { sessionNotes: SessionNote[]; programme: Programme }) {
   const { t } = useWords();
   const now = useNow();
@@ -82,7 +93,18 @@ function Notes({ sessionNotes, programme }: { sessionNotes: SessionNote[]; progr
       data={results}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <NoticeCard {...item} />}
-      ListHeaderComponent={<SearchBox label={t('agenda.notes.search')} value={query} onChange={setQuery} />}
+      ListHeaderComponent={
+        <Row>
+          <Column grow>
+            <SearchBox label={t('agenda.notes.search')} value={query} onChange={setQuery} />
+          </Column>
+          <IconButton
+            icon="tray-arrow-down"
+            label={t('agenda.notes.export')}
+            onPress={() => exportNotes(notes).catch(toastError)}
+          />
+        </Row>
+      }
       ListFooterComponent={<DeviceTimeNote asDifference at={now} />}
       ListEmptyComponent={isComplete ? <EmptyState icon="magnify" title={t('common.noOptions')} /> : null}
     />
