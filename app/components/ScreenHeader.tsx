@@ -1,7 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useCallback, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { holdPageTitle } from '~/services/pageTitle';
 import { space, textSize, useTextScale } from '~/theme';
 import { IconButton } from './IconButton';
 import { Txt } from './Txt';
@@ -20,6 +21,7 @@ export interface ScreenHeaderProps {
 export function ScreenHeader({ title, root, actions }: ScreenHeaderProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  useFocusEffect(useCallback(() => holdPageTitle(title), [title]));
   const isOneRow = useWindowDimensions().width >= ONE_ROW_WIDTH * useTextScale() || !actions;
   const heading = (
     <Txt

@@ -3,6 +3,7 @@ import ICAL from 'ical.js';
 import { befriend, bookMeeting } from '../support/acquaintances';
 import { button, staffDesk, starOf, toast } from '../support/agendaPage';
 import { expect, openTab, shown, test } from '../support/browserTest';
+import { downloadedText } from '../support/downloads';
 
 test('a crowded day is laid out, resolved, filled and taken along', async ({ congress, open }) => {
   const { make, db } = congress;
@@ -105,6 +106,10 @@ test('a crowded day is laid out, resolved, filled and taken along', async ({ con
     await openTab(page, 'More');
     await button(page, 'My notes').click();
     await expect(button(page, 'Whole blood')).toContainText('Donor panels');
+    await expect(page).toHaveTitle('My notes · Brassard');
+    expect(await downloadedText(page, 'Export your notes')).toMatch(
+      /^Whole blood\n.*10:00–.*\n\nDonor panels\n$/,
+    );
 
     await page.goto(await page.evaluate(() => navigator.clipboard.readText()));
     await expect(page.getByRole('textbox', { name: 'Private note' })).toHaveValue('Donor panels');
