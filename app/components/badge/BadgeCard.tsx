@@ -21,7 +21,7 @@ export const CATEGORY_TONES: Record<Category, Tone> = {
 
 /** A usual badge's code and its margin. Sized in whole multiples of this, its edges stay sharp. */
 const QR_MODULES = 29;
-const QR_SHARE_OF_HEIGHT = 0.35;
+const QR_SHARE_OF_HEIGHT = 0.32;
 
 export function BadgeCard({ holder, congress }: { holder: Delegate; congress: CongressSummary }) {
   const { t } = useTranslation();

@@ -1,8 +1,9 @@
 import { profileSchemaFor } from '@brassard/domain/account/schemas';
 import { SECOND } from '@brassard/domain/time/durations';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSchemaForm } from '~/components/form/useSchemaForm';
-import { showToast } from '~/components/toast';
+import { hideToast, showToast } from '~/components/toast';
 import { useMe, useSaveProfile } from '~/store/api/account';
 import { useCongress } from '~/store/api/congress';
 import { useMyProfile } from './useMyProfile';
@@ -13,10 +14,17 @@ export function useProfileForm(onSaved?: () => void) {
   const saved = useMyProfile();
   const { tracks } = useCongress();
   const saveProfile = useSaveProfile();
-  const { control, handleSubmit, formState } = useSchemaForm(profileSchemaFor(tracks.length), {
+  const { control, handleSubmit, formState, subscribe } = useSchemaForm(profileSchemaFor(tracks.length), {
     ...saved,
     role: profileComplete ? saved.role : undefined,
   });
+
+  // The list of what is missing would otherwise cover the entries being filled in.
+  useEffect(
+    () =>
+      subscribe({ formState: { values: true }, callback: ({ type }) => type === 'change' && hideToast() }),
+    [subscribe],
+  );
 
   const save = handleSubmit(
     async (profile) => {

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ActionButton } from '~/components/form/ActionButton';
 import { ListGroup, ListRow } from '~/components/ListRow';
 import { Sheet } from '~/components/Sheet';
-import { ErrorCallout } from '~/screens/errors';
+import { toastError } from '~/screens/errors';
 import { deviceWallet } from '~/services/wallet';
 import { useAddToWallet } from '~/store/api/badge';
 
@@ -15,12 +15,11 @@ export function WalletButton() {
 
   function add(wallet: Wallet | undefined) {
     setChoosing(!wallet);
-    if (wallet) adding.mutate(wallet);
+    if (wallet) adding.mutate(wallet, { onError: toastError });
   }
 
   return (
     <>
-      <ErrorCallout error={adding.error} />
       <ActionButton
         label={t('badge.addToWallet')}
         icon="wallet-outline"

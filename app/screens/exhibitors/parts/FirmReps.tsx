@@ -7,13 +7,13 @@ import { ListGroup, ListRow } from '~/components/ListRow';
 import { Monogram } from '~/components/Monogram';
 import { SectionHeading } from '~/components/SectionHeading';
 import { Column } from '~/components/Stack';
-import { useFormat } from '~/locales/useFormat';
 import { useGo } from '~/navigation/hooks';
 import { useMe } from '~/store/api/account';
 import { useCongress } from '~/store/api/congress';
 import { useVisit } from '~/store/api/exhibitors';
 import { useMeetings, useSuggestedStarts } from '~/store/api/network/meetings';
 import { useNow } from '~/store/useNow';
+import { useWhen } from '../../useWhen';
 
 const USUAL_MEETING_MINUTES = 30;
 
@@ -50,14 +50,14 @@ function RepRow({ rep, suggestsTime }: { rep: Rep; suggestsTime: boolean }) {
 function MeetingRow({ meeting: { id, status, start } }: { meeting: Meeting }) {
   const { t } = useTranslation();
   const go = useGo();
-  const { time } = useCongress();
+  const { moment } = useWhen();
   const isAccepted = status === 'accepted';
   return (
     <ListRow
       icon={isAccepted ? 'calendar-check' : 'calendar-clock'}
       tone={isAccepted ? 'green' : 'amber'}
       title={t(isAccepted ? 'exhibitors.detail.meetingAccepted' : 'exhibitors.detail.meetingRequested')}
-      detail={`${useFormat().day(time.calendarDay(start), 'short')}, ${time.clock(start)}`}
+      detail={moment(start)}
       onPress={() => go('Meeting', { id })}
     />
   );
