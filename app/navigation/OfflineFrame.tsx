@@ -6,7 +6,7 @@ import { Icon } from '~/components/Icon';
 import { Column, Row } from '~/components/Stack';
 import { Txt } from '~/components/Txt';
 import { useIsOnline } from '~/store/hooks';
-import { BAR_GROWTH, space, themedStyles } from '~/theme';
+import { space, themedStyles } from '~/theme';
 
 const PADDING = 6;
 
@@ -22,13 +22,7 @@ export function OfflineFrame({ children }: PropsWithChildren) {
         {isOffline && (
           <Row style={[styles.banner, { paddingTop: top + PADDING }]}>
             <Icon name="cloud-off-outline" size={18} colour="amber" />
-            <Txt
-              size="small"
-              weight="semibold"
-              colour="amber"
-              maxFontSizeMultiplier={BAR_GROWTH}
-              style={styles.words}
-            >
+            <Txt size="small" weight="semibold" colour="amber" style={styles.words}>
               {t('common.offline')}
             </Txt>
           </Row>

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { radius, space } from '~/theme';
 import { Card } from '../Card';
 import { Icon } from '../Icon';
+import { Ornament } from '../largeText';
 import { Column, Row } from '../Stack';
 import { Txt } from '../Txt';
 
@@ -23,7 +24,9 @@ export function HoursHero({ totalHours, pendingHours }: Pick<CmeSummary, 'totalH
             {pendingHours > 0 && ` · ${t('cme.morePending', { hours: pendingHours })}`}
           </Txt>
         </Column>
-        <Icon name="school" size={52} colour="green" />
+        <Ornament>
+          <Icon name="school" size={52} colour="green" />
+        </Ornament>
       </Row>
     </Card>
   );

@@ -75,7 +75,6 @@ function PublishedAgenda({ programme }: { programme: Programme }) {
           </SideScroller>
         )}
         <DeviceTimeNote
-          maxFontSizeMultiplier={1.3}
           asDifference
           at={programme.onDay(day)[0]?.start ?? now}
           style={[styles.padded, styles.note]}
