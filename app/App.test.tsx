@@ -104,6 +104,14 @@ test('a link to a session opens over the one in view, and only once', async () =
   await find('heading', 'Agenda');
 });
 
+test('Home suggests sessions in the delegate’s tracks, and one that is starred there stays in view', async () => {
+  await openAt('');
+  await press(`Star ${workshop.title}`, 'checkbox');
+  await serverHas(ada, '/agenda', [{ sessionId: workshop.id }]);
+  await find('checkbox', `Star ${workshop.title}`, { checked: true });
+  expect(screen.queryByText(clashingLecture.title)).toBeNull();
+});
+
 test('My profile shows the private details, and its switch hides the profile from others', async () => {
   await openAt('my-profile');
   await see(sample.ada.email);
