@@ -13,6 +13,7 @@ import { Tag } from '~/components/Tag';
 import { Tappable } from '~/components/Tappable';
 import { Txt } from '~/components/Txt';
 import { useGo } from '~/navigation/hooks';
+import { useMe } from '~/store/api/account';
 import { useAgendaSelection, useProgramme } from '~/store/api/agenda';
 import { useNow } from '~/store/useNow';
 import { space, useTextScale } from '~/theme';
@@ -84,8 +85,17 @@ function LaterEntry({ entry }: { entry: AgendaEntry }) {
 function NothingNext({ programme, now }: { programme: Programme; now: number }) {
   const { t, time } = useWords();
   const go = useGo();
-  if (!programme.isPublished)
-    return <Hero title={t('common.notPublished')} lines={[t('agenda.notPublished')]} />;
+  const { isStaff } = useMe();
+  if (!programme.isPublished) {
+    const setUp = { label: t('staff.setup.title'), onPress: () => go('StaffConsole') };
+    return (
+      <Hero
+        title={t('common.notPublished')}
+        lines={[t(isStaff ? 'home.yoursToPublish' : 'agenda.notPublished')]}
+        action={isStaff ? setUp : undefined}
+      />
+    );
+  }
   const phase = programmePhase(programme, now);
   const day =
     phase === 'evening' ? programme.days.find((other) => other > time.programmeDay(now)) : undefined;
