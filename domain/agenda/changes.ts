@@ -8,7 +8,7 @@ export interface SessionChange {
   after: SessionSlot;
 }
 
-export type Difference = 'cancelled' | 'restored' | 'time' | 'room';
+type Difference = 'cancelled' | 'restored' | 'time' | 'room';
 
 /** What a delegate who planned on `before` needs to hear. */
 export function differences({ before, after }: Pick<SessionChange, 'before' | 'after'>): Difference[] {

@@ -38,7 +38,7 @@ export interface MyAgenda {
   clashes: Clash<AgendaEntry>[];
 }
 
-export const sessionEntry = (
+const sessionEntry = (
   programme: Programme,
   session: Session,
   keptClashes: KeptClashes = [],

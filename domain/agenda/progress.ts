@@ -13,7 +13,7 @@ export const progressOf = ({ start, end }: Span, now: number): Progress =>
 
 export const minutesBetween = (from: number, to: number): number => Math.ceil((to - from) / MINUTE);
 
-export type ProgrammePhase = 'before' | 'during' | 'evening' | 'after';
+type ProgrammePhase = 'before' | 'during' | 'evening' | 'after';
 
 /** The evening begins when the day's last session ends. */
 export function programmePhase({ days, onDay, time }: Programme, now: number): ProgrammePhase {

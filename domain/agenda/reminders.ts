@@ -1,9 +1,9 @@
 import { MINUTE } from '../time/durations';
 import type { AgendaEntry } from './myAgenda';
 
-export const REMINDER_LEAD = 10 * MINUTE;
+const REMINDER_LEAD = 10 * MINUTE;
 /** iOS keeps no more pending notifications than this. The later ones get their turn at a later start. */
-export const MAX_SCHEDULED_REMINDERS = 64;
+const MAX_SCHEDULED_REMINDERS = 64;
 
 export const reminderTime = ({ start }: AgendaEntry): number => start - REMINDER_LEAD;
 

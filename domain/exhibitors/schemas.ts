@@ -6,7 +6,7 @@ import { SPONSOR_TIERS } from './tiers';
 import { MAX_VISIT_NOTE_LENGTH } from './limits';
 
 export const MAX_DESCRIPTION_LENGTH = 5000;
-export const MAX_CATEGORIES = 50;
+const MAX_CATEGORIES = 50;
 export const sponsorTierSchema = z.enum([...SPONSOR_TIERS, 'none']);
 export type SponsorTier = z.infer<typeof sponsorTierSchema>;
 

@@ -21,7 +21,7 @@ export function withVisitChange(visits: readonly Visit[], firm: NamedFirm, chang
 
 /** The parts of the Saved list, in order. A firm with only a note is kept there too, or the note would be lost to view. */
 export const VISIT_STAGES = ['toVisit', 'visited', 'noted'] as const;
-export type VisitStage = (typeof VISIT_STAGES)[number];
+type VisitStage = (typeof VISIT_STAGES)[number];
 
 export function stageOf({ saved, visited }: Visit): VisitStage {
   if (visited) return 'visited';

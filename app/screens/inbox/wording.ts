@@ -7,7 +7,7 @@ import type { NoticeCardProps } from '~/components/agenda/NoticeCard';
 import type { Go } from '~/navigation/hooks';
 import type { Words } from '../agenda/parts/useWords';
 
-export interface Wording extends Pick<NoticeCardProps, 'icon' | 'tone' | 'title' | 'text'> {
+interface Wording extends Pick<NoticeCardProps, 'icon' | 'tone' | 'title' | 'text'> {
   open?: (go: Go) => void;
 }
 

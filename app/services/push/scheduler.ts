@@ -1,6 +1,6 @@
 import type { PushGateway, PushPayload } from './pushGateway';
 
-export interface PlannedPush {
+interface PlannedPush {
   at: number;
   payload: PushPayload;
 }

@@ -24,7 +24,7 @@ import { useCongress } from './congress';
 /** How long someone at a door waits for the server, before their scan becomes a queued one. */
 const LIVE_PATIENCE = 5 * SECOND;
 
-export const attendanceDocument = wholeDocument<Attendance[]>('attendance', '/attendance');
+const attendanceDocument = wholeDocument<Attendance[]>('attendance', '/attendance');
 
 /** The answer is null for a scan of a workshop that turns out to be confirmed already. */
 export const checkIn: WriteKind<HeldScan, Attendance | null> = {

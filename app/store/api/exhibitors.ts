@@ -20,7 +20,7 @@ import { effect, type WriteKind } from '../writes';
 import { keepLogos } from './logos';
 
 export const exhibitorsDocument = recordsDocument<Exhibitor>('exhibitors', { deferred: true });
-export const visitsDocument = wholeDocument<Visit[]>('visits', '/visits');
+const visitsDocument = wholeDocument<Visit[]>('visits', '/visits');
 
 const withFields = (id: string, fields: Partial<Exhibitor>) => (firms: Exhibitor[]) =>
   firms.map((firm) => (firm.id === id ? { ...firm, ...fields } : firm));
