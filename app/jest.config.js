@@ -15,7 +15,7 @@ function projectFor(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/**/*.test.tsx'],
-    moduleNameMapper: { '^~/(.*)$': '<rootDir>/$1' },
+    moduleNameMapper: { '^~/(.*)$': '<rootDir>/$1', '\\.css$': 'metro-runtime/modules/empty-module' },
     transform: { [SCRIPTS]: ['<rootDir>/../test/phone/transformer.cjs', babelOptions] },
     transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED.join('|')})`],
     setupFiles: [

@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { memo, useState, type ReactElement } from 'react';
 import { CoveredEdge } from '~/components/CoveredEdge';
 import { allScreens, screenNamed } from './allScreens';
+import './coveredScreens.css';
 import { ScreenGuard, StaffOnly } from './ScreenGuard';
 import { stackRecords } from './stackRecords';
 import { TabBar } from './TabBar';

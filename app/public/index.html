@@ -24,11 +24,6 @@
       #root {
         display: flex;
       }
-      /* The stack takes a covered screen out of the layout, where a list measures its rows as empty and loses its place. */
-      #root [aria-hidden='true'][style*='display: none'] {
-        display: flex !important;
-        visibility: hidden;
-      }
       #root:empty::before {
         content: '';
         width: 72px;

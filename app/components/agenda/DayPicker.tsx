@@ -1,5 +1,5 @@
 import { memo, useCallback, useRef } from 'react';
-import { ScrollView, useWindowDimensions, type LayoutRectangle } from 'react-native';
+import { ScrollView, useWindowDimensions, View, type LayoutRectangle } from 'react-native';
 import { useFormat } from '~/locales/useFormat';
 import { useRowTranslator } from '~/locales/useLanguage';
 import { space, themedStyles } from '~/theme';
@@ -25,20 +25,24 @@ const DayTab = memo(function DayTab({ day, today, isSelected, onSelect, onSelect
   const styles = useStyles();
   const colour = isSelected ? 'onTone' : 'ink';
   return (
-    <Tappable
-      role="tab"
-      aria-selected={isSelected}
-      onPress={() => onSelect(day)}
+    <View
+      style={styles.place}
       onLayout={({ nativeEvent }) => isSelected && onSelectedLayout(nativeEvent.layout)}
-      style={[styles.day, isSelected && styles.selected]}
     >
-      <Txt size="caption" colour={colour}>
-        {day === today ? t('common.today') : format.day(day, 'weekday')}
-      </Txt>
-      <Txt weight="semibold" colour={colour}>
-        {format.day(day, 'dayMonth')}
-      </Txt>
-    </Tappable>
+      <Tappable
+        role="tab"
+        aria-selected={isSelected}
+        onPress={() => onSelect(day)}
+        style={[styles.day, isSelected && styles.selected]}
+      >
+        <Txt size="caption" colour={colour}>
+          {day === today ? t('common.today') : format.day(day, 'weekday')}
+        </Txt>
+        <Txt weight="semibold" colour={colour}>
+          {format.day(day, 'dayMonth')}
+        </Txt>
+      </Tappable>
+    </View>
   );
 });
 
@@ -71,6 +75,7 @@ export const DayPicker = memo(function DayPicker({ days, selected, ...tab }: Day
 const useStyles = themedStyles((colours) => ({
   scroller: { flexGrow: 0, flexShrink: 0 },
   days: { flexGrow: 1, gap: space.sm, paddingHorizontal: space.lg },
+  place: { flexGrow: 1 },
   day: {
     flexGrow: 1,
     minWidth: 66,

@@ -1,0 +1,24 @@
+/* Laid out as a view is. Any style of a component outranks these. */
+button {
+  all: unset;
+  position: relative;
+  z-index: 0;
+  display: flex;
+  flex-direction: column;
+  flex-shrink: 0;
+  align-content: flex-start;
+  box-sizing: border-box;
+  min-width: 0;
+  min-height: 0;
+  border: 0 solid;
+  outline: revert;
+  cursor: pointer;
+  touch-action: manipulation;
+}
+button:active {
+  opacity: 0.65;
+}
+button:disabled {
+  opacity: 0.45;
+  cursor: default;
+}
