@@ -1,10 +1,10 @@
 import type { Directory } from '@brassard/domain/exhibitors/directory';
 import { dotted } from '@brassard/domain/text/dotted';
 import { CommonActions, useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { EmptyState } from '~/components/EmptyState';
 import { Screen } from '~/components/Screen';
 import { Segments } from '~/components/Segments';
+import { useRowTranslator } from '~/locales/useLanguage';
 import { useParams } from '~/navigation/hooks';
 import { useExhibitors, useListedVisits } from '~/store/api/exhibitors';
 import { Loaded } from '../Loaded';
@@ -14,7 +14,7 @@ import { SavedList } from './parts/SavedList';
 import { SponsorList } from './parts/SponsorList';
 
 function DirectorySegments({ directory }: { directory: Directory }) {
-  const { t } = useTranslation();
+  const t = useRowTranslator();
   const navigation = useNavigation();
   const params = useParams<'Exhibitors'>();
   const listed = useListedVisits(directory);
@@ -43,7 +43,7 @@ function DirectorySegments({ directory }: { directory: Directory }) {
 }
 
 export function DirectoryScreen() {
-  const { t } = useTranslation();
+  const t = useRowTranslator();
   return (
     <Screen title={t('exhibitors.title')} scroll={false}>
       <Loaded from={useExhibitors()} padded>

@@ -3,6 +3,7 @@ import { ListGroup, ListRow } from '~/components/ListRow';
 import { Monogram } from '~/components/Monogram';
 import { Screen } from '~/components/Screen';
 import { useGo } from '~/navigation/hooks';
+import { useReadyBehind } from '~/navigation/useReadyBehind';
 import { useMe } from '~/store/api/account';
 import { useUnsentWrites } from '~/store/hooks';
 import { useUnseenCount } from '../inbox/useUnseenCount';
@@ -13,6 +14,7 @@ export function MoreScreen() {
   const go = useGo();
   const unseen = useUnseenCount();
   const waiting = useUnsentWrites().length;
+  useReadyBehind('Exhibitors');
   return (
     <Screen title={t('common.tabs.More')} root>
       <ListGroup>

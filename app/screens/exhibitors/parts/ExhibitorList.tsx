@@ -5,7 +5,6 @@ import type { Exhibitor } from '@brassard/domain/exhibitors/schemas';
 import { summaryOf } from '@brassard/domain/exhibitors/summary';
 import type { FlashListRef } from '@shopify/flash-list';
 import { memo, useMemo, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { CardList } from '~/components/CardList';
 import { EmptyState } from '~/components/EmptyState';
@@ -15,6 +14,7 @@ import { NoMatch, SearchBar } from '~/components/exhibitors/SearchBar';
 import { Skeleton } from '~/components/Skeleton';
 import { Txt } from '~/components/Txt';
 import { useSearch } from '~/hooks/useSearch';
+import { useRowTranslator } from '~/locales/useLanguage';
 import { useCongress } from '~/store/api/congress';
 import { space } from '~/theme';
 import { FilterChips } from './FilterChips';
@@ -28,7 +28,7 @@ interface ExhibitorListProps {
 }
 
 export const ExhibitorList = memo(function ExhibitorList({ directory, hallId }: ExhibitorListProps) {
-  const { t } = useTranslation();
+  const t = useRowTranslator();
   const hall = useCongress().hall(hallId);
   const list = useRef<FlashListRef<Exhibitor>>(null);
   const [query, setQuery] = useState('');

@@ -8,11 +8,11 @@ import {
 } from '@brassard/domain/exhibitors/filters';
 import type { Exhibitor } from '@brassard/domain/exhibitors/schemas';
 import { memo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Chip } from '~/components/Chip';
 import { OptionSheet } from '~/components/OptionSheet';
 import { SideScroller } from '~/components/SideScroller';
 import { useFormat } from '~/locales/useFormat';
+import { useRowTranslator } from '~/locales/useLanguage';
 import { useCongress } from '~/store/api/congress';
 
 interface FilterChipsProps {
@@ -35,7 +35,7 @@ interface ChipsProps extends Omit<FilterChipsProps, 'found'> {
 
 /** Apart from the sheet, so that each key of a search does not redraw them. */
 const Chips = memo(function Chips({ facets, filters, foundNothing, onChange, onOpen }: ChipsProps) {
-  const { t } = useTranslation();
+  const t = useRowTranslator();
   const nameOf = useValueNames();
 
   function chipLabel(facet: Facet): string {
@@ -67,7 +67,7 @@ const Chips = memo(function Chips({ facets, filters, foundNothing, onChange, onO
 
 export function FilterChips({ found, ...chips }: FilterChipsProps) {
   const { filters, onChange } = chips;
-  const { t } = useTranslation();
+  const t = useRowTranslator();
   const nameOf = useValueNames();
   const [open, setOpen] = useState<Facet>();
 
