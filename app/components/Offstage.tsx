@@ -1,10 +1,13 @@
-import type { PropsWithChildren } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View, type ViewProps } from 'react-native';
 import { useFocusReturn } from './useFocusReturn';
 
 /** Keeps a page that is out of view, with its layout and scroll position, away from the keyboard and screen readers. */
-export const Offstage = ({ when, children }: PropsWithChildren<{ when: boolean }>) => (
-  <View {...useFocusReturn(!when)} aria-hidden={when} style={[styles.fill, when && styles.hidden]}>
+export const Offstage = ({
+  when,
+  style,
+  children,
+}: Pick<ViewProps, 'style' | 'children'> & { when: boolean }) => (
+  <View {...useFocusReturn(!when)} aria-hidden={when} style={[styles.fill, style, when && styles.hidden]}>
     {children}
   </View>
 );

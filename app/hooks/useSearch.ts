@@ -9,7 +9,7 @@ const REFRESH_RESULTS_MS = 200;
  * Searches a long list without blocking a keystroke. The index is built between frames from the moment this
  * mounts, and until it is complete the results are those found so far.
  */
-export function useSearch<Item>(search: Search<Item>, query: string) {
+export function useSearch<Item>(search: Search<Item>, query: string, first = 0) {
   const [refreshes, refresh] = useReducer((count: number) => count + 1, 0);
   const isBlank = query.trim() === '';
 
@@ -32,6 +32,6 @@ export function useSearch<Item>(search: Search<Item>, query: string) {
 
   return useMemo(() => {
     if (!isBlank) search.indexSlice();
-    return { results: search.findSoFar(query), isComplete: isBlank || search.isIndexed(), refreshes };
-  }, [search, query, isBlank, refreshes]);
+    return { results: search.findSoFar(query, first), isComplete: isBlank || search.isIndexed(), refreshes };
+  }, [search, query, first, isBlank, refreshes]);
 }

@@ -1,10 +1,10 @@
 import type { PropsWithChildren } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CoveredEdge } from '~/components/CoveredEdge';
 import { Icon } from '~/components/Icon';
 import { Column, Row } from '~/components/Stack';
 import { Txt } from '~/components/Txt';
+import { useRowTranslator } from '~/locales/useLanguage';
 import { useIsOnline } from '~/store/hooks';
 import { space, themedStyles } from '~/theme';
 
@@ -12,7 +12,7 @@ const PADDING = 6;
 
 /** Puts the offline banner above every screen. */
 export function OfflineFrame({ children }: PropsWithChildren) {
-  const { t } = useTranslation();
+  const t = useRowTranslator();
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const isOffline = !useIsOnline();

@@ -1,11 +1,11 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon, type IconName } from '~/components/Icon';
 import { useKeyboardIsOpen } from '~/components/KeyboardRoom';
 import { Tappable } from '~/components/Tappable';
 import { Txt } from '~/components/Txt';
+import { useRowTranslator } from '~/locales/useLanguage';
 import { SchemeContext, schemes, size, space, themedStyles } from '~/theme';
 import { screenNamed } from './allScreens';
 import { TAB_NAMES, tabRoute, type TabName } from './tabs';
@@ -20,7 +20,7 @@ const ICONS: Record<TabName, [idle: IconName, active: IconName]> = {
 };
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
-  const { t } = useTranslation();
+  const t = useRowTranslator();
   const styles = useStyles();
   const current = state.routes[state.index];
   if (useKeyboardIsOpen()) return null;

@@ -93,3 +93,11 @@ test('any text with a letter in it finds itself', () => {
     { seed: 3 },
   );
 });
+
+test('among equal matches the items before the first go last, and a better match still leads', () => {
+  const search = createSearch(['Burn', 'Burns at sea', 'Triage', 'Burns in the field'], [(text) => text]);
+  search.indexSlice();
+  expect(search.findSoFar('burn', 2)).toEqual(['Burn', 'Burns in the field', 'Burns at sea']);
+  expect(search.findSoFar('', 2)).toEqual(['Triage', 'Burns in the field', 'Burn', 'Burns at sea']);
+  expect(search.findSoFar('triage', 9)).toEqual(['Triage']);
+});

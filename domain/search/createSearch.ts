@@ -10,8 +10,8 @@ const COST_OF_A_TEXT = 20;
 export interface Search<Item> {
   /** The items that have every word of the query, best first. It finishes the index, so keep it for short lists. */
   find(query: string): readonly Item[];
-  /** The same, among the texts indexed so far. */
-  findSoFar(query: string): readonly Item[];
+  /** The same, among the texts indexed so far. Among equal matches, the items before `first` go last. */
+  findSoFar(query: string, first?: number): readonly Item[];
   indexSlice(): void;
   isIndexed(): boolean;
 }
@@ -56,11 +56,14 @@ export function createSearch<Item>(items: readonly Item[], fields: ((item: Item)
     return scores;
   }
 
-  function findSoFar(query: string): readonly Item[] {
-    if (query.trim() === '') return items;
+  function findSoFar(query: string, from = 0): readonly Item[] {
+    const first = from < items.length ? from : 0;
+    const inOrder = first > 0 ? items.slice(first).concat(items.slice(0, first)) : items;
+    if (query.trim() === '') return inOrder;
     const scoresByWord = wordsOfQuery(query.slice(0, MAX_QUERY_LENGTH)).map(scoresFor);
     const byTotal: Item[][] = [];
-    items.forEach((item, index) => {
+    inOrder.forEach((item, place) => {
+      const index = (first + place) % items.length;
       let total = 0;
       for (const scores of scoresByWord) {
         const score = scores[index];

@@ -36,8 +36,6 @@ test('a star renders its own row and the row that it clashes with, and no other'
   await makeTalks(congress);
   const page = await open(await congress.make.delegate(), 'agenda');
   await refreshed(page);
-  // Every row is told of a new minute.
-  await page.clock.setFixedTime(Date.now());
   await page.reload();
   await openTomorrow(page);
   await expect(starOf(page, 'Talk 4')).toBeVisible();

@@ -79,6 +79,22 @@ test('a large programme is browsed, filtered and searched without losing one’s
     expect(await talks.count()).toBeLessThanOrEqual(40);
   });
 
+  await test.step('it is still at now after a filter, and after a far day', async () => {
+    const cme = page.getByRole('checkbox', { name: 'CME' });
+    const days = page.getByRole('main').getByRole('tab');
+    const firstLive = (title) => talks.filter({ hasText: 'Live' }).filter({ hasText: title });
+    await cme.click();
+    await expect(firstLive(/Talk 11[246]1/)).toBeInViewport({ ratio: 1 });
+    await cme.click();
+    await expect(firstLive(/Talk 11[246]0/)).toBeInViewport({ ratio: 1 });
+    await days.nth(3).click();
+    await expect(button(page, '戰地輸血')).toBeVisible();
+    await days.nth(0).click();
+    await expect(button(page, /戰地輸血|Talk \d/)).toHaveCount(0);
+    await days.nth(1).click();
+    await expect(firstLive(/Talk 11[246]0/)).toBeInViewport({ ratio: 1 });
+  });
+
   await test.step('the place survives a star, a refresh, a detail screen and a search', async () => {
     await page.mouse.move(200, 500);
     await expect(async () => {

@@ -21,7 +21,7 @@ export const mostRowsMounted = (page: Page, rows: string): Promise<number> =>
         for (let step = 0; step <= steps; step++) {
           list.scrollTop = step < steps - 2 ? (step * list.clientHeight) / 2 : list.scrollHeight;
           await new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
-          most = Math.max(most, list.querySelectorAll(selector).length);
+          most = Math.max(most, document.querySelectorAll(selector).length);
         }
         return most;
       },

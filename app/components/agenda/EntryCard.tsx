@@ -1,6 +1,6 @@
 import type { Track } from '@brassard/domain/congress/schemas';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, type ViewStyle } from 'react-native';
 import { size, space } from '~/theme';
 import { Card } from '../Card';
 import { Icon, type IconName } from '../Icon';
@@ -17,8 +17,8 @@ interface EntryCardProps {
   tags: TagProps[];
   isOver: boolean;
   isCancelled?: boolean;
-  /** Lies over the top right corner. */
-  control?: ReactNode;
+  /** Is given the style that lays it over the top right corner. */
+  control?(style: ViewStyle): ReactNode;
   onPress(): void;
 }
 
@@ -33,7 +33,7 @@ const Fact = ({ icon, text }: { icon: IconName; text: string }) => (
   </>
 );
 
-/** A session or a meeting in a list. */
+/** A session or a meeting, as a whole row of a list. */
 export const EntryCard = ({
   title,
   whenAndWhere,
@@ -45,7 +45,7 @@ export const EntryCard = ({
   control,
   onPress,
 }: EntryCardProps) => (
-  <View style={styles.frame}>
+  <>
     <Card onPress={onPress} style={[styles.card, (isOver || isCancelled) && styles.faded]}>
       <Txt
         weight="semibold"
@@ -58,13 +58,12 @@ export const EntryCard = ({
       {people ? <Fact icon="account-outline" text={people} /> : null}
       <Tags track={track} tags={tags} />
     </Card>
-    <View style={styles.control}>{control}</View>
-  </View>
+    {control?.(styles.control)}
+  </>
 );
 
 const styles = StyleSheet.create({
-  frame: { paddingBottom: space.md },
-  card: { gap: space.xs, paddingVertical: 14 },
+  card: { gap: space.xs, marginBottom: space.md, paddingVertical: 14 },
   faded: { backgroundColor: 'transparent' },
   title: { marginRight: size.target - space.md },
   struck: { textDecorationLine: 'line-through' },

@@ -45,7 +45,7 @@ export function useOpening<Item>(
   openAt: number,
 ) {
   const listener = useRef<ScrollListener>(undefined);
-  const isOpening = useRef(false);
+  const opening = useRef<{ toldOffset?: number }>(undefined);
   const [initialScrollIndex] = useState(openAt || undefined);
   const [isAtTop, setAtTop] = useState(openAt === 0);
   const [opened, setOpened] = useState({ subject });
@@ -54,24 +54,31 @@ export function useOpening<Item>(
   if (isNew && !mustMove) setOpened({ subject });
 
   function move() {
-    if (!list.current) return;
+    if (!list.current || !opening.current) return;
     const y = offsetOf(list.current, openAt);
     list.current.scrollToOffset({ offset: y, animated: false });
-    if (Math.abs(y - list.current.getAbsoluteLastScrollOffset()) >= 1)
-      listener.current?.({ nativeEvent: { contentOffset: { x: 0, y } } } as ScrollEvent);
+    if (y === opening.current.toldOffset) return;
+    opening.current.toldOffset = y;
+    listener.current?.({ nativeEvent: { contentOffset: { x: 0, y } } } as ScrollEvent);
   }
   const moveToLatest = useEffectEvent(move);
+  const holdForAFrame = useEffectEvent(() => {
+    opening.current = {};
+    requestAnimationFrame(() => {
+      // A phone may have scrolled before its list was long enough.
+      moveToLatest();
+      opening.current = undefined;
+    });
+  });
 
   useLayoutEffect(() => {
+    if (initialScrollIndex) holdForAFrame();
+  }, [initialScrollIndex]);
+  useLayoutEffect(() => {
     if (!mustMove) return;
+    holdForAFrame();
     moveToLatest();
-    isOpening.current = true;
     setOpened({ subject });
-    // A phone may have scrolled before its list was long enough.
-    requestAnimationFrame(() => {
-      moveToLatest();
-      isOpening.current = false;
-    });
   }, [mustMove, subject]);
 
   const props = {
@@ -80,7 +87,7 @@ export function useOpening<Item>(
     overrideProps: useMemo(() => ({ listener, initialDrawBatchSize: ROWS_AT_A_TIME }), []),
     onScroll: ({ nativeEvent }) => setAtTop(nativeEvent.contentOffset.y <= 0),
     // Until the new rows are measured, the row's place is an estimate.
-    onCommitLayoutEffect: () => isOpening.current && move(),
+    onCommitLayoutEffect: move,
   } satisfies Partial<FlashListProps<Item>>;
   return { mustMove, props };
 }

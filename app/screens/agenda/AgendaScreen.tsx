@@ -1,46 +1,36 @@
 import { NO_FILTERS } from '@brassard/domain/agenda/filters';
 import type { Programme } from '@brassard/domain/agenda/programme';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { DayPicker } from '~/components/agenda/DayPicker';
-import { Chip } from '~/components/Chip';
 import { EmptyState } from '~/components/EmptyState';
+import { Frozen } from '~/components/Frozen';
 import { Offstage } from '~/components/Offstage';
 import { Screen } from '~/components/Screen';
-import { SideScroller } from '~/components/SideScroller';
-import { Column, Row } from '~/components/Stack';
+import { Column } from '~/components/Stack';
+import { useRowTranslator } from '~/locales/useLanguage';
 import { useProgramme } from '~/store/api/agenda';
 import { useNow } from '~/store/useNow';
-import { size, space } from '~/theme';
 import { Loaded } from '../Loaded';
+import { AgendaControls } from './browse/AgendaControls';
 import { AgendaHeader } from './browse/AgendaHeader';
-import { FilterChips } from './browse/FilterChips';
+import { DayPages } from './browse/DayPages';
 import { ProgrammeDay } from './browse/ProgrammeDay';
 import { SearchResults } from './browse/SearchResults';
 import { useAgendaView } from './browse/useAgendaView';
-import { ClashBar } from './mine/ClashBar';
 import { MyDay } from './mine/MyDay';
-import { DeviceTimeNote } from './parts/DeviceTimeNote';
 
 function PublishedAgenda({ programme }: { programme: Programme }) {
-  const { t } = useTranslation();
+  const t = useRowTranslator();
   const now = useNow();
-  const view = useAgendaView(programme, now);
-  const { day, isMine, setMine, filters, setFilters, query, setQuery, asList, setAsList } = view;
+  const { day, setDay, isMine, setMine, filters, setFilters, query, setQuery, asList, setAsList } =
+    useAgendaView(programme, now);
   const isSearching = query !== undefined;
   const shown = { programme, day, now };
   const clearFilters = useMemo(
     () => ({ label: t('agenda.filters.clear'), onPress: () => setFilters(NO_FILTERS) }),
     [t, setFilters],
   );
-  const mineChip = (
-    <Chip
-      label={t('agenda.mine')}
-      icon={isMine ? 'star' : 'star-outline'}
-      selected={isMine}
-      onPress={() => setMine(!isMine)}
-    />
+  const programmeOf = (one: string) => (
+    <ProgrammeDay {...shown} day={one} asList={asList} filters={filters} action={clearFilters} />
   );
 
   return (
@@ -49,59 +39,33 @@ function PublishedAgenda({ programme }: { programme: Programme }) {
       scroll={false}
       width={asList || isMine || isSearching ? 'column' : 'full'}
     >
-      <Column gap="sm" style={styles.controls}>
-        {!isSearching && (
-          <DayPicker
-            days={programme.days}
-            today={programme.time.programmeDay(now)}
-            selected={day}
-            onSelect={view.setDay}
-          />
-        )}
-        {isMine ? (
-          <Row wrap style={styles.padded}>
-            {mineChip}
-            <ClashBar {...shown} />
-          </Row>
-        ) : (
-          <SideScroller>
-            {!isSearching && mineChip}
-            <FilterChips
-              programme={programme}
-              among={isSearching ? programme.sessions : programme.onDay(day)}
-              filters={filters}
-              onChange={setFilters}
-            />
-          </SideScroller>
-        )}
-        <DeviceTimeNote
-          asDifference
-          at={programme.onDay(day)[0]?.start ?? now}
-          style={[styles.padded, styles.note]}
-        />
-      </Column>
+      <AgendaControls {...shown} {...{ setDay, isMine, setMine, filters, setFilters, isSearching }} />
       <Column grow>
         <Offstage when={isSearching}>
-          {isMine ? (
-            <MyDay
-              {...shown}
-              asList={asList}
-              action={{ label: t('agenda.browse'), onPress: () => setMine(false) }}
-            />
-          ) : (
-            <ProgrammeDay {...shown} asList={asList} filters={filters} action={clearFilters} />
-          )}
+          <Frozen when={isSearching}>
+            {isMine ? (
+              <MyDay
+                {...shown}
+                asList={asList}
+                action={{ label: t('agenda.browse'), onPress: () => setMine(false) }}
+              />
+            ) : asList ? (
+              <DayPages days={programme.days} day={day}>
+                {programmeOf}
+              </DayPages>
+            ) : (
+              programmeOf(day)
+            )}
+          </Frozen>
         </Offstage>
-        {isSearching && (
-          <SearchResults programme={programme} query={query} filters={filters} clearFilters={clearFilters} />
-        )}
+        {isSearching && <SearchResults {...{ programme, now, query, filters, clearFilters }} />}
       </Column>
     </Screen>
   );
 }
 
 export function AgendaScreen() {
-  const { t } = useTranslation();
+  const t = useRowTranslator();
   const programme = useProgramme();
   if (programme.data?.isPublished) return <PublishedAgenda programme={programme.data} />;
   return (
@@ -118,9 +82,3 @@ export function AgendaScreen() {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  controls: { maxWidth: size.column, paddingVertical: space.xs },
-  padded: { paddingHorizontal: space.lg },
-  note: { marginTop: -space.xs },
-});

@@ -1,10 +1,10 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SearchBox } from '~/components/form/SearchBox';
 import { IconButton } from '~/components/IconButton';
 import { ScreenHeader } from '~/components/ScreenHeader';
 import { Column, Row } from '~/components/Stack';
+import { useRowTranslator } from '~/locales/useLanguage';
 import { useHardwareBack } from '~/navigation/useHardwareBack';
 import { space } from '~/theme';
 import { CalendarButton } from '../mine/CalendarButton';
@@ -19,7 +19,7 @@ const LAYOUT_ICONS = {
 } as const;
 
 function SearchHeader({ query = '', setQuery }: HeaderView) {
-  const { t } = useTranslation();
+  const t = useRowTranslator();
   useHardwareBack(() => setQuery(undefined));
   return (
     <Row gap="xs" style={styles.search}>
@@ -32,7 +32,7 @@ function SearchHeader({ query = '', setQuery }: HeaderView) {
 }
 
 export const AgendaHeader = memo(function AgendaHeader(view: HeaderView) {
-  const { t } = useTranslation();
+  const t = useRowTranslator();
   if (view.query !== undefined) return <SearchHeader {...view} />;
   const other = !view.asList ? 'list' : view.isMine ? 'timeline' : 'timetable';
   const actions = (

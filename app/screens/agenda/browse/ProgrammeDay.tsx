@@ -2,8 +2,8 @@ import { filterSessions, type SessionFilters } from '@brassard/domain/agenda/fil
 import { byStart } from '@brassard/domain/agenda/programme';
 import type { Session } from '@brassard/domain/agenda/schemas';
 import { memo, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { EmptyState } from '~/components/EmptyState';
+import { useRowTranslator } from '~/locales/useLanguage';
 import { useAgendaSelection } from '~/store/api/agenda';
 import type { DayProps, DayViewProps } from '../parts/props';
 import { DayList } from './DayList';
@@ -31,7 +31,7 @@ export const ProgrammeDay = memo(function ProgrammeDay({
   filters,
   ...props
 }: DayViewProps & { filters: SessionFilters }) {
-  const { t } = useTranslation();
+  const t = useRowTranslator();
   const all = useSessionsOfDay(props);
   const sessions = useMemo(() => filterSessions(all, filters), [all, filters]);
   const subject = JSON.stringify([props.day, filters]);

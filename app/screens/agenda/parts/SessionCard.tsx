@@ -1,5 +1,5 @@
 import type { TightWalk } from '@brassard/domain/agenda/gaps';
-import { progressOf } from '@brassard/domain/agenda/progress';
+import { progressOf, type Progress } from '@brassard/domain/agenda/progress';
 import { dotted } from '@brassard/domain/text/dotted';
 import { memo } from 'react';
 import { EntryCard } from '~/components/agenda/EntryCard';
@@ -15,17 +15,16 @@ interface SessionCardProps extends SessionProps {
   walk?: TightWalk;
 }
 
-export const SessionCard = memo(function SessionCard({
+const CardAtProgress = memo(function CardAtProgress({
   session,
   programme,
-  now,
+  progress,
   withDay,
   walk,
-}: SessionCardProps) {
+}: Omit<SessionCardProps, 'now'> & { progress: Progress }) {
   const words = useWords();
   const go = useGo();
   const marks = useMarks(session, words);
-  const progress = session.cancelled ? 'upcoming' : progressOf(session, now);
   return (
     <EntryCard
       title={session.title}
@@ -43,8 +42,16 @@ export const SessionCard = memo(function SessionCard({
       ]}
       isOver={progress === 'finished'}
       isCancelled={session.cancelled}
-      control={<StarButton session={session} />}
+      control={(style) => <StarButton session={session} style={style} />}
       onPress={() => go('Session', { id: session.id })}
     />
   );
 });
+
+/** A new minute redraws it only if the session has begun or ended. */
+export const SessionCard = ({ now, ...props }: SessionCardProps) => (
+  <CardAtProgress
+    {...props}
+    progress={props.session.cancelled ? 'upcoming' : progressOf(props.session, now)}
+  />
+);

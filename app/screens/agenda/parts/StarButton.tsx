@@ -1,6 +1,6 @@
 import type { Session } from '@brassard/domain/agenda/schemas';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type ViewStyle } from 'react-native';
 import { Icon } from '~/components/Icon';
 import { Appear } from '~/components/motion/Appear';
 import { Tappable } from '~/components/Tappable';
@@ -9,7 +9,7 @@ import { size } from '~/theme';
 import { useStarring } from './useStarring';
 import { useWords } from './useWords';
 
-export function StarButton({ session }: { session: Session }) {
+export function StarButton({ session, style }: { session: Session; style?: ViewStyle }) {
   const words = useWords();
   const isStarred = useIsStarred(session.id);
   const { star, unstar } = useStarring(words);
@@ -30,7 +30,7 @@ export function StarButton({ session }: { session: Session }) {
       aria-checked={isStarred}
       aria-label={words.t('agenda.star.label', { title: session.title })}
       onPress={toggle}
-      style={styles.target}
+      style={[styles.target, style]}
     >
       {isStarred && tappedId ? <Appear how="pop">{icon}</Appear> : icon}
     </Tappable>
