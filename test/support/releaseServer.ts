@@ -46,9 +46,9 @@ export async function startServerProcess(settings: Record<string, string>, outpu
   return { url, child, stop };
 }
 
-/** A zone in which it is now between 09:00 and 10:00, so that a test has the same day ahead at any hour. */
-function morningZone(): string {
-  const hoursEast = ((9 - new Date().getUTCHours() + 36) % 24) - 12;
+/** A zone in which it is now that hour, so that a test has the same day ahead whenever it runs. */
+function zoneAt(hour: number): string {
+  const hoursEast = ((hour - new Date().getUTCHours() + 36) % 24) - 12;
   // These zones count the other way round.
   return `Etc/GMT${hoursEast > 0 ? '-' : '+'}${Math.abs(hoursEast)}`;
 }
@@ -56,12 +56,12 @@ function morningZone(): string {
 export type ReleaseServer = Awaited<ReturnType<typeof startReleaseServer>>;
 
 /** The release build on an empty database of its own, sending real mail to `mails`. */
-export async function startReleaseServer(settings: Record<string, string> = {}) {
+export async function startReleaseServer(settings: Record<string, string> = {}, hour = 9) {
   const [database, inbox] = await Promise.all([createTestDatabase(), startSmtpInbox()]);
   const server = await startServerProcess({ DATABASE_URL: database.url, SMTP_URL: inbox.url, ...settings });
   const db = connect(database.url);
   const make = createFactories(db, Date);
-  const time = venueTime(morningZone());
+  const time = venueTime(zoneAt(hour));
   const today = time.calendarDay(Date.now());
 
   return {
@@ -75,7 +75,7 @@ export async function startReleaseServer(settings: Record<string, string> = {}) 
     today,
     /** When the venue's clocks show this time, today or some days on. */
     at: (clock: string, daysOn = 0) => time.instantAt(addDays(today, daysOn), clock),
-    /** Sets up a four-day congress that is on the morning of its second day. */
+    /** Sets up a four-day congress that is on its second day. */
     setUp: () =>
       make.congress({
         name: 'Sample Congress',
