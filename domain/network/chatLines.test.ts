@@ -34,3 +34,10 @@ test('a meeting older than the loaded messages waits for its page', () => {
     );
   expect([lines(1).includes('meeting'), lines(51).includes('meeting')]).toEqual([true, false]);
 });
+
+test('an unsent message is the last line, also on a phone whose clock is slow', () => {
+  const chat = { person, messages: [said('a', 'ben', '09:00', 1)], unsent: [said('b', 'ada', '09:55')] };
+  expect(outline(chatLines(chat, [asked('meeting', '10:00')], time)).join(' ')).toBe(
+    '2037-05-11 a. meeting b.',
+  );
+});

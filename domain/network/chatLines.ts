@@ -8,6 +8,7 @@ import type { Meeting } from './schemas';
 /** Messages closer together than this, from one person and in one state, share one caption. */
 const RUN_GAP = 5 * MINUTE;
 
+type AskedMeeting = Meeting & { unsent?: boolean };
 type Event = { key: string; at: string } & (
   { kind: 'message'; message: ShownMessage; endsRun: boolean } | { kind: 'meeting'; meeting: Meeting }
 );
@@ -22,7 +23,7 @@ const continues = (message: ShownMessage, next: Event | undefined) =>
   toMillis(next.at) - toMillis(message.sentAt) < RUN_GAP;
 
 /** Messages keep the server's order, and a meeting goes where it was asked for. */
-function eventsOf(chat: Chat, meetings: Meeting[]): Event[] {
+function eventsOf(chat: Chat, meetings: AskedMeeting[]): Event[] {
   const events = [...chat.messages, ...(chat.unsent ?? [])].map((message): Event => ({
     kind: 'message',
     key: message.id,
@@ -32,7 +33,9 @@ function eventsOf(chat: Chat, meetings: Meeting[]): Event[] {
   }));
   for (const meeting of meetings) {
     if (meeting.person.id !== chat.person.id || !isLive(meeting)) continue;
-    const later = events.findIndex(({ at }) => at > meeting.requestedAt);
+    // What is still unsent follows all that the server holds, however slow the phone's clock.
+    const waiting = meeting.unsent ? undefined : chat.unsent?.[0]?.id;
+    const later = events.findIndex(({ key, at }) => at > meeting.requestedAt || key === waiting);
     const place = later < 0 ? events.length : later;
     if (place === 0 && hasEarlier(chat)) continue;
     events.splice(place, 0, { kind: 'meeting', key: meeting.id, at: meeting.requestedAt, meeting });
@@ -43,7 +46,7 @@ function eventsOf(chat: Chat, meetings: Meeting[]): Event[] {
 /** What a chat shows from top to bottom: day headings, messages, meetings and where the unread part begins. */
 export function chatLines(
   chat: Chat,
-  meetings: Meeting[],
+  meetings: AskedMeeting[],
   time: VenueTime,
   firstUnreadId?: string,
 ): ChatLine[] {
