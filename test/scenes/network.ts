@@ -42,6 +42,11 @@ export const scenes: Scene[] = [
   },
   { name: 'Person', path: async (congress) => `people/${await personId(congress, 'Rafael Moura')}` },
   {
+    name: 'Person at a booth',
+    path: async (congress) => `people/${await personId(congress, 'Hana Takeda')}`,
+    act: sees('Represents'),
+  },
+  {
     name: 'Connected person',
     path: async (congress) => `people/${await personId(congress, 'Ingrid Solheim')}`,
   },

@@ -5,10 +5,11 @@ import { StyleSheet, TextInput, View } from 'react-native';
 import { size, useColours } from '~/theme';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
+import { useIsTextLarge } from '../largeText';
 import { useEntryStyles } from './entry';
 
 interface SearchBoxProps {
-  /** Its placeholder and its name. */
+  /** Its name, and its placeholder unless the text is too large for that. */
   label: string;
   value: string;
   onChange(value: string): void;
@@ -25,7 +26,7 @@ export function SearchBox({ label, value, onChange, autoFocus }: SearchBoxProps)
       <TextInput
         role="searchbox"
         aria-label={label}
-        placeholder={label}
+        placeholder={useIsTextLarge() ? t('common.search') : label}
         placeholderTextColor={useColours().muted}
         value={value}
         onChangeText={onChange}

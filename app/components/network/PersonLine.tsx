@@ -2,7 +2,7 @@ import type { Person } from '@brassard/domain/network/schemas';
 import { StyleSheet, View } from 'react-native';
 import { size, space } from '~/theme';
 import { IconTile } from '../IconTile';
-import { Ornament } from '../largeText';
+import { Excerpt, Ornament, useIsTextLarge } from '../largeText';
 import { Monogram } from '../Monogram';
 import { Column } from '../Stack';
 import { Tappable } from '../Tappable';
@@ -19,7 +19,7 @@ export const Avatar = ({ person: { name }, size }: { person: Person; size: numbe
 interface PersonLineProps {
   person: Person;
   firm?: string | null;
-  /** Fits a header: a smaller picture, and one line each. */
+  /** Fits a header: a smaller picture, and one line each, or only the name in large text. */
   compact?: boolean;
   onPress?: () => unknown;
 }
@@ -28,16 +28,17 @@ interface PersonLineProps {
 export function PersonLine({ person, firm, compact, onPress }: PersonLineProps) {
   const detail = person.name ? roleAndOrganisation(person) : firm;
   const lines = compact ? 1 : undefined;
+  const isNameOnly = useIsTextLarge() && compact;
   const content = (
     <>
       <Ornament>
         <Avatar person={person} size={compact ? 40 : 48} />
       </Ornament>
       <Column grow>
-        <Txt weight="semibold" numberOfLines={lines} style={styles.name}>
+        <Excerpt weight="semibold" lines={lines} style={styles.name}>
           {nameOf(person, firm)}
-        </Txt>
-        {detail ? (
+        </Excerpt>
+        {detail && !isNameOnly ? (
           <Txt size={compact ? 'caption' : 'small'} colour="muted" numberOfLines={lines}>
             {detail}
           </Txt>

@@ -23,7 +23,7 @@ export function MyProfileScreen() {
   return (
     <Screen title={t('account.profile.mine')}>
       <Card style={{ gap: space.lg }}>
-        <ProfileHeading person={{ ...me, profile }} isConnected={false} />
+        <ProfileHeading person={{ ...me, profile }} />
         <ActionButton
           label={t('account.profile.edit')}
           icon="pencil-outline"

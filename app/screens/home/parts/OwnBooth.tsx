@@ -1,10 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { Ornament } from '~/components/largeText';
-import { ListGroup, ListRow } from '~/components/ListRow';
 import { useGo } from '~/navigation/hooks';
 import { useMe } from '~/store/api/account';
 import { useExhibitors } from '~/store/api/exhibitors';
-import { FirmLogo } from '../../exhibitors/parts/FirmLogo';
+import { FirmLink } from '../../exhibitors/parts/FirmLink';
 
 /** A rep's way to their booth's page, with what it still lacks. */
 export function OwnBooth() {
@@ -14,18 +12,5 @@ export function OwnBooth() {
   const firm = useExhibitors().data?.exhibitor(exhibitorId);
   if (!firm) return null;
   const errand = !firm.description ? 'describe' : !firm.logoPath ? 'addLogo' : 'edit';
-  return (
-    <ListGroup>
-      <ListRow
-        leading={
-          <Ornament>
-            <FirmLogo firm={firm} size={44} />
-          </Ornament>
-        }
-        title={firm.name}
-        detail={t(`home.booth.${errand}`)}
-        onPress={() => go('MyBooth')}
-      />
-    </ListGroup>
-  );
+  return <FirmLink firm={firm} detail={t(`home.booth.${errand}`)} onPress={() => go('MyBooth')} />;
 }

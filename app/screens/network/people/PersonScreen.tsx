@@ -6,6 +6,7 @@ import { Callout } from '~/components/Callout';
 import { ActionButton } from '~/components/form/ActionButton';
 import { Screen } from '~/components/Screen';
 import { Row } from '~/components/Stack';
+import { Tag } from '~/components/Tag';
 import { useGo, useParams } from '~/navigation/hooks';
 import { useMe } from '~/store/api/account';
 import { useOpenChatIdWith } from '~/store/api/network/chats';
@@ -13,8 +14,9 @@ import { useConnectionWith } from '~/store/api/network/connections';
 import { useMeetings } from '~/store/api/network/meetings';
 import { useIsBlocked } from '~/store/api/network/people';
 import { useNow } from '~/store/useNow';
+import { FirmLink } from '../../exhibitors/parts/FirmLink';
 import { MeetingCard } from '../meetings/MeetingCard';
-import { useMayInvite } from '../meetings/useInvitees';
+import { useInvitees, useMayInvite } from '../meetings/useInvitees';
 import { BlockedNotice } from './BlockedNotice';
 import { ConnectButtons } from './ConnectButtons';
 import { PersonMenu } from './PersonMenu';
@@ -51,11 +53,27 @@ function NextSteps({ person, isConnected }: { person: Person; isConnected: boole
   );
 }
 
+function TheirFirm({ personId }: { personId: string }) {
+  const { t } = useTranslation();
+  const go = useGo();
+  const firm = useInvitees().data?.find(({ person }) => person.id === personId)?.firm;
+  return (
+    firm && (
+      <FirmLink
+        firm={firm}
+        detail={t('network.person.theirFirm')}
+        onPress={() => go('Exhibitor', { id: firm.id })}
+      />
+    )
+  );
+}
+
 function Profile({ person }: { person: Person }) {
   const { t } = useTranslation();
   const now = useNow();
   const isOther = useMe().id !== person.id;
-  const isConnected = relationOf(useConnectionWith(person.id)) === 'accepted';
+  const relation = relationOf(useConnectionWith(person.id));
+  const isConnected = relation === 'accepted';
   const meetings = useMeetings().data?.filter(
     (meeting) => meeting.person.id === person.id && isLive(meeting) && !isOver(meeting, now),
   );
@@ -65,7 +83,13 @@ function Profile({ person }: { person: Person }) {
       actions={isOther && <PersonMenu person={person} />}
       footer={isOther && <NextSteps person={person} isConnected={isConnected} />}
     >
-      <ProfileHeading person={person} isConnected={isConnected} />
+      <ProfileHeading person={person}>
+        {isConnected && <Tag tone="green" icon="check" label={t('network.connections.connected')} />}
+        {relation === 'incoming' && (
+          <Tag tone="navy" icon="account-plus-outline" label={t('network.connections.wantsTo')} />
+        )}
+      </ProfileHeading>
+      <TheirFirm personId={person.id} />
       {meetings?.map((meeting) => (
         <MeetingCard key={meeting.id} meeting={meeting} withoutPerson />
       ))}

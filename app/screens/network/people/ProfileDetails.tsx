@@ -1,7 +1,7 @@
 import type { Role } from '@brassard/domain/account/schemas';
 import type { Person } from '@brassard/domain/network/schemas';
 import { matchGrounds } from '@brassard/domain/network/score';
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card } from '~/components/Card';
@@ -30,7 +30,8 @@ const ROLE_TONES: Record<Role, Tone> = {
   other: 'muted',
 };
 
-export function ProfileHeading({ person, isConnected }: { person: Person; isConnected: boolean }) {
+/** Its children are further tags. */
+export function ProfileHeading({ person, children }: PropsWithChildren<{ person: Person }>) {
   const { t } = useTranslation();
   const format = useFormat();
   const { organisation, profile } = person;
@@ -52,7 +53,7 @@ export function ProfileHeading({ person, isConnected }: { person: Person; isConn
       <Row wrap gap="xs" style={styles.centred}>
         {profile && <Tag tone={ROLE_TONES[profile.role]} label={t(`common.roles.${profile.role}`)} />}
         {profile?.country ? <Tag tone="muted" icon="earth" label={format.country(profile.country)} /> : null}
-        {isConnected && <Tag tone="green" icon="check" label={t('network.connections.connected')} />}
+        {children}
       </Row>
     </Column>
   );
