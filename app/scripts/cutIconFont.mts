@@ -5,7 +5,8 @@ import subsetFont from 'subset-font';
 const SOURCES = ['components', 'navigation', 'screens'];
 const FOLDER = 'assets/dist';
 
-const fromFont = (file: string) => readFile(new URL(import.meta.resolve(`@mdi/font/${file}`)));
+const fromIconSet = (file: string) =>
+  readFile(new URL(import.meta.resolve(`@expo/vector-icons/build/vendor/react-native-vector-icons/${file}`)));
 
 const quotedWords = new Set<string | undefined>();
 for (const folder of SOURCES) {
@@ -15,13 +16,9 @@ for (const folder of SOURCES) {
   }
 }
 
-const styles = String(await fromFont('css/materialdesignicons.css'));
-const glyphs = Object.fromEntries(
-  [...styles.matchAll(/\.mdi-([a-z0-9-]+)::before \{\s*content: "\\(\w+)"/g)]
-    .filter(([, name]) => quotedWords.has(name))
-    .map(([, name = '', code = '']) => [name, parseInt(code, 16)]),
-);
-const font = await fromFont('fonts/materialdesignicons-webfont.ttf');
+const allGlyphs = JSON.parse(String(await fromIconSet('glyphmaps/MaterialCommunityIcons.json'))) as object;
+const glyphs = Object.fromEntries(Object.entries(allGlyphs).filter(([name]) => quotedWords.has(name)));
+const font = await fromIconSet('Fonts/MaterialCommunityIcons.ttf');
 
 await mkdir(FOLDER, { recursive: true });
 await writeFile(`${FOLDER}/icons.json`, JSON.stringify(glyphs));
