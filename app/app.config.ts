@@ -72,6 +72,7 @@ export default function appConfig({ projectRoot }: ConfigContext): ExpoConfig {
       // Above the libraries, because a plugin's changes are made after those of the plugins below it.
       './plugins/withFewestPermissions.ts',
       './plugins/withoutICloudBackup.ts',
+      './plugins/withoutScannerMetrics.ts',
       './plugins/withServerRequired.ts',
       ['expo-splash-screen', { image: ARMBAND, imageWidth: 220, backgroundColor: PLUM }],
       ['expo-notifications', { icon: './assets/notification.png', color: PLUM }],

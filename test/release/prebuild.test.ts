@@ -13,6 +13,7 @@ const MADE_UP_FIREBASE = {
   ios: { 'GoogleService-Info.plist': '<plist version="1.0"><dict></dict></plist>' },
   android: { 'google-services.json': '{ "project_info": { "project_id": "made-up" } }' },
 };
+const NO_SCANNER_METRICS = 'backends.TransportBackendDiscovery" tools:node="remove"';
 
 const scratch = await mkdtemp(join(tmpdir(), 'brassard-prebuild-'));
 await symlink(join(ROOT, 'node_modules'), join(scratch, 'node_modules'));
@@ -81,6 +82,7 @@ describe('expo prebuild', { timeout: 180_000 }, () => {
     expect(manifest).toContain('android:allowBackup="false"');
     expect(manifest).toContain('"android.hardware.camera" android:required="false"');
     expect(manifest).toContain('"firebase_messaging_auto_init_enabled" android:value="false"');
+    expect(manifest).toContain(NO_SCANNER_METRICS);
     expect(manifest).toContain('android:scheme="brassard"');
     expect(manifest).toContain('android:host="congress.example.org" android:pathPrefix="/app/"');
     const gradle = await app.read('android/app/build.gradle');
@@ -118,6 +120,7 @@ describe('expo prebuild', { timeout: 180_000 }, () => {
       expect(await holds('ios/Podfile.properties.json', '"ios.useFrameworks": "dynamic"')).toBe(has.ios);
       expect(await holds('ios/Brassard/Brassard.entitlements', 'aps-environment')).toBe(false);
       expect(await holds('android/app/build.gradle', 'com.google.firebase.crashlytics')).toBe(has.android);
+      expect(await holds('android/app/src/main/AndroidManifest.xml', NO_SCANNER_METRICS)).toBe(!has.android);
       for (const platform of ['ios', 'android'])
         expect(firebaseAmong(await app.libraries(platform))).toEqual(has[platform] ? FIREBASE_PACKAGES : []);
     },
