@@ -1,4 +1,4 @@
-import { createElement, type ComponentType } from 'react';
+import { createElement, type ComponentType, type PropsWithChildren } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
 import { laterDownload } from '~/components/download';
 import { Screen } from '~/components/Screen';
@@ -11,9 +11,9 @@ export const [downloadLaterScreens, useLaterScreens] = laterDownload<Record<Late
   () => import('~/screens/laterScreens'),
 );
 
-export function LaterScreen({ name }: { name: LaterScreenName }) {
+export function LaterScreen({ name, children }: PropsWithChildren<{ name: LaterScreenName }>) {
   const screens = useLaterScreens(useErrorBoundary().showBoundary);
-  if (screens) return createElement(screens[name]);
+  if (screens) return createElement(screens[name], null, children);
   return (
     <Screen scroll={false}>
       <Skeleton padded />

@@ -9,6 +9,7 @@ import { Screen } from '~/components/Screen';
 import { Column } from '~/components/Stack';
 import { useMe } from '~/store/api/account';
 import { useServices } from '~/store/context';
+import { LaterScreen } from './LaterScreen';
 
 function CrashMessage({ resetErrorBoundary }: FallbackProps) {
   const { t } = useTranslation();
@@ -65,7 +66,7 @@ export function ScreenGuard({ children }: PropsWithChildren) {
 /** The server refuses anyone else. This says so at once, for a staff link that was passed on. */
 export function StaffOnly({ children }: PropsWithChildren) {
   const { t } = useTranslation();
-  if (useMe().isStaff) return children;
+  if (useMe().isStaff) return <LaterScreen name="ConsoleFrame">{children}</LaterScreen>;
   return (
     <Screen title={t('more.staffConsole')}>
       <EmptyState

@@ -172,5 +172,7 @@ test('staff replace a leaked code, scan a badge, and reject and restore its atte
   });
 
   await door.goto(`${congress.url}/app/staff/cme`);
-  expect(await download(door, () => press(door, 'Totals CSV'))).toMatch(/Ada Sample,.*,1\.5,1\.5,/);
+  await press(door, 'Export');
+  const totals = door.getByRole('group', { name: 'Totals' });
+  expect(await download(door, () => press(totals, 'CSV'))).toMatch(/Ada Sample,.*,1\.5,1\.5,/);
 });

@@ -44,3 +44,5 @@ export function chromiumOptions(...args: string[]): LaunchOptions {
     args: ['--enable-unsafe-swiftshader', `--disable-features=${DISABLED_FEATURES.join()}`, ...args],
   };
 }
+
+export const LAPTOP = { viewport: { width: 1280, height: 800 }, isMobile: false };

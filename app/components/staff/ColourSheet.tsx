@@ -3,12 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { radius, space } from '~/theme';
 import { Icon } from '../Icon';
+import { useIsTextLarge } from '../largeText';
 import { Sheet } from '../Sheet';
 import { Tappable } from '../Tappable';
 import { Txt } from '../Txt';
 
-export const Swatch = ({ colour, ticked }: { colour: string; ticked?: boolean }) => (
-  <View style={[styles.swatch, { backgroundColor: colour }]}>
+export const Swatch = ({ colour, size, ticked }: { colour: string; size: number; ticked?: boolean }) => (
+  <View style={[styles.swatch, { width: size, height: size, backgroundColor: colour }]}>
     {ticked && <Icon name="check" colour="onBar" />}
   </View>
 );
@@ -22,6 +23,7 @@ interface ColourSheetProps {
 
 export function ColourSheet({ title, chosen, onChoose, onClose }: ColourSheetProps) {
   const { t } = useTranslation();
+  const width = useIsTextLarge() ? '33%' : '25%';
   function choose(colour: string) {
     onChoose(colour);
     onClose();
@@ -35,9 +37,9 @@ export function ColourSheet({ title, chosen, onChoose, onClose }: ColourSheetPro
             role="radio"
             aria-checked={colour === chosen}
             onPress={() => choose(colour)}
-            style={styles.choice}
+            style={[styles.choice, { width }]}
           >
-            <Swatch colour={colour} ticked={colour === chosen} />
+            <Swatch colour={colour} size={40} ticked={colour === chosen} />
             <Txt size="caption" weight="semibold" centred>
               {t(`staff.colours.${colour}`)}
             </Txt>
@@ -50,12 +52,10 @@ export function ColourSheet({ title, chosen, onChoose, onClose }: ColourSheetPro
 
 const styles = StyleSheet.create({
   swatch: {
-    width: 40,
-    height: 40,
     borderRadius: radius.round,
     alignItems: 'center',
     justifyContent: 'center',
   },
   grid: { flexDirection: 'row', flexWrap: 'wrap' },
-  choice: { width: '25%', alignItems: 'center', gap: space.xs, paddingVertical: space.sm },
+  choice: { alignItems: 'center', gap: space.xs, paddingVertical: space.sm },
 });

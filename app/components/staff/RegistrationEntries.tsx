@@ -10,28 +10,32 @@ interface RegistrationEntriesProps {
   control: Control<Registration, unknown, Registration>;
   underEmail?: ReactNode;
   badgeHint?: string;
+  autoFocus?: boolean;
+  onEnter?: () => void;
 }
 
-export function RegistrationEntries({ control, underEmail, badgeHint }: RegistrationEntriesProps) {
+export function RegistrationEntries(props: RegistrationEntriesProps) {
+  const { control, underEmail, badgeHint, autoFocus, onEnter } = props;
   const { t } = useTranslation();
   const entry = (name: keyof Registration) => ({ control, name, label: t(`staff.fields.${name}`) });
+  const typed = (name: keyof Registration) => ({ ...entry(name), onSubmitEditing: onEnter });
   return (
     <>
-      <TextEntry {...entry('name')} autoCapitalize="words" autoComplete="off" />
+      <TextEntry {...typed('name')} autoCapitalize="words" autoComplete="off" autoFocus={autoFocus} />
       <TextEntry
-        {...entry('email')}
+        {...typed('email')}
         inputMode="email"
         autoCapitalize="none"
         autoComplete="off"
         autoCorrect={false}
       />
       {underEmail}
-      <TextEntry {...entry('organisation')} autoCapitalize="words" />
+      <TextEntry {...typed('organisation')} autoCapitalize="words" />
       <ChipsEntry
         {...entry('category')}
         options={CATEGORIES.map((value) => ({ value, label: t(`common.categories.${value}`) }))}
       />
-      <TextEntry {...entry('badgeNumber')} hint={badgeHint} autoCapitalize="characters" autoCorrect={false} />
+      <TextEntry {...typed('badgeNumber')} hint={badgeHint} autoCapitalize="characters" autoCorrect={false} />
     </>
   );
 }

@@ -3,14 +3,15 @@ import { StyleSheet, View } from 'react-native';
 import { useFormat } from '~/locales/useFormat';
 import { radius, space, useColours, type Tone } from '~/theme';
 import { Card } from '../Card';
-import { Column, Row } from '../Stack';
-import { Txt } from '../Txt';
 import { Meter } from '../Meter';
+import { Column, Row } from '../Stack';
+import { Tappable } from '../Tappable';
+import { Txt } from '../Txt';
 
 const COLUMN_HEIGHT = 84;
 
 interface ChartProps {
-  figures: { key: string; label: string; value: number }[];
+  figures: { key: string; label: string; value: number; detail?: string }[];
   tone: Tone;
 }
 
@@ -65,21 +66,35 @@ export function ColumnChart({ figures, tone }: ChartProps) {
   );
 }
 
-export function BarChart({ figures, tone }: ChartProps) {
+export function BarChart({ figures, tone, onOpen }: ChartProps & { onOpen?: (key: string) => unknown }) {
   const format = useFormat();
-  return figures.map(({ key, label, value }) => (
-    <Column key={key} gap="xs" accessible>
-      <Row gap="md">
-        <Txt size="small" style={styles.label}>
-          {label}
-        </Txt>
-        <Txt size="small" weight="bold">
-          {format.number(value)}
-        </Txt>
-      </Row>
-      <Meter share={value / largest(figures)} tone={tone} />
-    </Column>
-  ));
+  return figures.map(({ key, label, detail, value }) => {
+    const bar = (
+      <Column key={key} gap="xs" accessible={!onOpen}>
+        <Row gap="md">
+          <Column grow>
+            <Txt size="small">{label}</Txt>
+            {detail ? (
+              <Txt size="caption" colour="muted">
+                {detail}
+              </Txt>
+            ) : null}
+          </Column>
+          <Txt size="small" weight="bold">
+            {format.number(value)}
+          </Txt>
+        </Row>
+        <Meter share={value / largest(figures)} tone={tone} />
+      </Column>
+    );
+    return onOpen ? (
+      <Tappable key={key} onPress={() => onOpen(key)}>
+        {bar}
+      </Tappable>
+    ) : (
+      bar
+    );
+  });
 }
 
 const styles = StyleSheet.create({
@@ -87,5 +102,4 @@ const styles = StyleSheet.create({
   columns: { flexGrow: 1, alignItems: 'flex-end' },
   centred: { alignItems: 'center' },
   column: { width: '70%', maxWidth: 32, minHeight: 2, borderRadius: radius.tag },
-  label: { flex: 1 },
 });

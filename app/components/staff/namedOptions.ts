@@ -7,8 +7,5 @@ export const namedOptions = <Thing extends { id: string; name: string }>(
   detailOf?: (thing: Thing) => string | undefined,
 ): Option[] => [
   { value: '', label: none },
-  ...things.map((thing) => {
-    const detail = detailOf?.(thing);
-    return { value: thing.id, label: thing.name, detail: detail === thing.name ? undefined : detail };
-  }),
+  ...things.map((thing) => ({ value: thing.id, label: thing.name, detail: detailOf?.(thing) })),
 ];

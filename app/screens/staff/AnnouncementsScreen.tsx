@@ -3,12 +3,14 @@ import {
   MAX_ANNOUNCEMENT_LENGTH,
   type AnnouncementDraft,
 } from '@brassard/domain/staff/announcements';
+import { dotted } from '@brassard/domain/text/dotted';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '~/components/Card';
 import { ConfirmSheet } from '~/components/ConfirmSheet';
 import { TextEntry } from '~/components/form/TextEntry';
 import { SectionHeading } from '~/components/SectionHeading';
+import { SideBySide } from '~/components/SideBySide';
 import { LongTextEntry } from '~/components/staff/LongTextEntry';
 import { showToast } from '~/components/toast';
 import { Txt } from '~/components/Txt';
@@ -38,9 +40,14 @@ function SentAnnouncements() {
     <Loaded from={useAnnouncements()}>
       {(sent) => (
         <>
-          {sent.length > 0 && <SectionHeading title={t('staff.announce.earlier')} />}
+          <SectionHeading title={t('staff.announce.earlier')} />
+          {sent.length === 0 && (
+            <Txt size="small" colour="muted">
+              {t('staff.announce.none')}
+            </Txt>
+          )}
           {sent.map(({ id, staffName, sentAt, ...draft }) => (
-            <AnnouncementCard key={id} {...draft} byline={`${staffName} · ${moment(sentAt)}`} />
+            <AnnouncementCard key={id} {...draft} byline={dotted(staffName, moment(sentAt))} />
           ))}
         </>
       )}
@@ -65,15 +72,19 @@ export function AnnouncementsScreen() {
 
   return (
     <FormScreen title={t('staff.announce.title')} form={form} submitLabel={t('staff.announce.review')}>
-      <Txt colour="muted">{t('staff.announce.introduction')}</Txt>
-      <TextEntry control={form.control} name="title" label={t('staff.fields.title')} />
-      <LongTextEntry
-        control={form.control}
-        name="body"
-        label={t('staff.announce.body')}
-        countUpTo={MAX_ANNOUNCEMENT_LENGTH}
-      />
-      <SentAnnouncements />
+      <SideBySide minWidth={400} gap="xl">
+        <>
+          <Txt colour="muted">{t('staff.announce.introduction')}</Txt>
+          <TextEntry control={form.control} name="title" label={t('staff.fields.title')} />
+          <LongTextEntry
+            control={form.control}
+            name="body"
+            label={t('staff.announce.body')}
+            countUpTo={MAX_ANNOUNCEMENT_LENGTH}
+          />
+        </>
+        <SentAnnouncements />
+      </SideBySide>
       {draft && (
         <ConfirmSheet
           title={t('staff.announce.question')}

@@ -4,9 +4,10 @@ import { StyleSheet } from 'react-native';
 import { Screen } from '~/components/Screen';
 import { SideBySide } from '~/components/SideBySide';
 import { Column, Row } from '~/components/Stack';
-import { useIsWide } from '~/components/staff/useIsWide';
+import { useHasSideMenu, useIsWide } from '~/components/staff/useIsWide';
 import { useCongress } from '~/store/api/congress';
 import { useOverview } from '~/store/api/staffConsole';
+import { NextDoors } from '../cme/staff/parts/NextDoors';
 import { Loaded } from '../Loaded';
 import { Attention } from './parts/Attention';
 import { CongressFigures, CongressStatus } from './parts/CongressStatus';
@@ -17,17 +18,19 @@ import { SetupChecklist } from './parts/SetupChecklist';
 export function ConsoleScreen() {
   const { t } = useTranslation();
   const isWide = useIsWide();
+  const hasSideMenu = useHasSideMenu();
   const isSetUp = useCongress().days.length > 0;
   const overview = useOverview(useIsFocused());
-  const hasProgramme = overview.data?.done.sessions;
+  const charted = overview.data?.done.sessions && overview.data;
 
   const status = (
     <>
       <CongressStatus />
+      {isSetUp && !hasSideMenu && <QuickActions />}
       <Loaded from={overview}>
         {(data) => (
           <>
-            {hasProgramme && <CongressFigures counts={data.counts} />}
+            {charted && <CongressFigures counts={data.counts} />}
             {data.incidents.length > 0 && <Attention overview={data} />}
             <SetupChecklist done={data.done} />
             {data.incidents.length === 0 && <Attention overview={data} />}
@@ -38,37 +41,51 @@ export function ConsoleScreen() {
   );
   if (!isSetUp) return <Screen title={t('staff.title')}>{status}</Screen>;
 
-  const charted = hasProgramme && overview.data;
-  const daily = charted && <DailyCharts overview={charted} />;
   const onTheDay = (
-    <ConsoleMenu section="day">
-      <QuickActions />
-    </ConsoleMenu>
+    <>
+      <NextDoors />
+      {!hasSideMenu && <ConsoleMenu section="day" />}
+    </>
   );
+  const daily = charted && <DailyCharts overview={charted} />;
+  const starred = charted && <MostStarred mostStarred={charted.mostStarred} />;
+  const hasColumns = isWide && charted;
   return (
-    <Screen title={t('staff.title')} width={isWide ? 'wide' : 'column'}>
-      {isWide ? (
+    <Screen
+      title={t(hasSideMenu ? 'staff.menu.overview' : 'staff.title')}
+      width={hasColumns ? 'wide' : 'column'}
+    >
+      {hasColumns ? (
         <Row gap="xl" style={styles.columns}>
-          <Column grow gap="lg">
+          <Column gap="lg" style={styles.main}>
             {status}
             {daily}
           </Column>
-          <Column style={styles.menu}>{onTheDay}</Column>
+          <Column gap="lg" style={styles.side}>
+            {onTheDay}
+            {starred}
+          </Column>
         </Row>
       ) : (
         <>
           {status}
           {onTheDay}
           {daily}
+          {starred}
         </>
       )}
-      <SideBySide minWidth={300} gap="xl">
-        {charted && <MostStarred mostStarred={charted.mostStarred} />}
-        <ConsoleMenu section="files" />
-        <ConsoleMenu section="congress" />
-      </SideBySide>
+      {!hasSideMenu && (
+        <SideBySide minWidth={300} gap="xl">
+          <ConsoleMenu section="files" />
+          <ConsoleMenu section="congress" />
+        </SideBySide>
+      )}
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ columns: { alignItems: 'flex-start' }, menu: { width: 360 } });
+const styles = StyleSheet.create({
+  columns: { alignItems: 'flex-start' },
+  main: { flex: 5 },
+  side: { flex: 3 },
+});

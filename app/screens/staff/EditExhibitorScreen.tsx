@@ -40,7 +40,7 @@ function ExhibitorEditor({ firm }: { firm: Exhibitor }) {
   const tiers = SPONSOR_TIERS.map((value) => ({ value, label: t(`exhibitors.tiers.${value}`) }));
 
   return (
-    <FormScreen title={t('staff.exhibitor.edit')} form={form} width="wide">
+    <FormScreen title={t('staff.exhibitor.edit')} form={form}>
       <SideBySide minWidth={400} gap="xl">
         <>
           <TextEntry {...entry('name')} autoCapitalize="words" />

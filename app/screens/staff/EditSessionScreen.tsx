@@ -3,8 +3,8 @@ import { onlyChanges } from '@brassard/domain/staff/changes';
 import { entriesOf, sessionFormSchema } from '@brassard/domain/staff/sessionForm';
 import { useTranslation } from 'react-i18next';
 import { Callout } from '~/components/Callout';
-import { ListGroup } from '~/components/ListRow';
-import { useParams } from '~/navigation/hooks';
+import { ListGroup, ListRow } from '~/components/ListRow';
+import { useGo, useParams } from '~/navigation/hooks';
 import { useCongress } from '~/store/api/congress';
 import { useAllSessions, useEditSession, useStarCount } from '~/store/api/staffConsole';
 import { ConfirmedRow } from './parts/ConfirmedRow';
@@ -17,6 +17,7 @@ function SessionEditor({ session }: { session: Session }) {
   const { id, title, cancelled } = session;
   const { t } = useTranslation();
   const { time } = useCongress();
+  const go = useGo();
   const stars = useStarCount(id);
   const { mutateAsync: save } = useEditSession();
   const finish = useFinish();
@@ -29,7 +30,7 @@ function SessionEditor({ session }: { session: Session }) {
   const isMoving = !cancelled && (day || clock || minutes || stageId);
 
   return (
-    <FormScreen title={t('staff.session.edit')} form={form} width="wide">
+    <FormScreen title={t('staff.session.edit')} form={form}>
       {cancelled && (
         <Callout
           tone="amber"
@@ -43,6 +44,14 @@ function SessionEditor({ session }: { session: Session }) {
         ) : null}
       </SessionForm>
       <ListGroup>
+        {session.isWorkshop && (
+          <ListRow
+            icon="door-open"
+            tone="green"
+            title={t('staff.session.door')}
+            onPress={() => go('StaffWorkshop', { id })}
+          />
+        )}
         <ConfirmedRow
           step={cancelled ? 'restoreSession' : 'cancelSession'}
           name={title}

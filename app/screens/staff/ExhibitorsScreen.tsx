@@ -1,59 +1,69 @@
-import type { Directory } from '@brassard/domain/exhibitors/directory';
-import { useState } from 'react';
+import { SEARCHED_FIELDS } from '@brassard/domain/exhibitors/directory';
+import type { Exhibitor } from '@brassard/domain/exhibitors/schemas';
 import { useTranslation } from 'react-i18next';
-import { SearchBox } from '~/components/form/SearchBox';
-import { Screen } from '~/components/Screen';
-import { AboveList, ConsoleList } from '~/components/staff/ConsoleList';
-import { ConsoleRow } from '~/components/staff/ConsoleRow';
-import { useSearch } from '~/hooks/useSearch';
+import { ListScreen } from '~/components/staff/ListScreen';
+import { useFormat } from '~/locales/useFormat';
 import { useGo } from '~/navigation/hooks';
+import { useCongress } from '~/store/api/congress';
 import { useExhibitors } from '~/store/api/exhibitors';
+import { boothLabel } from '../exhibitors/parts/BoothTags';
 import { FirmLogo } from '../exhibitors/parts/FirmLogo';
 import { Loaded } from '../Loaded';
-import { NoMatch, NotImported } from './parts/NothingListed';
-
-function FirmList({ directory }: { directory: Directory }) {
-  const { t } = useTranslation();
-  const go = useGo();
-  const [query, setQuery] = useState('');
-  const { results } = useSearch(directory.search, query);
-  return (
-    <>
-      <AboveList>
-        <SearchBox label={t('exhibitors.search')} value={query} onChange={setQuery} />
-      </AboveList>
-      <ConsoleList
-        key={query}
-        items={query.trim() ? results : directory.sorted}
-        empty={<NoMatch />}
-        row={(firm) => (
-          <ConsoleRow
-            leading={<FirmLogo firm={firm} size={40} />}
-            title={firm.name}
-            facts={[firm.booths.flatMap(({ code }) => code || []).join(', ') || t('staff.exhibitor.noBooth')]}
-            tags={[
-              firm.sponsorTier !== 'none' && {
-                label: t(`exhibitors.tiers.${firm.sponsorTier}`),
-                tone: 'navy',
-              },
-            ]}
-            onPress={() => go('StaffExhibitor', { id: firm.id })}
-          />
-        )}
-      />
-    </>
-  );
-}
+import { NotImported } from './parts/NothingListed';
+import { SearchedList } from './parts/SearchedList';
 
 export function ExhibitorsScreen() {
   const { t } = useTranslation();
+  const format = useFormat();
+  const congress = useCongress();
+  const go = useGo();
+  const boothsOf = ({ booths }: Exhibitor) =>
+    booths.map((booth) => boothLabel(booth, congress)).join(', ') || t('staff.exhibitor.noBooth');
+
   return (
-    <Screen title={t('staff.menu.exhibitors')} scroll={false} width="wide">
+    <ListScreen
+      title={t('staff.menu.exhibitors')}
+      add={{
+        icon: 'store-plus-outline',
+        label: t('staff.menu.importExhibitors'),
+        onPress: () => go('StaffImport', { kind: 'exhibitors' }),
+      }}
+    >
       <Loaded from={useExhibitors()} padded>
-        {(directory) =>
-          directory.all.length > 0 ? <FirmList directory={directory} /> : <NotImported kind="exhibitors" />
-        }
+        {({ sorted }) => (
+          <SearchedList
+            items={sorted}
+            searchLabel={t('exhibitors.search')}
+            fields={SEARCHED_FIELDS}
+            filters={[
+              {
+                value: 'sponsors',
+                label: t('exhibitors.segments.sponsors'),
+                keeps: ({ sponsorTier }) => sponsorTier !== 'none',
+              },
+              { value: 'noBooth', label: t('staff.exhibitor.noBooth'), keeps: ({ booths }) => !booths[0] },
+              { value: 'noRep', label: t('staff.exhibitor.noRep'), keeps: ({ reps }) => !reps[0] },
+            ]}
+            picture={(firm, size) => <FirmLogo firm={firm} size={size} />}
+            columns={[
+              { heading: t('staff.fields.name'), share: 6, text: ({ name }) => name },
+              { heading: t('staff.fields.booths'), share: 4, text: boothsOf },
+              {
+                heading: t('staff.fields.country'),
+                share: 3,
+                text: ({ country }) => country && format.country(country),
+                onCard: false,
+              },
+            ]}
+            tags={({ sponsorTier, reps }) => [
+              sponsorTier !== 'none' && { label: t(`exhibitors.tiers.${sponsorTier}`), tone: 'navy' },
+              reps.length > 0 && { label: t('staff.exhibitor.reps', { count: reps.length }), tone: 'green' },
+            ]}
+            onOpen={({ id }) => go('StaffExhibitor', { id })}
+            empty={<NotImported kind="exhibitors" />}
+          />
+        )}
       </Loaded>
-    </Screen>
+    </ListScreen>
   );
 }

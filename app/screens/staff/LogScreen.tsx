@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '~/components/EmptyState';
-import { SearchBox } from '~/components/form/SearchBox';
-import { Screen } from '~/components/Screen';
-import { AboveList, ConsoleList, ListFilter } from '~/components/staff/ConsoleList';
+import { ConsoleList } from '~/components/staff/ConsoleList';
+import { ListScreen } from '~/components/staff/ListScreen';
+import { ListTools } from '~/components/staff/ListTools';
 import { LogCard } from '~/components/staff/LogCard';
 import { namedOptions } from '~/components/staff/namedOptions';
 import { useLogAuthors, useStaffLog } from '~/store/api/staffConsole';
@@ -18,25 +18,20 @@ export function LogScreen() {
   const authors = useLogAuthors().data ?? [];
   const log = useStaffLog(q, staffId || undefined);
   const inWords = useLogWording();
+  const options = namedOptions(authors.length > 1 ? authors : [], t('staff.log.everyone'));
 
   return (
-    <Screen title={t('staff.menu.log')} scroll={false} width="wide">
-      <AboveList>
-        <SearchBox label={t('staff.log.search')} value={q} onChange={setQuery} />
-      </AboveList>
-      {authors.length > 1 && (
-        <ListFilter
-          options={namedOptions(authors, t('staff.log.everyone'))}
-          value={staffId}
-          onChange={setStaffId}
-        />
-      )}
+    <ListScreen title={t('staff.menu.log')}>
+      <ListTools
+        search={{ label: t('staff.log.search'), value: q, onChange: setQuery }}
+        filter={{ options, value: staffId, onChange: setStaffId }}
+      />
       <Loaded from={log} padded>
         {(entries) => (
           <ConsoleList
-            key={staffId + q}
-            items={entries}
-            empty={
+            subject={staffId + q}
+            data={entries}
+            ListEmptyComponent={
               q ? (
                 <NoMatch />
               ) : (
@@ -48,6 +43,6 @@ export function LogScreen() {
           />
         )}
       </Loaded>
-    </Screen>
+    </ListScreen>
   );
 }

@@ -20,7 +20,7 @@ export function NewSessionScreen() {
   });
 
   return (
-    <FormScreen title={t('staff.session.add')} form={form} width="wide">
+    <FormScreen title={t('staff.session.add')} form={form}>
       <SessionForm control={form.control} />
     </FormScreen>
   );

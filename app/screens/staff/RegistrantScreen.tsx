@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Callout } from '~/components/Callout';
 import { ListGroup, ListRow } from '~/components/ListRow';
 import { Monogram } from '~/components/Monogram';
+import { SideBySide } from '~/components/SideBySide';
 import { Column, Row } from '~/components/Stack';
 import { registrantTags } from '~/components/staff/registrantTags';
 import { RegistrationEntries } from '~/components/staff/RegistrationEntries';
@@ -11,6 +12,7 @@ import { Tag } from '~/components/Tag';
 import { Txt } from '~/components/Txt';
 import { useGo, useParams } from '~/navigation/hooks';
 import { useMe } from '~/store/api/account';
+import { useExhibitors } from '~/store/api/exhibitors';
 import { useEditRegistrant, useRegistrant } from '~/store/api/staffConsole';
 import { ConfirmedRow } from './parts/ConfirmedRow';
 import { FormScreen, useFinish } from './parts/FormScreen';
@@ -22,6 +24,7 @@ function RegistrantEditor({ person }: { person: Registrant }) {
   const { t } = useTranslation();
   const go = useGo();
   const isOwn = useMe().authUserId === id;
+  const firm = useExhibitors().data?.exhibitor(person.exhibitorId);
   const { mutateAsync: save } = useEditRegistrant();
   const finish = useFinish();
   const initial = { name, email, organisation, category, badgeNumber };
@@ -54,27 +57,38 @@ function RegistrantEditor({ person }: { person: Registrant }) {
           </Row>
         </Column>
       </Row>
-      <RegistrationEntries control={form.control} underEmail={emailWarning} />
-      <ListGroup>
-        <ListRow
-          icon="school-outline"
-          tone="green"
-          title={t('staff.registrant.cme')}
-          onPress={() => go('StaffCmeRecord', { id })}
-        />
-        {!withdrawn && (
-          <ConfirmedRow
-            step={isStaff ? 'takeRights' : 'giveRights'}
-            name={name}
-            onConfirm={() => save({ id, edit: { isStaff: !isStaff } })}
+      <SideBySide minWidth={400} gap="xl">
+        <RegistrationEntries control={form.control} underEmail={emailWarning} />
+        <ListGroup>
+          <ListRow
+            icon="school-outline"
+            tone="green"
+            title={t('staff.registrant.cme')}
+            onPress={() => go('StaffCmeRecord', { id })}
           />
-        )}
-        <ConfirmedRow
-          step={withdrawn ? 'reinstate' : 'withdraw'}
-          name={name}
-          onConfirm={() => save({ id, edit: { withdrawn: !withdrawn } })}
-        />
-      </ListGroup>
+          {firm && (
+            <ListRow
+              icon="storefront-outline"
+              tone="navy"
+              title={firm.name}
+              detail={t('staff.registrant.isRep')}
+              onPress={() => go('StaffExhibitor', { id: firm.id })}
+            />
+          )}
+          {!withdrawn && (
+            <ConfirmedRow
+              step={isStaff ? 'takeRights' : 'giveRights'}
+              name={name}
+              onConfirm={() => save({ id, edit: { isStaff: !isStaff } })}
+            />
+          )}
+          <ConfirmedRow
+            step={withdrawn ? 'reinstate' : 'withdraw'}
+            name={name}
+            onConfirm={() => save({ id, edit: { withdrawn: !withdrawn } })}
+          />
+        </ListGroup>
+      </SideBySide>
     </FormScreen>
   );
 }

@@ -1,16 +1,16 @@
-import { REGISTRANT_GROUPS } from '@brassard/domain/staff/registrants';
+import { REGISTRANT_GROUPS, type Registrant } from '@brassard/domain/staff/registrants';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Callout } from '~/components/Callout';
-import { SearchBox } from '~/components/form/SearchBox';
-import { IconButton } from '~/components/IconButton';
-import { Monogram } from '~/components/Monogram';
-import { Screen } from '~/components/Screen';
-import { AboveList, ConsoleList, ListFilter } from '~/components/staff/ConsoleList';
-import { ConsoleRow } from '~/components/staff/ConsoleRow';
+import { StyleSheet } from 'react-native';
+import { ListScreen } from '~/components/staff/ListScreen';
+import { ListTools } from '~/components/staff/ListTools';
+import { personListing } from '~/components/staff/personListing';
+import { RecordList } from '~/components/staff/RecordList';
 import { registrantTags } from '~/components/staff/registrantTags';
+import { Txt } from '~/components/Txt';
 import { useGo, useParams } from '~/navigation/hooks';
-import { useRegistrants } from '~/store/api/staff';
+import { useRegistrants } from '~/store/api/staffConsole';
+import { space } from '~/theme';
 import { Loaded } from '../Loaded';
 import { NoMatch } from './parts/NothingListed';
 
@@ -21,13 +21,15 @@ export function RegistrantsScreen() {
   const [q, setQuery] = useState('');
   const [group, setGroup] = useState(REGISTRANT_GROUPS.find((name) => name === show) ?? 'everyone');
   const registrants = useRegistrants({ q, group });
-  const add = (
-    <IconButton
-      icon="account-plus-outline"
-      label={t('staff.walkIn.title')}
-      onPress={() => go('StaffWalkIn')}
-    />
-  );
+  const options = REGISTRANT_GROUPS.map((value) => ({
+    value,
+    label: t(`staff.registrants.groups.${value}`),
+  }));
+  const add = {
+    icon: 'account-plus-outline',
+    label: t('staff.walkIn.title'),
+    onPress: () => go('StaffWalkIn'),
+  } as const;
 
   function searchEveryone(text: string) {
     if (!q) setGroup('everyone');
@@ -35,39 +37,35 @@ export function RegistrantsScreen() {
   }
 
   return (
-    <Screen title={t('staff.menu.registrants')} actions={add} scroll={false} width="wide">
-      <AboveList>
-        <SearchBox label={t('staff.registrants.search')} value={q} onChange={searchEveryone} />
-      </AboveList>
-      <ListFilter
-        options={REGISTRANT_GROUPS.map((value) => ({ value, label: t(`staff.registrants.groups.${value}`) }))}
-        value={group}
-        onChange={setGroup}
+    <ListScreen title={t('staff.menu.registrants')} add={add}>
+      <ListTools
+        search={{ label: t('staff.registrants.search'), value: q, onChange: searchEveryone }}
+        filter={{ options, value: group, onChange: setGroup }}
       />
       {group === 'console' && (
-        <AboveList>
-          <Callout message={t('staff.registrants.rightsHint')} />
-        </AboveList>
+        <Txt size="small" colour="muted" style={styles.hint}>
+          {t('staff.registrants.rightsHint')}
+        </Txt>
       )}
       <Loaded from={registrants} padded>
-        {(items) => (
-          <ConsoleList
-            key={group + q}
-            items={items}
-            empty={<NoMatch />}
+        {(people) => (
+          <RecordList
+            {...personListing<Registrant>(t, {
+              heading: t('staff.fields.email'),
+              share: 4.5,
+              text: ({ email }) => email,
+            })}
+            data={people}
+            subject={group + q}
+            tags={(person) => registrantTags(person, t)}
+            onOpen={({ id }) => go('StaffRegistrant', { id })}
             onEndReached={registrants.loadMore}
-            row={(person) => (
-              <ConsoleRow
-                leading={<Monogram name={person.name} size={40} />}
-                title={person.name}
-                facts={[person.email, person.badgeNumber]}
-                tags={registrantTags(person, t)}
-                onPress={() => go('StaffRegistrant', { id: person.id })}
-              />
-            )}
+            ListEmptyComponent={<NoMatch action={group === 'everyone' ? add : undefined} />}
           />
         )}
       </Loaded>
-    </Screen>
+    </ListScreen>
   );
 }
+
+const styles = StyleSheet.create({ hint: { paddingHorizontal: space.lg, paddingTop: space.xs } });

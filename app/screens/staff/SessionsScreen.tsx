@@ -1,126 +1,118 @@
+import { progressOf } from '@brassard/domain/agenda/progress';
 import type { Session } from '@brassard/domain/agenda/schemas';
-import { createSearch } from '@brassard/domain/search/createSearch';
 import { findProgrammeFaults, PROGRAMME_FAULTS } from '@brassard/domain/staff/programme';
 import { toMillis } from '@brassard/domain/time/clock';
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SearchBox } from '~/components/form/SearchBox';
-import { IconButton } from '~/components/IconButton';
-import { Screen } from '~/components/Screen';
-import { AboveList, ConsoleList, ListFilter } from '~/components/staff/ConsoleList';
-import { ConsoleRow } from '~/components/staff/ConsoleRow';
+import { ListScreen } from '~/components/staff/ListScreen';
 import type { TagProps } from '~/components/Tag';
-import { useSearch } from '~/hooks/useSearch';
-import { useFormat } from '~/locales/useFormat';
 import { useGo, useParams } from '~/navigation/hooks';
 import { useCongress } from '~/store/api/congress';
 import { useAllSessions } from '~/store/api/staffConsole';
-import { useNow } from '~/store/useNow';
 import { Loaded } from '../Loaded';
-import { NoMatch, NotImported } from './parts/NothingListed';
-import { useWhen } from '~/screens/useWhen';
+import { useWhen } from '../useWhen';
+import { NotImported } from './parts/NothingListed';
+import { SearchedList, type ListFilter } from './parts/SearchedList';
 
-/** Each mark that some session has, with those that have it. A mark is both a tag and a filter. */
-function useMarks(sessions: Session[]) {
+/** A mark is both a tag and a filter. */
+function useMarks(sessions: Session[]): ListFilter<Session>[] {
+  const { t } = useTranslation();
   const congress = useCongress();
   return useMemo(() => {
     const marked = {
       ...findProgrammeFaults(sessions, congress),
       cancelled: sessions.filter(({ cancelled }) => cancelled),
     };
-    return [...PROGRAMME_FAULTS, 'cancelled' as const]
-      .map((mark) => ({ mark, sessions: new Set(marked[mark]) }))
-      .filter(({ mark }) => marked[mark].length > 0);
-  }, [sessions, congress]);
+    return [...PROGRAMME_FAULTS, 'cancelled' as const].map((value) => {
+      const kept = new Set(marked[value]);
+      return { value, label: t(`staff.sessions.marks.${value}`), keeps: (session) => kept.has(session) };
+    });
+  }, [sessions, congress, t]);
 }
 
 function SessionList({ all }: { all: Session[] }) {
   const { t } = useTranslation();
-  const format = useFormat();
-  const { moment } = useWhen();
+  const { now, day, moment } = useWhen();
   const go = useGo();
-  const { time, days, stage } = useCongress();
-  const today = time.programmeDay(useNow());
-  const [query, setQuery] = useState('');
-  const [wanted, setWanted] = useState(useParams<'StaffSessions'>()?.show ?? today);
-
+  const { time, days, stage, track } = useCongress();
+  const today = time.programmeDay(now);
   const sessions = useMemo(() => [...all].sort((a, b) => toMillis(a.start) - toMillis(b.start)), [all]);
   const marks = useMarks(sessions);
-  const search = useMemo(
-    () =>
-      createSearch(sessions, [
-        ({ title }) => title,
-        ({ speakerNames }) => speakerNames.join(', '),
-        ({ stageId }) => stage(stageId)?.name ?? '',
-      ]),
-    [sessions, stage],
+  const fields = useMemo(
+    (): ((session: Session) => string)[] => [
+      ({ title }) => title,
+      ({ speakerNames }) => speakerNames.join(', '),
+      ({ stageId }) => stage(stageId)?.name ?? '',
+    ],
+    [stage],
   );
-  const { results } = useSearch(search, query);
 
-  const filters = [
-    ...marks.map(({ mark }) => ({ value: mark, label: t(`staff.sessions.marks.${mark}`) })),
-    { value: '', label: t('staff.sessions.all') },
-    ...days.map((day) => ({
-      value: day,
-      label: day === today ? t('common.today') : format.day(day, 'short'),
+  const filters: ListFilter<Session>[] = [
+    {
+      value: 'ahead',
+      label: t('staff.sessions.ahead'),
+      keeps: ({ start, end }) => toMillis(end) > now && time.programmeDay(start) === today,
+    },
+    ...marks,
+    ...days.map((value) => ({
+      value,
+      label: day(value),
+      keeps: ({ start }: Session) => time.programmeDay(start) === value,
     })),
   ];
-  const show = filters.some(({ value }) => value === wanted) ? wanted : '';
-  const marked = marks.find(({ mark }) => mark === show)?.sessions;
-  const isShown = (session: Session) =>
-    !show || (marked?.has(session) ?? time.programmeDay(session.start) === show);
-
-  const tagsOf = (session: Session): (TagProps | false)[] => [
+  const tags = (session: Session): (TagProps | false)[] => [
+    !session.cancelled &&
+      progressOf(session, now) === 'live' && { label: t('agenda.live'), tone: 'red', icon: 'access-point' },
     session.isWorkshop && { label: t('staff.fields.isWorkshop'), tone: 'navy' },
-    ...marks.map(
-      ({ mark, sessions }): TagProps | false =>
-        sessions.has(session) && {
-          label: t(`staff.sessions.marks.${mark}`),
-          tone: mark === 'cancelled' ? 'red' : 'amber',
-        },
-    ),
+    ...marks
+      .filter(({ keeps }) => keeps(session))
+      .map(({ value, label }): TagProps => ({ label, tone: value === 'cancelled' ? 'red' : 'amber' })),
   ];
 
-  function searchAllDays(text: string) {
-    if (!query) setWanted('');
-    setQuery(text);
-  }
-
   return (
-    <>
-      <AboveList>
-        <SearchBox label={t('staff.sessions.search')} value={query} onChange={searchAllDays} />
-      </AboveList>
-      <ListFilter options={filters} value={show} onChange={setWanted} />
-      <ConsoleList
-        key={show + query}
-        items={(query.trim() ? results : sessions).filter(isShown)}
-        empty={<NoMatch />}
-        row={(session) => (
-          <ConsoleRow
-            title={session.title}
-            facts={[
-              `${moment(session.start)}–${time.clock(session.end)}`,
-              stage(session.stageId)?.name ?? t('staff.session.noStage'),
-            ]}
-            tags={tagsOf(session)}
-            onPress={() => go('StaffSession', { id: session.id })}
-          />
-        )}
-      />
-    </>
+    <SearchedList
+      items={sessions}
+      searchLabel={t('staff.sessions.search')}
+      fields={fields}
+      filters={filters}
+      firstFilter={useParams<'StaffSessions'>()?.show ?? 'ahead'}
+      columns={[
+        { heading: t('staff.fields.title'), share: 6, text: ({ title }) => title },
+        {
+          heading: t('staff.columns.time'),
+          share: 3.5,
+          text: ({ start, end }) => `${moment(start)}–${time.clock(end)}`,
+        },
+        {
+          heading: t('staff.fields.stageId'),
+          share: 2.5,
+          text: ({ stageId }) => stage(stageId)?.name ?? t('staff.session.noStage'),
+        },
+        {
+          heading: t('staff.fields.trackId'),
+          share: 3.5,
+          text: ({ trackId }) => track(trackId)?.name ?? '',
+          onCard: false,
+        },
+      ]}
+      tags={tags}
+      onOpen={({ id }) => go('StaffSession', { id })}
+      empty={<NotImported kind="sessions" />}
+    />
   );
 }
 
 export function SessionsScreen() {
   const { t } = useTranslation();
   const go = useGo();
-  const add = <IconButton icon="plus" label={t('staff.session.add')} onPress={() => go('StaffNewSession')} />;
   return (
-    <Screen title={t('staff.menu.sessions')} actions={add} scroll={false} width="wide">
+    <ListScreen
+      title={t('staff.menu.sessions')}
+      add={{ icon: 'plus', label: t('staff.session.add'), onPress: () => go('StaffNewSession') }}
+    >
       <Loaded from={useAllSessions()} padded>
-        {(all) => (all.length > 0 ? <SessionList all={all} /> : <NotImported kind="sessions" />)}
+        {(all) => <SessionList all={all} />}
       </Loaded>
-    </Screen>
+    </ListScreen>
   );
 }

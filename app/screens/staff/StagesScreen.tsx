@@ -6,20 +6,21 @@ import { ActionButton } from '~/components/form/ActionButton';
 import { EntryProblem } from '~/components/form/entry';
 import { PickerEntry } from '~/components/form/PickerEntry';
 import { TextEntry } from '~/components/form/TextEntry';
-import { IconButton } from '~/components/IconButton';
 import type { Option } from '~/components/options';
 import { OptionSheet } from '~/components/OptionSheet';
-import { Screen } from '~/components/Screen';
 import { Sheet } from '~/components/Sheet';
-import { ConsoleList } from '~/components/staff/ConsoleList';
-import { ConsoleRow } from '~/components/staff/ConsoleRow';
+import { ListScreen } from '~/components/staff/ListScreen';
 import { namedOptions } from '~/components/staff/namedOptions';
 import { showToast } from '~/components/toast';
 import { useCongress } from '~/store/api/congress';
 import { useAddStage, useEditStage } from '~/store/api/staffConsole';
 import { toastError } from '../errors';
 import { NotImported } from './parts/NothingListed';
+import { SearchedList } from './parts/SearchedList';
+import { useSessionsColumn } from './parts/useSessionsColumn';
 import { useStaffForm } from './parts/useStaffForm';
+
+const FIELDS = [({ name }: Stage) => name];
 
 function NewStageSheet({ halls, onClose }: { halls: Option[]; onClose(): void }) {
   const { t } = useTranslation();
@@ -53,7 +54,7 @@ export function StagesScreen() {
   const [open, setOpen] = useState<Stage>();
   const [isAdding, setAdding] = useState(false);
   const hallOptions = namedOptions(halls, t('staff.stages.noHall'));
-  const add = <IconButton icon="plus" label={t('staff.stages.add')} onPress={() => setAdding(true)} />;
+  const sessions = useSessionsColumn('stageId');
 
   function whereIs({ hallId }: Stage) {
     const name = hall(hallId)?.name;
@@ -61,13 +62,26 @@ export function StagesScreen() {
   }
 
   return (
-    <Screen title={t('staff.menu.stages')} actions={add} scroll={false}>
-      <ConsoleList
+    <ListScreen
+      title={t('staff.menu.stages')}
+      add={{ icon: 'plus', label: t('staff.stages.add'), onPress: () => setAdding(true) }}
+    >
+      <SearchedList
         items={stages}
+        searchLabel={t('common.search')}
+        fields={FIELDS}
+        columns={[
+          { heading: t('staff.fields.stageId'), share: 3, text: ({ name }) => name },
+          {
+            heading: t('staff.fields.hallId'),
+            share: 3,
+            text: ({ hallId }) => hall(hallId)?.name ?? t('staff.stages.noHall'),
+            onCard: whereIs,
+          },
+          sessions,
+        ]}
+        onOpen={setOpen}
         empty={<NotImported kind="sessions" />}
-        row={(stage) => (
-          <ConsoleRow title={stage.name} facts={[whereIs(stage)]} onPress={() => setOpen(stage)} />
-        )}
       />
       {open && (
         <OptionSheet
@@ -79,6 +93,6 @@ export function StagesScreen() {
         />
       )}
       {isAdding && <NewStageSheet halls={hallOptions} onClose={() => setAdding(false)} />}
-    </Screen>
+    </ListScreen>
   );
 }

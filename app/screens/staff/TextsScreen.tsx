@@ -26,7 +26,7 @@ function TextsEditor({ texts }: { texts: OrganiserTexts }) {
   });
 
   return (
-    <FormScreen title={t('staff.menu.texts')} form={form} width="wide">
+    <FormScreen title={t('staff.menu.texts')} form={form}>
       <TextEntry {...entry('contact')} autoCapitalize="none" />
       <SideBySide minWidth={400}>
         <LongTextEntry {...entry('helpText')} />

@@ -2,36 +2,43 @@ import type { Track } from '@brassard/domain/congress/schemas';
 import { TRACK_COLOURS } from '@brassard/domain/congress/trackColours';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Screen } from '~/components/Screen';
 import { ColourSheet, Swatch } from '~/components/staff/ColourSheet';
-import { ConsoleList } from '~/components/staff/ConsoleList';
-import { ConsoleRow } from '~/components/staff/ConsoleRow';
+import { ListScreen } from '~/components/staff/ListScreen';
 import { useCongress } from '~/store/api/congress';
 import { useEditTrack } from '~/store/api/staffConsole';
 import { toastError } from '../errors';
 import { NotImported } from './parts/NothingListed';
+import { SearchedList } from './parts/SearchedList';
+import { useSessionsColumn } from './parts/useSessionsColumn';
+
+const FIELDS = [({ name }: Track) => name];
 
 export function TracksScreen() {
   const { t } = useTranslation();
   const { tracks } = useCongress();
   const { mutateAsync: save } = useEditTrack();
   const [open, setOpen] = useState<Track>();
+  const sessions = useSessionsColumn('trackId');
+
+  function colourOf(track: Track) {
+    const colour = TRACK_COLOURS.find((one) => one === track.colour);
+    return colour ? t(`staff.colours.${colour}`) : '';
+  }
 
   return (
-    <Screen title={t('staff.menu.tracks')} scroll={false}>
-      <ConsoleList
+    <ListScreen title={t('staff.menu.tracks')}>
+      <SearchedList
         items={tracks}
+        searchLabel={t('common.search')}
+        fields={FIELDS}
+        picture={({ colour }, size) => <Swatch colour={colour} size={size} />}
+        columns={[
+          { heading: t('staff.fields.trackId'), share: 4, text: ({ name }) => name },
+          { heading: t('staff.columns.colour'), share: 2, text: colourOf },
+          sessions,
+        ]}
+        onOpen={setOpen}
         empty={<NotImported kind="sessions" />}
-        row={(track) => (
-          <ConsoleRow
-            leading={<Swatch colour={track.colour} />}
-            title={track.name}
-            facts={TRACK_COLOURS.filter((colour) => colour === track.colour).map((colour) =>
-              t(`staff.colours.${colour}`),
-            )}
-            onPress={() => setOpen(track)}
-          />
-        )}
       />
       {open && (
         <ColourSheet
@@ -41,6 +48,6 @@ export function TracksScreen() {
           onClose={() => setOpen(undefined)}
         />
       )}
-    </Screen>
+    </ListScreen>
   );
 }

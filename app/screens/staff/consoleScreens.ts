@@ -1,5 +1,6 @@
 export { AnnouncementsScreen } from './AnnouncementsScreen';
 export { CongressScreen } from './CongressScreen';
+export { ConsoleFrame } from './ConsoleFrame';
 export { ConsoleScreen } from './ConsoleScreen';
 export { EditExhibitorScreen } from './EditExhibitorScreen';
 export { EditSessionScreen } from './EditSessionScreen';

@@ -4,7 +4,13 @@ import type { ExhibitorFields } from '@brassard/domain/staff/exhibitors';
 import { LOG_ENTRIES_IN_A_PAGE, type LogAuthor, type LogEntry } from '@brassard/domain/staff/log';
 import type { Overview } from '@brassard/domain/staff/overview';
 import type { NewStage, SessionFields } from '@brassard/domain/staff/programme';
-import type { Registrant, RegistrantEdit, Registration } from '@brassard/domain/staff/registrants';
+import {
+  REGISTRANTS_IN_A_PAGE,
+  type Registrant,
+  type RegistrantEdit,
+  type RegistrantSearch,
+  type Registration,
+} from '@brassard/domain/staff/registrants';
 import { SECOND } from '@brassard/domain/time/durations';
 import { useState } from 'react';
 import type { Client } from '../client';
@@ -28,6 +34,14 @@ export const useStarCount = (id: string) =>
   useLive<{ count: number }>(`/staff/sessions/${id}/stars`).data?.count;
 export const useAnnouncements = () => useLive<Announcement[]>('/staff/announcements');
 export const useLogAuthors = () => useLive<LogAuthor[]>('/staff/log/authors');
+
+export const useRegistrants = ({ q = '', ...filters }: Partial<Omit<RegistrantSearch, 'offset'>>) =>
+  useLivePages<Registrant>('/staff/registrants', {
+    q,
+    filters,
+    pageSize: REGISTRANTS_IN_A_PAGE,
+    after: (rows) => ({ offset: rows.length }),
+  });
 
 /** Never a remembered copy, because a form opens with it. */
 export function useRegistrant(id: string) {
@@ -64,22 +78,22 @@ const useEdit = <Edit>(path: string, document?: SavedDocument<unknown>) =>
   );
 
 /** A draft that is sent again after a lost reply keeps its id, so it is not added twice. */
-function useAdd<Draft>(path: string, document?: SavedDocument<unknown>) {
+function useAdd<Draft, Added = unknown>(path: string, document?: SavedDocument<unknown>) {
   const { services } = useAccount();
   const [unanswered] = useState(() => new Map<string, string>());
   return useChange(document, async (client, draft: Draft) => {
     const key = JSON.stringify(draft);
     const id = unanswered.get(key) ?? services.newId();
     unanswered.set(key, id);
-    await client.post(path, { ...draft, id });
+    const added = await client.post<Added>(path, { ...draft, id });
     unanswered.delete(key);
-    return id;
+    return added;
   });
 }
 
 export const useAddSession = () => useAdd<SessionFields>('/staff/sessions', sessionsDocument);
 export const useAddStage = () => useAdd<Omit<NewStage, 'id'>>('/staff/stages', congressDocument);
-export const useAddWalkIn = () => useAdd<Registration>('/staff/registrants');
+export const useAddWalkIn = () => useAdd<Registration, Registrant>('/staff/registrants');
 export const useAnnounce = () => useAdd<AnnouncementDraft>('/staff/announcements');
 
 export const useEditSession = () => useEdit<Partial<SessionFields>>('/staff/sessions', sessionsDocument);

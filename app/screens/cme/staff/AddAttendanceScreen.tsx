@@ -2,17 +2,17 @@ import type { Registrant } from '@brassard/domain/staff/registrants';
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '~/components/EmptyState';
 import { ActionButton } from '~/components/form/ActionButton';
-import { SearchBox } from '~/components/form/SearchBox';
-import { Monogram } from '~/components/Monogram';
 import { Screen } from '~/components/Screen';
-import { AboveList, ConsoleList } from '~/components/staff/ConsoleList';
-import { ConsoleRow } from '~/components/staff/ConsoleRow';
+import { ListScreen } from '~/components/staff/ListScreen';
+import { ListTools } from '~/components/staff/ListTools';
+import { personListing } from '~/components/staff/personListing';
+import { RecordList } from '~/components/staff/RecordList';
 import { useParams } from '~/navigation/hooks';
 import { Loaded } from '~/screens/Loaded';
+import { NoMatch } from '~/screens/staff/parts/NothingListed';
 import { useWorkshop } from '~/store/api/cmeStaff';
-import { useRegistrants } from '~/store/api/staff';
+import { useRegistrants } from '~/store/api/staffConsole';
 import { WorkshopSummary } from '../parts/WorkshopSummary';
 import { AddForm } from './parts/AddForm';
 import { AttendeeCard } from './parts/AttendeeCard';
@@ -32,16 +32,6 @@ export function AddAttendanceScreen() {
     setQuery('');
   }
 
-  const row = (one: Registrant) => (
-    <ConsoleRow
-      title={one.name}
-      leading={<Monogram name={one.name} />}
-      facts={[one.organisation, one.badgeNumber]}
-      tags={[one.withdrawn && { tone: 'red', label: t('cme.staff.badge.withdrawn') }]}
-      onPress={() => choose(one)}
-    />
-  );
-
   return person ? (
     <Screen title={t('cme.staff.addByHand')}>
       <AttendeeCard person={person} />
@@ -56,20 +46,23 @@ export function AddAttendanceScreen() {
       <ActionButton label={t('cme.staff.someoneElse')} look="plain" onPress={() => choose(undefined)} />
     </Screen>
   ) : (
-    <Screen title={t('cme.staff.addByHand')} scroll={false}>
-      <AboveList>
-        <SearchBox label={t('cme.staff.searchPeople')} value={query} onChange={setQuery} autoFocus />
-      </AboveList>
+    <ListScreen title={t('cme.staff.addByHand')}>
+      <ListTools
+        search={{ label: t('cme.staff.searchPeople'), value: query, onChange: setQuery, autoFocus: true }}
+      />
       <Loaded from={found} padded>
         {(people) => (
-          <ConsoleList
-            items={people}
-            row={row}
+          <RecordList
+            {...personListing<Registrant>(t)}
+            data={people}
+            subject={query}
+            tags={({ withdrawn }) => [withdrawn && { tone: 'red', label: t('cme.staff.badge.withdrawn') }]}
+            onOpen={choose}
             onEndReached={found.loadMore}
-            empty={<EmptyState icon="magnify" title={t('common.noOptions')} />}
+            ListEmptyComponent={<NoMatch />}
           />
         )}
       </Loaded>
-    </Screen>
+    </ListScreen>
   );
 }

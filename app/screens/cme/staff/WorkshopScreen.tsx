@@ -1,23 +1,20 @@
 import { arrivedLate } from '@brassard/domain/cme/checkIn';
 import type { StaffAttendance } from '@brassard/domain/cme/staffSchemas';
+import { dotted } from '@brassard/domain/text/dotted';
 import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { reasonOf, statusTag } from '~/components/cme/wording';
 import { EmptyState } from '~/components/EmptyState';
 import { ActionButton } from '~/components/form/ActionButton';
-import { IconButton } from '~/components/IconButton';
-import { Monogram } from '~/components/Monogram';
-import { Screen } from '~/components/Screen';
-import { Row } from '~/components/Stack';
-import { AboveList } from '~/components/staff/ConsoleList';
-import { ConsoleRow } from '~/components/staff/ConsoleRow';
+import { ListScreen } from '~/components/staff/ListScreen';
+import { PERSON_FIELDS, personListing } from '~/components/staff/personListing';
 import { useGo, useParams } from '~/navigation/hooks';
 import { Loaded } from '~/screens/Loaded';
+import { SearchedList } from '~/screens/staff/parts/SearchedList';
 import { useAttendanceList, useWorkshop } from '~/store/api/cmeStaff';
 import { useCongress } from '~/store/api/congress';
-import { ATTENDEE_FIELDS, SearchedList } from './parts/SearchedList';
-import { SeatCount } from './parts/SeatCount';
 import { lateTag, overlapTag } from './parts/tags';
+import { WorkshopHeader } from './parts/WorkshopHeader';
 
 const hasOverlap = ({ overlapsWith }: StaffAttendance) => overlapsWith.length > 0;
 
@@ -31,15 +28,8 @@ export function WorkshopScreen() {
   const workshop = useWorkshop(id, isFocused).data;
   const attendances = useAttendanceList(id, isFocused);
 
-  const addByHand = (
-    <IconButton
-      icon="account-plus-outline"
-      label={t('cme.staff.addByHand')}
-      onPress={() => go('StaffAddAttendance', { id })}
-    />
-  );
-  const footer = (
-    <Row wrap>
+  const buttons = (
+    <>
       <ActionButton
         label={t('cme.staff.scanBadges')}
         icon="line-scan"
@@ -55,41 +45,30 @@ export function WorkshopScreen() {
         grow
         onPress={() => go('StaffDoor', { id })}
       />
-    </Row>
+    </>
   );
-  const row = (one: StaffAttendance) => (
-    <ConsoleRow
-      title={one.name}
-      leading={<Monogram name={one.name} />}
-      facts={[
-        one.badgeNumber,
-        one.source === 'staff' ? t('cme.staff.addedByHand') : time.clock(one.scannedAt),
-        reasonOf(t, one),
-      ]}
-      tags={[statusTag(t, one.status), arrivedLate(one) && lateTag(t), hasOverlap(one) && overlapTag(t)]}
-      onPress={() => go('StaffAttendance', { sessionId: id, registrantId: one.registrantId })}
-    />
-  );
+  const scanOf = (one: StaffAttendance) =>
+    dotted(one.source === 'staff' ? t('cme.staff.addedByHand') : time.clock(one.scannedAt), reasonOf(t, one));
 
   return (
-    <Screen
-      title={workshop?.title ?? t('cme.staff.attendance')}
-      actions={workshop && addByHand}
-      footer={workshop && footer}
-      scroll={false}
-      width="wide"
+    <ListScreen
+      title={t('cme.staff.attendance')}
+      add={
+        workshop && {
+          icon: 'account-plus-outline',
+          label: t('cme.staff.addByHand'),
+          onPress: () => go('StaffAddAttendance', { id }),
+        }
+      }
+      buttons={workshop && buttons}
     >
-      {workshop && (
-        <AboveList>
-          <SeatCount workshop={workshop} />
-        </AboveList>
-      )}
+      {workshop && <WorkshopHeader workshop={workshop} />}
       <Loaded from={attendances} padded>
         {(list) => (
-          <SearchedList<StaffAttendance>
+          <SearchedList
             items={list}
             searchLabel={t('cme.staff.searchPeople')}
-            fields={ATTENDEE_FIELDS}
+            fields={PERSON_FIELDS}
             filters={[
               {
                 value: 'rejected',
@@ -99,7 +78,13 @@ export function WorkshopScreen() {
               { value: 'late', label: t('cme.staff.arrivedLate'), keeps: arrivedLate },
               { value: 'overlap', label: t('cme.staff.overlap'), keeps: hasOverlap },
             ]}
-            row={row}
+            {...personListing(t, { heading: t('staff.columns.scan'), share: 3, text: scanOf })}
+            tags={(one) => [
+              statusTag(t, one.status),
+              arrivedLate(one) && lateTag(t),
+              hasOverlap(one) && overlapTag(t),
+            ]}
+            onOpen={({ registrantId }) => go('StaffAttendance', { sessionId: id, registrantId })}
             empty={
               <EmptyState
                 icon="account-clock-outline"
@@ -110,6 +95,6 @@ export function WorkshopScreen() {
           />
         )}
       </Loaded>
-    </Screen>
+    </ListScreen>
   );
 }

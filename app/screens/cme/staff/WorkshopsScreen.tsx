@@ -2,29 +2,23 @@ import type { Workshop } from '@brassard/domain/cme/staffSchemas';
 import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '~/components/EmptyState';
-import { Screen } from '~/components/Screen';
-import { ConsoleRow } from '~/components/staff/ConsoleRow';
-import { useFormat } from '~/locales/useFormat';
+import { ListScreen } from '~/components/staff/ListScreen';
 import { useGo } from '~/navigation/hooks';
 import { Loaded } from '~/screens/Loaded';
+import { SearchedList } from '~/screens/staff/parts/SearchedList';
 import { useWorkshops } from '~/store/api/cmeStaff';
 import { useCongress } from '~/store/api/congress';
-import { useNow } from '~/store/useNow';
 import { DownloadButton } from '../parts/DownloadButton';
 import { useWhen } from '../../useWhen';
-import { SearchedList } from './parts/SearchedList';
-import { seatsTaken } from './parts/SeatCount';
-import { doorTags, isOpen } from './parts/tags';
+import { doorTags, isOpen, seatsTag } from './parts/tags';
 
 const FIELDS: ((workshop: Workshop) => string)[] = [({ title }) => title, ({ stageName }) => stageName ?? ''];
 
 export function WorkshopsScreen() {
   const { t } = useTranslation();
   const { time } = useCongress();
-  const format = useFormat();
-  const { moment } = useWhen();
+  const { now, day, moment } = useWhen();
   const go = useGo();
-  const now = useNow();
   const workshops = useWorkshops(useIsFocused());
   const dayOf = ({ start }: Workshop) => time.programmeDay(start);
 
@@ -33,23 +27,13 @@ export function WorkshopsScreen() {
       label={t('cme.staff.posters')}
       icon="printer-outline"
       compact
+      grow
       path="/staff/door-posters.pdf"
-    />
-  );
-  const row = (workshop: Workshop) => (
-    <ConsoleRow
-      title={workshop.title}
-      facts={[moment(workshop.start), workshop.stageName ?? '']}
-      tags={[
-        { tone: 'muted', icon: 'account-check-outline', label: seatsTaken(t, workshop) },
-        ...doorTags(t, workshop, now),
-      ]}
-      onPress={() => go('StaffWorkshop', { id: workshop.id })}
     />
   );
 
   return (
-    <Screen title={t('cme.workshops')} scroll={false} width="wide" footer={posters}>
+    <ListScreen title={t('staff.menu.workshops')} buttons={posters}>
       <Loaded from={workshops} padded>
         {(all) => (
           <SearchedList
@@ -58,14 +42,26 @@ export function WorkshopsScreen() {
             fields={FIELDS}
             filters={[
               { value: 'open', label: t('cme.staff.doorOpen'), keeps: (one) => isOpen(one, now) },
-              ...[...new Set(all.map(dayOf))].map((day) => ({
-                value: day,
-                label: format.day(day, 'short'),
-                keeps: (one: Workshop) => dayOf(one) === day,
+              ...[...new Set(all.map(dayOf))].map((value) => ({
+                value,
+                label: day(value),
+                keeps: (one: Workshop) => dayOf(one) === value,
               })),
             ]}
             firstFilter={time.programmeDay(now)}
-            row={row}
+            columns={[
+              { heading: t('staff.fields.isWorkshop'), share: 3, text: ({ title }) => title },
+              { heading: t('staff.fields.start'), share: 1.6, text: ({ start }) => moment(start) },
+              { heading: t('staff.fields.stageId'), share: 1.4, text: ({ stageName }) => stageName ?? '' },
+              {
+                heading: t('staff.columns.code'),
+                share: 1,
+                text: ({ checkInCode }) => checkInCode,
+                onCard: false,
+              },
+            ]}
+            tags={(workshop) => [seatsTag(t, workshop), ...doorTags(t, workshop, now)]}
+            onOpen={({ id }) => go('StaffWorkshop', { id })}
             empty={
               <EmptyState
                 icon="school-outline"
@@ -76,6 +72,6 @@ export function WorkshopsScreen() {
           />
         )}
       </Loaded>
-    </Screen>
+    </ListScreen>
   );
 }

@@ -7,6 +7,7 @@ import { IconTile } from '~/components/IconTile';
 import { ExpectedColumns } from '~/components/imports/ExpectedColumns';
 import { ListGroup, ListRow } from '~/components/ListRow';
 import { Screen } from '~/components/Screen';
+import { SideBySide } from '~/components/SideBySide';
 import { Txt } from '~/components/Txt';
 import { useIsWide } from '~/components/staff/useIsWide';
 import { useGo } from '~/navigation/hooks';
@@ -49,7 +50,7 @@ export function ChooseStep({ kind, isDragging, onPick }: ChooseStepProps) {
   const takesDrops = useIsWide() && watchFileDrops;
 
   return (
-    <Screen title={t(`imports.titles.${kind}`)}>
+    <Screen title={t(`imports.titles.${kind}`)} width="wide">
       {!isOnline && <Callout tone="amber" message={t('common.needsConnection')} />}
       {needsSetup && (
         <Callout
@@ -58,32 +59,43 @@ export function ChooseStep({ kind, isDragging, onPick }: ChooseStepProps) {
           action={{ label: t('imports.choose.setUp'), onPress: () => go('StaffCongress') }}
         />
       )}
-      <Card style={[styles.target, isDragging && styles.hovered]}>
-        <IconTile icon="file-upload-outline" size={64} round />
-        <Txt size="heading" weight="bold" centred>
-          {t(takesDrops ? 'imports.choose.drop' : 'imports.choose.heading')}
-        </Txt>
-        <Txt size="small" colour="muted" centred>
-          {t('imports.choose.promise', { megabytes: MAX_IMPORT_MEGABYTES })}
-        </Txt>
-        <ActionButton
-          label={t('imports.choose.button')}
-          disabled={needsSetup}
-          onPress={onPick}
-          style={styles.button}
-        />
-      </Card>
-      <ExpectedColumns kind={kind} />
-      <ListGroup>
-        <DownloadRow kind={kind} what="template" />
-        <DownloadRow kind={kind} what="current" />
-      </ListGroup>
+      <SideBySide minWidth={400}>
+        <Card style={[styles.target, isDragging && styles.hovered]}>
+          <IconTile icon="file-upload-outline" size={64} round />
+          <Txt size="heading" weight="bold" centred>
+            {t(takesDrops ? 'imports.choose.drop' : 'imports.choose.heading')}
+          </Txt>
+          <Txt size="small" colour="muted" centred>
+            {t('imports.choose.promise', { megabytes: MAX_IMPORT_MEGABYTES })}
+          </Txt>
+          <ActionButton
+            label={t('imports.choose.button')}
+            disabled={needsSetup}
+            onPress={onPick}
+            style={styles.button}
+          />
+        </Card>
+        <>
+          <ExpectedColumns kind={kind} />
+          <ListGroup>
+            <DownloadRow kind={kind} what="template" />
+            <DownloadRow kind={kind} what="current" />
+          </ListGroup>
+        </>
+      </SideBySide>
     </Screen>
   );
 }
 
 const useStyles = themedStyles((colours) => ({
-  target: { alignItems: 'center', padding: space.xl, borderStyle: 'dashed', borderColor: colours.plum },
+  target: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    alignItems: 'center',
+    padding: space.xl,
+    borderStyle: 'dashed',
+    borderColor: colours.plum,
+  },
   hovered: { borderStyle: 'solid', backgroundColor: colours.plumTint },
   button: { marginTop: space.sm, paddingHorizontal: space.xxl },
 }));

@@ -1,4 +1,6 @@
+import { congressPhase } from '@brassard/domain/congress/phase';
 import type { Overview } from '@brassard/domain/staff/overview';
+import { dotted } from '@brassard/domain/text/dotted';
 import { useTranslation } from 'react-i18next';
 import { CongressBanner } from '~/components/staff/CongressBanner';
 import { StatTile, StatTiles } from '~/components/StatTile';
@@ -17,16 +19,17 @@ export function CongressStatus() {
       <CongressBanner status="Brassard" name={t('staff.welcome.title')} detail={t('staff.welcome.message')} />
     );
   }
-  const day = days.indexOf(time.programmeDay(now)) + 1;
-  const status = [
-    day > 0 && t('staff.status.day', { day, days: days.length }),
-    t('staff.status.clock', { clock: time.clock(now) }),
-  ];
+  const phase = congressPhase(days, time.programmeDay(now));
+  const status = dotted(
+    phase.name === 'before' && t('staff.status.before', { count: phase.daysToGo }),
+    phase.name === 'during' && t('staff.status.day', { day: phase.dayNumber, days: days.length }),
+    phase.name === 'after' ? t('staff.status.after') : t('staff.status.clock', { clock: time.clock(now) }),
+  );
   return (
     <CongressBanner
-      status={status.filter(Boolean).join(' · ')}
+      status={status}
       name={name}
-      detail={[format.dayRange(firstDay, lastDay), venueName].filter(Boolean).join(' · ')}
+      detail={dotted(format.dayRange(firstDay, lastDay), venueName)}
     />
   );
 }

@@ -1,19 +1,19 @@
 import type { Registrant } from '@brassard/domain/staff/registrants';
+import { dotted } from '@brassard/domain/text/dotted';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SearchBox } from '~/components/form/SearchBox';
 import { IconButton } from '~/components/IconButton';
 import { ListGroup, ListRow } from '~/components/ListRow';
 import { Monogram } from '~/components/Monogram';
 import { Sheet } from '~/components/Sheet';
-import { AboveList, ConsoleList } from '~/components/staff/ConsoleList';
+import { ConsoleList } from '~/components/staff/ConsoleList';
 import { EntryFrame } from '~/components/form/entry';
+import { ListTools } from '~/components/staff/ListTools';
 import { showToast } from '~/components/toast';
 import { toastError } from '~/screens/errors';
 import { Loaded } from '~/screens/Loaded';
 import { useExhibitors } from '~/store/api/exhibitors';
-import { useRegistrants } from '~/store/api/staff';
-import { useEditRegistrant } from '~/store/api/staffConsole';
+import { useEditRegistrant, useRegistrants } from '~/store/api/staffConsole';
 import { NoMatch } from './NothingListed';
 
 function RegistrantSheet({ onChoose, onClose }: { onChoose(person: Registrant): void; onClose(): void }) {
@@ -24,20 +24,18 @@ function RegistrantSheet({ onChoose, onClose }: { onChoose(person: Registrant): 
 
   function detailOf({ email, exhibitorId }: Registrant) {
     const firm = directory?.exhibitor(exhibitorId);
-    return firm ? `${email} · ${t('staff.reps.represents', { name: firm.name })}` : email;
+    return dotted(email, firm && t('staff.reps.represents', { name: firm.name }));
   }
 
   return (
     <Sheet title={t('staff.reps.add')} onClose={onClose} scroll={false}>
-      <AboveList>
-        <SearchBox label={t('staff.registrants.search')} value={q} onChange={setQuery} />
-      </AboveList>
+      <ListTools search={{ label: t('staff.registrants.search'), value: q, onChange: setQuery }} />
       <Loaded from={registrants} padded>
         {(people) => (
           <ConsoleList
-            key={q}
-            items={people.filter(({ withdrawn }) => !withdrawn)}
-            empty={<NoMatch />}
+            subject={q}
+            data={people.filter(({ withdrawn }) => !withdrawn)}
+            ListEmptyComponent={<NoMatch />}
             onEndReached={registrants.loadMore}
             row={(person) => (
               <ListRow
@@ -81,7 +79,6 @@ export function FirmReps({ exhibitorId }: { exhibitorId: string }) {
             {people.map((person) => (
               <ListRow
                 key={person.id}
-                leading={<Monogram name={person.name} size={40} />}
                 title={person.name}
                 detail={person.email}
                 trailing={

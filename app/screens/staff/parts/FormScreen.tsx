@@ -16,11 +16,10 @@ interface FormScreenProps<Input extends FieldValues, Output> extends PropsWithCh
   title: string;
   form: StaffForm<Input, Output>;
   submitLabel?: string;
-  width?: 'column' | 'wide';
 }
 
 export function FormScreen<Input extends FieldValues, Output>(props: FormScreenProps<Input, Output>) {
-  const { form, submitLabel, children, ...screen } = props;
+  const { title, form, submitLabel, children } = props;
   const { t } = useTranslation();
   const footer = (
     <Column gap="sm" style={useIsWide() && styles.atRight}>
@@ -34,7 +33,7 @@ export function FormScreen<Input extends FieldValues, Output>(props: FormScreenP
     </Column>
   );
   return (
-    <Screen {...screen} footer={footer}>
+    <Screen title={title} width="wide" footer={footer}>
       {children}
       <LeaveGuard control={form.control} />
     </Screen>

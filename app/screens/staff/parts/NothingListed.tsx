@@ -1,10 +1,18 @@
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '~/components/EmptyState';
+import type { Action } from '~/components/form/ActionButton';
 import { useGo } from '~/navigation/hooks';
 
-export function NoMatch() {
+export function NoMatch({ action }: { action?: Action }) {
   const { t } = useTranslation();
-  return <EmptyState icon="magnify" title={t('staff.noMatch.title')} message={t('staff.noMatch.message')} />;
+  return (
+    <EmptyState
+      icon="magnify"
+      title={t('staff.noMatch.title')}
+      message={t('staff.noMatch.message')}
+      action={action}
+    />
+  );
 }
 
 export function NotImported({ kind }: { kind: 'sessions' | 'exhibitors' }) {

@@ -5,6 +5,10 @@ import { SideBySide } from '~/components/SideBySide';
 import { Column } from '~/components/Stack';
 import { BarChart, ChartCard, ColumnChart } from '~/components/staff/charts';
 import { useFormat } from '~/locales/useFormat';
+import { useGo } from '~/navigation/hooks';
+import { useWhen } from '~/screens/useWhen';
+import { useCongress } from '~/store/api/congress';
+import { useAllSessions } from '~/store/api/staffConsole';
 
 const MOST_COLUMNS = 7;
 
@@ -49,6 +53,16 @@ export function DailyCharts({ overview: { counts, signIns, cmeHours } }: { overv
 
 export function MostStarred({ mostStarred }: Pick<Overview, 'mostStarred'>) {
   const { t } = useTranslation();
+  const { moment } = useWhen();
+  const { stage } = useCongress();
+  const go = useGo();
+  const sessions = useAllSessions().data;
+
+  function whenAndWhere(id: string) {
+    const session = sessions?.find((one) => one.id === id);
+    return session && dotted(moment(session.start), stage(session.stageId)?.name);
+  }
+
   return (
     <ChartCard
       title={t('staff.charts.mostStarred')}
@@ -56,7 +70,13 @@ export function MostStarred({ mostStarred }: Pick<Overview, 'mostStarred'>) {
     >
       <BarChart
         tone="plum"
-        figures={mostStarred.map(({ id, title, stars }) => ({ key: id, label: title, value: stars }))}
+        figures={mostStarred.map(({ id, title, stars }) => ({
+          key: id,
+          label: title,
+          detail: whenAndWhere(id),
+          value: stars,
+        }))}
+        onOpen={(id) => go('StaffSession', { id })}
       />
     </ChartCard>
   );

@@ -1,5 +1,7 @@
 import { clashesWith } from '@brassard/domain/agenda/clashes';
+import type { Stage } from '@brassard/domain/congress/schemas';
 import { typedSpan, type SessionDraft, type SessionEntries } from '@brassard/domain/staff/sessionForm';
+import { dotted } from '@brassard/domain/text/dotted';
 import type { PropsWithChildren } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -30,8 +32,15 @@ function SlotEntries({ control, sessionId = '' }: SessionFormProps) {
   const sessions = useAllSessions().data ?? [];
   const [day, clock, minutes, stageId] = useWatch({ control, name: ['day', 'clock', 'minutes', 'stageId'] });
   const span = typedSpan({ day, clock, minutes }, time);
-  const onStage = sessions.filter((session) => session.stageId === stageId);
-  const rivals = span ? clashesWith({ id: sessionId, ...span }, onStage).slice(0, RIVALS_NAMED) : [];
+  const atThatTime = span ? clashesWith({ id: sessionId, ...span }, sessions) : [];
+  const rivals = atThatTime.filter((session) => session.stageId === stageId).slice(0, RIVALS_NAMED);
+  const taken = new Set(atThatTime.map((session) => session.stageId));
+
+  function aboutStage({ id, name, hallId }: Stage) {
+    const hallName = hall(hallId)?.name;
+    const state = span && t(taken.has(id) ? 'staff.session.takenThen' : 'staff.session.freeThen');
+    return dotted(state, hallName !== name && hallName);
+  }
 
   return (
     <>
@@ -63,7 +72,7 @@ function SlotEntries({ control, sessionId = '' }: SessionFormProps) {
         control={control}
         name="stageId"
         label={t('staff.fields.stageId')}
-        options={namedOptions(stages, t('staff.session.noStage'), ({ hallId }) => hall(hallId)?.name)}
+        options={namedOptions(stages, t('staff.session.noStage'), aboutStage)}
       />
       {rivals.length > 0 && (
         <Callout

@@ -1,6 +1,5 @@
 import { isFull } from '@brassard/domain/cme/checkIn';
 import type { Workshop } from '@brassard/domain/cme/staffSchemas';
-import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { Column, Row } from '~/components/Stack';
 import { Meter } from '~/components/Meter';
@@ -8,10 +7,7 @@ import { Tag } from '~/components/Tag';
 import { Txt } from '~/components/Txt';
 import { useNow } from '~/store/useNow';
 import { space } from '~/theme';
-import { doorTags } from './tags';
-
-export const seatsTaken = (t: TFunction, { confirmedCount: count, capacity }: Workshop): string =>
-  capacity === null ? t('cme.staff.checkedIn', { count }) : t('cme.staff.checkedInOf', { count, capacity });
+import { doorTags, seatsTaken } from './tags';
 
 export function SeatCount({ workshop }: { workshop: Workshop }) {
   const { t } = useTranslation();

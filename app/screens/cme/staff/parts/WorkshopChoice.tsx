@@ -6,7 +6,7 @@ import { ListGroup, ListRow } from '~/components/ListRow';
 import { OptionSheet } from '~/components/OptionSheet';
 import { useNow } from '~/store/useNow';
 import { useWhen } from '../../../useWhen';
-import { seatsTaken } from './SeatCount';
+import { seatsTaken } from './tags';
 
 interface WorkshopChoiceProps {
   workshops: Workshop[];

@@ -1,0 +1,22 @@
+import { useState } from 'react';
+import { size, space, themedStyles } from '~/theme';
+import { Tappable, type TappableProps } from '../Tappable';
+
+/** A row with no edges of its own, so it shows under a mouse that it can be pressed. */
+export function HoverRow({ style, ...props }: TappableProps) {
+  const styles = useStyles();
+  const [isHovered, setHovered] = useState(false);
+  return (
+    <Tappable
+      {...props}
+      onHoverIn={() => setHovered(true)}
+      onHoverOut={() => setHovered(false)}
+      style={[styles.row, style, isHovered && styles.hovered]}
+    />
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.md, minHeight: size.target },
+  hovered: { backgroundColor: colours.plumTint },
+}));
