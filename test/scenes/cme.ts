@@ -134,6 +134,7 @@ export const scenes: Scene[] = [
     },
   },
   { name: 'CME totals', as: 'staff', path: 'staff/cme' },
+  { name: 'CME export', as: 'staff', path: 'staff/cme', act: (page) => press(page, /^Export$/) },
   {
     name: 'CME record',
     as: 'staff',
