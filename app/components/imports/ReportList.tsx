@@ -118,7 +118,7 @@ export function ReportList({
           icon={empty === 'noRows' ? 'table-off' : 'check-all'}
           tone={empty === 'noRows' ? 'amber' : 'green'}
           title={t(`imports.${empty}.title`)}
-          message={t(`imports.${empty}.message`)}
+          message={t(report.remembered > 0 ? 'imports.upToDate.remember' : `imports.${empty}.message`)}
         />
       }
     />

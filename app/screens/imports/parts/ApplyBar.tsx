@@ -25,8 +25,8 @@ export function ApplyBar({ upload, report, isStale, onDone }: ApplyBarProps) {
   const isWide = useIsWide();
   const applying = useApplyImport();
   const [isAsking, setAsking] = useState(false);
-  const { created, updated, removed, problemRows, layout } = report;
-  const changesSomething = created + updated + removed > 0;
+  const { created, updated, removed, remembered, problemRows, layout } = report;
+  const changesSomething = created + updated + removed + remembered > 0;
 
   function apply() {
     setAsking(false);

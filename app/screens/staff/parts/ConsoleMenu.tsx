@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card } from '~/components/Card';
-import { Icon, type IconName } from '~/components/Icon';
+import { Icon } from '~/components/Icon';
 import { ListGroup, ListRow } from '~/components/ListRow';
 import { SectionHeading } from '~/components/SectionHeading';
 import { Column, Row } from '~/components/Stack';
