@@ -59,7 +59,7 @@ export async function addPastSignIns({ db, now }: Target, tracks: Track[]): Prom
   await db('delegates').insert(accounts).onConflict('registrantId').merge();
 }
 
-export interface Actor extends Client {
+interface Actor extends Client {
   id: string;
 }
 

@@ -14,13 +14,13 @@ import { drawLogo } from './logos';
 import { playNetworking } from './networking';
 import { playPlans } from './plans';
 
-export interface Login {
+interface Login {
   email: string;
   /** The newcomer has never signed in, and so has none. */
   token?: string;
 }
 
-export type SampleLogins = Record<'delegate' | 'rep' | 'staff', Required<Login>> & { newcomer: Login };
+type SampleLogins = Record<'delegate' | 'rep' | 'staff', Required<Login>> & { newcomer: Login };
 
 async function colourTracks(staff: Client, tracks: Track[]): Promise<void> {
   const track = finder(tracks, ({ name }) => name);

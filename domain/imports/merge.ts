@@ -37,7 +37,7 @@ function isSame(field: Field, inApp: string, inFile: string): boolean {
  * Takes from a row only the cells that changed since the last import, so edits made in the app stay.
  * A cell that no import has seen counts as having been empty.
  */
-export function merge(row: Row, stored: StoredRecord | undefined, { newId, pair, spell }: MergeRules): Entry {
+function merge(row: Row, stored: StoredRecord | undefined, { newId, pair, spell }: MergeRules): Entry {
   const values = { ...stored?.values };
   const kept: FieldDifference[] = [];
   const meaning = (field: Field, cell = '') =>

@@ -1,3 +1,4 @@
+import { addDays } from '@brassard/domain/time/days';
 import { formatDay } from '@brassard/domain/time/formatDay';
 import { expect, shown, test } from '../support/browserTest';
 import { chooseFile } from '../support/chooseFile';
@@ -51,6 +52,22 @@ test('untidy files are corrected in the preview, and a revision says who will be
     await chooseFile(desk, 'programme.csv', programme('4–5 PM;Stage B'), 'Import another file');
     await expect(desk.getByRole('group', { name: 'Stage changes from Room 1.04 to Stage B' })).toBeVisible();
     await expect(shown(desk, '1 delegate starred it and will be told')).toBeVisible();
+  });
+
+  await test.step('a file outside the congress is read again once its days are corrected', async () => {
+    const later = addDays(congress.today, 3);
+    await chooseFile(
+      desk,
+      'later.csv',
+      `title,start,end\nDebrief,${later} 10:00,${later} 11:00`,
+      'another file',
+    );
+    await press(desk, 'Check the congress’s days');
+    await press(desk, 'Last day');
+    if (later.endsWith('-01')) await press(desk, 'Next month');
+    await desk.getByRole('radio', { name: formatDay(later, 'withYear', 'en'), exact: true }).click();
+    await press(desk, 'Save');
+    await expect(desk.getByRole('button', { name: 'Import 1 row' })).toBeEnabled();
   });
 });
 

@@ -3,7 +3,7 @@ import { strToU8, zipSync } from 'fflate';
 
 type Cell = string | number | boolean | null | { number: number; format: string } | { error: string };
 
-export interface TestSheet {
+interface TestSheet {
   rows: Cell[][];
   name?: string;
   merges?: string[];

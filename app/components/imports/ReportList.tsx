@@ -1,11 +1,11 @@
 import type { ImportKind, ImportReport } from '@brassard/domain/imports/schemas';
 import type { VenueTime } from '@brassard/domain/time/venueTime';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useMemo, useRef, useState, type PropsWithChildren } from 'react';
+import { useMemo, useState, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { size, space } from '~/theme';
 import { Callout } from '../Callout';
+import { CardList } from '../CardList';
 import { Chip } from '../Chip';
 import { EmptyState } from '../EmptyState';
 import { ActionButton } from '../form/ActionButton';
@@ -36,14 +36,9 @@ export function ReportList({
   children,
 }: ReportListProps) {
   const { t } = useTranslation();
-  const list = useRef<FlashListRef<ReportItem>>(null);
   const [only, setOnly] = useState<Section>();
   const items = useMemo(() => reportItems(report, only), [report, only]);
-
-  function show(section?: Section) {
-    setOnly(section === only ? undefined : section);
-    list.current?.scrollToOffset({ offset: 0, animated: false });
-  }
+  const show = (section?: Section) => setOnly(section === only ? undefined : section);
 
   function draw(item: ReportItem) {
     switch (item.type) {
@@ -97,15 +92,13 @@ export function ReportList({
 
   const empty = report.layout.rows === 0 ? 'noRows' : 'upToDate';
   return (
-    <FlashList
-      ref={list}
+    <CardList
+      subject={only}
       data={items}
       getItemType={({ type }) => type}
       renderItem={({ item }) => <View style={styles.item}>{draw(item)}</View>}
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={styles.content}
       ListHeaderComponent={
-        <Column gap="md" style={styles.item}>
+        <Column gap="md" style={styles.header}>
           {children}
           <OutcomeTiles report={report} onPress={show} />
           {report.told > 0 && (
@@ -126,7 +119,7 @@ export function ReportList({
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: space.lg, paddingTop: space.xs },
+  header: { paddingTop: space.xs },
   item: { paddingBottom: space.sm },
   heading: { minHeight: size.target },
 });

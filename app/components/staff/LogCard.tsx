@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { space } from '~/theme';
 import { Card } from '../Card';
+import { Ornament } from '../largeText';
 import { Monogram } from '../Monogram';
 import { Column } from '../Stack';
 import { Txt } from '../Txt';
@@ -20,8 +21,10 @@ export function LogCard({ staffName, moment, action, subject, note, changes }: W
   const { t } = useTranslation();
   const isWide = useIsWide();
   return (
-    <Card style={styles.card}>
-      <Monogram name={staffName} size={36} />
+    <Card style={[styles.card, isWide && styles.across]}>
+      <Ornament>
+        <Monogram name={staffName} size={36} />
+      </Ornament>
       <Column grow gap="xs" style={isWide && styles.across}>
         <Column style={isWide && styles.what}>
           <Txt weight="semibold">{action}</Txt>

@@ -20,7 +20,7 @@ export const personListing = <Item extends Person>(
   columns: [
     { heading: t('staff.fields.name'), share: 4, text: ({ name }) => name },
     { heading: t('staff.fields.organisation'), share: 4, text: (one) => one.organisation, onCard: false },
-    { heading: t('common.tabs.Badge'), share: 1.5, text: ({ badgeNumber }) => badgeNumber },
+    { heading: t('common.tabs.Badge'), share: 2, text: ({ badgeNumber }) => badgeNumber },
     ...own,
   ],
 });

@@ -38,26 +38,31 @@ function SessionEditor({ session }: { session: Session }) {
           message={t('staff.session.cancelledHint')}
         />
       )}
-      <SessionForm control={form.control} sessionId={id}>
-        {isMoving && stars ? (
-          <Callout icon="bell-outline" message={t('staff.session.willBeTold', { count: stars })} />
-        ) : null}
-      </SessionForm>
-      <ListGroup>
-        {session.isWorkshop && (
-          <ListRow
-            icon="door-open"
-            tone="green"
-            title={t('staff.session.door')}
-            onPress={() => go('StaffWorkshop', { id })}
+      <SessionForm
+        control={form.control}
+        sessionId={id}
+        aboutMove={
+          isMoving && stars ? (
+            <Callout icon="bell-outline" message={t('staff.session.willBeTold', { count: stars })} />
+          ) : null
+        }
+      >
+        <ListGroup>
+          {session.isWorkshop && (
+            <ListRow
+              icon="door-open"
+              tone="green"
+              title={t('staff.session.door')}
+              onPress={() => go('StaffWorkshop', { id })}
+            />
+          )}
+          <ConfirmedRow
+            step={cancelled ? 'restoreSession' : 'cancelSession'}
+            name={title}
+            onConfirm={() => save({ id, edit: { cancelled: !cancelled } })}
           />
-        )}
-        <ConfirmedRow
-          step={cancelled ? 'restoreSession' : 'cancelSession'}
-          name={title}
-          onConfirm={() => save({ id, edit: { cancelled: !cancelled } })}
-        />
-      </ListGroup>
+        </ListGroup>
+      </SessionForm>
     </FormScreen>
   );
 }

@@ -1,6 +1,7 @@
 import type { Stage } from '@brassard/domain/congress/schemas';
+import { sortByName } from '@brassard/domain/exhibitors/alphabet';
 import { stageFormSchema } from '@brassard/domain/staff/programme';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '~/components/form/ActionButton';
 import { EntryProblem } from '~/components/form/entry';
@@ -54,6 +55,7 @@ export function StagesScreen() {
   const [open, setOpen] = useState<Stage>();
   const [isAdding, setAdding] = useState(false);
   const hallOptions = namedOptions(halls, t('staff.stages.noHall'));
+  const sorted = useMemo(() => sortByName(stages), [stages]);
   const sessions = useSessionsColumn('stageId');
 
   function whereIs({ hallId }: Stage) {
@@ -67,7 +69,7 @@ export function StagesScreen() {
       add={{ icon: 'plus', label: t('staff.stages.add'), onPress: () => setAdding(true) }}
     >
       <SearchedList
-        items={stages}
+        items={sorted}
         searchLabel={t('common.search')}
         fields={FIELDS}
         columns={[

@@ -1,6 +1,7 @@
 import type { Track } from '@brassard/domain/congress/schemas';
 import { TRACK_COLOURS } from '@brassard/domain/congress/trackColours';
-import { useState } from 'react';
+import { sortByName } from '@brassard/domain/exhibitors/alphabet';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ColourSheet, Swatch } from '~/components/staff/ColourSheet';
 import { ListScreen } from '~/components/staff/ListScreen';
@@ -18,6 +19,7 @@ export function TracksScreen() {
   const { tracks } = useCongress();
   const { mutateAsync: save } = useEditTrack();
   const [open, setOpen] = useState<Track>();
+  const sorted = useMemo(() => sortByName(tracks), [tracks]);
   const sessions = useSessionsColumn('trackId');
 
   function colourOf(track: Track) {
@@ -28,7 +30,7 @@ export function TracksScreen() {
   return (
     <ListScreen title={t('staff.menu.tracks')}>
       <SearchedList
-        items={tracks}
+        items={sorted}
         searchLabel={t('common.search')}
         fields={FIELDS}
         picture={({ colour }, size) => <Swatch colour={colour} size={size} />}

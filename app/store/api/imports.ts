@@ -14,6 +14,7 @@ import type { Client } from '../client';
 import { useAccount } from '../context';
 import { ServerError } from '../errors';
 import { useLiveAction } from '../live';
+import { useCongress } from './congress';
 
 /** What staff have corrected or decided in the preview. */
 export type ImportChoices = Partial<Omit<ImportOptions, 'preview'>>;
@@ -25,7 +26,7 @@ export interface Upload {
 }
 
 /** A file that lacks a required column has a layout to correct, and no report yet. */
-export interface Preview {
+interface Preview {
   layout: Layout;
   report?: ImportReport;
 }
@@ -46,9 +47,11 @@ async function send<Body>(
 
 export function usePreview(upload: Upload) {
   const { client, cache } = useAccount();
+  // Times are read in these, so correcting them asks again.
+  const { firstDay, lastDay, timeZone } = useCongress();
   return useQuery(
     {
-      queryKey: ['importPreview', useId(), upload.choices],
+      queryKey: ['importPreview', useId(), upload.choices, firstDay, lastDay, timeZone],
       async queryFn(): Promise<Preview> {
         try {
           const report = await send<ImportReport>(client, upload, 'preview');

@@ -50,7 +50,7 @@ export function WorkshopsScreen() {
             ]}
             firstFilter={time.programmeDay(now)}
             columns={[
-              { heading: t('staff.fields.isWorkshop'), share: 3, text: ({ title }) => title },
+              { heading: t('staff.fields.isWorkshop'), share: 3.5, text: ({ title }) => title },
               { heading: t('staff.fields.start'), share: 1.6, text: ({ start }) => moment(start) },
               { heading: t('staff.fields.stageId'), share: 1.4, text: ({ stageName }) => stageName ?? '' },
               {

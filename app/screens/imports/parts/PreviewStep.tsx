@@ -11,6 +11,7 @@ import { Screen } from '~/components/Screen';
 import { Skeleton } from '~/components/Skeleton';
 import { Column } from '~/components/Stack';
 import { useIsWide } from '~/components/staff/useIsWide';
+import { useGo } from '~/navigation/hooks';
 import { ErrorCallout } from '~/screens/errors';
 import type { PickedFile } from '~/services/files';
 import { useCongress } from '~/store/api/congress';
@@ -26,9 +27,13 @@ interface PreviewStepProps {
   onDone(upload: Upload, report: ImportReport): void;
 }
 
+const noStartFits = ({ layout, problemRows, errors }: ImportReport) =>
+  problemRows === layout.rows && errors.some(({ column }) => column === 'start' || column === 'date');
+
 export function PreviewStep({ kind, file, onPick, onDone }: PreviewStepProps) {
   const { t } = useTranslation();
   const { time } = useCongress();
+  const go = useGo();
   const isWide = useIsWide();
   const [choices, setChoices] = useState<ImportChoices>({});
   const choose = (change: ImportChoices) => setChoices((last) => ({ ...last, ...change }));
@@ -110,6 +115,13 @@ export function PreviewStep({ kind, file, onPick, onDone }: PreviewStepProps) {
             onRemoveMissing={(removeMissing) => choose({ removeMissing })}
           >
             {!isWide && aboutFile}
+            {noStartFits(report) && (
+              <Callout
+                tone="amber"
+                message={t('imports.wrongDays.message')}
+                action={{ label: t('imports.wrongDays.action'), onPress: () => go('StaffCongress') }}
+              />
+            )}
           </ReportList>
         </Column>
       </View>

@@ -1,4 +1,5 @@
 import type { Overview } from '@brassard/domain/staff/overview';
+import { dotted } from '@brassard/domain/text/dotted';
 import { useTranslation } from 'react-i18next';
 import { SectionHeading } from '~/components/SectionHeading';
 import { SideBySide } from '~/components/SideBySide';

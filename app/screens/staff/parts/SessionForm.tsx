@@ -1,8 +1,9 @@
 import { clashesWith } from '@brassard/domain/agenda/clashes';
 import type { Stage } from '@brassard/domain/congress/schemas';
+import { sortByName } from '@brassard/domain/exhibitors/alphabet';
 import { typedSpan, type SessionDraft, type SessionEntries } from '@brassard/domain/staff/sessionForm';
 import { dotted } from '@brassard/domain/text/dotted';
-import type { PropsWithChildren } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Callout } from '~/components/Callout';
@@ -23,6 +24,8 @@ const RIVALS_NAMED = 3;
 interface SessionFormProps extends PropsWithChildren {
   control: Control<SessionEntries, unknown, SessionDraft>;
   sessionId?: string;
+  /** Goes under the time and the stage. */
+  aboutMove?: ReactNode;
 }
 
 function SlotEntries({ control, sessionId = '' }: SessionFormProps) {
@@ -35,6 +38,7 @@ function SlotEntries({ control, sessionId = '' }: SessionFormProps) {
   const atThatTime = span ? clashesWith({ id: sessionId, ...span }, sessions) : [];
   const rivals = atThatTime.filter((session) => session.stageId === stageId).slice(0, RIVALS_NAMED);
   const taken = new Set(atThatTime.map((session) => session.stageId));
+  const freeFirst = sortByName(stages).sort((a, b) => Number(taken.has(a.id)) - Number(taken.has(b.id)));
 
   function aboutStage({ id, name, hallId }: Stage) {
     const hallName = hall(hallId)?.name;
@@ -72,7 +76,7 @@ function SlotEntries({ control, sessionId = '' }: SessionFormProps) {
         control={control}
         name="stageId"
         label={t('staff.fields.stageId')}
-        options={namedOptions(stages, t('staff.session.noStage'), aboutStage)}
+        options={namedOptions(freeFirst, t('staff.session.noStage'), aboutStage)}
       />
       {rivals.length > 0 && (
         <Callout
@@ -87,8 +91,7 @@ function SlotEntries({ control, sessionId = '' }: SessionFormProps) {
   );
 }
 
-/** Its children go under the time and the stage. */
-export function SessionForm({ control, sessionId, children }: SessionFormProps) {
+export function SessionForm({ control, sessionId, aboutMove, children }: SessionFormProps) {
   const { t } = useTranslation();
   const { tracks } = useCongress();
   const entry = (name: Exclude<keyof SessionEntries, 'day' | 'clock' | 'minutes'>) => ({
@@ -102,8 +105,11 @@ export function SessionForm({ control, sessionId, children }: SessionFormProps) 
       <>
         <TextEntry {...entry('title')} />
         <SlotEntries control={control} sessionId={sessionId} />
-        {children}
-        <PickerEntry {...entry('trackId')} options={namedOptions(tracks, t('staff.session.noTrack'))} />
+        {aboutMove}
+        <PickerEntry
+          {...entry('trackId')}
+          options={namedOptions(sortByName(tracks), t('staff.session.noTrack'))}
+        />
       </>
       <>
         <TextEntry {...entry('speakerNames')} hint={t('staff.onePerLine')} multiline autoCapitalize="words" />
@@ -115,6 +121,7 @@ export function SessionForm({ control, sessionId, children }: SessionFormProps) 
           <TextEntry {...entry('cmeHours')} placeholder="0" inputMode="decimal" />
           <TextEntry {...entry('capacity')} placeholder={t('staff.session.noLimit')} inputMode="numeric" />
         </SideBySide>
+        {children}
       </>
     </SideBySide>
   );

@@ -18,13 +18,13 @@ const OPEN_STEP: Record<SetupStep, (go: Go) => void> = {
   texts: (go) => go('StaffTexts'),
 };
 
-/** Shows until every step is done. */
+/** Lists what is left to do, so that finished steps do not push the warnings out of sight. */
 export function SetupChecklist({ done }: Pick<Overview, 'done'>) {
   const { t } = useTranslation();
   const go = useGo();
-  const next = SETUP_STEPS.find((step) => !done[step]);
-  const finished = SETUP_STEPS.filter((step) => done[step]).length;
-  if (!next) return null;
+  const left = SETUP_STEPS.filter((step) => !done[step]);
+  const finished = SETUP_STEPS.length - left.length;
+  if (left.length === 0) return null;
 
   return (
     <Column gap="sm">
@@ -34,18 +34,13 @@ export function SetupChecklist({ done }: Pick<Overview, 'done'>) {
         {t('staff.setup.progress', { finished, steps: SETUP_STEPS.length })}
       </Txt>
       <ListGroup>
-        {SETUP_STEPS.map((step) => (
+        {left.map((step) => (
           <ListRow
             key={step}
-            leading={
-              <Icon
-                name={done[step] ? 'check-circle' : 'circle-outline'}
-                colour={done[step] ? 'green' : 'muted'}
-              />
-            }
+            leading={<Icon name="circle-outline" colour="muted" />}
             title={t(`staff.setup.steps.${step}`)}
-            detail={done[step] ? t('common.done') : t(`staff.setup.hints.${step}`)}
-            trailing={step === next ? <Tag label={t('staff.setup.next')} icon="arrow-right" /> : undefined}
+            detail={t(`staff.setup.hints.${step}`)}
+            trailing={step === left[0] ? <Tag label={t('staff.setup.next')} icon="arrow-right" /> : undefined}
             // Files are read in the congress's days and time zone, so those come first.
             onPress={done.congress || step === 'congress' ? () => OPEN_STEP[step](go) : undefined}
           />

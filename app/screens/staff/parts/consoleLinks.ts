@@ -76,8 +76,10 @@ export const LINKS: Record<Section, ConsoleLink[]> = {
 
 /** The link that a screen belongs to. Of two that fit, the later one is the more exact. */
 export const linkOf = (route: { name: string; params?: object }): ConsoleLink | undefined =>
-  [OVERVIEW, ...Object.values(LINKS).flat()].findLast(
-    ({ screen, params, under = [] }) =>
-      [screen, ...under].some((name) => name === route.name) &&
-      (!params || JSON.stringify(params) === JSON.stringify(route.params)),
-  );
+  [OVERVIEW, ...Object.values(LINKS).flat()]
+    .reverse()
+    .find(
+      ({ screen, params, under = [] }) =>
+        [screen, ...under].some((name) => name === route.name) &&
+        (!params || JSON.stringify(params) === JSON.stringify(route.params)),
+    );
