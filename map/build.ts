@@ -9,7 +9,11 @@ const DIST = `${import.meta.dirname}/dist`;
 const venue = await buildVenue(await readDrawings(`${import.meta.dirname}/drawings`));
 
 /** Each is a file of its own, so that the app loads the page and the models only when the map opens. */
-const bundled = { page: await buildPage(), ...venue };
+const bundled = {
+  // Metro's `import()` copies every key of what it loads, and a bare string has one for each character.
+  page: { html: await buildPage() },
+  ...venue,
+};
 
 await mkdir(DIST, { recursive: true });
 for (const [name, content] of Object.entries(bundled)) {

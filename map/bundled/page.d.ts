@@ -1,3 +1,3 @@
 /** The map's page, with its script, styles and font inside it. */
-declare const html: string;
-export default html;
+declare const page: { html: string };
+export default page;

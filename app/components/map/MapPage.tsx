@@ -41,7 +41,7 @@ export function MapPage({
   onLevel,
   onCannotDraw,
 }: MapPageProps) {
-  const html = useMapPage(onCannotDraw)?.default;
+  const html = useMapPage(onCannotDraw)?.default.html;
   const frame = useRef<PageHandle>(null);
   /** What the running page has been sent. It is null until a page says that it is ready. */
   const page = useRef<{ scene?: MapScene; models: Map<number, string> }>(null);
