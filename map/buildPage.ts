@@ -3,7 +3,7 @@ import { build, type Plugin } from 'esbuild';
 import subsetFont from 'subset-font';
 
 /** Through Latin Extended-A. Other scripts fall back to the phone's own font. */
-const LETTERS = String.fromCodePoint(...Array.from({ length: 0x160 }, (_, index) => 0x20 + index)) + '–’…';
+const LETTERS = String.fromCodePoint(...Array.from({ length: 0x160 }, (_, index) => 0x20 + index)) + '–’…−';
 
 const inlineFonts: Plugin = {
   name: 'inline-fonts',

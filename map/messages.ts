@@ -28,6 +28,8 @@ const sceneSchema = z.object({
     language: z.string(),
     /** What a screen reader says of the picture. */
     description: z.string(),
+    /** A line about the keys, shown while the keyboard is on the picture. */
+    keys: z.string(),
     levelNames: textById,
     /** The second line of a place's label, such as the firm on a booth. */
     captions: textById,
@@ -50,6 +52,7 @@ const sceneSchema = z.object({
   focus: z.discriminatedUnion('on', [
     z.object({ on: z.enum(['level', 'route', 'nothing']) }),
     z.object({ on: z.literal('places'), placeIds: z.array(z.string()) }),
+    z.object({ on: z.literal('step'), points: z.array(point) }),
   ]),
 });
 export type MapScene = z.infer<typeof sceneSchema>;

@@ -6,7 +6,7 @@ import type { Place, VenuePlan } from './plan';
 import { hallsAround, placesById } from './places';
 import type { BoothLink } from './schemas';
 
-export interface Linkable {
+interface Linkable {
   halls: Hall[];
   stages: Stage[];
   boothLinks: BoothLink[];

@@ -10,7 +10,7 @@ export const nameKey = (name: string): string =>
 /** Also takes "Room 101" for "Room 1.01", and "A1" for "A01". */
 const looseKey = (key: string): string => key.replace(/\./g, '').replace(/(^|\D)0+(?=\d)/g, '$1');
 
-export type NameIndex<Named> = (name: string) => Named | null;
+type NameIndex<Named> = (name: string) => Named | null;
 
 /** Finds the one thing that a name can mean. A name that fits two finds neither. */
 export function indexByName<Named extends { name: string }>(things: Named[]): NameIndex<Named> {

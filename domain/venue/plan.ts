@@ -111,11 +111,13 @@ export interface RouteLeg {
 export type Turn = 'start' | 'straight' | 'left' | 'right';
 
 /** One written step of a route, for the app to word. */
-export type RouteStep = { level: number } & (
-  | { kind: 'walk'; turn: Turn; metres: number; into: Place | null; past: Place | null }
-  | { kind: 'stairs' | 'lift'; name: string; toLevel: number }
-  | { kind: 'arrive'; place: Place; side: 'left' | 'right' | 'ahead' }
-);
+/** `points` is where the step is taken: the two ends of a walk, or one spot. */
+export type RouteStep = RouteLeg &
+  (
+    | { kind: 'walk'; turn: Turn; metres: number; into: Place | null; past: Place | null }
+    | { kind: 'stairs' | 'lift'; name: string; toLevel: number }
+    | { kind: 'arrive'; place: Place; side: 'left' | 'right' | 'ahead' }
+  );
 
 export interface Route {
   from: Place;

@@ -5,7 +5,7 @@ export const MAX_LEVELS = 12;
 export const MAX_DRAWINGS_MEGABYTES = 20;
 
 /** One level's SVG. The file's name gives the level, as in `level-0.svg`. */
-export const drawingSchema = z.object({ name: requiredText(200), svg: z.string() });
+const drawingSchema = z.object({ name: requiredText(200), svg: z.string() });
 export type Drawing = z.infer<typeof drawingSchema>;
 
 export const venueUploadSchema = z.object({ drawings: z.array(drawingSchema).min(1).max(MAX_LEVELS) });

@@ -76,18 +76,19 @@ export function describeWalk(stretches: Stretch[], from: Place, to: Place, place
 
   for (const [index, run] of runs.entries()) {
     const { first, last, metres } = run;
-    const { level } = first.from;
+    const { level, point } = first.from;
     const turn = walked ? turnBetween(walked, first) : 'start';
     const atDoor = [runs[index - 1], runs[index + 1]].some((beside) => !beside || changesLevel(beside));
     lastTurn = 'straight';
     if (changesLevel(run)) {
       const kind = run.byLift ? 'lift' : 'stairs';
-      steps.push({ kind, level, name: first.via ?? '', toLevel: last.to.level });
+      steps.push({ kind, level, points: [point], name: first.via ?? '', toLevel: last.to.level });
       walked = undefined;
     } else if (metres >= (atDoor ? DOORSTEP_METRES : SIDESTEP_METRES)) {
       steps.push({
         kind: 'walk',
         level,
+        points: [point, last.to.point],
         turn,
         metres: Math.round(metres),
         ...landmarksOf(run, places, [from, to]),
@@ -99,5 +100,6 @@ export function describeWalk(stretches: Stretch[], from: Place, to: Place, place
   }
 
   const side = lastTurn === 'left' || lastTurn === 'right' ? lastTurn : 'ahead';
-  return [...steps, { kind: 'arrive', level: to.level, place: to, side }];
+  const end = stretches[stretches.length - 1]?.to.point ?? to.centre;
+  return [...steps, { kind: 'arrive', level: to.level, points: [end], place: to, side }];
 }

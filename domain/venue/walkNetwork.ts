@@ -40,7 +40,7 @@ export function stretchesOf(trail: Trail): Stretch[] {
 }
 
 /** Finds the best trails from a place to others, and stops once it has `enough` of the nearest. */
-export type TrailFinder = (from: Place, targets: Place[], enough?: number) => Map<Place, Trail>;
+type TrailFinder = (from: Place, targets: Place[], enough?: number) => Map<Place, Trail>;
 
 export function createTrailFinder({ nodes, edges, doors }: WalkGraph, stepFree: boolean): TrailFinder {
   const junctions = nodes.map(({ level, point }, index): Junction => ({ index, level, point, exits: [] }));

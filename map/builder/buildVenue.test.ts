@@ -4,6 +4,7 @@ import { unreachablePlaces } from '@brassard/domain/venue/router';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { group, path, pavilion, rect } from '../../test/support/drawings';
+import { starterDrawing } from '../starterDrawing';
 import { buildVenue } from './buildVenue';
 import { DrawingError } from './problems';
 
@@ -16,10 +17,11 @@ const problemsOf = (...drawings) =>
     (error) => (error instanceof DrawingError ? error.problems : Promise.reject(error)),
   );
 
-test('the manual’s example builds', async () => {
+test('the manual’s example builds, and is the venue of the starter drawing', async () => {
   const manual = await readFile(`${import.meta.dirname}/../../docs/venue.md`, 'utf8');
   const { plan } = await buildVenue([{ name: 'level-0.svg', svg: /```svg(.+?)```/s.exec(manual)[1] }]);
   expect(plan.places.map(({ name }) => name)).toEqual(['Main entrance', 'Hall 1', 'A01', 'A02', 'Toilets']);
+  expect(new Set((await buildVenue([starterDrawing])).plan.places)).toEqual(new Set(plan.places));
 });
 
 describe('reading shapes', () => {

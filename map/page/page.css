@@ -63,6 +63,40 @@ canvas {
   }
 }
 
+.sight,
+.keys {
+  display: none;
+  position: fixed;
+  pointer-events: none;
+
+  canvas:focus-visible ~ & {
+    display: block;
+  }
+}
+
+.sight {
+  inset: -11px auto auto -11px;
+  width: 16px;
+  height: 16px;
+  border: 3px solid var(--ink);
+  border-radius: 50%;
+  box-shadow:
+    0 0 0 2px var(--halo),
+    inset 0 0 0 2px var(--halo);
+}
+
+.keys {
+  inset-inline: 16px;
+  width: fit-content;
+  margin: 8px auto;
+  padding: 0.6em 1em;
+  border-radius: 8px;
+  background: var(--ink);
+  color: var(--halo);
+  line-height: 1.4;
+  text-align: center;
+}
+
 .labels {
   pointer-events: none;
   contain: strict;
@@ -199,6 +233,8 @@ canvas {
   border-radius: 1.1em;
   background: var(--navy);
   color: var(--halo);
+  /* Any larger, and the stops of a tour would hide each other. */
+  font-size: min(1em, 16px);
   box-shadow: 0 2px 6px #0004;
 
   svg + b {
@@ -212,7 +248,7 @@ canvas {
 }
 
 .pin {
-  max-width: min(16em, 70vw);
+  max-width: min(16em, 100vw - 3em);
   padding: 0.55em 0.9em;
   border-radius: 1.2em;
   background: var(--ink);
@@ -221,10 +257,10 @@ canvas {
   box-shadow: 0 4px 12px #0004;
 
   b {
-    display: block;
+    display: -webkit-box;
     overflow: hidden;
-    text-overflow: ellipsis;
-    white-space: nowrap;
+    -webkit-box-orient: vertical;
+    -webkit-line-clamp: 2;
   }
 
   &::after {

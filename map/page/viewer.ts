@@ -6,6 +6,7 @@ import { listenForGestures } from './camera/gestures';
 import { listenForKeys } from './camera/keys';
 import { Lens } from './camera/lens';
 import { Rig } from './camera/rig';
+import { createSight } from './camera/sight';
 import { labelsFor } from './labels/labelsFor';
 import { createLabelLayer } from './labels/layer';
 import { layOut, type Layout } from './layout';
@@ -14,7 +15,7 @@ import { pick } from './picking';
 import { createBuilding, type Building } from './scene/building';
 import { createOverlays } from './scene/overlays';
 import { setTheme } from './scene/palette';
-import { RELIEF_PASSES } from './scene/relief';
+import { prepareRehearsal } from './scene/rehearsal';
 
 /** A third pixel a point is more than twice the work, and nobody sees it. */
 const MOST_PIXELS_A_POINT = 2;
@@ -51,20 +52,19 @@ export function createViewer(canvas: HTMLCanvasElement) {
   const motion = createMotion(draw);
   const rig = new Rig(lens, motion);
   const labels = createLabelLayer(lens);
+  const sight = createSight();
   const overlays = createOverlays(motion);
   const world = new Scene().add(overlays.group);
   const models = new Map<number, string>();
   let shown: { scene: MapScene; layout: Layout; building: Building } | undefined;
   let everDrawn = false;
-
-  // The graphics process compiles the shaders while the scene arrives and its model is read.
-  for (const object of [...RELIEF_PASSES, world]) renderer.compile(object, lens.camera);
-  renderer.getContext().flush();
+  const rehearse = prepareRehearsal(renderer);
 
   function draw(moving: boolean) {
     if (!shown) return;
     overlays.setScale(lens.scaleAt(rig.pose.target));
-    labels.arrange(shown.scene.insets.top);
+    labels.arrange(shown.scene);
+    sight.place(rig.pose.anchor);
     renderer.render(world, lens.camera);
     canvas.ariaBusy = String(moving);
     if (!everDrawn) tellApp({ type: 'drawn' });
@@ -95,20 +95,26 @@ export function createViewer(canvas: HTMLCanvasElement) {
     aim(isFollowing());
   }
 
+  function choose(pixel: Vector2) {
+    if (!shown) return;
+    const { building, layout, scene } = shown;
+    tellApp(labels.at(pixel)?.tapped ?? pick(lens.rayThrough(pixel), building.group, layout, scene.level));
+  }
+
   const hasSize = watchSize(canvas, (size) => {
     screen.copy(size);
     resize();
   });
-  listenForKeys(canvas, rig, () => aim(true, { on: 'level' }));
-  listenForGestures(canvas, rig, (pixel) => {
-    if (!shown) return;
-    const { building, layout, scene } = shown;
-    tellApp(labels.at(pixel)?.tapped ?? pick(lens.rayThrough(pixel), building.group, layout, scene.level));
-  });
+  listenForKeys(canvas, rig, { reset: () => aim(true, { on: 'level' }), choose });
+  listenForGestures(canvas, rig, choose);
 
   return {
     zoom: (zoom: number) => rig.glide({ zoom }),
-    keepModel: (level: number, glb: string) => void models.set(level, glb),
+    keepModel(level: number, glb: string) {
+      // By now the shaders have compiled, so this does not wait for them.
+      if (models.size === 0) rehearse();
+      models.set(level, glb);
+    },
 
     /** What has not changed since the last scene is the same object, and is left as it is. */
     async show(scene: MapScene) {
@@ -126,17 +132,21 @@ export function createViewer(canvas: HTMLCanvasElement) {
       motion.paused = scene.isCovered;
       resize();
 
-      dress(canvas, scene);
-      // The first picture of a venue is already the finished one.
-      motion.instant = scene.look.reduceMotion || !kept || !everDrawn;
+      if (changed('look', 'wording')) dress(canvas, scene);
+      if (changed('wording', 'insets')) sight.explain(scene);
+      // The first picture that someone sees already holds what they came for.
+      const isArrival = !kept || !everDrawn || kept.scene.isCovered;
+      motion.instant = scene.look.reduceMotion || isArrival;
       if (changed('level')) building.show(scene.level);
       if (changed('level', 'marks', 'pin', 'route')) overlays.show(scene, kept?.scene, layout);
-      if (changed('level', 'marks', 'pin', 'route', 'wording', 'look')) labels.show(labelsFor(scene, layout));
+      if (changed('level', 'marks', 'pin', 'route', 'focus', 'wording', 'look'))
+        labels.show(labelsFor(scene, layout));
       if (changed('level', 'focus', 'insets')) {
         const isSent = changed('level') || (changed('focus') && scene.focus.on !== 'nothing');
         aim(isSent || isFollowing());
       }
       motion.instant = scene.look.reduceMotion;
+      if (isArrival && scene.pin && changed('focus')) rig.descend();
       motion.redraw();
     },
   };

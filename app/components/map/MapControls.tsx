@@ -1,15 +1,18 @@
 import type { Level } from '@brassard/domain/venue/plan';
 import type { MapScene } from '@brassard/map/messages';
+import type { RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
-import { floating, radius, size, space, themedStyles } from '~/theme';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { floating, radius, size, space, themedStyles, useTextScale } from '~/theme';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
 import { Tappable } from '../Tappable';
 import { Txt } from '../Txt';
+import type { MapHandle } from './MapPage';
 import { levelName } from './placeNames';
 
 const PADDING = 2;
+const ZOOM_BUTTONS_WIDTH = 560;
 /** How much of the map's foot the controls cover. */
 export const CONTROLS_HEIGHT = size.target + 2 * PADDING + space.md;
 
@@ -17,13 +20,15 @@ interface MapControlsProps {
   levels: Level[];
   level: MapScene['level'];
   onLevel(level: MapScene['level']): void;
-  onZoom?: (factor: number) => void;
+  page: RefObject<MapHandle | null>;
 }
 
 /** One row within reach of a thumb: the levels, the stack of all of them, and the way back to the whole floor. */
-export function MapControls({ levels, level, onLevel, onZoom }: MapControlsProps) {
+export function MapControls({ levels, level, onLevel, page }: MapControlsProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  // Large labels show only from nearer, so their reader zooms often.
+  const hasZoom = useWindowDimensions().width * useTextScale() >= ZOOM_BUTTONS_WIDTH;
   const choices = [...levels.map(({ number }) => number).sort((a, b) => a - b), 'all' as const];
 
   function choice(value: MapScene['level']) {
@@ -40,7 +45,7 @@ export function MapControls({ levels, level, onLevel, onZoom }: MapControlsProps
         {value === 'all' ? (
           <Icon name="layers-triple-outline" size={22} colour={colour} />
         ) : (
-          <Txt weight="bold" colour={colour} maxFontSizeMultiplier={1.5}>
+          <Txt weight="bold" colour={colour} maxFontSizeMultiplier={1.75}>
             {value === 0 ? t('map.level.groundShort') : value}
           </Txt>
         )}
@@ -56,8 +61,12 @@ export function MapControls({ levels, level, onLevel, onZoom }: MapControlsProps
         </View>
       )}
       <View style={[styles.group, styles.last]}>
-        {onZoom && <IconButton icon="minus" label={t('map.zoomOut')} onPress={() => onZoom(1 / 1.6)} />}
-        {onZoom && <IconButton icon="plus" label={t('map.zoomIn')} onPress={() => onZoom(1.6)} />}
+        {hasZoom && (
+          <IconButton icon="minus" label={t('map.zoomOut')} onPress={() => page.current?.zoom(1 / 1.6)} />
+        )}
+        {hasZoom && (
+          <IconButton icon="plus" label={t('map.zoomIn')} onPress={() => page.current?.zoom(1.6)} />
+        )}
         <IconButton icon="fit-to-screen-outline" label={t('map.reset')} onPress={() => onLevel(level)} />
       </View>
     </View>
@@ -75,7 +84,9 @@ const useStyles = themedStyles((colours) => ({
   group: {
     ...floating,
     flexDirection: 'row',
-    padding: PADDING,
+    padding: PADDING - 1,
+    borderWidth: 1,
+    borderColor: colours.line,
     borderRadius: radius.card,
     backgroundColor: colours.card,
   },

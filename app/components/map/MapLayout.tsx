@@ -1,5 +1,5 @@
 import type { MapScene } from '@brassard/map/messages';
-import { useMemo, useState, type ReactNode } from 'react';
+import { memo, useMemo, useState, type ReactNode } from 'react';
 import { useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { size, space, themedStyles } from '~/theme';
@@ -31,10 +31,12 @@ interface MapLayoutProps {
   panel: ReactNode;
   /** On a phone, the panel hides the picture, as search results do. */
   panelCovers: boolean;
+  /** Another screen is in front. */
+  isCovered: boolean;
 }
 
 /** The picture keeps its place in the tree in every arrangement, so its page never starts again. */
-export function MapLayout({ picture, controls, bar, panel, panelCovers }: MapLayoutProps) {
+function Arrangement({ picture, controls, bar, panel, panelCovers }: MapLayoutProps) {
   const styles = useStyles();
   const safe = useSafeAreaInsets();
   const isBeside = useIsSideBySide() && picture !== undefined;
@@ -80,6 +82,9 @@ export function MapLayout({ picture, controls, bar, panel, panelCovers }: MapLay
     </View>
   );
 }
+
+/** A covered map stands still, so that it adds nothing to what a star or a bookmark costs in front of it. */
+export const MapLayout = memo(Arrangement, (before, now) => before.isCovered && now.isCovered);
 
 const useStyles = themedStyles((colours) => ({
   screen: { flex: 1, flexDirection: 'row', justifyContent: 'center', overflow: 'hidden' },

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { floating, radius, space, themedStyles } from '~/theme';
 import { ActionButton } from '../form/ActionButton';
+import { useIsTextLarge } from '../largeText';
 import { DragPanel } from '../motion/DragPanel';
 import { SheetHandle } from '../Sheet';
 
@@ -33,12 +34,19 @@ export function MapSheet<Item>(props: MapSheetProps<Item>) {
   const styles = useStyles();
   const room = use(SheetRoom);
   const [wasRaised, setRaised] = useState(false);
+  const isTextLarge = useIsTextLarge();
   const hasMore = rows.length > peek;
   const isRaised = wasRaised && hasMore;
   const lower = () => setRaised(false);
 
-  const top = <View style={styles.header}>{header}</View>;
-  const summary = children ? <View style={styles.summary}>{children}</View> : null;
+  // A large header would leave the rest no room, so it scrolls with it.
+  const top = <View style={styles.header}>{!isTextLarge && header}</View>;
+  const summary = (
+    <View style={styles.summary}>
+      {isTextLarge && header}
+      {children}
+    </View>
+  );
   const list = (
     <FlashList
       data={rows}

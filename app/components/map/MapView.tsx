@@ -3,13 +3,14 @@ import type { MapScene } from '@brassard/map/messages';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useSettled } from '~/hooks/useSettled';
 import { useColours, useScheme, useTextScale } from '~/theme';
 import { useReducedMotion } from '../motion/reducedMotion';
 import { MapPage, type MapPageProps } from './MapPage';
 import { levelName, placeName } from './placeNames';
 
-/** Larger labels would leave room for few. The list of places has every name at full size. */
-const LARGEST_TEXT_SCALE = 1.4;
+/** Larger labels would hide the building. The list of places has every name at full size. */
+const LARGEST_TEXT_SCALE = 2;
 const NONE = {};
 
 interface MapViewProps
@@ -44,6 +45,8 @@ export function MapView(props: MapViewProps) {
   const reduceMotion = useReducedMotion();
   const textScale = Math.min(useTextScale(), LARGEST_TEXT_SCALE);
   const [isDrawn, setDrawn] = useState(false);
+  // A page that was started ahead is drawn too soon for a spinner, and none may turn behind another screen.
+  const isLate = useSettled(!isDrawn && !isCovered, false);
 
   const venue = useMemo(() => {
     const places = plan.places.map((place) =>
@@ -57,6 +60,7 @@ export function MapView(props: MapViewProps) {
       language,
       captions,
       description: t('map.picture'),
+      keys: t('map.keys'),
       levelNames: Object.fromEntries(plan.levels.map(({ number }) => [number, levelName(t, number)])),
     }),
     [t, language, captions, plan],
@@ -77,7 +81,7 @@ export function MapView(props: MapViewProps) {
         onDrawn={() => setDrawn(true)}
       />
 
-      {!isDrawn && (
+      {isLate && !isDrawn && (
         <ActivityIndicator
           aria-label={t('common.loading')}
           color={colours.plum}

@@ -1,8 +1,6 @@
 import type { ReactNode } from 'react';
-import { BAR_GROWTH } from '~/theme';
-import { Ornament, TextColumn } from '../largeText';
+import { Excerpt, Ornament, TextColumn } from '../largeText';
 import { Row } from '../Stack';
-import { Txt } from '../Txt';
 
 interface SheetHeaderProps {
   title: string;
@@ -15,20 +13,13 @@ export const SheetHeader = ({ title, detail, leading, trailing }: SheetHeaderPro
   <Row wrap gap="md">
     <Ornament>{leading}</Ornament>
     <TextColumn least={100}>
-      <Txt
-        role="heading"
-        aria-level={2}
-        size="heading"
-        weight="bold"
-        numberOfLines={3}
-        maxFontSizeMultiplier={BAR_GROWTH}
-      >
+      <Excerpt role="heading" aria-level={2} size="heading" weight="bold" lines={3}>
         {title}
-      </Txt>
+      </Excerpt>
       {detail ? (
-        <Txt size="small" colour="muted" numberOfLines={3} maxFontSizeMultiplier={BAR_GROWTH}>
+        <Excerpt size="small" colour="muted" lines={3}>
           {detail}
-        </Txt>
+        </Excerpt>
       ) : null}
     </TextColumn>
     {trailing}

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { BAR_GROWTH, radius, size, themedStyles } from '~/theme';
+import { radius, size, themedStyles } from '~/theme';
 import { IconButton } from '../IconButton';
 import { Row } from '../Stack';
 import { Txt } from '../Txt';
@@ -11,13 +11,7 @@ export function SubjectBar({ title, onBack, onClose }: { title: string; onBack()
   return (
     <Row gap="xs" style={styles.bar}>
       <IconButton icon="arrow-left" label={t('common.back')} onPress={onBack} />
-      <Txt
-        role="heading"
-        weight="semibold"
-        numberOfLines={2}
-        maxFontSizeMultiplier={BAR_GROWTH}
-        style={styles.title}
-      >
+      <Txt role="heading" weight="semibold" numberOfLines={2} style={styles.title}>
         {title}
       </Txt>
       <IconButton icon="close" colour="muted" label={t('common.close')} onPress={onClose} />

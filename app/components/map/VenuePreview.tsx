@@ -1,11 +1,12 @@
 import type { BuiltVenue } from '@brassard/domain/venue/plan';
 import type { MapScene } from '@brassard/map/messages';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { radius } from '~/theme';
+import { View } from 'react-native';
+import { radius, themedStyles } from '~/theme';
 import { Callout } from '../Callout';
 import { CONTROLS_HEIGHT, MapControls } from './MapControls';
+import type { MapHandle } from './MapPage';
 import { MapView } from './MapView';
 
 const INSETS = { top: 0, right: 0, bottom: CONTROLS_HEIGHT, left: 0 };
@@ -19,6 +20,8 @@ const wholeOf = (level: MapScene['level']): Pick<MapScene, 'level' | 'focus' | '
 /** A venue to look around in, with nothing of the congress on it. */
 export function VenuePreview({ venue: { plan, models } }: { venue: BuiltVenue }) {
   const { t } = useTranslation();
+  const styles = useStyles();
+  const page = useRef<MapHandle>(null);
   const [view, setView] = useState(wholeOf(0));
   const [canDraw, setCanDraw] = useState(true);
   const level = plan.levels.some(({ number }) => number === view.level) ? view.level : 'all';
@@ -34,6 +37,7 @@ export function VenuePreview({ venue: { plan, models } }: { venue: BuiltVenue })
     <View style={styles.frame}>
       <MapView
         {...view}
+        ref={page}
         level={level}
         plan={plan}
         models={models}
@@ -42,11 +46,18 @@ export function VenuePreview({ venue: { plan, models } }: { venue: BuiltVenue })
         onLevel={showLevel}
         onCannotDraw={() => setCanDraw(false)}
       />
-      <MapControls levels={plan.levels} level={level} onLevel={showLevel} />
+      <MapControls levels={plan.levels} level={level} onLevel={showLevel} page={page} />
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  frame: { height: 460, justifyContent: 'flex-end', borderRadius: radius.card, overflow: 'hidden' },
-});
+const useStyles = themedStyles((colours) => ({
+  frame: {
+    height: 460,
+    justifyContent: 'flex-end',
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colours.line,
+    overflow: 'hidden',
+  },
+}));

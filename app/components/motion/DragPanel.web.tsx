@@ -12,7 +12,8 @@ export function DragPanel({ grip, onSwipe, style, onLayout, children }: DragPane
   latestOnSwipe.current = onSwipe;
   const [drag] = useState(() =>
     PanResponder.create({
-      onStartShouldSetPanResponder: () => true,
+      // A button would move with the mouse, and take the end of the drag for a click.
+      onStartShouldSetPanResponder: ({ target }) => !(target instanceof Element && target.closest('button')),
       onPanResponderTerminationRequest: () => false,
       onPanResponderMove: (_event, { dy }) => pulled.setValue(Math.max(0, dy)),
       onPanResponderEnd(_event, { dy, vy }) {

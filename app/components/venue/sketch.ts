@@ -12,7 +12,7 @@ const TARGET_SHARE = 0.5;
 const CLOSEST = 6.5;
 
 /** An outline and the sides under it, as SVG paths. */
-export interface Block {
+interface Block {
   base: string;
   nearSides: string;
   farSides: string;

@@ -1,3 +1,4 @@
+import type { RouteStep } from '@brassard/domain/venue/plan';
 import type { MapScene } from '@brassard/map/messages';
 import { useIsFocused } from '@react-navigation/native';
 import { useMemo, useRef, useState } from 'react';
@@ -11,7 +12,6 @@ import { MapView } from '~/components/map/MapView';
 import { Screen } from '~/components/Screen';
 import { Loaded } from '~/screens/Loaded';
 import { haptics } from '~/services/haptics';
-import { useAnnouncement } from '~/hooks/useAnnouncement';
 import { useVenue, useVenueModels, type Venue } from '~/store/api/venue';
 import type { Entry } from './parts/entries';
 import { MapBar } from './parts/MapBar';
@@ -41,9 +41,7 @@ function VenueMap({ venue, models }: { venue: Venue; models: ReturnType<typeof u
   const isWalking = subject.kind === 'route' || subject.kind === 'tour';
   const isListing = isIdle && (query !== '' || isSideBySide || !canDraw);
   const sheet = { guide, spotlight, steering };
-  const followRouteTo = (next: number) => showLevel(next, 'route');
-
-  useAnnouncement(isIdle ? undefined : spotlight.title);
+  const showStep = (step: RouteStep) => showLevel(step.level, { on: 'step', points: step.points });
 
   function pick({ link }: Entry) {
     setQuery('');
@@ -74,8 +72,16 @@ function VenueMap({ venue, models }: { venue: Venue; models: ReturnType<typeof u
       insets={insets}
       isCovered={isCovered}
       onPlace={tap}
-      onLevel={followRouteTo}
+      onLevel={(next) => showLevel(next, { on: 'route' })}
       onCannotDraw={() => setFailed(true)}
+    />
+  );
+
+  const apology = (
+    <Callout
+      title={t('map.cannotDraw.title')}
+      message={t('map.cannotDraw.message')}
+      action={{ label: t('common.retry'), onPress: retry }}
     />
   );
 
@@ -83,30 +89,19 @@ function VenueMap({ venue, models }: { venue: Venue; models: ReturnType<typeof u
     <MapLayout
       picture={canDraw ? picture : undefined}
       panelCovers={isListing}
-      controls={
-        <MapControls
-          levels={venue.plan.levels}
-          level={level}
-          onLevel={showLevel}
-          onZoom={isSideBySide ? (factor) => page.current?.zoom(factor) : undefined}
-        />
-      }
-      bar={
-        <MapBar {...sheet} query={query} onQuery={setQuery}>
-          {!canDraw && isIdle && query === '' && (
-            <Callout
-              title={t('map.cannotDraw.title')}
-              message={t('map.cannotDraw.message')}
-              action={{ label: t('common.retry'), onPress: retry }}
-            />
-          )}
-        </MapBar>
-      }
+      isCovered={isCovered}
+      controls={<MapControls levels={venue.plan.levels} level={level} onLevel={showLevel} page={page} />}
+      bar={<MapBar {...sheet} query={query} onQuery={setQuery} />}
       panel={
         isListing ? (
-          <PlaceList guide={guide} query={query} onPick={pick} />
+          <PlaceList
+            guide={guide}
+            query={query}
+            header={!canDraw && query === '' ? apology : null}
+            onPick={pick}
+          />
         ) : (
-          <SubjectSheet key={JSON.stringify(subject)} {...sheet} level={level} onLevel={followRouteTo} />
+          <SubjectSheet key={JSON.stringify(subject)} {...sheet} level={level} onStep={showStep} />
         )
       }
     />

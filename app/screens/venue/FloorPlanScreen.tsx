@@ -1,11 +1,13 @@
 import { MAX_DRAWINGS_MEGABYTES, MAX_LEVELS } from '@brassard/domain/venue/schemas';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Callout } from '~/components/Callout';
 import { ActionButton } from '~/components/form/ActionButton';
 import { ListGroup, ListRow } from '~/components/ListRow';
 import { Screen } from '~/components/Screen';
 import { Skeleton } from '~/components/Skeleton';
 import { Row } from '~/components/Stack';
+import { useIsWide } from '~/components/staff/useIsWide';
 import { showToast } from '~/components/toast';
 import { pickFiles } from '~/services/pickFiles';
 import { useVenue } from '~/store/api/venue';
@@ -35,8 +37,8 @@ export function FloorPlanScreen() {
   }
 
   const footer = (
-    <Row wrap>
-      {files && <ActionButton label={t('common.discard')} look="outlined" onPress={upload.reset} />}
+    <Row wrap style={useIsWide() && styles.atRight}>
+      {files && <ActionButton label={t('common.discard')} look="outlined" grow onPress={upload.reset} />}
       {draft?.version ? (
         <ChoosePlanButton choice="publish" version={draft.version} onChosen={upload.reset} />
       ) : (
@@ -75,3 +77,5 @@ export function FloorPlanScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ atRight: { alignSelf: 'flex-end', minWidth: 320 } });

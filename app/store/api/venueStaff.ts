@@ -9,7 +9,7 @@ import { useLiveAction } from '../live';
 import { congressDocument } from './congress';
 import { fetchBuiltVenue, venueDocument } from './venue';
 
-export interface Upload extends VenueDraft {
+interface Upload extends VenueDraft {
   venue: BuiltVenue | null;
 }
 

@@ -61,7 +61,7 @@ export type Layer =
 
 export const PLACE_STYLES: Partial<Record<Layer, PlaceStyle>> = PLACE_LAYERS;
 
-const LAYERS = [...Object.keys(PLACE_LAYERS), ...AREA_LAYERS, ...LINE_LAYERS, 'Background'] as Layer[];
+export const LAYERS = ['Background', ...AREA_LAYERS, ...Object.keys(PLACE_LAYERS), ...LINE_LAYERS] as Layer[];
 const LAYERS_BY_KEY = new Map(LAYERS.map((layer) => [nameKey(layer), layer]));
 
 export const layerNamed = (name: string): Layer | undefined => LAYERS_BY_KEY.get(nameKey(name));

@@ -16,7 +16,7 @@ export const REACH_METRES = 8;
 const STANDING_METRES = 0.2;
 
 /** The way from a point on a walkway to a place's door. They are one point where the walkway leads in. */
-export interface Approach {
+interface Approach {
   lane: Lane;
   turning: Point;
   door: Point;

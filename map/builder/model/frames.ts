@@ -3,7 +3,7 @@ import type { Point } from '@brassard/domain/venue/plan';
 import { least, moved, rightOf } from '../lines';
 
 /** The rectangle round a shape, square to one of the shape's own directions. */
-export interface Frame {
+interface Frame {
   centre: Point;
   heading: Point;
   length: number;

@@ -18,7 +18,7 @@ const LAPTOP = { screen: new Vector2(1280, 740), insets: { top: 0, right: 0, bot
 function startRig({ screen, insets }) {
   const lens = new Lens(screen);
   const rig = new Rig(lens, Object.assign(createMotion(vi.fn()), { instant: true }));
-  const whole = overview({ level: 0, insets }, layout, screen);
+  const whole = overview({ level: 0, insets, look: { textScale: 1 } }, layout, screen);
   rig.limits = { outlines: plan.levels[0].outlines, farthest: whole.distance * 1.5 };
   rig.flyTo(whole);
   return { lens, rig };
@@ -30,7 +30,11 @@ test.each([PHONE, LAPTOP])(
     const lens = new Lens(screen);
     const hidden = plan.places.filter(({ id, level, outline }) => {
       lens.aim(
-        framing({ level, insets, route: null, focus: { on: 'places', placeIds: [id] } }, layout, screen),
+        framing(
+          { level, insets, look: { textScale: 2 }, route: null, focus: { on: 'places', placeIds: [id] } },
+          layout,
+          screen,
+        ),
       );
       return outline
         .map((corner) => lens.toScreen(layout.spot(level, corner)))

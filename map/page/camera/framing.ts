@@ -10,16 +10,16 @@ const SIDEWAYS_BEARING = degToRad(78);
 const ELONGATED = 1.5;
 const TILTS = { level: degToRad(32), stack: degToRad(58), places: degToRad(42), route: degToRad(30) };
 
-/** Pixels a metre beyond which a flight does not go, so that a booth shows among its neighbours. */
+/** Pixels a metre beyond which a flight does not go, so that a booth shows among its neighbours. Large text needs more. */
 const CLOSEST_FLIGHT = 12;
 /** Room for the pin above what is framed. */
 const HEADROOM = 44;
 const MARGINS = { whole: 10, part: 28 };
 const SMALLEST_VIEW = 96;
 
-type View = Pick<MapScene, 'level' | 'insets'>;
+type View = Pick<MapScene, 'level' | 'insets' | 'look'>;
 
-const withHeadroom = (insets: View['insets']) => ({ ...insets, top: insets.top + HEADROOM });
+const withHeadroom = ({ insets, look }: View) => ({ ...insets, top: insets.top + HEADROOM * look.textScale });
 
 function clearArea(screen: Vector2, { top, right, bottom, left }: View['insets'], margin: number): Box2 {
   const area = new Box2(new Vector2(left, top), new Vector2(screen.x - right, screen.y - bottom));
@@ -32,12 +32,19 @@ function clearArea(screen: Vector2, { top, right, bottom, left }: View['insets']
 }
 
 /** The nearest pose from this direction that shows every spot inside the area. */
-function fit(spots: Vector3[], screen: Vector2, area: Box2, bearing: number, tilt: number): Pose {
+function fit(
+  spots: Vector3[],
+  screen: Vector2,
+  area: Box2,
+  bearing: number,
+  tilt: number,
+  textScale = 1,
+): Pose {
   const lens = new Lens(screen);
   const box = new Box3().setFromPoints(spots);
   const room = area.getSize(new Vector2());
-  const closest = lens.distanceFor(CLOSEST_FLIGHT);
-  const span = box.getSize(new Vector3()).length();
+  const closest = lens.distanceFor(CLOSEST_FLIGHT * Math.sqrt(textScale));
+  const span = Math.max(1, box.getSize(new Vector3()).length());
   const pose = {
     target: box.getCenter(new Vector3()),
     anchor: area.getCenter(new Vector2()),
@@ -65,11 +72,11 @@ function liesAcross(building: Vector2, screen: Vector2): boolean {
 const edgesOf = (storeys: Storey[], layout: Layout) =>
   storeys.flatMap(({ number, outlines }) => outlines.flat().map((point) => layout.spot(number, point)));
 
-const stackOf = (storeys: Storey[], { insets }: View, layout: Layout, screen: Vector2) =>
+const stackOf = (storeys: Storey[], view: View, layout: Layout, screen: Vector2) =>
   fit(
     edgesOf(storeys, layout),
     screen,
-    clearArea(screen, withHeadroom(insets), MARGINS.whole),
+    clearArea(screen, withHeadroom(view), MARGINS.whole),
     BEARING,
     TILTS.stack,
   );
@@ -90,17 +97,18 @@ export function overview(view: View, layout: Layout, screen: Vector2): Pose {
 
 type Focused = View & Pick<MapScene, 'focus' | 'route' | 'pin'>;
 
-function shapesInFocus({ focus, route, pin }: Focused, layout: Layout): RouteLeg[] {
+function shapesInFocus({ focus, level, route, pin }: Focused, layout: Layout): RouteLeg[] {
   const outlinesOf = (ids: string[]) =>
     ids.flatMap((id) => layout.place(id) ?? []).map(({ level, outline }) => ({ level, points: outline }));
   if (focus.on === 'places') return outlinesOf(focus.placeIds);
+  if (focus.on === 'step' && level !== 'all') return [{ level, points: focus.points }];
   if (focus.on !== 'route' || !route) return [];
   return [...route.legs, ...outlinesOf(pin ? [pin.placeId] : route.stopIds)];
 }
 
 /** Where the scene's focus asks the camera to be. Places and routes keep the bearing that the person has. */
 export function framing(scene: Focused, layout: Layout, screen: Vector2, bearing?: number): Pose {
-  const { focus, level, insets } = scene;
+  const { focus, level } = scene;
   const whole = overview(scene, layout, screen);
   const shapes = shapesInFocus(scene, layout).filter((shape) => level === 'all' || shape.level === level);
   if (!shapes.length) return whole;
@@ -109,12 +117,17 @@ export function framing(scene: Focused, layout: Layout, screen: Vector2, bearing
     return stackOf(used, scene, layout, screen);
   }
   const spots = shapes.flatMap((shape) => shape.points.map((point) => layout.spot(level, point)));
-  const area = clearArea(screen, withHeadroom(insets), MARGINS.part);
+  // A hall's pin stands within it.
+  const isHall = focus.on === 'places' && layout.place(scene.pin?.placeId ?? '')?.kind === 'hall';
+  const area = isHall
+    ? clearArea(screen, scene.insets, MARGINS.whole)
+    : clearArea(screen, withHeadroom(scene), MARGINS.part);
   return fit(
     spots,
     screen,
     area,
     bearing ?? whole.bearing,
-    focus.on === 'route' ? TILTS.route : TILTS.places,
+    focus.on === 'places' ? TILTS.places : TILTS.route,
+    scene.look.textScale,
   );
 }

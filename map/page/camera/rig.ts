@@ -8,9 +8,10 @@ const { clamp, degToRad, euclideanModulo, lerp } = MathUtils;
 const STEEPEST_TILT = degToRad(62);
 const CLOSEST_PIXELS_A_METRE = 40;
 const FLIGHT_MILLIS = 650;
+const DESCENT = 1.35;
 const GLIDE_MILLIS = 540;
 
-export interface Move {
+interface Move {
   from?: Vector2;
   to?: Vector2;
   zoom?: number;
@@ -60,6 +61,13 @@ export class Rig {
       };
       this.lens.aim(this.pose);
     });
+  }
+
+  /** Flies down to where the camera is from a little above, so the target is in view all the way. */
+  descend(): void {
+    const end = this.pose;
+    this.pose = { ...end, distance: end.distance * DESCENT };
+    this.flyTo(end);
   }
 
   /** Applies a change at once. The floor that was under `from` ends up under `to`. */

@@ -1,5 +1,5 @@
 import { area } from '@brassard/domain/venue/geometry';
-import type { Place } from '@brassard/domain/venue/plan';
+import type { Place, Point } from '@brassard/domain/venue/plan';
 import type { MapScene, Mark } from '../../messages';
 import type { Layout, Storey } from '../layout';
 import { standingHeight } from '../scene/highlights';
@@ -32,7 +32,7 @@ function facesOf(
         icon: place.service,
         title,
         hangs: 'byIcon',
-        from: Math.min(SCALES.serviceName, NAMED_SERVICE_PIXELS / width),
+        from: mark === 'starred' ? 0 : Math.min(SCALES.serviceName, NAMED_SERVICE_PIXELS / width),
       },
       { style, icon: place.service },
     ];
@@ -51,15 +51,23 @@ function facesOf(
   ];
 }
 
-function placeLabels({ marks, wording, pin, level }: MapScene, layout: Layout, { places }: Storey): Label[] {
+function placeLabels(
+  { marks, wording, pin, level, focus }: MapScene,
+  layout: Layout,
+  { places }: Storey,
+): Label[] {
   const withBooths = new Set(places.filter(({ kind }) => kind === 'booth').map(({ parentId }) => parentId));
   const rankOf = (place: Place) =>
     place.id === pin?.placeId
       ? 0
       : (marks[place.id] ? 1 : 4) + ['hall', 'service', 'booth'].indexOf(place.kind);
 
+  // A stack that is there to show a route or a day names only what belongs to it.
+  const isNamedInStack = (place: Place) =>
+    focus.on !== 'route' && (marks[place.id] || (place.kind === 'hall' && focus.on !== 'places'));
+
   return places
-    .filter((place) => level !== 'all' || place.kind === 'hall' || marks[place.id])
+    .filter((place) => level !== 'all' || isNamedInStack(place))
     .map((place) => ({ place, rank: rankOf(place), width: widthOf(place) }))
     .sort((a, b) => a.rank - b.rank || b.width - a.width)
     .map(({ place, width }) => {
@@ -94,9 +102,13 @@ function pinLabels({ pin }: MapScene, layout: Layout, storey: Storey): Label[] {
   ];
 }
 
-function routeLabels({ route, wording, level }: MapScene, layout: Layout, storey: Storey): Label[] {
+function routeLabels({ route, wording, level, focus }: MapScene, layout: Layout, storey: Storey): Label[] {
   if (!route) return [];
   const labels: Label[] = [];
+  const walkerAt = (point: Point): Label => ({
+    spot: layout.spot(storey.number, point),
+    faces: [{ style: 'badge', icon: 'start' }],
+  });
   route.legs.forEach((leg, index) => {
     const [first, last, next] = [leg.points[0], leg.points.at(-1), route.legs[index + 1]];
     if (leg.level !== storey.number || !first || !last) return;
@@ -113,10 +125,12 @@ function routeLabels({ route, wording, level }: MapScene, layout: Layout, storey
         tapped: { type: 'levelTapped', level: next.level },
       });
     }
+    if (focus.on === 'step') return;
     if (index === 0 || (route.legs[index - 1]?.level !== leg.level && level !== 'all')) {
-      labels.push({ spot: layout.spot(leg.level, first), faces: [{ style: 'badge', icon: 'start' }] });
+      labels.push(walkerAt(first));
     }
   });
+  if (focus.on === 'step') labels.push(...focus.points.slice(0, 1).map(walkerAt));
   route.stopIds.forEach((placeId, index) => {
     const place = layout.place(placeId);
     if (place?.level !== storey.number) return;

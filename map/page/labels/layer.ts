@@ -1,5 +1,5 @@
 import { Box2, MathUtils, Vector2, type Vector3 } from 'three';
-import type { PageMessage } from '../../messages';
+import type { MapScene, PageMessage } from '../../messages';
 import type { Lens } from '../camera/lens';
 import { icon, type IconName } from './icons';
 
@@ -92,11 +92,12 @@ export function createLabelLayer(lens: Lens) {
       labels = next;
     },
 
-    /** No label shows above `top`, where it would mix with the status bar and the search box. */
-    arrange(top: number) {
-      screen.min.y = top;
+    arrange({ insets, look }: MapScene) {
+      // Above this, a label would mix with the status bar and the search box.
+      screen.min.y = insets.top;
       const inView = labels.flatMap((label) => {
-        const scale = lens.scaleAt(label.spot);
+        // Larger text shows from nearer, where its place has room for it.
+        const scale = lens.scaleAt(label.spot) / look.textScale;
         const faces = label.faces.filter(({ from = 0, until = Infinity }) => scale > from && scale <= until);
         const pixel = faces.length ? lens.toScreen(label.spot) : null;
         return pixel && screen.containsPoint(pixel) ? [{ label, faces, pixel }] : [];

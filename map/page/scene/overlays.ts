@@ -1,9 +1,8 @@
-import { Group, Mesh, type BufferGeometry } from 'three';
+import { BufferGeometry, Group, Mesh } from 'three';
 import type { MapScene } from '../../messages';
 import type { Layout } from '../layout';
 import type { Motion } from '../motion';
 import { highlight } from './highlights';
-import { noShape } from './noShape';
 import { merged, paintMaterial } from './paint';
 import { createRouteLine } from './routeLine';
 
@@ -16,8 +15,8 @@ function reshape(mesh: Mesh, parts: BufferGeometry[]) {
 /** What is drawn over the building, in three draw calls: marked places, the route and the selected place. */
 export function createOverlays(motion: Motion) {
   const material = paintMaterial();
-  const marked = new Mesh(noShape(), material);
-  const selected = new Mesh(noShape(), material);
+  const marked = new Mesh(new BufferGeometry(), material);
+  const selected = new Mesh(new BufferGeometry(), material);
   const line = createRouteLine();
   const group = new Group().add(marked, line.mesh, selected);
   group.renderOrder = 1;

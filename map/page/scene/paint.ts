@@ -1,7 +1,6 @@
 import { BufferAttribute, BufferGeometry, ShaderMaterial, Vector4 } from 'three';
 import { mergeAttributes } from 'three/addons/utils/BufferGeometryUtils.js';
 import { PAINTS, type Paint } from '../../palettes';
-import { noShape } from './noShape';
 import { colours } from './palette';
 import { RELIEF_GLSL, type Relief } from './relief';
 
@@ -33,7 +32,7 @@ function mergedIndex(parts: BufferGeometry[]): BufferAttribute {
 
 /** Parts are drawn in their order, so those that can be seen through go last. */
 export function merged(parts: BufferGeometry[]): BufferGeometry {
-  if (parts.length === 0) return noShape();
+  if (parts.length === 0) return new BufferGeometry();
   const whole = new BufferGeometry().setIndex(mergedIndex(parts));
   for (const name of ['position', 'paint', 'cover']) {
     whole.setAttribute(

@@ -14,7 +14,6 @@ import {
   type BufferGeometry,
   type WebGLRenderer,
 } from 'three';
-import { noShape } from './noShape';
 
 /**
  * A blurred picture of a level's heights, made once. Red is as the sun sees them, for cast shadows;
@@ -76,7 +75,7 @@ const blur = new Mesh(
   }),
 );
 
-export const RELIEF_PASSES = [new Mesh(noShape(), heights), blur];
+export const reliefPasses = (model: BufferGeometry): Mesh[] => [new Mesh(model, heights), blur];
 
 export function bakeRelief(renderer: WebGLRenderer, model: BufferGeometry, bounds: Box2): Relief {
   const size = bounds.getSize(new Vector2());
@@ -108,5 +107,7 @@ export function bakeRelief(renderer: WebGLRenderer, model: BufferGeometry, bound
   renderer.autoClear = true;
   renderer.setRenderTarget(null);
   spare.dispose();
+  // A covered page has no frame that would send this work on its way.
+  renderer.getContext().flush();
   return { target, area };
 }

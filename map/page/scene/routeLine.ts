@@ -6,7 +6,6 @@ import {
   ShaderMaterial,
   type Vector3,
 } from 'three';
-import { noShape } from './noShape';
 import { colours } from './palette';
 
 const HALF_WIDTH_PIXELS = 5.5;
@@ -60,7 +59,7 @@ const QUAD = [
 export function createRouteLine() {
   const uniforms = { ...colours, halfWidth: { value: 1 }, drawnMetres: { value: 0 } };
   const mesh = new Mesh(
-    noShape(),
+    new BufferGeometry(),
     new ShaderMaterial({
       vertexShader,
       fragmentShader,

@@ -1,5 +1,6 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Ornament } from '~/components/largeText';
 import { ListRow } from '~/components/ListRow';
 import { lookOf, PLACE_LOOKS } from '~/components/map/placeNames';
 import { FirmLogo } from '~/screens/exhibitors/parts/FirmLogo';
@@ -8,14 +9,22 @@ import { whereIs, type Entry } from './entries';
 interface EntryRowProps {
   entry: Entry;
   onPick(entry: Entry): void;
+  /** In place of where it is. */
+  detail?: string;
   trailing?: ReactNode;
 }
 
-export const EntryRow = memo(({ entry, onPick, trailing }: EntryRowProps) => {
+export const EntryRow = memo(({ entry, onPick, detail, trailing }: EntryRowProps) => {
   const { t } = useTranslation();
   const { name, firm, place } = entry;
   const picture = firm
-    ? { leading: <FirmLogo firm={firm} size={40} /> }
+    ? {
+        leading: (
+          <Ornament>
+            <FirmLogo firm={firm} size={40} />
+          </Ornament>
+        ),
+      }
     : place
       ? lookOf(place)
       : PLACE_LOOKS.hall;
@@ -23,7 +32,7 @@ export const EntryRow = memo(({ entry, onPick, trailing }: EntryRowProps) => {
     <ListRow
       {...picture}
       title={name}
-      detail={whereIs(t, entry)}
+      detail={detail ?? whereIs(t, entry)}
       trailing={trailing}
       onPress={() => onPick(entry)}
     />

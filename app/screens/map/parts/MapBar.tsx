@@ -1,26 +1,27 @@
-import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { SearchBox } from '~/components/form/SearchBox';
 import { SubjectBar } from '~/components/map/SubjectBar';
 import { Tag } from '~/components/Tag';
 import { Txt } from '~/components/Txt';
+import { useAnnouncement } from '~/hooks/useAnnouncement';
 import { floating, radius, space } from '~/theme';
 import type { SheetProps } from '../sheets/sheetProps';
 import { MapChips } from './MapChips';
 
-interface MapBarProps extends SheetProps, PropsWithChildren {
+interface MapBarProps extends SheetProps {
   query: string;
   onQuery(query: string): void;
 }
 
 /** The search box and chips or, once the map shows something, its name with the way back. */
-export function MapBar({ guide, spotlight, steering, query, onQuery, children }: MapBarProps) {
+export function MapBar({ guide, spotlight, steering, query, onQuery }: MapBarProps) {
   const { t } = useTranslation();
   const isIdle = steering.subject.kind === 'level';
+  useAnnouncement(isIdle ? undefined : spotlight.title);
   return (
     <>
-      <View style={styles.box}>
+      <View aria-live={Platform.OS === 'web' ? 'polite' : 'off'} style={styles.box}>
         {isIdle ? (
           <>
             <Txt role="heading" style={styles.unseen}>
@@ -38,7 +39,6 @@ export function MapBar({ guide, spotlight, steering, query, onQuery, children }:
           <Tag tone="amber" icon="pencil-ruler" label={t('map.provisional')} />
         </View>
       )}
-      {children ? <View style={styles.padded}>{children}</View> : null}
     </>
   );
 }
@@ -46,6 +46,5 @@ export function MapBar({ guide, spotlight, steering, query, onQuery, children }:
 const styles = StyleSheet.create({
   box: { ...floating, marginHorizontal: space.lg, borderRadius: radius.field },
   note: { alignSelf: 'flex-start', marginHorizontal: space.lg },
-  padded: { marginHorizontal: space.lg },
   unseen: { position: 'absolute', width: 1, height: 1, overflow: 'hidden' },
 });

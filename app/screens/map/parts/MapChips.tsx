@@ -1,16 +1,29 @@
 import type { VenuePlan } from '@brassard/domain/venue/plan';
+import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Chip } from '~/components/Chip';
+import { useIsSideBySide } from '~/components/map/MapLayout';
 import { PLACE_LOOKS } from '~/components/map/placeNames';
 import { SideScroller } from '~/components/SideScroller';
+import { Row } from '~/components/Stack';
+import { space } from '~/theme';
 import type { Subject } from '../state/useSubject';
 
 const SOUGHT_SERVICES = ['toilets', 'food', 'firstAid', 'prayer'] as const;
 
+const Wrapped = ({ children }: PropsWithChildren) => (
+  <Row wrap style={styles.wrapped}>
+    {children}
+  </Row>
+);
+
 export function MapChips({ plan, onChoose }: { plan: VenuePlan; onChoose(subject: Subject): void }) {
   const { t } = useTranslation();
+  // A mouse cannot slide a row.
+  const Frame = useIsSideBySide() ? Wrapped : SideScroller;
   return (
-    <SideScroller>
+    <Frame>
       <Chip
         kind="button"
         icon="star-outline"
@@ -34,6 +47,8 @@ export function MapChips({ plan, onChoose }: { plan: VenuePlan; onChoose(subject
           />
         ),
       )}
-    </SideScroller>
+    </Frame>
   );
 }
+
+const styles = StyleSheet.create({ wrapped: { rowGap: 0, paddingHorizontal: space.lg } });

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useMemo, useState } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '~/components/EmptyState';
@@ -19,10 +19,16 @@ interface PlaceListProps {
 }
 
 /** Every hall, service, firm and booth that matches. It is also the whole map for whoever cannot see the picture. */
-export function PlaceList({ guide, query, drawnOnly, onPick }: PlaceListProps & { query: string }) {
+export function PlaceList({
+  guide,
+  query,
+  header,
+  drawnOnly,
+  onPick,
+}: PlaceListProps & { query: string; header?: ReactElement | null }) {
   const { t } = useTranslation();
   const { results, isComplete } = useSearch(
-    searchOf(t, guide.plan, guide.links, guide.congress, guide.stands),
+    searchOf(t, guide.plan, guide.links, guide.congress, guide.directory),
     query,
   );
   const entries = useMemo(
@@ -36,6 +42,7 @@ export function PlaceList({ guide, query, drawnOnly, onPick }: PlaceListProps & 
       renderItem={({ item }) => <EntryRow entry={item} onPick={onPick} />}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.padded}
+      ListHeaderComponent={header}
       ListEmptyComponent={
         isComplete ? (
           <EmptyState icon="map-search-outline" title={t('map.search.none')} message={t('map.search.hint')} />

@@ -4,13 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { Chip } from '~/components/Chip';
 import { Icon } from '~/components/Icon';
 import { IconButton } from '~/components/IconButton';
+import { useIsTextLarge } from '~/components/largeText';
 import { placeName } from '~/components/map/placeNames';
 import { Column, Row } from '~/components/Stack';
 import { Tappable } from '~/components/Tappable';
 import { Txt } from '~/components/Txt';
 import { useLocalValue } from '~/store/hooks';
 import { stepFreeChoice } from '~/store/preferences';
-import { BAR_GROWTH, radius, size, space, themedStyles } from '~/theme';
+import { radius, size, space, themedStyles } from '~/theme';
 import type { SheetProps } from '../sheets/sheetProps';
 import { startFor } from '../state/spotlight';
 import { PlacePicker } from './PlaceList';
@@ -32,6 +33,7 @@ export function StepFreeChip() {
 export function RouteEnds({ guide, steering, to }: Omit<SheetProps, 'spotlight'> & { to?: Place }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
   const [choosing, setChoosing] = useState<'from' | 'to'>();
   const start = startFor(to, guide);
   const choose = { from: steering.startAt, to: (toId: string) => steering.swap({ kind: 'route', toId }) };
@@ -43,12 +45,12 @@ export function RouteEnds({ guide, steering, to }: Omit<SheetProps, 'spotlight'>
   }
 
   const field = (end: 'from' | 'to', place: Place | null) => (
-    <Tappable onPress={() => setChoosing(end)} style={styles.field}>
+    <Tappable onPress={() => setChoosing(end)} style={[styles.field, isTextLarge && styles.stacked]}>
       <Column grow>
-        <Txt size="caption" colour="muted" maxFontSizeMultiplier={BAR_GROWTH}>
+        <Txt size="caption" colour="muted">
           {t(`map.route.${end}`)}
         </Txt>
-        <Txt size="small" weight="semibold" numberOfLines={2} maxFontSizeMultiplier={BAR_GROWTH}>
+        <Txt size="small" weight="semibold" numberOfLines={2}>
           {place ? placeName(t, place) : t('common.choose')}
         </Txt>
       </Column>
@@ -57,7 +59,7 @@ export function RouteEnds({ guide, steering, to }: Omit<SheetProps, 'spotlight'>
   );
 
   return (
-    <Row gap="xs">
+    <Row gap="xs" wrap={isTextLarge}>
       {field('from', start)}
       {to && (
         <IconButton icon="swap-horizontal" colour="plum" label={t('map.route.swap')} onPress={reverse} />
@@ -88,4 +90,5 @@ const useStyles = themedStyles((colours) => ({
     borderRadius: radius.field,
     backgroundColor: colours.mutedTint,
   },
+  stacked: { flexBasis: '70%' },
 }));

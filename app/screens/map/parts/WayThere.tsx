@@ -1,13 +1,16 @@
+import { dotted } from '@brassard/domain/text/dotted';
 import { useTranslation } from 'react-i18next';
 import { Callout } from '~/components/Callout';
+import { ActionButton } from '~/components/form/ActionButton';
 import { Icon } from '~/components/Icon';
 import { placeName } from '~/components/map/placeNames';
 import { routeLength } from '~/components/map/routeWords';
 import { Tappable } from '~/components/Tappable';
 import { Txt } from '~/components/Txt';
+import { useLocalValue } from '~/store/hooks';
+import { stepFreeChoice } from '~/store/preferences';
 import { radius, size, space, themedStyles } from '~/theme';
 import type { SheetProps } from '../sheets/sheetProps';
-import { ActionButton } from '~/components/form/ActionButton';
 
 export function DirectionsButton({
   guide,
@@ -32,24 +35,32 @@ export function DirectionsButton({
 export function WayThere({ spotlight: { destination, route }, steering }: SheetProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { name, hallName: hall, isDrawn } = destination ?? {};
+  const [stepFree] = useLocalValue(stepFreeChoice);
+  const { name, hallName: hall, isDrawn, firm } = destination ?? {};
   return (
     <>
       {!isDrawn && (
         <Callout
           tone="amber"
           icon="map-marker-off-outline"
-          message={t(hall ? 'map.notDrawnIn' : 'map.notDrawn', { name, hall })}
+          message={
+            firm?.booths.length === 0
+              ? t('exhibitors.detail.noBooth')
+              : t(hall ? 'map.notDrawnIn' : 'map.notDrawn', { name, hall })
+          }
         />
       )}
       {route && route.metres > 0 && (
         <Tappable onPress={() => steering.open({ kind: 'route', toId: route.to.id })} style={styles.walk}>
-          <Icon name="walk" size={22} colour="navy" />
+          <Icon name={stepFree ? 'wheelchair-accessibility' : 'walk'} size={22} colour="navy" />
           <Txt size="small" colour="navy" style={styles.words}>
             <Txt size="small" colour="navy" weight="bold">
               {routeLength(t, route)}
             </Txt>{' '}
-            {t('map.route.fromPlace', { name: placeName(t, route.from) })}
+            {dotted(
+              t('map.route.fromPlace', { name: placeName(t, route.from) }),
+              stepFree && t('map.route.stepFree'),
+            )}
           </Txt>
           <Icon name="chevron-right" size={20} colour="navy" />
         </Tappable>
@@ -65,6 +76,7 @@ const useStyles = themedStyles((colours) => ({
     gap: space.sm,
     minHeight: size.target,
     paddingHorizontal: space.sm,
+    paddingVertical: space.xs,
     borderRadius: radius.button,
     backgroundColor: colours.navyTint,
   },

@@ -2,8 +2,9 @@ import { sortByName } from '@brassard/domain/exhibitors/alphabet';
 import type { Exhibitor } from '@brassard/domain/exhibitors/schemas';
 import { createSearch } from '@brassard/domain/search/createSearch';
 import { dotted } from '@brassard/domain/text/dotted';
-import type { Stand } from '@brassard/domain/venue/guide';
+import { standsOf, type Stand } from '@brassard/domain/venue/guide';
 import { nameKey } from '@brassard/domain/venue/names';
+import { hallBeside } from '@brassard/domain/venue/places';
 import type { Place } from '@brassard/domain/venue/plan';
 import type { TFunction } from 'i18next';
 import memoizeOne from 'memoize-one';
@@ -21,15 +22,28 @@ export interface Entry {
   link: MapLink;
 }
 
-export const whereIs = (t: TFunction, { within, place }: Pick<Entry, 'within' | 'place'>): string =>
-  dotted(within, place ? levelName(t, place.level) : t('map.notOnPlan'));
+export const whereIs = (
+  t: TFunction,
+  { within, place, firm }: Pick<Entry, 'within' | 'place' | 'firm'>,
+): string =>
+  firm?.booths.length === 0
+    ? t('map.noBooth')
+    : dotted(within, place ? levelName(t, place.level) : t('map.notOnPlan'));
 
-export const placeEntry = (t: TFunction, place: Place, links: Guide['links']): Entry => ({
-  name: placeName(t, place),
-  within: links.place(place.parentId)?.name ?? '',
-  place,
-  link: { place: place.id },
-});
+export function placeEntry(
+  t: TFunction,
+  place: Place,
+  { plan, links }: Pick<Guide, 'plan' | 'links'>,
+): Entry {
+  const around = links.place(place.parentId);
+  const beside = !around && place.service && hallBeside(place, plan);
+  return {
+    name: placeName(t, place),
+    within: beside ? t('map.near', { name: beside.name }) : (around?.name ?? ''),
+    place,
+    link: { place: place.id },
+  };
+}
 
 export const standEntry = ({ firm, booth, place }: Stand, congress: Guide['congress']): Entry => ({
   name: firm.name,
@@ -38,6 +52,11 @@ export const standEntry = ({ firm, booth, place }: Stand, congress: Guide['congr
   firm,
   link: { exhibitor: firm.id, booth: String(firm.booths.indexOf(booth)) },
 });
+
+const boothlessEntries = (firms: readonly Exhibitor[]): Entry[] =>
+  firms
+    .filter(({ booths }) => booths.length === 0)
+    .map((firm) => ({ name: firm.name, within: '', place: null, firm, link: { exhibitor: firm.id } }));
 
 /** Halls and stages that the programme calls by a name that no shape has. */
 const programmeNames = ({ halls, stages }: Guide['congress'], links: Guide['links']): Entry[] =>
@@ -57,17 +76,20 @@ const programmeNames = ({ halls, stages }: Guide['congress'], links: Guide['link
 export const searchOf = memoizeOne(
   (
     t: TFunction,
-    { places }: Guide['plan'],
+    plan: Guide['plan'],
     links: Guide['links'],
     congress: Guide['congress'],
-    stands: Stand[],
+    directory: Guide['directory'],
   ) => {
     const ofKind = (kind: Place['kind']) =>
-      places.filter((place) => place.kind === kind).map((place) => placeEntry(t, place, links));
+      plan.places
+        .filter((place) => place.kind === kind)
+        .map((place) => placeEntry(t, place, { plan, links }));
+    const firms = directory?.all ?? [];
     const groups = [
       [...ofKind('hall'), ...programmeNames(congress, links)],
       ofKind('service'),
-      stands.map((stand) => standEntry(stand, congress)),
+      [...standsOf(firms, links).map((stand) => standEntry(stand, congress)), ...boothlessEntries(firms)],
       ofKind('booth'),
     ];
     return createSearch(groups.flatMap(sortByName), [

@@ -1,10 +1,12 @@
 import { sortByName } from '@brassard/domain/exhibitors/alphabet';
 import type { Exhibitor } from '@brassard/domain/exhibitors/schemas';
 import { dotted } from '@brassard/domain/text/dotted';
+import { use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '~/components/form/ActionButton';
+import { Excerpt } from '~/components/largeText';
 import { ListRow } from '~/components/ListRow';
-import { MapSheet } from '~/components/map/MapSheet';
+import { MapSheet, SheetRoom } from '~/components/map/MapSheet';
 import { levelName } from '~/components/map/placeNames';
 import { SheetHeader } from '~/components/map/SheetHeader';
 import { Column, Row } from '~/components/Stack';
@@ -21,6 +23,7 @@ import type { SheetProps } from './sheetProps';
 export function BoothSheet({ destination, ...sheet }: SheetProps & { destination: Destination }) {
   const { t } = useTranslation();
   const go = useGo();
+  const hasColumn = use(SheetRoom) === null;
   const { firm, place, name, hallName } = destination;
   const others = sortByName((place && sheet.guide.firmsOn.get(place)) ?? []).filter(
     (other) => other !== firm,
@@ -81,6 +84,11 @@ export function BoothSheet({ destination, ...sheet }: SheetProps & { destination
           )}
         </Row>
       )}
+      {hasColumn && firm?.description ? (
+        <Excerpt size="small" lines={10}>
+          {firm.description}
+        </Excerpt>
+      ) : null}
       {note && (
         <Txt size="small" colour="muted">
           {note}

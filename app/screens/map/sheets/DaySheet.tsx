@@ -6,6 +6,7 @@ import { MapSheet } from '~/components/map/MapSheet';
 import { SheetHeader } from '~/components/map/SheetHeader';
 import { useFormat } from '~/locales/useFormat';
 import { useGo } from '~/navigation/hooks';
+import { DeviceTimeNote } from '~/screens/agenda/parts/DeviceTimeNote';
 import { useNow } from '~/store/useNow';
 import { whereIs } from '../parts/entries';
 import { TimedRow } from '../parts/TimedRow';
@@ -37,6 +38,7 @@ export function DaySheet({ guide: { today, links, congress }, steering }: SheetP
       renderRow={row}
       onDismiss={steering.close}
     >
+      {today.length > 0 && <DeviceTimeNote asDifference at={now} />}
       {today.length === 0 && (
         <Callout
           icon="star-outline"

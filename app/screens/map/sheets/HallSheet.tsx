@@ -6,10 +6,11 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '~/components/Chip';
 import { MapSheet } from '~/components/map/MapSheet';
-import { levelName } from '~/components/map/placeNames';
+import { levelName, placeName } from '~/components/map/placeNames';
 import { SheetHeader } from '~/components/map/SheetHeader';
 import { Row } from '~/components/Stack';
 import { useGo } from '~/navigation/hooks';
+import { DeviceTimeNote } from '~/screens/agenda/parts/DeviceTimeNote';
 import { StarButton } from '~/screens/agenda/parts/StarButton';
 import { useNow } from '~/store/useNow';
 import { standEntry, type Entry } from '../parts/entries';
@@ -48,7 +49,11 @@ export function HallSheet({ destination, ...sheet }: SheetProps & { destination:
 
   const row = (item: Session | Entry) =>
     'link' in item ? (
-      <EntryRow entry={item} onPick={({ link }) => sheet.steering.open({ kind: 'link', link })} />
+      <EntryRow
+        entry={item}
+        detail={item.place ? dotted(placeName(t, item.place), item.firm?.categories[0]) : undefined}
+        onPick={({ link }) => sheet.steering.open({ kind: 'link', link })}
+      />
     ) : (
       <TimedRow
         span={item}
@@ -90,6 +95,7 @@ export function HallSheet({ destination, ...sheet }: SheetProps & { destination:
           />
         </Row>
       )}
+      {showsSessions && sessions[0] && <DeviceTimeNote asDifference at={sessions[0].start} />}
     </MapSheet>
   );
 }

@@ -14,7 +14,7 @@ import { RouteEnds, StepFreeChip } from '../parts/RouteEnds';
 import type { SheetProps } from './sheetProps';
 
 export interface WalkProps extends SheetProps {
-  onLevel(level: number): void;
+  onStep(step: RouteStep): void;
 }
 
 interface RouteSheetProps extends WalkProps, PropsWithChildren {
@@ -25,9 +25,9 @@ interface RouteSheetProps extends WalkProps, PropsWithChildren {
   renderStep?: (step: RouteStep) => ReactElement | undefined;
 }
 
-/** The written steps: one at a time, or all of them once the sheet is raised. The picture follows their level. */
+/** The written steps: one at a time, or all of them once the sheet is raised. The picture follows them. */
 export function RouteSheet(props: RouteSheetProps) {
-  const { guide, spotlight, steering, onLevel, detail, firstStep = 0, renderStep, children } = props;
+  const { guide, spotlight, steering, onStep, detail, firstStep = 0, renderStep, children } = props;
   const { t } = useTranslation();
   const [stepFree] = useLocalValue(stepFreeChoice);
   const { route, pin } = spotlight;
@@ -35,11 +35,11 @@ export function RouteSheet(props: RouteSheetProps) {
   const walk = [route?.from.id, route?.metres, steps.length, firstStep].join();
   const [picked, setPicked] = useState({ walk, index: firstStep });
   const current = picked.walk === walk ? picked.index : firstStep;
-  const next = steps[current + 1];
+  const [previous, next] = [steps[current - 1], steps[current + 1]];
 
   function goTo(step: RouteStep) {
     setPicked({ walk, index: steps.indexOf(step) });
-    onLevel(step.level);
+    onStep(step);
   }
 
   const whyNone = guide.provisional
@@ -71,6 +71,14 @@ export function RouteSheet(props: RouteSheetProps) {
                 }}
               />
             </Column>
+            {isLow && previous && (
+              <IconButton
+                icon="chevron-left"
+                colour="navy"
+                label={t('map.step.previous')}
+                onPress={() => goTo(previous)}
+              />
+            )}
             {isLow && next && (
               <IconButton
                 icon="arrow-right-circle"

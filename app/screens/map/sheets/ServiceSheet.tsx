@@ -13,7 +13,7 @@ import type { SheetProps } from './sheetProps';
 /** Every place that offers a service, the nearest first. */
 export function ServiceSheet({ guide, spotlight, steering, service }: SheetProps & { service: Service }) {
   const { t } = useTranslation();
-  const { plan, router, start, links } = guide;
+  const { plan, router, start } = guide;
   const nearest = spotlight.route?.to;
 
   const offers = useMemo(
@@ -24,7 +24,7 @@ export function ServiceSheet({ guide, spotlight, steering, service }: SheetProps
           const route = start && router?.route(start, place);
           return { place, route, rank: place === nearest ? -1 : (route?.minutes ?? Number.MAX_VALUE) };
         })
-        .sort((a, b) => a.rank - b.rank),
+        .sort((a, b) => a.rank - b.rank || (a.route?.metres ?? 0) - (b.route?.metres ?? 0)),
     [plan, service, router, start, nearest],
   );
 
@@ -40,7 +40,7 @@ export function ServiceSheet({ guide, spotlight, steering, service }: SheetProps
       peek={router ? 1 : 2}
       renderRow={({ place, route }) => (
         <EntryRow
-          entry={placeEntry(t, place, links)}
+          entry={placeEntry(t, place, guide)}
           trailing={route && <Tag tone="navy" icon="walk" label={routeLength(t, route)} />}
           onPick={({ link }) =>
             steering.open(route ? { kind: 'route', toId: place.id } : { kind: 'link', link })

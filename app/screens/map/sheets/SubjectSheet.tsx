@@ -10,7 +10,7 @@ import { ServiceSheet } from './ServiceSheet';
 import { TourSheet } from './TourSheet';
 import { UnknownSheet } from './UnknownSheet';
 
-export function SubjectSheet({ level, onLevel, ...sheet }: WalkProps & Pick<MapScene, 'level'>) {
+export function SubjectSheet({ level, onStep, ...sheet }: WalkProps & Pick<MapScene, 'level'>) {
   const { subject, close } = sheet.steering;
   const { destination } = sheet.spotlight;
   switch (subject.kind) {
@@ -23,9 +23,9 @@ export function SubjectSheet({ level, onLevel, ...sheet }: WalkProps & Pick<MapS
     case 'service':
       return <ServiceSheet {...sheet} service={subject.service} />;
     case 'tour':
-      return <TourSheet {...sheet} onLevel={onLevel} />;
+      return <TourSheet {...sheet} onStep={onStep} />;
     case 'route':
-      return <RouteSheet {...sheet} onLevel={onLevel} />;
+      return <RouteSheet {...sheet} onStep={onStep} />;
     case 'link': {
       if (!destination) return <UnknownSheet target={targetOf(subject.link)} onDismiss={close} />;
       const Sheet = destination.firm || destination.place?.kind === 'booth' ? BoothSheet : HallSheet;

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { ActionButton } from '~/components/form/ActionButton';
 import { IconTile } from '~/components/IconTile';
 import { MapSheet } from '~/components/map/MapSheet';
 import { SheetHeader } from '~/components/map/SheetHeader';
@@ -26,9 +27,17 @@ export function UnknownSheet({ target, onDismiss }: { target: LinkTarget; onDism
     <MapSheet header={header} onDismiss={onDismiss}>
       <Loaded<unknown> from={source}>
         {() => (
-          <Txt size="small" colour="muted">
-            {t('map.unknown.message')}
-          </Txt>
+          <>
+            <Txt size="small" colour="muted">
+              {t('map.unknown.message')}
+            </Txt>
+            <ActionButton
+              look="outlined"
+              icon="magnify"
+              label={t('map.unknown.search')}
+              onPress={onDismiss}
+            />
+          </>
         )}
       </Loaded>
     </MapSheet>

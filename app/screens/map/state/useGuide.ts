@@ -1,5 +1,6 @@
 import { firmsByPlace, standsOf } from '@brassard/domain/venue/guide';
 import { useMemo, useState } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 import { useProgramme } from '~/store/api/agenda';
 import { useCongress } from '~/store/api/congress';
 import { useExhibitors, useFirmsToVisit, useVisits } from '~/store/api/exhibitors';
@@ -31,39 +32,22 @@ export function useGuide(venue: Venue, startId: string | null, isTouring: boolea
   const stands = useMemo(() => standsOf(directory?.all ?? [], links), [directory, links]);
   const firmsOn = useMemo(() => firmsByPlace(stands), [stands]);
   const saved = useMemo(() => stands.filter(({ firm }) => visits.get(firm.id)?.saved), [stands, visits]);
-  const start = links.place(startId) ?? usualStart;
-  const earlierStart = links.place(startId) ?? startBefore;
 
-  return useMemo(
-    () => ({
-      ...venue,
-      congress,
-      programme,
-      directory,
-      router,
-      today,
-      stands,
-      firmsOn,
-      saved,
-      tourFirms,
-      start,
-      earlierStart,
-    }),
-    [
-      venue,
-      congress,
-      programme,
-      directory,
-      router,
-      today,
-      stands,
-      firmsOn,
-      saved,
-      tourFirms,
-      start,
-      earlierStart,
-    ],
-  );
+  // The same object for as long as every part is, so that a route is worked out once.
+  return useShallow(() => ({
+    ...venue,
+    congress,
+    programme,
+    directory,
+    router,
+    today,
+    stands,
+    firmsOn,
+    saved,
+    tourFirms,
+    start: links.place(startId) ?? usualStart,
+    earlierStart: links.place(startId) ?? startBefore,
+  }))(venue);
 }
 
 export type Guide = ReturnType<typeof useGuide>;

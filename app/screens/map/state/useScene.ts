@@ -51,8 +51,8 @@ export function useCamera(subject: Subject, spotlight: Spotlight, { plan, entran
   return {
     level: exists ? camera.level : homeLevel,
     focus: camera.focus,
-    showLevel: (level: Camera['level'], on: 'level' | 'route' = 'level') =>
-      setCamera({ ...camera, level, focus: { on } }),
+    showLevel: (level: Camera['level'], focus: Camera['focus'] = { on: 'level' }) =>
+      setCamera({ ...camera, level, focus }),
   };
 }
 

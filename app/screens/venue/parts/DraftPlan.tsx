@@ -41,11 +41,10 @@ export function DraftPlan({ venue }: { venue: BuiltVenue }) {
   }, [plan, halls, stages, boothLinks, placeables]);
 
   return (
-    <>
+    <PlanOverview venue={venue}>
       <Callout icon="eye-outline" message={t('venue.draft.private')} />
       <Warning about="leftOff" things={leftOff} />
       <Warning about="notStepFree" things={notStepFree} />
-      <PlanOverview venue={venue} />
-    </>
+    </PlanOverview>
   );
 }

@@ -16,7 +16,7 @@ import { Row } from '~/components/Stack';
 import { Txt } from '~/components/Txt';
 import { PlaceSketch, SKETCH_HEIGHT } from '~/components/venue/PlaceSketch';
 import { useGo } from '~/navigation/hooks';
-import { useMapDownloads } from '~/screens/map/state/useMapDownloads';
+import { useMapAhead } from '~/screens/map/state/useMapAhead';
 import { useCongress } from '~/store/api/congress';
 import { useVenue } from '~/store/api/venue';
 import { space } from '~/theme';
@@ -30,10 +30,10 @@ interface LocatorProps {
 }
 
 /** Shows the hall in place of something that is not drawn, and no picture when the hall is not drawn either. */
-export function Locator({ title, hallId, find, saved = [], action }: LocatorProps) {
+function Locator({ title, hallId, find, saved = [], action }: LocatorProps) {
   const { t } = useTranslation();
   const { data: venue, error } = useVenue();
-  useMapDownloads();
+  useMapAhead();
   const hall = useCongress().hall(hallId);
   const exact = venue && find(venue.links);
   const target = exact ?? venue?.links.hall(hallId);

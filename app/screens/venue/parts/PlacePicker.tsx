@@ -1,3 +1,4 @@
+import { sortByName } from '@brassard/domain/exhibitors/alphabet';
 import { dotted } from '@brassard/domain/text/dotted';
 import type { Place } from '@brassard/domain/venue/plan';
 import { placeOf, type Placeable } from '@brassard/domain/venue/unlinked';
@@ -27,7 +28,7 @@ export function PlacePicker({ venue: { plan, links }, item, onPick, onClose }: P
   const current = placeOf(links, item);
   const options = useMemo(() => {
     const places = KINDS_OFFERED[item.kind].flatMap((kind) =>
-      plan.places.filter((place) => place.kind === kind),
+      sortByName(plan.places.filter((place) => place.kind === kind)),
     );
     const drawn = places.map((place) => ({
       value: place.id,

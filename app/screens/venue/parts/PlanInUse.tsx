@@ -1,12 +1,16 @@
 import { placeOf } from '@brassard/domain/venue/unlinked';
+import { starterDrawing } from '@brassard/map/starterDrawing';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Callout } from '~/components/Callout';
+import { ActionButton } from '~/components/form/ActionButton';
 import { ListGroup, ListRow } from '~/components/ListRow';
 import { Txt } from '~/components/Txt';
 import { useFormat } from '~/locales/useFormat';
 import { useGo } from '~/navigation/hooks';
+import { toastError } from '~/screens/errors';
 import { Loaded } from '~/screens/Loaded';
+import { saveFile } from '~/services/saveFile';
 import { useCongress } from '~/store/api/congress';
 import { useVenueModels, type Venue } from '~/store/api/venue';
 import { ChoosePlanButton } from './ChoosePlanButton';
@@ -54,21 +58,37 @@ function LinksRow({ links }: Venue) {
   );
 }
 
-export function PlanInUse({ venue }: { venue: Venue }) {
+function WaysToChange({ version }: Venue) {
   const { t } = useTranslation();
+  const { name, svg } = starterDrawing;
   return (
     <>
-      <Standing {...venue} />
-      <ListGroup>
-        <LinksRow {...venue} />
-      </ListGroup>
-      <Loaded from={useVenueModels()}>
-        {(models) => <PlanOverview venue={{ plan: venue.plan, models }} />}
-      </Loaded>
       <Txt size="small" colour="muted">
         {t('venue.upload.how')}
       </Txt>
-      {venue.version && <ChoosePlanButton choice="revert" />}
+      <ActionButton
+        look="outlined"
+        compact
+        icon="download"
+        label={t('venue.upload.starter')}
+        onPress={() => saveFile({ name, mimeType: 'image/svg+xml', content: svg }).catch(toastError)}
+      />
+      {version && <ChoosePlanButton choice="revert" />}
     </>
+  );
+}
+
+export function PlanInUse({ venue }: { venue: Venue }) {
+  return (
+    <Loaded from={useVenueModels()}>
+      {(models) => (
+        <PlanOverview venue={{ plan: venue.plan, models }} footer={<WaysToChange {...venue} />}>
+          <Standing {...venue} />
+          <ListGroup>
+            <LinksRow {...venue} />
+          </ListGroup>
+        </PlanOverview>
+      )}
+    </Loaded>
   );
 }
