@@ -1,7 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 import sharp from 'sharp';
 
-export interface Pixel {
+interface Pixel {
   x: number;
   y: number;
 }

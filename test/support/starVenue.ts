@@ -1,7 +1,7 @@
 import type { Drawing } from '@brassard/domain/venue/schemas';
 import { drawing, group, path, rect, type Layers } from './drawings';
 
-export const STAR_WINGS = ['North Wing', 'East Wing', 'South-east Wing', 'South-west Wing', 'West Wing'];
+const STAR_WINGS = ['North Wing', 'East Wing', 'South-east Wing', 'South-west Wing', 'West Wing'];
 const AISLES = [-20, -10, 0, 10, 20];
 const BOOTH_COLUMNS = [-18, -15, -8, -5, 2, 5, 12, 15];
 const ROWS_IN_A_BLOCK = 5;
