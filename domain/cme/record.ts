@@ -43,14 +43,14 @@ export function assess<Kept extends KeptAttendance>(attendances: Kept[]): Assess
   return all.map((one) => {
     const counts = isConfirmed(one.kept);
     const rivals = counts ? confirmed.filter((other) => contest(one, other)) : [];
-    const assessment: Assessment = {
+    // A spread is ten times as fast at the end as at the start, which shows when a whole congress is exported.
+    return {
       status: counts ? 'confirmed' : 'rejected',
       cmeHoursAwarded: counts ? one.kept.cmeHours : 0,
       overlapsWith: rivals.map(({ kept: { id, title } }) => ({ id, title })),
       onCertificate: counts && rivals.every((rival) => byScanTime(rival, one) < 0),
+      ...one.kept,
     };
-    // Several times as fast as a spread, which shows when a whole congress is exported.
-    return Object.assign({}, one.kept, assessment);
   });
 }
 

@@ -86,6 +86,6 @@ export const reasonFor = (t: TFunction, { rejection, staffNote }: KeptAttendance
   rejection && t(`cme.rejections.${rejection}`, { note: staffNote });
 
 export const withReason = (t: TFunction, attendance: AttendanceRecord) => ({
-  ...attendance,
   reason: reasonFor(t, attendance),
+  ...attendance,
 });

@@ -48,7 +48,9 @@ export async function* readAllRecords(db: Db): AsyncGenerator<{ person: Contact;
       rows.flatMap((row) => {
         // A workshop whose first scan came during the export is left for the next one.
         const workshop = workshopOf.get(row.sessionId);
-        return workshop ? Object.assign(row, workshop) : [];
+        if (!workshop) return [];
+        const { title, start, end, cmeHours, checkInWindowMin } = workshop;
+        return { title, start, end, cmeHours, checkInWindowMin, ...row };
       }),
     );
     yield some.map((person) => ({ person, record: standing(assess(tries.get(person.registrantId) ?? [])) }));

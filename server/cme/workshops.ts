@@ -47,7 +47,7 @@ export async function readWorkshops(server: Server, id?: string): Promise<Worksh
   const { db, settings } = server;
   const rows = await selectWorkshops(db, id);
   if (rows.every(hasCode)) {
-    return rows.map((row) => ({ ...row, doorLink: doorLink(settings.PUBLIC_URL, row.id, row.checkInCode) }));
+    return rows.map((row) => ({ doorLink: doorLink(settings.PUBLIC_URL, row.id, row.checkInCode), ...row }));
   }
   await issueCodes(
     db,

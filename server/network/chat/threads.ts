@@ -36,7 +36,7 @@ export async function readThreads(db: Db, viewerId: string): Promise<Thread[]> {
   return withPeople(
     db,
     viewerId,
-    rows.map((row) => ({ ...row, lastMessage: latestByThread.get(row.id) ?? null })),
+    rows.map((row) => ({ lastMessage: latestByThread.get(row.id) ?? null, ...row })),
     ({ memberIds }) => memberIds.find((id) => id !== viewerId) ?? viewerId,
   );
 }

@@ -33,13 +33,13 @@ export const matchRoutes: FastifyPluginAsyncZod = async (server) => {
         if (!person.profile) return [];
         const grounds = matchGrounds(viewer, person.profile);
         return {
-          ...grounds,
           delegateId: viewer.id,
           otherId: person.id,
           person,
           reasons: inWords(grounds),
           hidden: false,
           computedAt,
+          ...grounds,
         };
       });
     },

@@ -76,7 +76,7 @@ export async function withPeople<Row>(
   const people = new Map((await readPeople(db, viewerId, ids)).map((person) => [person.id, person]));
   return rows.flatMap((row) => {
     const person = people.get(personIdOf(row, viewerId));
-    return person ? { ...row, person } : [];
+    return person ? { person, ...row } : [];
   });
 }
 
