@@ -1,5 +1,6 @@
 import { addDays } from '@brassard/domain/time/days';
 import { formatDay } from '@brassard/domain/time/formatDay';
+import { axeFaults } from '../support/axe';
 import { expect, openTab, shown, test } from '../support/browserTest';
 import { chooseFile } from '../support/chooseFile';
 import { LAPTOP } from '../support/chromium';
@@ -91,6 +92,8 @@ test.describe(() => {
 
     await test.step('the organiser moves it, and the delegate sees that', async () => {
       await press(desk, '2 sessions overlap on a stage');
+      await expect(shown(desk, 'Stage clash · 2')).toBeVisible();
+      expect(await axeFaults(desk, 'all'), 'the side menu and a table').toEqual([]);
       await press(desk, 'Surgery at sea');
       await expect(shown(desk, '10:00–11:00 · Burn care')).toBeVisible();
       await pick(desk, 'Stage', 'Stage B Free then');

@@ -11,12 +11,12 @@ export function HoverRow({ style, ...props }: TappableProps) {
       {...props}
       onHoverIn={() => setHovered(true)}
       onHoverOut={() => setHovered(false)}
-      style={[styles.row, style, isHovered && styles.hovered]}
+      style={[styles.row, isHovered && styles.hovered, style]}
     />
   );
 }
 
 const useStyles = themedStyles((colours) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md, minHeight: size.target },
-  hovered: { backgroundColor: colours.plumTint },
+  hovered: { backgroundColor: colours.mutedTint },
 }));

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { radius, space, themedStyles } from '~/theme';
 import { Excerpt } from '../largeText';
@@ -25,6 +25,8 @@ export interface Listing<Item> {
   tags?(item: Item): (TagProps | false)[];
   picture?(item: Item, size: number): ReactNode;
   onOpen(item: Item): unknown;
+  /** Scrolls away with the records. */
+  header?: ReactElement;
 }
 
 type RecordListProps<Item> = Listing<Item> &
@@ -84,16 +86,28 @@ function Headings<Item>({ columns, tags }: Listing<Item>) {
 
 /** Cards on a phone, and a table on a laptop. */
 export function RecordList<Item extends { id: string }>(props: RecordListProps<Item>) {
-  const { columns, tags, picture, onOpen, ...list } = props;
+  const { columns, tags, picture, onOpen, header, ...list } = props;
   const listing = { columns, tags, picture, onOpen };
   const styles = useStyles();
-  if (!useIsWide()) return <ConsoleList {...list} row={(item) => <RecordCard {...listing} item={item} />} />;
+  if (!useIsWide())
+    return (
+      <ConsoleList
+        {...list}
+        ListHeaderComponent={header}
+        row={(item) => <RecordCard {...listing} item={item} />}
+      />
+    );
   return (
     <View style={styles.table}>
       <ConsoleList
         {...list}
         flush
-        ListHeaderComponent={<Headings {...listing} />}
+        ListHeaderComponent={
+          <>
+            {header}
+            <Headings {...listing} />
+          </>
+        }
         ListHeaderComponentStyle={null}
         row={(item) => <TableRow {...listing} item={item} />}
       />

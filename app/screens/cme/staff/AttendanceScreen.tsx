@@ -6,6 +6,7 @@ import { overlapTags, statusTag } from '~/components/cme/wording';
 import { EmptyState } from '~/components/EmptyState';
 import { Screen } from '~/components/Screen';
 import { SectionHeading } from '~/components/SectionHeading';
+import { SideBySide } from '~/components/SideBySide';
 import { Row } from '~/components/Stack';
 import { Tag } from '~/components/Tag';
 import { useGo, useParams } from '~/navigation/hooks';
@@ -21,7 +22,7 @@ export function AttendanceScreen() {
   const { t } = useTranslation();
   const { sessionId, registrantId } = useParams<'StaffAttendance'>();
   return (
-    <Screen title={t('cme.staff.attendance')}>
+    <Screen title={t('cme.staff.attendance')} width="wide">
       <Loaded from={useCmeRecord(registrantId)}>
         {(record) => {
           const attendance = record.find((one) => one.sessionId === sessionId);
@@ -42,28 +43,32 @@ function Review({ attendance }: { attendance: StaffAttendance }) {
   const { inSentence } = useWhen();
   const { id, registrantId, status, scannedAt, receivedAt } = attendance;
   return (
-    <>
-      <AttendeeCard person={attendance} onPress={() => go('StaffCmeRecord', { id: registrantId })} />
-      <WorkshopSummary workshop={attendance}>
-        <Row wrap gap="xs">
-          {[statusTag(t, status), ...overlapTags(t, attendance)].map((tag, index) => (
-            <Tag key={index} {...tag} />
-          ))}
-        </Row>
-      </WorkshopSummary>
-      {arrivedLate(attendance) && (
-        <Callout
-          icon="cloud-clock-outline"
-          title={t('cme.staff.arrivedLate')}
-          message={t('cme.staff.lateDetail', {
-            scanned: inSentence(scannedAt),
-            received: inSentence(receivedAt),
-          })}
-        />
-      )}
-      <DecisionForm attendance={attendance} />
-      <SectionHeading title={t('cme.staff.history')} />
-      <History attendanceId={id} />
-    </>
+    <SideBySide minWidth={400} gap="xl">
+      <>
+        <AttendeeCard person={attendance} onPress={() => go('StaffCmeRecord', { id: registrantId })} />
+        <WorkshopSummary workshop={attendance}>
+          <Row wrap gap="xs">
+            {[statusTag(t, status), ...overlapTags(t, attendance)].map((tag, index) => (
+              <Tag key={index} {...tag} />
+            ))}
+          </Row>
+        </WorkshopSummary>
+        {arrivedLate(attendance) && (
+          <Callout
+            icon="cloud-clock-outline"
+            title={t('cme.staff.arrivedLate')}
+            message={t('cme.staff.lateDetail', {
+              scanned: inSentence(scannedAt),
+              received: inSentence(receivedAt),
+            })}
+          />
+        )}
+        <DecisionForm attendance={attendance} />
+      </>
+      <>
+        <SectionHeading title={t('cme.staff.history')} />
+        <History attendanceId={id} />
+      </>
+    </SideBySide>
   );
 }

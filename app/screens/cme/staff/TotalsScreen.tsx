@@ -1,23 +1,35 @@
 import type { CmeTotal } from '@brassard/domain/cme/staffSchemas';
 import { useIsFocused } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '~/components/EmptyState';
+import { ActionButton } from '~/components/form/ActionButton';
 import { ListScreen } from '~/components/staff/ListScreen';
 import { PERSON_FIELDS, personListing } from '~/components/staff/personListing';
 import { useGo } from '~/navigation/hooks';
 import { Loaded } from '~/screens/Loaded';
 import { SearchedList } from '~/screens/staff/parts/SearchedList';
 import { useCmeTotals } from '~/store/api/cmeStaff';
-import { ExportButton } from './parts/ExportButton';
+import { ExportSheet } from './parts/ExportSheet';
 import { lateTag, overlapTag } from './parts/tags';
 
 export function TotalsScreen() {
   const { t } = useTranslation();
   const go = useGo();
   const totals = useCmeTotals(useIsFocused());
+  const [isExporting, setExporting] = useState(false);
+  const exportButton = Boolean(totals.data?.length) && (
+    <ActionButton
+      label={t('cme.staff.export.action')}
+      icon="tray-arrow-down"
+      compact
+      grow
+      onPress={() => setExporting(true)}
+    />
+  );
 
   return (
-    <ListScreen title={t('cme.staff.totals')} buttons={Boolean(totals.data?.length) && <ExportButton />}>
+    <ListScreen title={t('cme.staff.totals')} buttons={exportButton}>
       <Loaded from={totals} padded>
         {(people) => (
           <SearchedList
@@ -49,6 +61,7 @@ export function TotalsScreen() {
           />
         )}
       </Loaded>
+      {isExporting && <ExportSheet onClose={() => setExporting(false)} />}
     </ListScreen>
   );
 }

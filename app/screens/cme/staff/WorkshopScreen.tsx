@@ -3,16 +3,19 @@ import type { StaffAttendance } from '@brassard/domain/cme/staffSchemas';
 import { dotted } from '@brassard/domain/text/dotted';
 import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { reasonOf, statusTag } from '~/components/cme/wording';
 import { EmptyState } from '~/components/EmptyState';
 import { ActionButton } from '~/components/form/ActionButton';
 import { ListScreen } from '~/components/staff/ListScreen';
 import { PERSON_FIELDS, personListing } from '~/components/staff/personListing';
+import { useIsWide } from '~/components/staff/useIsWide';
 import { useGo, useParams } from '~/navigation/hooks';
 import { Loaded } from '~/screens/Loaded';
 import { SearchedList } from '~/screens/staff/parts/SearchedList';
 import { useAttendanceList, useWorkshop } from '~/store/api/cmeStaff';
 import { useCongress } from '~/store/api/congress';
+import { space } from '~/theme';
 import { lateTag, overlapTag } from './parts/tags';
 import { WorkshopHeader } from './parts/WorkshopHeader';
 
@@ -28,6 +31,9 @@ export function WorkshopScreen() {
   const workshop = useWorkshop(id, isFocused).data;
   const attendances = useAttendanceList(id, isFocused);
 
+  const header = workshop && <WorkshopHeader workshop={workshop} />;
+  // A long title, large text or the keyboard would leave a phone's list no room.
+  const scrollsAway = !useIsWide() && Boolean(attendances.data?.length);
   const buttons = (
     <>
       <ActionButton
@@ -62,11 +68,12 @@ export function WorkshopScreen() {
       }
       buttons={workshop && buttons}
     >
-      {workshop && <WorkshopHeader workshop={workshop} />}
+      {!scrollsAway && <View style={styles.header}>{header}</View>}
       <Loaded from={attendances} padded>
         {(list) => (
           <SearchedList
             items={list}
+            header={scrollsAway ? header : undefined}
             searchLabel={t('cme.staff.searchPeople')}
             fields={PERSON_FIELDS}
             filters={[
@@ -98,3 +105,5 @@ export function WorkshopScreen() {
     </ListScreen>
   );
 }
+
+const styles = StyleSheet.create({ header: { paddingHorizontal: space.lg, paddingTop: space.xs } });

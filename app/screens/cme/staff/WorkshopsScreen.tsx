@@ -21,6 +21,12 @@ export function WorkshopsScreen() {
   const go = useGo();
   const workshops = useWorkshops(useIsFocused());
   const dayOf = ({ start }: Workshop) => time.programmeDay(start);
+  const today = time.programmeDay(now);
+  const onDay = (value: string) => ({
+    value,
+    label: day(value),
+    keeps: (one: Workshop) => dayOf(one) === value,
+  });
 
   const posters = workshops.data?.some(({ cancelled }) => !cancelled) && (
     <DownloadButton
@@ -41,14 +47,11 @@ export function WorkshopsScreen() {
             searchLabel={t('cme.staff.searchWorkshops')}
             fields={FIELDS}
             filters={[
+              onDay(today),
               { value: 'open', label: t('cme.staff.doorOpen'), keeps: (one) => isOpen(one, now) },
-              ...[...new Set(all.map(dayOf))].map((value) => ({
-                value,
-                label: day(value),
-                keeps: (one: Workshop) => dayOf(one) === value,
-              })),
+              ...[...new Set(all.map(dayOf))].filter((other) => other !== today).map(onDay),
             ]}
-            firstFilter={time.programmeDay(now)}
+            firstFilter={today}
             columns={[
               { heading: t('staff.fields.isWorkshop'), share: 3.5, text: ({ title }) => title },
               { heading: t('staff.fields.start'), share: 1.6, text: ({ start }) => moment(start) },
