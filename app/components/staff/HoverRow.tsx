@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { View } from 'react-native';
 import { size, space, themedStyles } from '~/theme';
 import { Tappable, type TappableProps } from '../Tappable';
 
@@ -7,12 +8,9 @@ export function HoverRow({ style, ...props }: TappableProps) {
   const styles = useStyles();
   const [isHovered, setHovered] = useState(false);
   return (
-    <Tappable
-      {...props}
-      onHoverIn={() => setHovered(true)}
-      onHoverOut={() => setHovered(false)}
-      style={[styles.row, isHovered && styles.hovered, style]}
-    />
+    <View onPointerEnter={() => setHovered(true)} onPointerLeave={() => setHovered(false)}>
+      <Tappable {...props} style={[styles.row, isHovered && styles.hovered, style]} />
+    </View>
   );
 }
 
