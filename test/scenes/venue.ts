@@ -3,7 +3,7 @@ import { chooseDrawings } from '../support/chooseFile';
 import { pavilion, rect } from '../support/drawings';
 import { starVenue } from '../support/starVenue';
 import type { Scene } from './scene';
-import { provisionalPlan } from './steps';
+import { provisionalPlan, sees } from './steps';
 
 const floorPlan = { as: 'staff', path: 'staff/floor-plan' } as const;
 const links = { as: 'staff', path: 'staff/floor-plan/links' } as const;
@@ -39,13 +39,11 @@ export const scenes: Scene[] = [
       await page.getByText('2 problems to fix').waitFor();
     },
   },
-  { ...links, name: 'All linked', act: (page) => page.getByText('To move one').waitFor() },
-  { ...links, name: 'Linked places', act: (page) => page.getByRole('radio', { name: /^Linked/ }).click() },
+  { ...links, name: 'Linked places', act: sees('All are on the floor plan') },
   {
     ...links,
     name: 'Choosing a place',
     async act(page) {
-      await page.getByRole('radio', { name: /^Linked/ }).click();
       await page.getByRole('button', { name: /^Hall 1/ }).click();
       await page.getByText('Link by name').waitFor();
     },
