@@ -94,6 +94,7 @@ canvas {
   background: var(--ink);
   color: var(--halo);
   line-height: 1.4;
+  text-wrap: balance;
   text-align: center;
 }
 
@@ -249,7 +250,7 @@ canvas {
 
 .pin {
   max-width: min(16em, 100vw - 3em);
-  padding: 0.55em 0.9em;
+  padding: 8px 13px;
   border-radius: 1.2em;
   background: var(--ink);
   color: var(--halo);

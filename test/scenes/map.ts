@@ -27,7 +27,7 @@ export const scenes: Scene[] = [
   onMap('Show booth', halden),
   onMap('Written steps', halden, tap('min ·'), tap('Show all')),
   onMap('One step', halden, tap('min ·'), tap('Next step'), tap('Next step')),
-  onMap('Keyboard on the map', halden, (page) => mapOn(page).canvas.press('ArrowDown')),
+  onMap('Keyboard on the map', halden, (page) => mapOn(page).canvas.focus()),
   onMap('Hall with sessions', 'map', tap('Auditorium')),
   onMap('Hall with booths', 'map', tap('Hall 2')),
   onMap('Route across levels', 'map', tap('Level 2', 'radio'), tap('Boardroom'), tap('Directions')),

@@ -17,6 +17,8 @@ export const SheetRoom = createContext<number | null>(null);
 interface MapSheetProps<Item> {
   header: ReactNode;
   children?: ReactNode;
+  /** Comes after the rows. */
+  footer?: ReactElement;
   rows?: readonly Item[];
   /** `sheet.isLow` says that this is one of the few rows of the lowered sheet. */
   renderRow?: (item: Item, sheet: { isLow: boolean; lower(): void }) => ReactElement;
@@ -29,7 +31,17 @@ interface MapSheetProps<Item> {
 
 /** A sheet that leaves the map usable. It shows its first rows, and all of them once raised. */
 export function MapSheet<Item>(props: MapSheetProps<Item>) {
-  const { header, children, rows = [], renderRow, peek = 2, peekFrom = 0, moreLabel, onDismiss } = props;
+  const {
+    header,
+    children,
+    footer,
+    rows = [],
+    renderRow,
+    peek = 2,
+    peekFrom = 0,
+    moreLabel,
+    onDismiss,
+  } = props;
   const { t } = useTranslation();
   const styles = useStyles();
   const room = use(SheetRoom);
@@ -52,6 +64,7 @@ export function MapSheet<Item>(props: MapSheetProps<Item>) {
       data={rows}
       renderItem={({ item }) => renderRow?.(item, { isLow: false, lower }) ?? null}
       ListHeaderComponent={summary}
+      ListFooterComponent={footer}
       contentContainerStyle={styles.content}
     />
   );
@@ -85,6 +98,7 @@ export function MapSheet<Item>(props: MapSheetProps<Item>) {
           {rows.slice(peekFrom, peekFrom + peek).map((item, index) => (
             <View key={index}>{renderRow?.(item, { isLow: true, lower })}</View>
           ))}
+          {footer}
         </ScrollView>
       )}
       {hasMore && (

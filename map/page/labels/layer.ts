@@ -69,6 +69,7 @@ export function createLabelLayer(lens: Lens) {
     // A pin or a level's name slides to stay on the screen, where other labels give way.
     if (hangs === 'byFoot' || hangs === 'bySide')
       corner.x = MathUtils.clamp(corner.x, 4, lens.screen.x - size.x - 4);
+    if (hangs === 'byFoot') corner.y = Math.max(corner.y, screen.min.y);
     return new Box2(corner, corner.clone().add(size));
   }
 

@@ -3,6 +3,7 @@ import { useState, type PropsWithChildren, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Callout } from '~/components/Callout';
 import { IconButton } from '~/components/IconButton';
+import { useIsTextLarge } from '~/components/largeText';
 import { ListRow } from '~/components/ListRow';
 import { MapSheet } from '~/components/map/MapSheet';
 import { routeLength, stepWords } from '~/components/map/routeWords';
@@ -30,6 +31,7 @@ export function RouteSheet(props: RouteSheetProps) {
   const { guide, spotlight, steering, onStep, detail, firstStep = 0, renderStep, children } = props;
   const { t } = useTranslation();
   const [stepFree] = useLocalValue(stepFreeChoice);
+  const isTextLarge = useIsTextLarge();
   const { route, pin } = spotlight;
   const steps = route?.steps ?? [];
   const walk = [route?.from.id, route?.metres, steps.length, firstStep].join();
@@ -47,15 +49,25 @@ export function RouteSheet(props: RouteSheetProps) {
     : stepFree
       ? 'map.route.noneStepFree'
       : 'map.route.noneAtAll';
+  const choice = guide.router && <StepFreeChip />;
+  const ends = guide.router && <RouteEnds guide={guide} steering={steering} to={pin?.place} />;
+  // In large text, these two would push the step out of sight.
+  const footer = isTextLarge ? (
+    <Column gap="sm">
+      <Row>{choice}</Row>
+      {ends}
+    </Column>
+  ) : undefined;
   return (
     <MapSheet
       header={
         <SheetHeader
           title={route ? routeLength(t, route) : t('map.route.none')}
           detail={detail}
-          trailing={guide.router && <StepFreeChip />}
+          trailing={!footer && choice}
         />
       }
+      footer={footer}
       rows={steps}
       renderRow={(step, { isLow, lower }) =>
         renderStep?.(step) ?? (
@@ -95,7 +107,7 @@ export function RouteSheet(props: RouteSheetProps) {
       moreLabel={t('map.route.steps', { count: steps.length })}
       onDismiss={steering.close}
     >
-      {guide.router && <RouteEnds guide={guide} steering={steering} to={pin?.place} />}
+      {!footer && ends}
       {route ? children : <Callout tone="amber" message={t(whyNone)} />}
     </MapSheet>
   );
