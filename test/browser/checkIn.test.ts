@@ -76,6 +76,7 @@ test('Acceptance 10: CME from check-in', async ({ congress, open }) => {
   const scans = [];
   page.on('request', (request) => request.method() === 'POST' && scans.push(new URL(request.url()).pathname));
   await expect(shown(page, '0 hours')).toBeVisible();
+  await expect(shown(page, 'Still to earn: 1.5 h')).toBeVisible();
 
   await openTab(page, 'Home');
   await press(page, 'Check in: Field ultrasound');
@@ -84,6 +85,7 @@ test('Acceptance 10: CME from check-in', async ({ congress, open }) => {
   await press(page, 'Done');
   await openTab(page, 'More');
   await expect(shown(page, '1.5 hours')).toBeVisible();
+  await expect(shown(page, 'Still to earn')).toBeHidden();
   await expect(shown(door, '1 of 24 checked in')).toBeVisible();
   expect(scans).toEqual(['/attendance']);
 

@@ -2,7 +2,7 @@ import { scanSchema, type Attendance } from '@brassard/domain/cme/schemas';
 import type { Page } from '@playwright/test';
 import type { ReleaseServer } from '../support/releaseServer';
 import type { Scene, Step } from './scene';
-import { answer, delegatesStars, goOffline, press, sees } from './steps';
+import { answer, delegatesStars, goOffline, press, scrollsTo, sees, waitingFor } from './steps';
 
 const ultrasound = ({ db }: ReleaseServer) =>
   db('doorCodes')
@@ -66,6 +66,8 @@ export const scenes: Scene[] = [
   { name: 'Badge', path: 'badge' },
   { name: 'Wallet choice', path: 'badge', act: (page) => press(page, 'Add to Wallet') },
   { name: 'CME hours', path: 'cme' },
+  { name: 'CME hours ahead', path: 'cme', act: scrollsTo('Still to earn') },
+  { name: 'CME hours loading', path: 'cme', ...waitingFor('/attendance') },
   { name: 'No CME hours', as: 'rep', path: 'cme' },
   {
     name: 'Check-in camera',
@@ -74,7 +76,11 @@ export const scenes: Scene[] = [
   },
   { name: 'Check-in without a camera', path: 'check-in', act: refuseCamera },
   { name: 'Check-in confirmed', path: doorLink, act: checkInAnswered(null) },
-  { name: 'Check-in full', path: doorLink, act: checkInAnswered('full') },
+  {
+    name: 'Check-in full',
+    path: doorLink,
+    act: (page, congress) => checkInAnswered('full')(page, congress).then(() => sees('also runs on')(page)),
+  },
   {
     name: 'Check-in with a foreign code',
     path: 'check-in?code=XXXXXX',

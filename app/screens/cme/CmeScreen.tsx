@@ -8,6 +8,7 @@ import { useCme } from '~/store/api/cme';
 import { Loaded } from '../Loaded';
 import { CmeRecord } from './parts/CmeRecord';
 import { DownloadButton } from './parts/DownloadButton';
+import { HoursAhead } from './parts/HoursAhead';
 import { PendingCard } from './parts/PendingCard';
 
 export function CmeScreen() {
@@ -46,6 +47,7 @@ export function CmeScreen() {
           </CmeRecord>
         )}
       </Loaded>
+      {cme.data && <HoursAhead />}
     </Screen>
   );
 }

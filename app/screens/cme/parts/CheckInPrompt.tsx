@@ -1,5 +1,4 @@
 import { checkInWindow, doorState } from '@brassard/domain/cme/checkIn';
-import { standingAt } from '@brassard/domain/cme/pending';
 import { useTranslation } from 'react-i18next';
 import { Card } from '~/components/Card';
 import { ActionButton } from '~/components/form/ActionButton';
@@ -7,10 +6,9 @@ import { TextColumn } from '~/components/largeText';
 import { Row } from '~/components/Stack';
 import { Txt } from '~/components/Txt';
 import { useGo } from '~/navigation/hooks';
-import { useMyAgenda } from '~/store/api/agenda';
-import { useCme } from '~/store/api/cme';
 import { useCongress } from '~/store/api/congress';
 import { useNow } from '~/store/useNow';
+import { useWorkshopsAhead } from './useWorkshopsAhead';
 
 /** One card for each starred workshop whose door is open and not yet scanned. */
 export function CheckInPrompt() {
@@ -18,12 +16,9 @@ export function CheckInPrompt() {
   const { time } = useCongress();
   const go = useGo();
   const now = useNow();
-  const cme = useCme().data;
 
-  return useMyAgenda()
-    .entries.flatMap((entry) => (entry.kind === 'session' && !entry.cancelled ? entry.session : []))
-    .filter((session) => session.isWorkshop && doorState(session, now) === 'open')
-    .filter(({ id }) => !cme || !standingAt(id, cme))
+  return useWorkshopsAhead(now)
+    .filter((workshop) => doorState(workshop, now) === 'open')
     .map((workshop) => (
       <Card key={workshop.id} tone="green">
         <Row wrap>

@@ -34,7 +34,7 @@ export function CmeRecord({ summary, attendances, onOpen, children }: CmeRecordP
       {summary.days.length > 0 && <HoursByDay days={summary.days} />}
       <Column gap="sm">
         <SectionHeading title={t('cme.workshops')} />
-        {attendances.length > 0 && <DeviceTimeNote asDifference at={now} />}
+        <DeviceTimeNote asDifference at={now} />
         {children}
         {[...attendances].reverse().map((attendance) => (
           <AttendanceCard

@@ -9,9 +9,11 @@ import { useFormat } from '~/locales/useFormat';
 import { useCme, useFollowedScan, type SentScan } from '~/store/api/cme';
 import { describeScan, outcomeOf, workshopOf, type OutcomeName } from './describeScan';
 import { useWhen } from '../../useWhen';
+import { AnotherRun } from './AnotherRun';
 import { WorkshopSummary } from './WorkshopSummary';
 
 const WORTH_ANOTHER_TRY: OutcomeName[] = ['tooEarly', 'full', 'codeReplaced', 'notOurs', 'failed'];
+const MISSED: OutcomeName[] = ['full', 'closed', 'cancelled'];
 
 export function ScanResult({ sent, onAgain }: { sent: SentScan | null; onAgain(): void }) {
   const { t } = useTranslation();
@@ -36,6 +38,9 @@ export function ScanResult({ sent, onAgain }: { sent: SentScan | null; onAgain()
     <Screen title={t('cme.checkIn')} footer={footer}>
       <Outcome {...describeScan(latest, t, inSentence)}>
         {workshop && <WorkshopSummary workshop={workshop} />}
+        {workshop && MISSED.includes(outcome) && (
+          <AnotherRun sessionId={'sessionId' in workshop ? workshop.sessionId : workshop.id} />
+        )}
         {hours > 0 && (
           <StatTiles>
             <StatTile
