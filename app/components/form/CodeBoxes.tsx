@@ -33,7 +33,7 @@ export function CodeBoxes({ label, kind, value, onChange, onComplete, invalid }:
   }
 
   return (
-    <View>
+    <View style={styles.frame}>
       <Row aria-hidden>
         {Array.from({ length: LENGTH }, (_, index) => {
           const isNext = isFocused && index === Math.min(value.length, LENGTH - 1);
@@ -67,6 +67,7 @@ export function CodeBoxes({ label, kind, value, onChange, onComplete, invalid }:
 }
 
 const styles = StyleSheet.create({
+  frame: { maxWidth: 420 },
   box: {
     flex: 1,
     alignSelf: 'stretch',

@@ -1,7 +1,9 @@
 import { useState, type Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
-import { useColours } from '~/theme';
+import { useColours, useTextScale } from '~/theme';
 import { useEntryStyles } from './entry';
+
+const MULTILINE_HEIGHT = 120;
 
 export interface TextBoxProps extends TextInputProps {
   /** Its name for a screen reader. */
@@ -13,6 +15,7 @@ export interface TextBoxProps extends TextInputProps {
 /** A bare text box, for text that is not part of a form, such as a note or a message. */
 export function TextBox({ label, invalid, style, onFocus, onBlur, ...props }: TextBoxProps) {
   const styles = useEntryStyles();
+  const textScale = useTextScale();
   const [isFocused, setFocused] = useState(false);
   return (
     <TextInput
@@ -30,7 +33,7 @@ export function TextBox({ label, invalid, style, onFocus, onBlur, ...props }: Te
       style={[
         styles.box,
         styles.text,
-        props.multiline && styles.multiline,
+        props.multiline && [styles.multiline, { minHeight: MULTILINE_HEIGHT * textScale }],
         invalid && styles.wrong,
         isFocused && styles.focused,
         style,

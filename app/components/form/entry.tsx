@@ -78,7 +78,7 @@ export const useEntryStyles = themedStyles((colours) => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  multiline: { minHeight: 104, paddingVertical: space.md, textAlignVertical: 'top' },
+  multiline: { paddingVertical: space.md, textAlignVertical: 'top' },
   focused: { borderColor: colours.plum, boxShadow: `0 0 0 1px ${colours.plum}` },
   wrong: { borderColor: colours.red },
   fill: { flex: 1, minWidth: 0 },

@@ -50,7 +50,7 @@ function FirmPage({ firm, directory }: { firm: Exhibitor; directory: Directory }
       <FirmProfile firm={firm} logoUri={useLogoUri(firm.logoPath)} />
       <FirmBooths firm={firm} directory={directory} />
       <FirmReps firm={firm} />
-      <VisitNote firm={firm} />
+      <VisitNote firm={firm} noteOnly={isSponsorOnly} />
     </Screen>
   );
 }

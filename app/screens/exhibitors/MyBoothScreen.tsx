@@ -1,6 +1,5 @@
 import type { Directory } from '@brassard/domain/exhibitors/directory';
 import { MAX_DESCRIPTION_LENGTH, type Exhibitor } from '@brassard/domain/exhibitors/schemas';
-import { dotted } from '@brassard/domain/text/dotted';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
@@ -34,10 +33,8 @@ function BoothEditor({ firm, directory }: { firm: Exhibitor; directory: Director
   const waiting = useMeetingsToAnswer().length;
   const segments = SEGMENTS.map((key) => ({
     key,
-    title: dotted(
-      t(`exhibitors.myBooth.segments.${key}`),
-      key === 'requests' && waiting > 0 && String(waiting),
-    ),
+    title: t(`exhibitors.myBooth.segments.${key}`),
+    count: key === 'requests' ? waiting : 0,
   }));
 
   const pages = {
@@ -51,7 +48,6 @@ function BoothEditor({ firm, directory }: { firm: Exhibitor; directory: Director
           hint={t('exhibitors.myBooth.descriptionHint')}
           countUpTo={MAX_DESCRIPTION_LENGTH}
           multiline
-          style={styles.description}
         />
         <TextEntry
           control={control}
@@ -115,5 +111,4 @@ export function MyBoothScreen() {
 
 const styles = StyleSheet.create({
   page: { gap: space.lg, padding: space.lg },
-  description: { minHeight: 140 },
 });

@@ -8,18 +8,20 @@ import { Column, Row } from '~/components/Stack';
 import { useSaveVisitNote, useVisitNote } from '~/store/api/exhibitors';
 import { VisitedButton } from './VisitedButton';
 
-export function VisitNote({ firm }: { firm: NamedFirm }) {
+export function VisitNote({ firm, noteOnly }: { firm: NamedFirm; noteOnly?: boolean }) {
   const { t } = useTranslation();
   const saveNote = useSaveVisitNote();
   const note = useVisitNote(firm.id);
   return (
     <Column gap="xs">
-      <Row wrap>
-        <TextColumn least={100}>
-          <SectionHeading title={t('exhibitors.visit.title')} />
-        </TextColumn>
-        <VisitedButton firm={firm} />
-      </Row>
+      {!noteOnly && (
+        <Row wrap>
+          <TextColumn least={100}>
+            <SectionHeading title={t('exhibitors.visit.title')} />
+          </TextColumn>
+          <VisitedButton firm={firm} />
+        </Row>
+      )}
       {note !== undefined && (
         <NoteBox
           key={firm.id}
