@@ -23,6 +23,8 @@ export const CATEGORY_TONES: Record<Category, Tone> = {
 const QR_MODULES = 29;
 const QR_SHARE_OF_HEIGHT = 0.32;
 
+const sizeOfName = ({ length }: string) => (length > 40 ? 'heading' : length > 20 ? 'title' : 'display');
+
 export function BadgeCard({ holder, congress }: { holder: Delegate; congress: CongressSummary }) {
   const { t } = useTranslation();
   const format = useFormat();
@@ -59,7 +61,7 @@ export function BadgeCard({ holder, congress }: { holder: Delegate; congress: Co
         />
       </View>
       <Column gap="xs" style={styles.holder}>
-        <Txt size={holder.name.length > 20 ? 'title' : 'display'} weight="bold" centred>
+        <Txt size={sizeOfName(holder.name)} weight="bold" centred>
           {holder.name}
         </Txt>
         {origin ? (

@@ -2,8 +2,9 @@ import { checkInWindow, doorState } from '@brassard/domain/cme/checkIn';
 import { useTranslation } from 'react-i18next';
 import { Card } from '~/components/Card';
 import { ActionButton } from '~/components/form/ActionButton';
-import { TextColumn } from '~/components/largeText';
+import { Excerpt, TextColumn } from '~/components/largeText';
 import { Row } from '~/components/Stack';
+import { Tappable } from '~/components/Tappable';
 import { Txt } from '~/components/Txt';
 import { useGo } from '~/navigation/hooks';
 import { useCongress } from '~/store/api/congress';
@@ -23,10 +24,14 @@ export function CheckInPrompt() {
       <Card key={workshop.id} tone="green">
         <Row wrap>
           <TextColumn>
-            <Txt size="caption" weight="bold" colour="green">
-              {t('cme.door.open', { closes: time.clock(checkInWindow(workshop).closesAt) })}
-            </Txt>
-            <Txt weight="bold">{workshop.title}</Txt>
+            <Tappable onPress={() => go('Session', { id: workshop.id })} style={{ paddingVertical: 2 }}>
+              <Txt size="caption" weight="bold" colour="green">
+                {t('cme.door.open', { closes: time.clock(checkInWindow(workshop).closesAt) })}
+              </Txt>
+              <Excerpt weight="bold" lines={2}>
+                {workshop.title}
+              </Excerpt>
+            </Tappable>
           </TextColumn>
           <ActionButton
             label={t('cme.checkIn')}
