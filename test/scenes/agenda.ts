@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import type { ReleaseServer } from '../support/releaseServer';
 import type { Scene } from './scene';
 import { answer, answers, delegatesStars, nothingPublished, press, sees, waitingFor } from './steps';
@@ -60,6 +60,12 @@ export const scenes: Scene[] = [
   { name: 'Timetable at lunch', at: '2 12:35', path: 'agenda', act: after('Show as a timetable', /^12:40/) },
   { name: 'Session search', path: 'agenda', act: (page) => search(page, 'turniquet') },
   { name: 'My timeline', path: 'agenda?show=mine', act: sees('min walk') },
+  {
+    name: 'My timeline in the afternoon',
+    at: '2 14:00',
+    path: 'agenda?show=mine',
+    act: (page) => expect(page.getByRole('timer')).toBeInViewport(),
+  },
   { name: 'My list', path: 'agenda?show=mine', act: after('Show as a list', 'CME h') },
   {
     name: 'Nothing planned',

@@ -107,11 +107,10 @@ export function MyTimeline(props: MyDayProps) {
 
   return (
     <ScrollView
-      {...(openingOffset,
-      useOpenAt(
-        ruler,
+      {...useOpenAt(
+        { y: openingOffset(ruler) },
         items.every(({ id }) => id in textHeights),
-      ))}
+      )}
       contentContainerStyle={styles.day}
     >
       <RulerLabels {...ruler} />
