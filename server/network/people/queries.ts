@@ -19,12 +19,15 @@ export const sinceMargin = (instant: string): string => toIso(toMillis(instant) 
 export const databaseNow = async (db: Db): Promise<string> =>
   (await db.first<{ now: string }>(db.raw('now()'))).now;
 
-const IS_ATTENDING = `"profileComplete"
-  and not exists (select from registrants where registrants.id = "registrantId" and "withdrawnAt" is not null)`;
-export const IS_DISCOVERABLE = `discoverable and ${IS_ATTENDING}`;
+const WITHDRAWN = 'select id from registrants where "withdrawnAt" is not null';
 
-export const selectAttending = (db: Db) => db('delegates').whereRaw(IS_ATTENDING);
-export const selectDiscoverable = (db: Db) => db('delegates').whereRaw(IS_DISCOVERABLE);
+export const selectAttending = (db: Db) =>
+  db('delegates').where({ profileComplete: true }).whereRaw(`"registrantId" not in (${WITHDRAWN})`);
+
+export const selectDiscoverable = (db: Db) => selectAttending(db).where({ discoverable: true });
+
+/** The same test for a few people, by a look-up for each. */
+export const IS_DISCOVERABLE = `discoverable and "profileComplete" and not exists (${WITHDRAWN} and id = "registrantId")`;
 
 const blocks = (blocker: string, blocked: string) =>
   `exists (select from avoidances where ("delegateId", "otherId", kind) = (${blocker}, ${blocked}, 'blocked'))`;
