@@ -24,6 +24,8 @@ export function ScanResult({ sent, onAgain }: { sent: SentScan | null; onAgain()
   const latest = useFollowedScan(sent);
   const outcome = outcomeOf(latest);
   const workshop = latest && outcome !== 'notOurs' ? workshopOf(latest) : null;
+  const answer = latest?.verdict.outcome === 'sent' ? latest.verdict.answer : undefined;
+  const sessionId = answer?.sessionId ?? latest?.scan.workshop?.id;
   const hours = outcome === 'confirmed' || outcome === 'pending' ? (workshop?.cmeHours ?? 0) : 0;
   const [rival] = cme?.attendances.find(({ id }) => id === sent?.scan.id)?.overlapsWith ?? [];
   const mayRetry = WORTH_ANOTHER_TRY.includes(outcome);
@@ -38,9 +40,7 @@ export function ScanResult({ sent, onAgain }: { sent: SentScan | null; onAgain()
     <Screen title={t('cme.checkIn')} footer={footer}>
       <Outcome {...describeScan(latest, t, inSentence)}>
         {workshop && <WorkshopSummary workshop={workshop} />}
-        {workshop && MISSED.includes(outcome) && (
-          <AnotherRun sessionId={'sessionId' in workshop ? workshop.sessionId : workshop.id} />
-        )}
+        {sessionId && MISSED.includes(outcome) ? <AnotherRun sessionId={sessionId} /> : null}
         {hours > 0 && (
           <StatTiles>
             <StatTile
