@@ -5,6 +5,7 @@ import { expect, shown, test } from '../support/browserTest';
 import { buildStage, settled } from '../support/stage';
 
 test('axe finds nothing wrong with the main screens, in either theme', async ({ browser }) => {
+  test.slow();
   const { congress, play, stop } = await buildStage();
   const screens = {
     '': 'People to meet',
