@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { size, space, themedStyles } from '~/theme';
 import { PageScroller } from './PageScroller';
+import { ScreenFooter } from './ScreenFooter';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
 interface ScreenProps extends PropsWithChildren, Partial<ScreenHeaderProps> {
@@ -46,7 +47,7 @@ export function Screen({
       ) : (
         <View style={[column, styles.fill]}>{children}</View>
       )}
-      {footer ? <View style={[column, styles.footer]}>{footer}</View> : null}
+      {footer ? <ScreenFooter style={[column, styles.footer]}>{footer}</ScreenFooter> : null}
     </View>
   );
 }

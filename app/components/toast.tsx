@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { initialWindowMetrics, useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams, type ToastProps } from 'react-native-toast-message';
+import { create } from 'zustand';
 import { floating, radius, SchemeContext, size, space, themedStyles, type Tone } from '~/theme';
 import { TONE_ICONS } from './Callout';
 import { ActionButton, type Action } from './form/ActionButton';
@@ -12,6 +13,22 @@ import { Row } from './Stack';
 import { Txt } from './Txt';
 
 const ABOVE_TAB_BAR = 80;
+
+interface Footer {
+  height: number;
+  hasTabBar: boolean;
+}
+
+const useFooter = create<{ footer?: Footer }>(() => ({}));
+
+/** Keeps toasts above a screen's footer, until the returned function is called. */
+export function raiseToasts(footer: Footer): () => void {
+  useFooter.setState({ footer });
+  return () => useFooter.setState((state) => (state.footer === footer ? { footer: undefined } : state));
+}
+
+const riseFor = (footer?: Footer) =>
+  footer ? Math.max(0, footer.height - (footer.hasTabBar ? 0 : ABOVE_TAB_BAR)) : 0;
 
 interface ToastContent {
   title: string;
@@ -68,9 +85,10 @@ function ToastCard({ title, detail, tone = 'green', action }: ToastContent) {
 }
 
 /** A toast is dark in both schemes. Its live region is always there, so that a browser announces each one. */
-function ToastRegion({ isVisible, props }: ToastConfigParams<ToastContent>) {
+function ToastRegion({ isVisible, position, props }: ToastConfigParams<ToastContent>) {
+  const marginBottom = useFooter(({ footer }) => (position === 'bottom' ? riseFor(footer) : 0));
   return (
-    <View role="status" style={useStyles().region}>
+    <View role="status" style={[useStyles().region, { marginBottom }]}>
       <SchemeContext value="dark">{isVisible && <ToastCard {...props} />}</SchemeContext>
     </View>
   );

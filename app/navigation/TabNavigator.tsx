@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { memo, useState, type ReactElement } from 'react';
 import { CoveredEdge } from '~/components/CoveredEdge';
+import { HasTabBar } from '~/components/ScreenFooter';
 import { allScreens, screenNamed } from './allScreens';
 import './coveredScreens.css';
 import { ScreenGuard, StaffOnly } from './ScreenGuard';
@@ -16,9 +17,11 @@ function frame({ route, children }: { route: { name: string }; children: ReactEl
   const entry = screenNamed(route.name);
   return (
     <CoveredEdge edge="bottom" when={!entry?.hidesTabs}>
-      <ScreenGuard>
-        {entry?.path.startsWith('staff') ? <StaffOnly>{children}</StaffOnly> : children}
-      </ScreenGuard>
+      <HasTabBar value={!entry?.hidesTabs}>
+        <ScreenGuard>
+          {entry?.path.startsWith('staff') ? <StaffOnly>{children}</StaffOnly> : children}
+        </ScreenGuard>
+      </HasTabBar>
     </CoveredEdge>
   );
 }
