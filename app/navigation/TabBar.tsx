@@ -1,11 +1,14 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
+import { memo } from 'react';
 import { View } from 'react-native';
+import { CountDot } from '~/components/CountDot';
 import { Icon, type IconName } from '~/components/Icon';
 import { useKeyboardIsOpen } from '~/components/KeyboardRoom';
 import { Tappable } from '~/components/Tappable';
 import { Txt } from '~/components/Txt';
 import { useRowTranslator } from '~/locales/useLanguage';
+import { useWaiting } from '~/screens/network/useWaiting';
 import { SchemeContext, schemes, size, space, themedStyles } from '~/theme';
 import { screenNamed } from './allScreens';
 import { TAB_NAMES, tabRoute, type TabName } from './tabs';
@@ -19,9 +22,45 @@ const ICONS: Record<TabName, [idle: IconName, active: IconName]> = {
   More: ['dots-horizontal-circle-outline', 'dots-horizontal-circle'],
 };
 
+interface TabFaceProps {
+  tab: TabName;
+  isOpen: boolean;
+  count: number;
+}
+
+const TabFace = memo(function TabFace({ tab, isOpen, count }: TabFaceProps) {
+  const t = useRowTranslator();
+  const styles = useStyles();
+  return (
+    <SchemeContext value="light">
+      <View>
+        <View style={[styles.pill, isOpen && styles.openPill]}>
+          <Icon name={ICONS[tab][isOpen ? 1 : 0]} colour={isOpen ? 'plum' : 'onBarMuted'} />
+        </View>
+        {count > 0 && (
+          <SchemeContext value="dark">
+            <CountDot count={count} style={styles.count} />
+          </SchemeContext>
+        )}
+      </View>
+      <Txt
+        size="caption"
+        weight={isOpen ? 'bold' : 'medium'}
+        colour={isOpen ? 'onBar' : 'onBarMuted'}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={1.2}
+      >
+        {t(`common.tabs.${tab}`)}
+      </Txt>
+    </SchemeContext>
+  );
+});
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const t = useRowTranslator();
   const styles = useStyles();
+  const waiting = Object.values(useWaiting()).reduce((sum, count) => sum + count);
   const current = state.routes[state.index];
   if (useKeyboardIsOpen()) return null;
   if (current && screenNamed(getFocusedRouteNameFromRoute(current))?.hidesTabs) return null;
@@ -36,34 +75,24 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   return (
     <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <View role="tablist" style={styles.tabs}>
-        <SchemeContext value="light">
-          {TAB_NAMES.map((tab) => {
-            const isOpen = current?.name === tabRoute(tab);
-            return (
-              <Tappable
-                key={tab}
-                role="tab"
-                aria-selected={isOpen}
-                onPress={() => open(tab)}
-                style={styles.tab}
-              >
-                <View style={[styles.pill, isOpen && styles.openPill]}>
-                  <Icon name={ICONS[tab][isOpen ? 1 : 0]} colour={isOpen ? 'plum' : 'onBarMuted'} />
-                </View>
-                <Txt
-                  size="caption"
-                  weight={isOpen ? 'bold' : 'medium'}
-                  colour={isOpen ? 'onBar' : 'onBarMuted'}
-                  numberOfLines={1}
-                  adjustsFontSizeToFit
-                  maxFontSizeMultiplier={1.2}
-                >
-                  {t(`common.tabs.${tab}`)}
-                </Txt>
-              </Tappable>
-            );
-          })}
-        </SchemeContext>
+        {TAB_NAMES.map((tab) => {
+          const isOpen = current?.name === tabRoute(tab);
+          const count = tab === 'Network' ? waiting : 0;
+          return (
+            <Tappable
+              key={tab}
+              role="tab"
+              aria-label={
+                count > 0 ? t('common.withCount', { label: t(`common.tabs.${tab}`), count }) : undefined
+              }
+              aria-selected={isOpen}
+              onPress={() => open(tab)}
+              style={styles.tab}
+            >
+              <TabFace tab={tab} isOpen={isOpen} count={count} />
+            </Tappable>
+          );
+        })}
       </View>
     </View>
   );
@@ -87,5 +116,6 @@ const useStyles = themedStyles((colours) => ({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  count: { position: 'absolute', top: -4, right: -2 },
   openPill: { backgroundColor: schemes.light.plumTint },
 }));

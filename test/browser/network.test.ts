@@ -174,7 +174,7 @@ test('Acceptance 8: Meeting overlap', async ({ congress, open }) => {
 });
 
 test('a visitor asks the booth team for a meeting, and can chat once the rep accepts', async ({
-  congress: { make },
+  congress: { make, db, url },
   open,
 }) => {
   const firm = await make.exhibitor({
@@ -193,7 +193,17 @@ test('a visitor asks the booth team for a meeting, and can chat once the rep acc
   await visitors.getByRole('radiogroup', { name: 'both free' }).getByRole('radio').last().click();
   await button(visitors, 'Send request').click();
 
-  await button(reps, 'Accept').click();
+  await expect(reps.getByRole('navigation').getByRole('tab', { name: 'Network, 1 new' })).toBeVisible();
+
+  await test.step('the toast of accepting leaves the next button free', async () => {
+    await reps.goto(`${url}/app/meetings/${(await db('meetings').first()).id}`);
+    await button(reps, 'Accept').click();
+    const toast = reps.getByRole('status').filter({ hasText: 'accepted' });
+    const top = (await button(reps, 'Message').boundingBox()).y;
+    await expect.poll(() => toast.boundingBox().then(({ y, height }) => y + height)).toBeLessThan(top);
+    await button(reps, 'Back').click();
+  });
+
   await segment(visitors, 'Chats').click();
   await button(visitors, /^Hana Takeda/).click();
   await expect(button(visitors, /Accepted Booth C12/)).toBeVisible();

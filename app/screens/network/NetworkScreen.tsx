@@ -1,18 +1,15 @@
-import { relationOf } from '@brassard/domain/network/connections';
 import { CommonActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '~/components/IconButton';
 import { Screen } from '~/components/Screen';
 import { Segments } from '~/components/Segments';
 import { useGo, useParams } from '~/navigation/hooks';
-import { useUnreadChatCount } from '~/store/api/network/chats';
-import { useConnections } from '~/store/api/network/connections';
-import { useMeetingsToAnswer } from '~/store/api/network/meetings';
 import { ChatsPage } from './chat/ChatsPage';
 import { MeetingsPage } from './meetings/MeetingsPage';
 import { SECTIONS } from './params';
 import { ConnectionsPage } from './people/ConnectionsPage';
 import { MatchesPage } from './people/MatchesPage';
+import { useWaiting } from './useWaiting';
 
 const PAGES = {
   matches: <MatchesPage />,
@@ -26,12 +23,7 @@ export function NetworkScreen() {
   const go = useGo();
   const navigation = useNavigation();
   const asked = useParams<'Network'>()?.section;
-  const waiting = {
-    matches: 0,
-    connections: useConnections().data?.filter((connection) => relationOf(connection) === 'incoming').length,
-    chats: useUnreadChatCount(),
-    meetings: useMeetingsToAnswer().length,
-  };
+  const waiting = useWaiting();
   const actions = (
     <>
       <IconButton icon="calendar-plus" label={t('network.meetings.new')} onPress={() => go('NewMeeting')} />
