@@ -75,6 +75,8 @@ async function expectToAgreeWithServer(phone) {
   // Only its sender is told that a message was delivered, which also moves the thread's revision.
   const asShown = (data) =>
     JSON.parse(JSON.stringify(byId(data) ?? null), function (field, value) {
+      // A reader's phone notes the reading by its own clock.
+      if (field === 'readAt' && this.senderId !== phone.me.id) return value !== null;
       return field === 'revision' || (field === 'deliveredAt' && this.senderId !== phone.me.id)
         ? undefined
         : value;
