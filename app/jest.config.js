@@ -27,4 +27,4 @@ function projectFor(platform) {
   };
 }
 
-module.exports = { projects: ['ios', 'android'].map(projectFor), maxWorkers: 1, testTimeout: 60_000 };
+module.exports = { projects: ['ios', 'android'].map(projectFor), maxWorkers: 2, testTimeout: 60_000 };

@@ -1,4 +1,6 @@
 // The package publishes no types.
 declare module 'react-native-web' {
-  export function unstable_createElement(tag: string, props: object): import('react').ReactElement;
+  import type { ReactElement } from 'react';
+
+  export function unstable_createElement(tag: string, props: object): ReactElement;
 }

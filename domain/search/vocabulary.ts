@@ -9,7 +9,7 @@ const OTHER_SPELLINGS_FROM_LENGTH = 8;
 const TYPO_UP_TO_LENGTH = 30;
 const ALPHABET = [...'abcdefghijklmnopqrstuvwxyz'];
 
-export type Likeness = 'same' | 'start' | 'typo';
+type Likeness = 'same' | 'start' | 'typo';
 
 const splitsOf = (word: string) =>
   Array.from(word, (_, index) => [word.slice(0, index), word.slice(index)] as const);

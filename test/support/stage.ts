@@ -55,7 +55,7 @@ async function isMapInView(page: Page): Promise<boolean> {
   );
 }
 
-export async function loaded(page: Page): Promise<void> {
+async function loaded(page: Page): Promise<void> {
   await page.getByRole('main', { includeHidden: true }).first().waitFor({ state: 'attached' });
   await page.getByRole('progressbar', { name: 'Loading' }).first().waitFor({ state: 'detached' });
   await settled(page);

@@ -46,7 +46,7 @@ export const editBooth: WriteKind<NamedFirm & { texts: Partial<BoothTexts> }, Ex
 
 const indexed = memoizeOne(indexDirectory);
 
-export function readDirectory(account: Account): Directory | undefined {
+function readDirectory(account: Account): Directory | undefined {
   const firms = account.read(exhibitorsDocument);
   return firms && indexed(firms);
 }
