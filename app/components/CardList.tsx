@@ -39,6 +39,8 @@ export function CardList<Item>({ subject, openAt = 0, ref, ...props }: CardListP
         contentContainerStyle={styles.content}
         ListHeaderComponentStyle={styles.spaced}
         ListFooterComponentStyle={styles.spaced}
+        // FlashList picks the sticky heading only on a scroll, and turning the screen moves the rows without one.
+        onContentSizeChange={props.stickyHeaderIndices && (() => opening.tellOffset())}
         {...props}
         {...opening.props}
         {...firstRows}

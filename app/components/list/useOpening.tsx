@@ -53,13 +53,16 @@ export function useOpening<Item>(
   const mustMove = isNew && !(isAtTop && openAt === 0);
   if (isNew && !mustMove) setOpened({ subject });
 
+  const tellOffset = (y = list.current?.getAbsoluteLastScrollOffset() ?? 0) =>
+    listener.current?.({ nativeEvent: { contentOffset: { x: 0, y } } } as ScrollEvent);
+
   function move() {
     if (!list.current || !opening.current) return;
     const y = offsetOf(list.current, openAt);
     list.current.scrollToOffset({ offset: y, animated: false });
     if (y === opening.current.toldOffset) return;
     opening.current.toldOffset = y;
-    listener.current?.({ nativeEvent: { contentOffset: { x: 0, y } } } as ScrollEvent);
+    tellOffset(y);
   }
   const moveToLatest = useEffectEvent(move);
   const holdForAFrame = useEffectEvent(() => {
@@ -89,5 +92,5 @@ export function useOpening<Item>(
     // Until the new rows are measured, the row's place is an estimate.
     onCommitLayoutEffect: move,
   } satisfies Partial<FlashListProps<Item>>;
-  return { mustMove, props };
+  return { mustMove, tellOffset, props };
 }
