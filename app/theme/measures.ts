@@ -29,9 +29,6 @@ export type TextSize = keyof typeof typeScale;
 /** Text that is large already stops at twice its size, where a phone's largest settings would break its words. */
 export const mostGrowth: Partial<Record<TextSize, number>> = { title: 2, display: 2, hero: 2 };
 
-/** The most that text grows in a bar that never scrolls away, and so must leave the content room. */
-export const BAR_GROWTH = 1.4;
-
 export const fontFamily = {
   medium: 'Raleway-Medium',
   semibold: 'Raleway-SemiBold',
