@@ -4,6 +4,7 @@ import { certificateFile, postersFile } from '../cme/pdf/files';
 import { cmeSpreadsheet } from '../cme/spreadsheets';
 import { totalsJson } from '../cme/totals';
 import { currentRecordsCsv, importFile, problemsCsv } from '../imports/pipeline';
+import { matchEveryone } from '../network/matches/recompute';
 import { readOverview } from '../staff/overview';
 
 /** The work that takes long enough to hold up other requests. What goes in and comes out is plain data. */
@@ -18,4 +19,5 @@ export const CHORES = {
   problemsCsv,
   currentRecordsCsv,
   readOverview,
+  matchEveryone,
 };

@@ -1,7 +1,7 @@
 import { venueTime } from '@brassard/domain/time/venueTime';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { readCongressSummary } from '../../congress/queries';
-import { matchEveryone, matchSavedProfiles } from './recompute';
+import { matchSavedProfiles } from './recompute';
 
 declare global {
   namespace GraphileWorker {
@@ -14,7 +14,7 @@ declare global {
 
 export const NIGHTLY_HOUR = '04';
 
-export const matchJobs: FastifyPluginAsyncZod = async ({ db, clock, jobs }) => {
+export const matchJobs: FastifyPluginAsyncZod = async ({ db, clock, jobs, chores }) => {
   jobs.define('matchSavedProfiles', () => db.transaction(matchSavedProfiles));
 
   // The schedule is in UTC, so the job comes every hour and works only in the venue's night.
@@ -22,7 +22,8 @@ export const matchJobs: FastifyPluginAsyncZod = async ({ db, clock, jobs }) => {
     'matchNightly',
     async () => {
       const { timeZone } = await readCongressSummary(db);
-      if (venueTime(timeZone).clock(clock.now()).startsWith(NIGHTLY_HOUR)) await matchEveryone(db);
+      if (venueTime(timeZone).clock(clock.now()).startsWith(NIGHTLY_HOUR))
+        await chores.ofStaff.run('matchEveryone', null);
     },
     '5 * * * *',
   );

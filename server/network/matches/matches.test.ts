@@ -59,7 +59,7 @@ test('the undiscoverable, withdrawn, connected, hidden and blocked are left out,
   await as(blocker).put(`/avoided/blocked/${viewer.id}`);
   await db('registrants').where({ id: withdrawn.authUserId }).update({ withdrawnAt: db.fn.now() });
   await as(viewer).put('/me', viewer);
-  await matchEveryone(db);
+  await matchEveryone(null, db);
   expect(await matchedIds(viewer)).toEqual([asked.id]);
 
   await as(viewer).delete(`/avoided/hidden/${hidden.id}`);

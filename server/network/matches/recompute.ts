@@ -20,8 +20,8 @@ const VIEWERS_AT_A_TIME = 500;
 
 type ListOwner = Candidate & Pick<Shortlist, 'cutoff'>;
 
-/** Gives way after each delegate, so a request never waits behind more than one list. */
-export async function matchEveryone(db: Db): Promise<void> {
+/** Gives way after each delegate, so another chore never waits behind more than one list. */
+export async function matchEveryone(_: null, db: Db): Promise<void> {
   const computedAt = await databaseNow(db);
   const viewers = await selectAttending(db).select<(Viewer & { discoverable: boolean })[]>(
     db.raw(CANDIDATE_COLUMNS),
