@@ -1,6 +1,6 @@
 import type { CongressSummary } from '../congress/schemas';
 import { congressDays } from '../time/days';
-import { venueTime } from '../time/venueTime';
+import { congressTime } from '../time/venueTime';
 import type { Attendance, CmeSummary } from './schemas';
 
 type Counted = Pick<Attendance, 'start' | 'status' | 'cmeHours' | 'onCertificate'>;
@@ -19,7 +19,8 @@ export function summariseHours(
   attendances: Counted[],
   congress: Pick<CongressSummary, 'timeZone' | 'firstDay' | 'lastDay'>,
 ): CmeSummary {
-  const dayOf = ({ start }: Counted) => venueTime(congress.timeZone).programmeDay(start);
+  const { programmeDay } = congressTime(congress);
+  const dayOf = ({ start }: Counted) => programmeDay(start);
   const earning = attendances.filter(({ status, cmeHours }) => status !== 'rejected' && cmeHours > 0);
   const days = [...new Set([...congressDays(congress), ...earning.map(dayOf)])].sort().map((day) => {
     const { totalHours, pendingHours } = countHours(earning.filter((one) => dayOf(one) === day));

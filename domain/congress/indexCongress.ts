@@ -1,5 +1,5 @@
 import { congressDays } from '../time/days';
-import { venueTime, type VenueTime } from '../time/venueTime';
+import { congressTime, type VenueTime } from '../time/venueTime';
 import type { Congress, Hall, Stage, Track } from './schemas';
 
 export interface IndexedCongress extends Congress {
@@ -17,7 +17,7 @@ function finder<Row extends { id: string }>(rows: Row[]) {
 
 export const indexCongress = (congress: Congress): IndexedCongress => ({
   ...congress,
-  time: venueTime(congress.timeZone),
+  time: congressTime(congress),
   days: congressDays(congress),
   track: finder(congress.tracks),
   stage: finder(congress.stages),

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { daySchema, idSchema, optionalText, requiredText } from '../fields';
+import { daySchema, idSchema, instantSchema, optionalText, requiredText } from '../fields';
 import { DAY } from '../time/durations';
 import { zoneNamed } from '../time/zones';
 
@@ -72,5 +72,6 @@ export const congressSchema = congressSummarySchema.extend({
   tracks: z.array(trackSchema),
   stages: z.array(stageSchema),
   halls: z.array(hallSchema),
+  utcOffsets: z.array(z.object({ start: instantSchema, end: instantSchema, minutes: z.number() })).optional(),
 });
 export type Congress = z.infer<typeof congressSchema>;

@@ -3,7 +3,7 @@ import { toIso, toMillis, type Instant } from '../time/clock';
 import { congressDays } from '../time/days';
 import { MINUTE } from '../time/durations';
 import { overlaps, type Span } from '../time/spans';
-import { venueTime } from '../time/venueTime';
+import { congressTime } from '../time/venueTime';
 import type { AnswerVerdict } from './connections';
 import { drawLot, seedOf } from './lots';
 import type { Answer, Meeting } from './schemas';
@@ -37,7 +37,7 @@ export const awaitsAnswerFrom = (meeting: MeetingRecord, delegateId: string, now
 type TimeProblem = 'outside_congress' | 'outside_hours' | 'in_the_past';
 
 export function meetingTimeProblem(slot: Slot, congress: Calendar, now: number): TimeProblem | null {
-  const time = venueTime(congress.timeZone);
+  const time = congressTime(congress);
   const start = toMillis(slot.start);
   const day = time.calendarDay(start);
   if (!congressDays(congress).includes(day)) return 'outside_congress';
@@ -50,7 +50,7 @@ export function meetingTimeProblem(slot: Slot, congress: Calendar, now: number):
 /** Each quarter of an hour at which a meeting of this length can still start that day. */
 export function possibleStarts(day: string, durationMin: number, congress: Calendar, now: number): number[] {
   if (!congressDays(congress).includes(day)) return [];
-  const time = venueTime(congress.timeZone);
+  const time = congressTime(congress);
   const last = time.instantAt(day, MEETING_HOURS.to) - durationMin * MINUTE;
   const starts = [];
   for (let start = time.instantAt(day, MEETING_HOURS.from); start <= last; start += START_STEP) {
@@ -71,7 +71,7 @@ interface SuggestionInput {
 /** A few free times, drawn by lot, so that a time which is not offered says little of anyone's plans. */
 export function suggestStarts(input: SuggestionInput, congress: Calendar, now: number): string[] {
   const { day, durationMin, busy, secret } = input;
-  const time = venueTime(congress.timeZone);
+  const time = congressTime(congress);
   const seed = seedOf(secret);
   const free = possibleStarts(day, durationMin, congress, now + START_STEP)
     .map((start) => {

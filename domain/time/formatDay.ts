@@ -1,22 +1,25 @@
-import { DateTime } from 'luxon';
+import dayjs from 'dayjs';
+import french from 'dayjs/locale/fr.js';
 import type { Language } from '../fields';
 
-// Not Luxon's stand-alone tokens, `ccc` and `LLL`: in French, Hermes on iOS can give null for them.
+// Day.js brings its own names. Luxon asks Intl for them, whose first use holds up a start.
+const LOCALES = { en: 'en', fr: french };
+
 const PATTERNS = {
   /** Tue */
-  weekday: 'EEE',
+  weekday: 'ddd',
   /** Tuesday */
-  weekdayLong: 'EEEE',
+  weekdayLong: 'dddd',
   /** 11 May */
-  dayMonth: 'd MMM',
+  dayMonth: 'D MMM',
   /** Tue 11 May */
-  short: 'EEE d MMM',
+  short: 'ddd D MMM',
   /** Tuesday 11 May */
-  long: 'EEEE d MMMM',
+  long: 'dddd D MMMM',
   /** 11 May 2027 */
-  withYear: 'd MMMM yyyy',
+  withYear: 'D MMMM YYYY',
   /** May 2027 */
-  month: 'MMMM yyyy',
+  month: 'MMMM YYYY',
 };
 export type DayStyle = keyof typeof PATTERNS;
 
@@ -25,7 +28,7 @@ const formatted = new Map<string, string>();
 /** `day` is `YYYY-MM-DD`. */
 export function formatDay(day: string, style: DayStyle, locale: Language): string {
   const key = `${day} ${style} ${locale}`;
-  const text = formatted.get(key) ?? DateTime.fromISO(day, { zone: 'utc', locale }).toFormat(PATTERNS[style]);
+  const text = formatted.get(key) ?? dayjs(day).locale(LOCALES[locale]).format(PATTERNS[style]);
   formatted.set(key, text);
   return text;
 }

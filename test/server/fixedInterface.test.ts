@@ -84,6 +84,9 @@ test('the congress, programme, directory and agenda have the data model’s fiel
     tracks: [{ id: text, name: 'Trauma', colour: text }],
     stages: [{ id: text, name: 'Stage A', hallId: text }],
     halls: [hall, hall],
+    utcOffsets: expect.arrayContaining([
+      { start: '2037-03-29T01:00:00.000Z', end: '2037-10-25T01:00:00.000Z', minutes: 120 },
+    ]),
   });
   const [airway, burns] = await ada.ok('GET /sessions');
   expect(airway).toMatchObject({

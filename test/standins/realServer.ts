@@ -9,7 +9,7 @@ const TABLES = ['attendances', 'registrants', 'sessions', 'exhibitors', 'stages'
 /** Leaves a real server with just the sample congress, and reaches it through the app's real services. */
 export async function withSampleCongress({ db, make, clock, mails, url }: TestServer) {
   const { congress, sessions, doorCodes, exhibitors, delegates } = sampleCongress;
-  const { tracks, halls, stages, ...summary } = congress;
+  const { tracks, halls, stages, utcOffsets: _workedOut, ...summary } = congress;
   clock.set(SAMPLE_NOW);
   for (const table of TABLES) await db(table).delete();
 

@@ -4,6 +4,7 @@ import type { Session } from '@brassard/domain/agenda/schemas';
 import type { Hall, Stage, Track } from '@brassard/domain/congress/schemas';
 import type { Exhibitor } from '@brassard/domain/exhibitors/schemas';
 import { toIso } from '@brassard/domain/time/clock';
+import { offsetPeriods } from '@brassard/domain/time/offsetPeriods';
 import { berlin, sessionAt } from '../support/programme';
 import type { Seed } from './records';
 
@@ -100,6 +101,7 @@ export const sampleCongress: Seed = {
     tracks: [blood, evacuation],
     stages: [stage],
     halls: [hall],
+    utcOffsets: offsetPeriods('Europe/Berlin', '2027-04-06'),
   },
   sessions: [workshop, lecture, clashingLecture],
   doorCodes: { [DOOR_CODE]: workshop.id },
