@@ -1,8 +1,8 @@
-import type { FlashListProps } from '@shopify/flash-list';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '~/theme';
 import { CardList } from './CardList';
+import type { LongListProps } from './list/props';
 import { ListHeading } from './ListHeading';
 
 export interface Group<Item> {
@@ -11,7 +11,7 @@ export interface Group<Item> {
 }
 
 interface GroupedListProps<Item> extends Pick<
-  FlashListProps<unknown>,
+  LongListProps<unknown>,
   'ListHeaderComponent' | 'ListFooterComponent' | 'ListEmptyComponent'
 > {
   groups: Group<Item>[];

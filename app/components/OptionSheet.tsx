@@ -1,5 +1,4 @@
 import { fold } from '@brassard/domain/text/fold';
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,6 +7,7 @@ import { EmptyState } from './EmptyState';
 import { ActionButton } from './form/ActionButton';
 import { SearchBox } from './form/SearchBox';
 import { Icon } from './Icon';
+import { LongList } from './list/LongList';
 import { ListRow } from './ListRow';
 import { toggled, type Option } from './options';
 import { Sheet } from './Sheet';
@@ -43,7 +43,7 @@ export function OptionSheet<Value extends string | number>(props: OptionSheetPro
   );
   const [openingRow] = useState(() => {
     const chosen = multiple ? -1 : options.findIndex(({ value }) => selected.includes(value));
-    return chosen < ROWS_IN_VIEW ? undefined : chosen - 2;
+    return chosen < ROWS_IN_VIEW ? 0 : chosen - 2;
   });
   const isLong = options.length >= SEARCH_FROM;
   const role = multiple ? 'checkbox' : 'radio';
@@ -93,14 +93,12 @@ export function OptionSheet<Value extends string | number>(props: OptionSheetPro
           <View style={styles.padded}>
             <SearchBox label={t('common.search')} value={query} onChange={setQuery} />
           </View>
-          <FlashList
-            key={query}
+          <LongList
+            subject={query}
             data={shown}
-            initialScrollIndex={query ? undefined : openingRow}
-            extraData={selected}
+            openAt={query ? 0 : openingRow}
             keyExtractor={({ value }) => String(value)}
             renderItem={({ item }) => row(item)}
-            keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.padded}
             ListEmptyComponent={<EmptyState icon="magnify" title={t('common.noOptions')} />}
           />

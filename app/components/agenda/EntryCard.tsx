@@ -1,20 +1,16 @@
-import type { Track } from '@brassard/domain/congress/schemas';
 import type { ReactNode } from 'react';
 import { StyleSheet, type ViewStyle } from 'react-native';
 import { size, space } from '~/theme';
 import { Card } from '../Card';
 import { Icon, type IconName } from '../Icon';
 import { Excerpt } from '../largeText';
-import type { TagProps } from '../Tag';
 import { Txt } from '../Txt';
-import { Tags } from './Tags';
 
 interface EntryCardProps {
   title: string;
   whenAndWhere: string;
   people?: string;
-  track?: Track;
-  tags: TagProps[];
+  tags: ReactNode;
   isOver: boolean;
   isCancelled?: boolean;
   /** Is given the style that lays it over the top right corner. */
@@ -22,6 +18,8 @@ interface EntryCardProps {
   onPress(): void;
 }
 
+/** With a title of one line, and the space below it. */
+export const ENTRY_CARD_HEIGHT = 146;
 const ICON = 16;
 
 const Fact = ({ icon, text }: { icon: IconName; text: string }) => (
@@ -38,7 +36,6 @@ export const EntryCard = ({
   title,
   whenAndWhere,
   people,
-  track,
   tags,
   isOver,
   isCancelled,
@@ -56,7 +53,7 @@ export const EntryCard = ({
       </Txt>
       <Fact icon="clock-outline" text={whenAndWhere} />
       {people ? <Fact icon="account-outline" text={people} /> : null}
-      <Tags track={track} tags={tags} />
+      {tags}
     </Card>
     {control?.(styles.control)}
   </>
@@ -68,7 +65,7 @@ const styles = StyleSheet.create({
   title: { marginRight: size.target - space.md },
   struck: { textDecorationLine: 'line-through' },
   // The icon gives its height back, and so stands beside the text with no row around the two.
-  factIcon: { lineHeight: ICON, top: 2, marginBottom: -ICON - space.xs },
+  factIcon: { lineHeight: ICON, marginTop: 2, marginBottom: -ICON - space.xs - 2 },
   factText: { marginLeft: ICON + 6 },
   control: { position: 'absolute', top: space.xs, right: space.xs },
 });

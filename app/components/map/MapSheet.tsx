@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import { createContext, use, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { floating, radius, space, themedStyles } from '~/theme';
 import { ActionButton } from '../form/ActionButton';
 import { useIsTextLarge } from '../largeText';
+import { LongList } from '../list/LongList';
 import { DragPanel } from '../motion/DragPanel';
 import { SheetHandle } from '../Sheet';
 
@@ -60,7 +60,7 @@ export function MapSheet<Item>(props: MapSheetProps<Item>) {
     </View>
   );
   const list = (
-    <FlashList
+    <LongList
       data={rows}
       renderItem={({ item }) => renderRow?.(item, { isLow: false, lower }) ?? null}
       ListHeaderComponent={summary}

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '~/theme';
-import { CardList, type CardListProps } from '../CardList';
+import { CardList } from '../CardList';
+import type { LongListProps } from '../list/props';
 
-export interface ConsoleListProps<Item> extends Omit<CardListProps<Item>, 'renderItem'> {
+export interface ConsoleListProps<Item> extends Omit<LongListProps<Item>, 'renderItem'> {
   row(item: Item): ReactElement;
   /** Rows touch one another and the list's edges, as a table's do. */
   flush?: boolean;

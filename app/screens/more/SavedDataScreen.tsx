@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, useTransition } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -6,6 +5,7 @@ import { UnsentWriteCard } from '~/components/account/UnsentWriteCard';
 import { Callout } from '~/components/Callout';
 import { ConfirmSheet } from '~/components/ConfirmSheet';
 import { EmptyState } from '~/components/EmptyState';
+import { LongList } from '~/components/list/LongList';
 import { Screen } from '~/components/Screen';
 import { SectionHeading } from '~/components/SectionHeading';
 import { Column } from '~/components/Stack';
@@ -57,11 +57,11 @@ export function SavedDataScreen() {
 
   return (
     <Screen title={t('more.sync.title')} scroll={false}>
-      <FlashList
+      <LongList
         data={useUnsentWrites()}
         keyExtractor={({ id }) => id}
         contentContainerStyle={styles.list}
-        ListHeaderComponent={ConnectionStatus}
+        ListHeaderComponent={<ConnectionStatus />}
         ListEmptyComponent={
           <EmptyState
             icon="check-all"

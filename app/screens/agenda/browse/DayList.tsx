@@ -3,6 +3,7 @@ import { minutesBetween } from '@brassard/domain/agenda/progress';
 import type { Session } from '@brassard/domain/agenda/schemas';
 import { toMillis } from '@brassard/domain/time/clock';
 import { useMemo } from 'react';
+import { ENTRY_CARD_HEIGHT } from '~/components/agenda/EntryCard';
 import { CardList } from '~/components/CardList';
 import { Row } from '~/components/Stack';
 import { Tag } from '~/components/Tag';
@@ -13,9 +14,7 @@ import { SessionCard } from '../parts/SessionCard';
 import { useWords } from '../parts/useWords';
 
 const COUNT_DOWN_FROM_MINUTES = 60;
-
-/** Sessions added or moved above do not shift the list. Keys differ by subject, so no row is held across filters. */
-const HOLD_FIRST_ROW = { disabled: false };
+const HEADING_HEIGHT = 40;
 
 const isHeading = (row: StartHeading | Session) => 'index' in row;
 
@@ -54,7 +53,9 @@ export function DayList({
       openAt={isToday ? headingAt(headings, now)?.index : 0}
       stickyHeaderIndices={stickyIndices}
       getItemType={(row) => (isHeading(row) ? 'heading' : 'session')}
-      maintainVisibleContentPosition={HOLD_FIRST_ROW}
+      heightOf={(row) => (isHeading(row) ? HEADING_HEIGHT : ENTRY_CARD_HEIGHT)}
+      holdsPlace
+      // Keys differ by subject, so that no row is held in place across filters.
       keyExtractor={(row) => `${subject} ${isHeading(row) ? row.start : row.id}`}
       renderItem={({ item, target }) =>
         isHeading(item) ? (

@@ -4,6 +4,7 @@ import { progressOf } from '@brassard/domain/agenda/progress';
 import { dotted } from '@brassard/domain/text/dotted';
 import { View } from 'react-native';
 import { EntryCard } from '~/components/agenda/EntryCard';
+import { Tags } from '~/components/agenda/Tags';
 import { CardList } from '~/components/CardList';
 import { ListRow } from '~/components/ListRow';
 import { radius, space, themedStyles } from '~/theme';
@@ -21,12 +22,16 @@ function MeetingCard({ entry, now, walk }: { entry: MeetingEntry; now: number; w
     <EntryCard
       title={entry.title}
       whenAndWhere={dotted(words.span(entry), entry.place)}
-      tags={[
-        { label: words.t('agenda.meeting'), tone: 'navy' },
-        ...progressTags(progress, words),
-        ...useMarks(entry, words),
-        ...walkTags(walk, words),
-      ]}
+      tags={
+        <Tags
+          tags={[
+            { label: words.t('agenda.meeting'), tone: 'navy' },
+            ...progressTags(progress, words),
+            ...useMarks(entry, words),
+            ...walkTags(walk, words),
+          ]}
+        />
+      }
       isOver={progress === 'finished'}
       onPress={useOpenEntry(entry)}
     />

@@ -1,10 +1,12 @@
 import type { Programme } from '@brassard/domain/agenda/programme';
 import type { Session } from '@brassard/domain/agenda/schemas';
-import { CardList, type CardListProps } from '~/components/CardList';
+import { ENTRY_CARD_HEIGHT } from '~/components/agenda/EntryCard';
+import { CardList } from '~/components/CardList';
+import type { LongListProps } from '~/components/list/props';
 import { useNow } from '~/store/useNow';
 import { SessionCard } from './SessionCard';
 
-type SessionListProps = Omit<CardListProps<Session>, 'renderItem'> & { programme: Programme };
+type SessionListProps = Omit<LongListProps<Session>, 'renderItem'> & { programme: Programme };
 
 /** Sessions of any day, each with its day. */
 export function SessionList({ programme, ...list }: SessionListProps) {
@@ -13,6 +15,7 @@ export function SessionList({ programme, ...list }: SessionListProps) {
     <CardList
       {...list}
       keyExtractor={({ id }) => id}
+      heightOf={() => ENTRY_CARD_HEIGHT}
       renderItem={({ item }) => <SessionCard session={item} programme={programme} now={now} withDay />}
     />
   );

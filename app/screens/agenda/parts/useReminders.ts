@@ -1,7 +1,7 @@
 import type { AgendaEntry } from '@brassard/domain/agenda/myAgenda';
 import { entriesToRemind, reminderTime } from '@brassard/domain/agenda/reminders';
 import { dotted } from '@brassard/domain/text/dotted';
-import { useEffect, useMemo, useReducer } from 'react';
+import { useDeferredValue, useEffect, useMemo, useReducer } from 'react';
 import type { PushPayload } from '~/services/push/pushGateway';
 import { createScheduler } from '~/services/push/scheduler';
 import { useMyAgenda, useProgramme } from '~/store/api/agenda';
@@ -23,7 +23,8 @@ export function useScheduledReminders(): void {
   const { push, crashes, clock } = account.services;
   const schedule = useMemo(() => createScheduler(push, crashes.report), [push, crashes]);
   const words = useWords();
-  const { entries } = useMyAgenda();
+  // A star shows before its reminder is worked out.
+  const { entries } = useDeferredValue(useMyAgenda());
   const isAgendaRead = useProgramme().data !== undefined;
   const channel = useReminderChannel();
   const [returns, countReturn] = useReducer((count: number) => count + 1, 0);

@@ -3,8 +3,7 @@ import type { Directory } from '@brassard/domain/exhibitors/directory';
 import { applyFilters, facetsInUse, facetsOf, NO_FILTERS } from '@brassard/domain/exhibitors/filters';
 import type { Exhibitor } from '@brassard/domain/exhibitors/schemas';
 import { summaryOf } from '@brassard/domain/exhibitors/summary';
-import type { FlashListRef } from '@shopify/flash-list';
-import { memo, useMemo, useRef, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { CardList } from '~/components/CardList';
 import { EmptyState } from '~/components/EmptyState';
@@ -18,7 +17,7 @@ import { useRowTranslator } from '~/locales/useLanguage';
 import { useCongress } from '~/store/api/congress';
 import { space } from '~/theme';
 import { FilterChips } from './FilterChips';
-import { FirmCard } from './FirmCard';
+import { FIRM_CARD_HEIGHT, FirmCard } from './FirmCard';
 import { WalkBanner } from './WalkBanner';
 
 interface ExhibitorListProps {
@@ -30,9 +29,14 @@ interface ExhibitorListProps {
 export const ExhibitorList = memo(function ExhibitorList({ directory, hallId }: ExhibitorListProps) {
   const t = useRowTranslator();
   const hall = useCongress().hall(hallId);
-  const list = useRef<FlashListRef<Exhibitor>>(null);
-  const [query, setQuery] = useState('');
-  const [filters, setFilters] = useState(hall ? { ...NO_FILTERS, hall: [hall.id] } : NO_FILTERS);
+  const [view, setView] = useState({
+    query: '',
+    filters: hall ? { ...NO_FILTERS, hall: [hall.id] } : NO_FILTERS,
+    openAt: 0,
+  });
+  const { query, filters } = view;
+  const setQuery = (text: string) => setView({ query: text, filters, openAt: 0 });
+  const setFilters = (chosen: typeof filters) => setView({ query, filters: chosen, openAt: 0 });
   const { results, isComplete } = useSearch(directory.search, query);
   const shown = useMemo(() => applyFilters(results, filters), [results, filters]);
   const facets = useMemo(() => facetsOf(directory.all), [directory]);
@@ -77,19 +81,15 @@ export const ExhibitorList = memo(function ExhibitorList({ directory, hallId }: 
     <>
       <SearchBar label={t('exhibitors.search')} value={query} onChange={setQuery}>
         {!isSearching && (
-          <LetterJump
-            sorted={shown}
-            onJump={(index) => list.current?.scrollToIndex({ index, animated: false })}
-          />
+          <LetterJump sorted={shown} onJump={(openAt) => setView({ query, filters, openAt })} />
         )}
       </SearchBar>
       <FilterChips facets={facets} found={results} filters={filters} onChange={setFilters} />
-      {/* Keyed by position, the rows of a search keep their order for the Tab key and screen readers. */}
       <CardList
-        ref={list}
-        subject={JSON.stringify([query, filters])}
+        subject={view}
+        openAt={view.openAt}
         data={shown}
-
+        heightOf={() => FIRM_CARD_HEIGHT}
         renderItem={row}
         ListHeaderComponentStyle={null}
         ListHeaderComponent={

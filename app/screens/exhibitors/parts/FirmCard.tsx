@@ -7,6 +7,9 @@ import { useVisit } from '~/store/api/exhibitors';
 import { FirmFrame } from './FirmFrame';
 import { FirmSummary } from './FirmSummary';
 
+/** With a name of one line, and the space below it. */
+export const FIRM_CARD_HEIGHT = 106;
+
 export const FirmCard = memo(function FirmCard({ firm, summary }: { firm: Exhibitor; summary?: string }) {
   const t = useRowTranslator();
   const visit = useVisit(firm.id);

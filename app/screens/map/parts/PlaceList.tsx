@@ -1,9 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '~/components/EmptyState';
 import { SearchBox } from '~/components/form/SearchBox';
+import { LongList } from '~/components/list/LongList';
 import { Sheet } from '~/components/Sheet';
 import { useSearch } from '~/hooks/useSearch';
 import { space } from '~/theme';
@@ -36,11 +36,10 @@ export function PlaceList({
     [results, drawnOnly],
   );
   return (
-    <FlashList
-      key={query}
+    <LongList
+      subject={query}
       data={entries}
       renderItem={({ item }) => <EntryRow entry={item} onPick={onPick} />}
-      keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.padded}
       ListHeaderComponent={header}
       ListEmptyComponent={

@@ -1,0 +1,64 @@
+import { defaultRangeExtractor, useVirtualizer, type Range, type Virtualizer } from '@tanstack/react-virtual';
+import { useCallback, type RefObject } from 'react';
+import type { LongListProps } from './props';
+import { useOpening } from './useOpening';
+
+const ROWS_BEYOND_VIEW = 3;
+const USUAL_HEIGHT = 72;
+/** The virtualizer's first item is the list's header, so each row's number there is one more than its index. */
+const HEADER = 0;
+
+/** The library's own test goes by places that are out of date once a first row has been measured. */
+const isAboveView: Virtualizer<HTMLElement, Element>['shouldAdjustScrollPositionOnItemSizeChange'] = (
+  { index },
+  _growth,
+  { scrollOffset, getVirtualItemForOffset },
+) => index < ((scrollOffset && getVirtualItemForOffset(scrollOffset)?.index) ?? HEADER);
+
+/** The rows for a browser to draw, each with the space to leave for those that it does not. */
+export function useRowsInView<Item>(scroller: RefObject<HTMLElement | null>, props: LongListProps<Item>) {
+  const { data, keyExtractor, stickyHeaderIndices: headings = [] } = props;
+  const itemAt = (index: number) => data[index] as Item;
+  const heightAt = (index: number) => props.heightOf?.(itemAt(index)) ?? USUAL_HEIGHT;
+  const keyAt = useCallback(
+    (index: number) => (keyExtractor && index >= 0 ? keyExtractor(data[index] as Item) : index),
+    [data, keyExtractor],
+  );
+  const opening = useOpening(scroller, props, { keyAt, heightAt });
+  const headingOver = (number: number) => headings.filter((index) => index < number).at(-1) ?? -1;
+
+  const virtualizer = useVirtualizer({
+    enabled: opening.isOver,
+    count: data.length + 1,
+    getScrollElement: () => scroller.current,
+    getItemKey: useCallback((number: number) => keyAt(number - 1), [keyAt]),
+    estimateSize: (number) => (number === HEADER ? 0 : heightAt(number - 1)),
+    initialRect: { width: 0, height: opening.height },
+    initialOffset: ({ measurementsCache }) => (opening.row && measurementsCache[opening.row + 1]?.start) ?? 0,
+    overscan: ROWS_BEYOND_VIEW,
+    rangeExtractor: (range: Range) =>
+      [...new Set([headingOver(range.startIndex) + 1, HEADER, ...defaultRangeExtractor(range)])].sort(
+        (a, b) => a - b,
+      ),
+    // This is what makes it follow the first row in view by its key. It is never taken to be at its end.
+    anchorTo: props.holdsPlace ? 'end' : 'start',
+    scrollEndThreshold: -1,
+  });
+  virtualizer.shouldAdjustScrollPositionOnItemSizeChange = isAboveView;
+
+  const row = (index: number) => ({ index, item: itemAt(index), key: opening.reactKeyOf(keyAt(index)) });
+  if (!opening.isOver)
+    return { rows: opening.indexes.map((index) => ({ ...row(index), spaceAbove: 0, isSticky: false })) };
+
+  const placed = virtualizer.getVirtualItems();
+  const stuck = headingOver(virtualizer.range?.startIndex ?? HEADER);
+  return {
+    rows: placed.slice(1).map(({ index: number, start }, before) => ({
+      ...row(number - 1),
+      spaceAbove: start - (placed[before]?.end ?? 0),
+      isSticky: number > stuck && headings.includes(number - 1),
+    })),
+    spaceBelow: virtualizer.getTotalSize() - (placed.at(-1)?.end ?? 0),
+    measure: virtualizer.measureElement,
+  };
+}

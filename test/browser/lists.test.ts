@@ -1,0 +1,114 @@
+import { MINUTE } from '@brassard/domain/time/durations';
+import { button, toggleMyAgenda } from '../support/agendaPage';
+import { expect, test } from '../support/browserTest';
+
+const many = (count, make) => Promise.all(Array.from({ length: count }, (_, index) => make(index)));
+
+/** Three talks an hour from 05:00, with titles of one to four lines. Every third gives CME hours until 10:00. */
+const makeTalks = ({ make, at }) =>
+  many(36, (index) =>
+    make.session({
+      title: `Talk ${100 + index} ${'on care in the field '.repeat(index % 7)}`,
+      start: at('05:00') + Math.floor(index / 3) * 60 * MINUTE,
+      cmeHours: index % 3 === 0 && index < 15 ? 1 : 0,
+    }),
+  );
+
+/** The rows that show in the list in front, from the top, once it has stopped moving. */
+const rowsInView = (page) =>
+  page
+    .locator('.list')
+    .filter({ visible: true })
+    .last()
+    .evaluate(async (list) => {
+      for (let before; before !== list.scrollTop + list.innerHTML;) {
+        before = list.scrollTop + list.innerHTML;
+        for (let frames = 0; frames < 3; frames++) await new Promise(requestAnimationFrame);
+      }
+      const frame = list.getBoundingClientRect();
+      return [...list.querySelectorAll('.list-row')]
+        .map((row) => {
+          const { top, bottom } = row.getBoundingClientRect();
+          return {
+            text: row.innerText,
+            top: top - frame.top,
+            bottom: bottom - frame.top,
+            room: frame.height,
+          };
+        })
+        .filter(({ text, top, bottom, room }) => text && bottom > 0 && top < room);
+    });
+
+test('scrolling back through rows of any height moves each by just that much, under the right time', async ({
+  congress,
+  open,
+}) => {
+  await makeTalks(congress);
+  const page = await open(await congress.make.delegate(), 'agenda');
+  let rows = await rowsInView(page);
+  expect(rows[1].text).toContain('Live');
+
+  const list = page.locator('.list').filter({ visible: true });
+  while (await list.evaluate(({ scrollTop }) => scrollTop > 200)) {
+    await list.evaluate((element) => element.scrollBy(0, -200));
+    const followed = rows.find(({ text }) => text.startsWith('Talk'));
+    rows = await rowsInView(page);
+    expect(rows.find(({ text }) => text === followed.text).top).toBe(followed.top + 200);
+    expect(rows[0].top).toBe(0);
+    expect(rows[1].text).toContain(`${rows[0].text}–`);
+  }
+  expect(rows[0].text).toBe('05:00');
+});
+
+test('a list opens at its row, or as near to it as its end allows', async ({ congress, open }) => {
+  const { make } = congress;
+  const [talks, delegate] = await Promise.all([makeTalks(congress), make.delegate({ country: 'NO' })]);
+  await many(12, (hour) => make.star(delegate, talks[hour * 3]));
+  await many(78, (index) =>
+    make.exhibitor({ name: `${String.fromCharCode(65 + (index % 26))} firm ${index}` }),
+  );
+  const page = await open(delegate, 'agenda');
+
+  await test.step('a filter leaves one session from now on', async () => {
+    await page.getByRole('checkbox', { name: 'CME' }).click();
+    const last = (await rowsInView(page)).at(-1);
+    expect(last.text).toContain('Talk 112');
+    expect(last.room - last.bottom).toBeLessThan(10);
+  });
+
+  await test.step('my agenda opens at what is on', async () => {
+    await toggleMyAgenda(page);
+    await button(page, 'Show as a list').click();
+    expect((await rowsInView(page))[0]).toMatchObject({ text: expect.stringContaining('Live'), top: 0 });
+  });
+
+  await test.step('the directory jumps to a letter, and to the same one again', async () => {
+    await page.goto(`${congress.url}/app/exhibitors`);
+    for (const letter of ['M', 'M', 'C']) {
+      await page.mouse.move(200, 500);
+      await page.mouse.wheel(0, 700);
+      await button(page, 'Jump to a letter').click();
+      await page.getByRole('button', { name: letter, exact: true }).click();
+      expect((await rowsInView(page))[0]).toMatchObject({
+        text: expect.stringMatching(`^${letter}\n`),
+        top: 0,
+      });
+    }
+  });
+
+  await test.step('a long pick list shows the choice', async () => {
+    await page.goto(`${congress.url}/app/profile`);
+    await button(page, /Norway/).click();
+    expect((await rowsInView(page))[2].text).toContain('Norway');
+  });
+});
+
+test('a staff list fetches its next pages as it is scrolled', async ({ congress, open }) => {
+  await many(250, (index) => congress.make.registrant({ name: `Zed ${100 + index}` }));
+  const page = await open(await congress.make.delegate({ isStaff: true }), 'staff/registrants');
+  await button(page, 'Zed 100').hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 20_000);
+    await expect(button(page, 'Zed 349')).toBeInViewport({ timeout: 200 });
+  }).toPass({ intervals: [0] });
+});
