@@ -29,13 +29,11 @@ function dress(canvas: HTMLCanvasElement, { look, wording }: MapScene) {
 }
 
 /** Resolves at the first size. A new frame can start with none, and get it without a resize event. */
-const watchSize = (element: Element, onSize: (size: Vector2) => void) =>
+const watchSize = (element: Element, onSize: () => void) =>
   new Promise<void>((resolve) => {
     function report() {
-      // A frame in a hidden tab has no size either, and comes back as it was.
-      if (!element.clientWidth || !element.clientHeight) return;
-      onSize(new Vector2(element.clientWidth, element.clientHeight));
-      resolve();
+      onSize();
+      if (element.clientWidth && element.clientHeight) resolve();
     }
     report();
     new ResizeObserver(report).observe(element);
@@ -47,8 +45,7 @@ export function createViewer(canvas: HTMLCanvasElement) {
   renderer.outputColorSpace = LinearSRGBColorSpace;
   // Each check waits for the graphics process.
   renderer.debug.checkShaderErrors = false;
-  const screen = new Vector2(1, 1);
-  const lens = new Lens(screen.clone());
+  const lens = new Lens(new Vector2(1, 1));
   const motion = createMotion(draw);
   const rig = new Rig(lens, motion);
   const labels = createLabelLayer(lens);
@@ -87,7 +84,9 @@ export function createViewer(canvas: HTMLCanvasElement) {
 
   function resize() {
     motion.redraw();
-    if (motion.paused || screen.equals(lens.screen)) return;
+    const screen = new Vector2(canvas.clientWidth, canvas.clientHeight);
+    // A frame in a hidden tab has no size, and comes back as it was.
+    if (motion.paused || !screen.x || !screen.y || screen.equals(lens.screen)) return;
     rig.pose.anchor.multiply(screen).divide(lens.screen);
     lens.screen.copy(screen);
     lens.aim(rig.pose);
@@ -101,10 +100,7 @@ export function createViewer(canvas: HTMLCanvasElement) {
     tellApp(labels.at(pixel)?.tapped ?? pick(lens.rayThrough(pixel), building.group, layout, scene.level));
   }
 
-  const hasSize = watchSize(canvas, (size) => {
-    screen.copy(size);
-    resize();
-  });
+  const hasSize = watchSize(canvas, resize);
   listenForKeys(canvas, rig, { reset: () => aim(true, { on: 'level' }), choose });
   listenForGestures(canvas, rig, choose);
 
