@@ -34,8 +34,15 @@ const SERVER_FAULT = { code: 'internal', message: 'Something went wrong on our s
 
 export const fails =
   (path: string): Step =>
-  (page, { url }) =>
-    page.route(url + path, (route) => answer(route, SERVER_FAULT, 500));
+  async (page, { url }) => {
+    await page.route(url + path, (route) => answer(route, SERVER_FAULT, 500));
+    // Other scenes change the same account, and each new try would put the skeleton back.
+    await page.routeWebSocket('**/chat', (socket) =>
+      socket
+        .connectToServer()
+        .onMessage((frame) => String(frame).includes('"changed"') || socket.send(frame)),
+    );
+  };
 
 /** A scene of the skeleton that shows while the server has not answered this path. */
 export const waitingFor = (path: string): Pick<Scene, 'staysLoading' | 'prepare' | 'act'> => ({
