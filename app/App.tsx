@@ -1,4 +1,3 @@
-import { venueTime } from '@brassard/domain/time/venueTime';
 import { hide as hideSplash, preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
@@ -9,6 +8,8 @@ import { ToastHost } from './components/toast';
 import { currentLanguage, setLanguage } from './locales/i18n';
 import { AppGuard } from './navigation/ScreenGuard';
 import { Stages } from './navigation/Stages';
+// Loaded while storage is being read, where any other module waits for its first use.
+import './navigation/TabNavigator';
 import { tellSystem, useSystemLanguage } from './services/appearance';
 import { StoreContext } from './store/context';
 import { useLocalValue } from './store/hooks';
@@ -64,8 +65,6 @@ export function App({ store, started }: { store: Store; started: Promise<void> }
   const [isReady, setReady] = useState(false);
   useEffect(() => {
     void Promise.all([started.catch(store.services.crashes.report), fontsLoaded]).then(() => setReady(true));
-    // The first use of any time zone loads the system's data on them, which can be done while storage is read.
-    venueTime('UTC').offsetAt(0);
   }, [store, started]);
 
   return (

@@ -1,4 +1,5 @@
 import { registerRootComponent } from 'expo';
+import { Platform } from 'react-native';
 import { App } from './App';
 import { currentLanguage } from './locales/i18n';
 import type { Services } from './services/services';
@@ -7,5 +8,8 @@ import { createStore } from './store/createStore';
 export function launch(services: Services): void {
   const store = createStore(services, currentLanguage);
   const started = store.start();
-  registerRootComponent(() => <App store={store} started={started} />);
+  const show = () => registerRootComponent(() => <App store={store} started={started} />);
+  // A browser's storage then opens while React loads. A phone expects its root at once.
+  if (Platform.OS === 'web') setTimeout(show);
+  else show();
 }

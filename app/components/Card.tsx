@@ -1,8 +1,8 @@
-import { View, type ViewProps } from 'react-native';
 import { radius, space, themedStyles, useColours, type Tone } from '~/theme';
-import { Tappable } from './Tappable';
+import { boxElement, type BoxProps } from './boxElement';
+import { Tappable, type TappableProps } from './Tappable';
 
-interface CardProps extends ViewProps {
+interface CardProps extends BoxProps, Pick<TappableProps, 'accessibilityHint'> {
   /** Tinted, in place of white with a border. */
   tone?: Tone;
   /** A card that is pressed as a whole must hold no other control: lay one over it as a sibling. */
@@ -13,7 +13,11 @@ export function Card({ tone, onPress, style, ...props }: CardProps) {
   const colours = useColours();
   const tint = tone && colours[`${tone}Tint`];
   const look = [useStyles().card, tint !== undefined && { backgroundColor: tint, borderColor: tint }, style];
-  return onPress ? <Tappable {...props} onPress={onPress} style={look} /> : <View {...props} style={look} />;
+  return onPress ? (
+    <Tappable {...props} onPress={onPress} style={look} />
+  ) : (
+    boxElement({ ...props, style: look })
+  );
 }
 
 const useStyles = themedStyles((colours) => ({

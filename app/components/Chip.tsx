@@ -1,6 +1,6 @@
-import { View } from 'react-native';
 import { radius, size, space, themedStyles } from '~/theme';
 import { Icon, type IconName } from './Icon';
+import { Row } from './Stack';
 import { Tappable } from './Tappable';
 import { Txt } from './Txt';
 
@@ -21,13 +21,13 @@ export function Chip({ label, onPress, selected = false, icon, kind = 'checkbox'
   const toggle = (kind === 'checkbox' || kind === 'radio') && { role: kind, 'aria-checked': selected };
   return (
     <Tappable {...toggle} onPress={onPress} disabled={disabled} style={styles.target}>
-      <View style={[styles.pill, selected && styles.selected]}>
+      <Row gap="xs" style={[styles.pill, selected && styles.selected]}>
         {leading && <Icon name={leading} size={18} colour={colour} />}
         <Txt size="small" weight="semibold" colour={colour} style={styles.label}>
           {label}
         </Txt>
         {kind === 'menu' && !selected && <Icon name="chevron-down" size={18} />}
-      </View>
+      </Row>
     </Tappable>
   );
 }
@@ -41,10 +41,7 @@ const useStyles = themedStyles((colours) => ({
     borderRadius: radius.sheet,
   },
   pill: {
-    flexDirection: 'row',
-    alignItems: 'center',
     justifyContent: 'center',
-    gap: space.xs,
     minWidth: size.target,
     paddingHorizontal: space.md,
     paddingVertical: 7,

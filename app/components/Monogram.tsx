@@ -1,6 +1,7 @@
 import { remembered } from '@brassard/domain/remembered';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { toneOfName, useGrounds } from '~/theme';
+import { Column } from './Stack';
 import { Txt } from './Txt';
 
 interface MonogramProps {
@@ -24,11 +25,11 @@ export function Monogram({ name, size = 44, shape = 'round' }: MonogramProps) {
   const tone = toneOfName(name);
   const sized = stylesOfSize(size);
   return (
-    <View aria-hidden style={[sized.frame, sized[shape], useGrounds()[`${tone}Tint`]]}>
+    <Column aria-hidden style={[sized.frame, sized[shape], useGrounds()[`${tone}Tint`]]}>
       <Txt weight="bold" colour={tone} allowFontScaling={false} style={sized.initials}>
         {initialsOf(name)}
       </Txt>
-    </View>
+    </Column>
   );
 }
 

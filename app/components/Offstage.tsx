@@ -1,18 +1,16 @@
-import { Platform, StyleSheet, View, type ViewProps } from 'react-native';
-import { useFocusReturn } from './useFocusReturn';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+
+export interface OffstageProps extends Pick<ViewProps, 'style' | 'children'> {
+  when: boolean;
+  /** A browser goes on measuring the page, and running its frames. */
+  staysLive?: boolean;
+}
 
 /** Keeps a page that is out of view, with its layout and scroll position, away from the keyboard and screen readers. */
-export const Offstage = ({
-  when,
-  style,
-  children,
-}: Pick<ViewProps, 'style' | 'children'> & { when: boolean }) => (
-  <View {...useFocusReturn(!when)} aria-hidden={when} style={[styles.fill, style, when && styles.hidden]}>
+export const Offstage = ({ when, style, children }: OffstageProps) => (
+  <View aria-hidden={when} style={[styles.fill, style]}>
     {children}
   </View>
 );
 
-const styles = StyleSheet.create({
-  fill: { flex: 1 },
-  hidden: Platform.select<object>({ web: { visibility: 'hidden' }, default: {} }),
-});
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -1,10 +1,10 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { size, space, themedStyles } from '~/theme';
 import { PageScroller } from './PageScroller';
 import { ScreenFooter } from './ScreenFooter';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+import { Column } from './Stack';
 
 interface ScreenProps extends PropsWithChildren, Partial<ScreenHeaderProps> {
   /** In place of the usual header that `title` gives. */
@@ -31,24 +31,24 @@ export function Screen({
   const { top, right, bottom, left } = useSafeAreaInsets();
   const column = [styles.full, styles[width]];
   return (
-    <View
+    <Column
       style={[
         styles.page,
         { paddingTop: top, paddingRight: right, paddingBottom: bottom, paddingLeft: left },
       ]}
     >
-      <View style={column}>
+      <Column style={column}>
         {title === undefined ? header : <ScreenHeader title={title} root={root} actions={actions} />}
-      </View>
+      </Column>
       {scroll ? (
         <PageScroller tabIndex={0} contentContainerStyle={[column, styles.content]}>
           {children}
         </PageScroller>
       ) : (
-        <View style={[column, styles.fill]}>{children}</View>
+        <Column style={[column, styles.fill]}>{children}</Column>
       )}
       {footer ? <ScreenFooter style={[column, styles.footer]}>{footer}</ScreenFooter> : null}
-    </View>
+    </Column>
   );
 }
 

@@ -1,7 +1,8 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { radius, space, useGrounds, type Tone } from '~/theme';
 import { Icon, type IconName } from './Icon';
+import { Row } from './Stack';
 import { Txt } from './Txt';
 
 export interface TagProps {
@@ -11,21 +12,24 @@ export interface TagProps {
 }
 
 export const Tag = memo(function Tag({ label, tone = 'plum', icon }: TagProps) {
+  const look = [styles.tag, useGrounds()[`${tone}Tint`]];
+  const text = (
+    <Txt size="caption" weight="semibold" colour={tone} style={icon ? styles.label : look}>
+      {label}
+    </Txt>
+  );
+  if (!icon) return text;
   return (
-    <View style={[styles.tag, useGrounds()[`${tone}Tint`]]}>
-      {icon && <Icon name={icon} size={14} colour={tone} />}
-      <Txt size="caption" weight="semibold" colour={tone} style={styles.label}>
-        {label}
-      </Txt>
-    </View>
+    <Row gap="xs" style={look}>
+      <Icon name={icon} size={14} colour={tone} />
+      {text}
+    </Row>
   );
 });
 
 const styles = StyleSheet.create({
   tag: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.xs,
+    flexShrink: 0,
     maxWidth: '100%',
     paddingHorizontal: space.sm,
     paddingVertical: space.xs,

@@ -20,14 +20,23 @@ import { showToast, ToastHost } from './toast';
 jest.mock('./Icon', () => ({ Icon: () => null }));
 jest.useFakeTimers();
 
+test('a toast that comes as the app starts is not lost', () => {
+  render(<ToastHost />);
+  act(() => showToast({ title: 'Not sent' }));
+  act(() => jest.advanceTimersByTime(500));
+  expect(screen.getByText('Not sent')).toBeTruthy();
+});
+
 test('a toast shows above an open sheet, and outlasts it', () => {
   const app = (isOpen) => (
-    <>
+    <KeyboardRoom>
       <ToastHost />
       {isOpen && <Sheet title="Menu" onClose={() => {}} />}
-    </>
+    </KeyboardRoom>
   );
-  render(app(true));
+  render(app(false));
+  act(() => jest.runOnlyPendingTimers());
+  screen.rerender(app(true));
   act(() => showToast({ title: 'Copied' }));
   expect(within(screen.UNSAFE_getByType(Modal)).getByText('Copied')).toBeTruthy();
   screen.rerender(app(false));

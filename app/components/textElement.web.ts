@@ -33,7 +33,6 @@ const css = <Name extends string>(rules: Record<Name, object>) => StyleSheet.cre
 const ELLIPSIS = { maxWidth: '100%', textOverflow: 'ellipsis' };
 const styles = css({
   text: {
-    position: 'relative',
     boxSizing: 'border-box',
     // A heading's element brings these of its own.
     margin: 0,

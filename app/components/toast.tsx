@@ -3,6 +3,7 @@ import { AccessibilityInfo, View } from 'react-native';
 import { initialWindowMetrics, useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams, type ToastProps } from 'react-native-toast-message';
 import { create } from 'zustand';
+import { useSettled } from '~/hooks/useSettled';
 import { floating, radius, SchemeContext, size, space, themedStyles, type Tone } from '~/theme';
 import { TONE_ICONS } from './Callout';
 import { ActionButton, type Action } from './form/ActionButton';
@@ -56,7 +57,10 @@ export function showToast(content: ToastContent): void {
   AccessibilityInfo.announceForAccessibility([content.title, content.detail].join(' '));
 }
 
-export const hideToast = (): void => Toast.hide();
+export function hideToast(): void {
+  showing = undefined;
+  Toast.hide();
+}
 
 function ToastCard({ title, detail, tone = 'green', action }: ToastContent) {
   const styles = useStyles();
@@ -106,9 +110,13 @@ const Host = (props: ToastProps) => (
 
 /** Goes inside a `KeyboardRoom`, since the library avoids the keyboard only on iOS. */
 export function ToastHost() {
-  return (
-    <Host position="bottom" avoidKeyboard={false} bottomOffset={useSafeAreaInsets().bottom + ABOVE_TAB_BAR} />
-  );
+  const bottomOffset = useSafeAreaInsets().bottom + ABOVE_TAB_BAR;
+  // The first screen does not wait for the library and its animations to load.
+  const isDue = useSettled(true, false);
+  useEffect(() => {
+    if (isDue && showing) present(showing);
+  }, [isDue]);
+  return isDue && <Host position="bottom" avoidKeyboard={false} bottomOffset={bottomOffset} />;
 }
 
 /** A sheet covers the app's toasts, so it shows them itself, and hands back the one that outlasts it. */

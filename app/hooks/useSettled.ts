@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 
 const PAUSE_MS = 250;
 
@@ -6,7 +6,7 @@ const PAUSE_MS = 250;
 export function useSettled<Value>(value: Value, initial = value): Value {
   const [settled, setSettled] = useState(initial);
   useEffect(() => {
-    const timer = setTimeout(() => setSettled(value), PAUSE_MS);
+    const timer = setTimeout(() => startTransition(() => setSettled(value)), PAUSE_MS);
     return () => clearTimeout(timer);
   }, [value]);
   return settled;

@@ -1,9 +1,7 @@
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
 import { NavigationRoot } from './NavigationRoot';
+import { Stack } from './navigators';
 import { ScreenGuard } from './ScreenGuard';
-
-const Stack = createNativeStackNavigator();
 
 interface RootStackProps {
   name: 'SignIn' | 'FirstLoad' | 'ProfileSetup';

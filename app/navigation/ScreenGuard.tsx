@@ -1,10 +1,10 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import type { PropsWithChildren } from 'react';
+import { useDeferredValue, type PropsWithChildren } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
-import { Platform } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { EmptyState } from '~/components/EmptyState';
-import { Offstage } from '~/components/Offstage';
+import { Offstage, type OffstageProps } from '~/components/Offstage';
 import { Screen } from '~/components/Screen';
 import { Column } from '~/components/Stack';
 import { useMe } from '~/store/api/account';
@@ -48,15 +48,21 @@ export function AppGuard({ children }: PropsWithChildren) {
 }
 
 /** Keeps one screen's loading and errors to that screen. */
-export function ScreenGuard({ children }: PropsWithChildren) {
+export function ScreenGuard({ staysLive, children }: Pick<OffstageProps, 'staysLive' | 'children'>) {
   const { crashes } = useServices();
   const isFocused = useIsFocused();
+  // A screen that starts out covered is drawn after the one in front, in slices between which that one answers.
+  const isDue = useDeferredValue(true, isFocused) || isFocused;
 
   return (
-    <Offstage when={Platform.OS === 'web' && !isFocused}>
+    <Offstage
+      when={Platform.OS === 'web' && !isFocused}
+      staysLive={staysLive}
+      style={StyleSheet.absoluteFill}
+    >
       <Column grow role="main">
         <ErrorBoundary FallbackComponent={Crashed} onError={crashes.report}>
-          {children}
+          {isDue && children}
         </ErrorBoundary>
       </Column>
     </Offstage>

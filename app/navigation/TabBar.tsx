@@ -1,10 +1,10 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
 import { memo } from 'react';
-import { View } from 'react-native';
 import { CountDot } from '~/components/CountDot';
 import { Icon, type IconName } from '~/components/Icon';
 import { useKeyboardIsOpen } from '~/components/KeyboardRoom';
+import { Column } from '~/components/Stack';
 import { Tappable } from '~/components/Tappable';
 import { Txt } from '~/components/Txt';
 import { useRowTranslator } from '~/locales/useLanguage';
@@ -33,16 +33,16 @@ const TabFace = memo(function TabFace({ tab, isOpen, count }: TabFaceProps) {
   const styles = useStyles();
   return (
     <SchemeContext value="light">
-      <View>
-        <View style={[styles.pill, isOpen && styles.openPill]}>
+      <Column>
+        <Column style={[styles.pill, isOpen && styles.openPill]}>
           <Icon name={ICONS[tab][isOpen ? 1 : 0]} colour={isOpen ? 'plum' : 'onBarMuted'} />
-        </View>
+        </Column>
         {count > 0 && (
           <SchemeContext value="dark">
             <CountDot count={count} style={styles.count} />
           </SchemeContext>
         )}
-      </View>
+      </Column>
       <Txt
         size="caption"
         weight={isOpen ? 'bold' : 'medium'}
@@ -73,8 +73,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   }
 
   return (
-    <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      <View role="tablist" style={styles.tabs}>
+    <Column role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      <Column role="tablist" style={styles.tabs}>
         {TAB_NAMES.map((tab) => {
           const isOpen = current?.name === tabRoute(tab);
           const count = tab === 'Network' ? waiting : 0;
@@ -93,8 +93,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             </Tappable>
           );
         })}
-      </View>
-    </View>
+      </Column>
+    </Column>
   );
 }
 

@@ -1,24 +1,19 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { memo, useState, type ReactElement } from 'react';
 import { CoveredEdge } from '~/components/CoveredEdge';
 import { HasTabBar } from '~/components/ScreenFooter';
 import { allScreens, screenNamed } from './allScreens';
-import './coveredScreens.css';
+import { Stack, Tab } from './navigators';
 import { ScreenGuard, StaffOnly } from './ScreenGuard';
 import { stackRecords } from './stackRecords';
 import { TabBar } from './TabBar';
 import { isTabName, StartTab, TAB_NAMES, tabRoute, type TabName } from './tabs';
-
-const Tab = createBottomTabNavigator();
-const Stack = createNativeStackNavigator();
 
 function frame({ route, children }: { route: { name: string }; children: ReactElement }) {
   const entry = screenNamed(route.name);
   return (
     <CoveredEdge edge="bottom" when={!entry?.hidesTabs}>
       <HasTabBar value={!entry?.hidesTabs}>
-        <ScreenGuard>
+        <ScreenGuard staysLive={route.name === 'Map'}>
           {entry?.path.startsWith('staff') ? <StaffOnly>{children}</StaffOnly> : children}
         </ScreenGuard>
       </HasTabBar>

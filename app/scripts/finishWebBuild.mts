@@ -1,10 +1,20 @@
-// Adds to Expo's web export what it needs on bad Wi-Fi: a service worker, and files compressed ahead of time.
+// Adds to Expo's web export what it needs on bad Wi-Fi: styles in the page, a service worker, and files compressed ahead of time.
+import { readFileSync } from 'node:fs';
 import { readdir, readFile, writeFile } from 'node:fs/promises';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 import { generateSW } from 'workbox-build';
 
 const FOLDER = 'dist';
+
+// Each style sheet is a few lines, and its request would hold up the start.
+const page = await readFile(`${FOLDER}/index.html`, 'utf8');
+await writeFile(
+  `${FOLDER}/index.html`,
+  page.replace(/<link rel="(preload|stylesheet)" href="\/app\/([^"]+\.css)"[^>]*>/g, (_, rel, file) =>
+    rel === 'stylesheet' ? `<style>${readFileSync(`${FOLDER}/${file}`, 'utf8')}</style>` : '',
+  ),
+);
 
 const { warnings } = await generateSW({
   globDirectory: FOLDER,

@@ -74,7 +74,7 @@ function Arrangement({ picture, controls, bar, panel, panelCovers }: MapLayoutPr
         </SheetRoom>
       </View>
       {picture && (
-        <Offstage when={panelCovers && !isBeside}>
+        <Offstage when={panelCovers && !isBeside} staysLive>
           {picture(insets)}
           {!isRaised && <View style={[styles.controls, { bottom: covered }]}>{controls}</View>}
         </Offstage>

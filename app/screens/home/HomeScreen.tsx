@@ -1,5 +1,6 @@
 import { Screen } from '~/components/Screen';
 import { StatTiles } from '~/components/StatTile';
+import { useReadyBehind } from '~/navigation/useReadyBehind';
 import { UpNext } from '../agenda/parts/UpNext';
 import { CheckInPrompt } from '../cme/parts/CheckInPrompt';
 import { CmeTile } from '../cme/parts/CmeTile';
@@ -13,20 +14,23 @@ import { LatestAnnouncement } from './parts/LatestAnnouncement';
 import { OwnBooth } from './parts/OwnBooth';
 import { SuggestedSessions } from './parts/SuggestedSessions';
 
-export const HomeScreen = () => (
-  <Screen header={<HomeHeader />}>
-    <UpNext />
-    <CheckInPrompt />
-    <AroundTheCongress />
-    <StatTiles>
-      <CmeTile />
-      <MeetingRequestsTile />
-      <UnreadChatsTile />
-    </StatTiles>
-    <LatestAnnouncement />
-    <OwnBooth />
-    <PeopleToMeet />
-    <SuggestedSessions />
-    <SponsorRow />
-  </Screen>
-);
+export function HomeScreen() {
+  useReadyBehind('Exhibitors');
+  return (
+    <Screen header={<HomeHeader />}>
+      <UpNext />
+      <CheckInPrompt />
+      <AroundTheCongress />
+      <StatTiles>
+        <CmeTile />
+        <MeetingRequestsTile />
+        <UnreadChatsTile />
+      </StatTiles>
+      <LatestAnnouncement />
+      <OwnBooth />
+      <PeopleToMeet />
+      <SuggestedSessions />
+      <SponsorRow />
+    </Screen>
+  );
+}
