@@ -10,7 +10,7 @@ const COST_OF_A_TEXT = 20;
 export interface Search<Item> {
   /** The items that have every word of the query, best first. It finishes the index, so keep it for short lists. */
   find(query: string): readonly Item[];
-  /** The same, among the texts indexed so far. Among equal matches, the items before `first` go last. */
+  /** The same, among the texts indexed so far or in a first slice. Among equal matches, the items before `first` go last. */
   findSoFar(query: string, first?: number): readonly Item[];
   indexSlice(): void;
   isIndexed(): boolean;
@@ -60,6 +60,7 @@ export function createSearch<Item>(items: readonly Item[], fields: ((item: Item)
     const first = from < items.length ? from : 0;
     const inOrder = first > 0 ? items.slice(first).concat(items.slice(0, first)) : items;
     if (query.trim() === '') return inOrder;
+    if (nextText === 0) indexSlice();
     const scoresByWord = wordsOfQuery(query.slice(0, MAX_QUERY_LENGTH)).map(scoresFor);
     const byTotal: Item[][] = [];
     inOrder.forEach((item, place) => {

@@ -18,8 +18,8 @@ interface EntryCardProps {
   onPress(): void;
 }
 
-/** With a title of one line, and the space below it. */
-export const ENTRY_CARD_HEIGHT = 146;
+/** With a title of two lines, and the space below it. */
+export const ENTRY_CARD_HEIGHT = 170;
 const ICON = 16;
 
 const Fact = ({ icon, text }: { icon: IconName; text: string }) => (

@@ -3,7 +3,8 @@ import { useCallback, type RefObject } from 'react';
 import type { LongListProps } from './props';
 import { useOpening } from './useOpening';
 
-const ROWS_BEYOND_VIEW = 3;
+/** Most subjects, such as each key of a search, are never scrolled. */
+const ROWS_BEYOND_VIEW = { atFirst: 1, onceScrolled: 4 };
 const USUAL_HEIGHT = 72;
 /** The virtualizer's first item is the list's header, so each row's number there is one more than its index. */
 const HEADER = 0;
@@ -27,6 +28,13 @@ export function useRowsInView<Item>(scroller: RefObject<HTMLElement | null>, pro
   const opening = useOpening(scroller, props, { keyAt, heightAt });
   const headingOver = (number: number) => headings.filter((index) => index < number).at(-1) ?? -1;
 
+  function numbersToDraw(range: Range): number[] {
+    const isScrolled = Math.abs(range.startIndex - opening.row) > 1;
+    const overscan = isScrolled ? ROWS_BEYOND_VIEW.onceScrolled : ROWS_BEYOND_VIEW.atFirst;
+    const near = defaultRangeExtractor({ ...range, overscan });
+    return [...new Set([HEADER, headingOver(range.startIndex) + 1, ...near])].sort((a, b) => a - b);
+  }
+
   const virtualizer = useVirtualizer({
     enabled: opening.isOver,
     count: data.length + 1,
@@ -35,11 +43,7 @@ export function useRowsInView<Item>(scroller: RefObject<HTMLElement | null>, pro
     estimateSize: (number) => (number === HEADER ? 0 : heightAt(number - 1)),
     initialRect: { width: 0, height: opening.height },
     initialOffset: ({ measurementsCache }) => (opening.row && measurementsCache[opening.row + 1]?.start) ?? 0,
-    overscan: ROWS_BEYOND_VIEW,
-    rangeExtractor: (range: Range) =>
-      [...new Set([headingOver(range.startIndex) + 1, HEADER, ...defaultRangeExtractor(range)])].sort(
-        (a, b) => a - b,
-      ),
+    rangeExtractor: numbersToDraw,
     // This is what makes it follow the first row in view by its key. It is never taken to be at its end.
     anchorTo: props.holdsPlace ? 'end' : 'start',
     scrollEndThreshold: -1,
@@ -47,10 +51,10 @@ export function useRowsInView<Item>(scroller: RefObject<HTMLElement | null>, pro
   virtualizer.shouldAdjustScrollPositionOnItemSizeChange = isAboveView;
 
   const row = (index: number) => ({ index, item: itemAt(index), key: opening.reactKeyOf(keyAt(index)) });
+  const placed = virtualizer.getVirtualItems();
   if (!opening.isOver)
     return { rows: opening.indexes.map((index) => ({ ...row(index), spaceAbove: 0, isSticky: false })) };
 
-  const placed = virtualizer.getVirtualItems();
   const stuck = headingOver(virtualizer.range?.startIndex ?? HEADER);
   return {
     rows: placed.slice(1).map(({ index: number, start }, before) => ({

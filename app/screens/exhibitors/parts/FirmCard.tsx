@@ -7,8 +7,8 @@ import { useVisit } from '~/store/api/exhibitors';
 import { FirmFrame } from './FirmFrame';
 import { FirmSummary } from './FirmSummary';
 
-/** With a name of one line, and the space below it. */
-export const FIRM_CARD_HEIGHT = 106;
+/** On average, with the space below it. Most names take one line. */
+export const FIRM_CARD_HEIGHT = 114;
 
 export const FirmCard = memo(function FirmCard({ firm, summary }: { firm: Exhibitor; summary?: string }) {
   const t = useRowTranslator();
