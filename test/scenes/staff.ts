@@ -23,7 +23,7 @@ export const scenes: Scene[] = [
   ),
   scene('Congress details', 'staff/congress', sees('Congress name')),
   scene('Congress days', 'staff/congress', (page) => press(page, 'First day')),
-  scene('Session list', 'staff/sessions', sees('Field ultrasound')),
+  { ...scene('Session list', 'staff/sessions', sees('Field ultrasound')), abroad: true },
   scene(
     'Moving a session',
     recordPath('sessions', { title: 'Damage control surgery at sea' }),

@@ -1,9 +1,14 @@
 import { CommonActions, useNavigation, useRoute, type NavigationState } from '@react-navigation/native';
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { CoveredEdge } from '~/components/CoveredEdge';
 import { Column } from '~/components/Stack';
 import { useHasSideMenu } from '~/components/staff/useIsWide';
 import { useCongress } from '~/store/api/congress';
+import { useNow } from '~/store/useNow';
+import { space } from '~/theme';
+import { DeviceTimeNote, useMinutesAhead } from '../agenda/parts/DeviceTimeNote';
 import { linkOf, OVERVIEW, type ConsoleLink } from './parts/consoleLinks';
 import { SideMenu } from './parts/SideMenu';
 
@@ -17,17 +22,27 @@ const switchTo = (link: ConsoleLink) => (state: NavigationState) => {
   return CommonActions.reset({ ...state, routes, index: routes.length - 1 });
 };
 
-/** Puts the console's menu beside a staff screen, in a window that has room for both. */
+/** Puts the console's menu beside a staff screen, in a window that has room for both, and under it whose time it shows. */
 export function ConsoleFrame({ children }: PropsWithChildren) {
   const navigation = useNavigation();
   const current = linkOf(useRoute());
   const isSetUp = useCongress().days.length > 0;
+  const now = useNow();
+  const isAbroad = useMinutesAhead(now) !== 0 && isSetUp;
+  const marginBottom = useSafeAreaInsets().bottom;
   return (
     <View style={styles.frame}>
       {useHasSideMenu() && isSetUp && current && (
         <SideMenu current={current} onOpen={(link) => navigation.dispatch(switchTo(link))} />
       )}
-      <Column grow>{children}</Column>
+      <Column grow>
+        <CoveredEdge edge="bottom" when={isAbroad}>
+          {children}
+        </CoveredEdge>
+        {isAbroad && (
+          <DeviceTimeNote asDifference centred at={now} style={{ padding: space.xs, marginBottom }} />
+        )}
+      </Column>
     </View>
   );
 }

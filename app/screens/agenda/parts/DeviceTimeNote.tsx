@@ -1,4 +1,4 @@
-import { toMillis, type Instant } from '@brassard/domain/time/clock';
+import type { Instant } from '@brassard/domain/time/clock';
 import { formatMinuteOfDay } from '@brassard/domain/time/venueTime';
 import { Txt, type TxtProps } from '~/components/Txt';
 import { useWords } from './useWords';
@@ -9,11 +9,15 @@ interface DeviceTimeNoteProps extends TxtProps {
   asDifference?: boolean;
 }
 
+/** How far the phone's clock is ahead of the venue's at that instant. */
+export const useMinutesAhead = (at: Instant): number =>
+  -new Date(at).getTimezoneOffset() - useWords().time.offsetAt(at);
+
 /** Shows nothing when the phone's clock and the venue's agree at that instant. */
 export function DeviceTimeNote({ at, asDifference, ...text }: DeviceTimeNoteProps) {
-  const { t, time, duration } = useWords();
-  const onPhone = new Date(toMillis(at));
-  const minutesAhead = -onPhone.getTimezoneOffset() - time.offsetAt(at);
+  const { t, duration } = useWords();
+  const onPhone = new Date(at);
+  const minutesAhead = useMinutesAhead(at);
   if (minutesAhead === 0) return null;
   return (
     <Txt size={asDifference ? 'caption' : 'small'} colour="muted" {...text}>
