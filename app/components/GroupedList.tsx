@@ -19,13 +19,24 @@ interface GroupedListProps<Item> extends Pick<
   subject?: string;
   /** The space around cards that bring none of their own. */
   gap?: 'sm' | 'md';
+  /** A guess, by which the first cards to draw are counted. */
+  cardHeight?: number;
   children(item: Item): ReactElement;
 }
+
+const HEADING_HEIGHT = 32;
 
 type Line<Item> = { title: string; count: number } | { item: Item };
 
 /** Cards under counted headings. An empty group is left out. */
-export function GroupedList<Item>({ groups, keyOf, gap, children, ...props }: GroupedListProps<Item>) {
+export function GroupedList<Item>({
+  groups,
+  keyOf,
+  gap,
+  cardHeight = 100,
+  children,
+  ...props
+}: GroupedListProps<Item>) {
   const lines = useMemo(
     () =>
       groups.flatMap(({ title, items }): Line<Item>[] => [
@@ -44,6 +55,7 @@ export function GroupedList<Item>({ groups, keyOf, gap, children, ...props }: Gr
       data={lines}
       keyExtractor={(line) => ('item' in line ? keyOf(line.item) : line.title)}
       getItemType={(line) => ('item' in line ? 'card' : 'heading')}
+      heightOf={(line) => ('item' in line ? cardHeight : HEADING_HEIGHT)}
       renderItem={({ item: line }) => ('item' in line ? card(line.item) : <ListHeading {...line} />)}
     />
   );

@@ -2,7 +2,7 @@ import { fold } from '@brassard/domain/text/fold';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { space } from '~/theme';
+import { size, space } from '~/theme';
 import { EmptyState } from './EmptyState';
 import { ActionButton } from './form/ActionButton';
 import { SearchBox } from './form/SearchBox';
@@ -98,6 +98,7 @@ export function OptionSheet<Value extends string | number>(props: OptionSheetPro
             data={shown}
             openAt={query ? 0 : openingRow}
             keyExtractor={({ value }) => String(value)}
+            heightOf={() => size.button}
             renderItem={({ item }) => row(item)}
             contentContainerStyle={styles.padded}
             ListEmptyComponent={<EmptyState icon="magnify" title={t('common.noOptions')} />}

@@ -30,5 +30,8 @@ export function useSearch<Item>(search: Search<Item>, query: string, first = 0) 
     return () => clearTimeout(timer);
   }, [search, isBlank]);
 
-  return useMemo(() => ({ results: search.findSoFar(query, first), isComplete: isBlank || search.isIndexed(), refreshes }), [search, query, first, isBlank, refreshes]);
+  return useMemo(
+    () => ({ results: search.findSoFar(query, first), isComplete: isBlank || search.isIndexed(), refreshes }),
+    [search, query, first, isBlank, refreshes],
+  );
 }

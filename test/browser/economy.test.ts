@@ -38,7 +38,7 @@ test('a star renders its own row and the row that it clashes with, and no other'
   await refreshed(page);
   await page.reload();
   await openTomorrow(page);
-  await expect(starOf(page, 'Talk 5')).toBeVisible();
+  await expect(starOf(page, 'Talk 4')).toBeVisible();
 
   const before = await propsOfRows(page);
   await starOf(page, 'Talk 2').click();

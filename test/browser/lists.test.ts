@@ -103,9 +103,37 @@ test('a list opens at its row, or as near to it as its end allows', async ({ con
   });
 });
 
-test('a staff list fetches its next pages as it is scrolled', async ({ congress, open }) => {
+test('the keyboard reaches every session and both ends, and keeps its place', async ({ congress, open }) => {
+  await makeTalks(congress);
+  const page = await open(await congress.make.delegate(), 'agenda');
+  const star = (number) => page.getByRole('checkbox', { name: `Star Talk ${number}` });
+  await rowsInView(page);
+  await page.keyboard.press('Tab');
+  await button(page, 'Live').first().focus();
+
+  await page.keyboard.press('End');
+  await expect(star(135)).toBeInViewport();
+  await page.keyboard.press('Home');
+  await expect(star(100)).toBeInViewport();
+  await expect(button(page, 'Live').first()).toBeFocused();
+
+  await star(100).focus();
+  for (let number = 101; number <= 135; number++) {
+    await page.keyboard.press('Tab');
+    await page.keyboard.press('Tab');
+    await expect(star(number)).toBeFocused();
+  }
+});
+
+test('a staff list names the venue’s time, and fetches its next pages as it is scrolled', async ({
+  congress,
+  open,
+}) => {
   await many(250, (index) => congress.make.registrant({ name: `Zed ${100 + index}` }));
-  const page = await open(await congress.make.delegate({ isStaff: true }), 'staff/registrants');
+  const page = await open(await congress.make.delegate({ isStaff: true }), 'staff/registrants', {
+    timezoneId: 'Asia/Kathmandu',
+  });
+  await expect(page.getByText(/^Venue time · your phone is/)).toBeVisible();
   await button(page, 'Zed 100').hover();
   await expect(async () => {
     await page.mouse.wheel(0, 20_000);

@@ -1,12 +1,12 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useLayoutEffect, useRef, useState } from 'react';
+import { useRef } from 'react';
+import { Frozen } from '../Frozen';
 import type { LongListProps } from './props';
 import { useFirstRows } from './useFirstRows';
+import { useOpening } from './useOpening';
 
 /** About one card. FlashList's own default doubles the rows that each new day, filter or key has to draw. */
 const DRAW_DISTANCE = 150;
-/** FlashList's own two rows at a time take a round of layout each. */
-const TWELVE_AT_A_TIME = { initialDrawBatchSize: 12 };
 const HOLD_FIRST_ROW = { disabled: false };
 const STAY_AT_OFFSET = { disabled: true };
 
@@ -15,29 +15,26 @@ export function LongList<Item>({
   subject,
   openAt = 0,
   holdsPlace,
-  heightOf: _measuredHere,
+  heightOf: _measured,
   ...props
 }: LongListProps<Item>) {
   const list = useRef<FlashListRef<Item>>(null);
-  // Only a new FlashList opens further down without first drawing the rows on the way.
-  const [opening, setOpening] = useState({ subject, openAt, listNumber: 0 });
-  if (opening.subject !== subject)
-    setOpening({ subject, openAt, listNumber: opening.listNumber + (openAt > 0 ? 1 : 0) });
-  useLayoutEffect(() => {
-    if (opening.openAt === 0) list.current?.scrollToTop({ animated: false });
-  }, [opening]);
+  const opening = useOpening(list, subject, openAt);
+  const firstRows = useFirstRows(subject, openAt, props);
 
   return (
-    <FlashList
-      key={opening.listNumber}
-      ref={list}
-      initialScrollIndex={opening.openAt || undefined}
-      drawDistance={DRAW_DISTANCE}
-      overrideProps={TWELVE_AT_A_TIME}
-      maintainVisibleContentPosition={holdsPlace ? HOLD_FIRST_ROW : STAY_AT_OFFSET}
-      keyboardShouldPersistTaps="handled"
-      {...props}
-      {...useFirstRows(subject, opening.openAt, props)}
-    />
+    <Frozen when={opening.mustMove}>
+      <FlashList
+        ref={list}
+        drawDistance={DRAW_DISTANCE}
+        maintainVisibleContentPosition={holdsPlace ? HOLD_FIRST_ROW : STAY_AT_OFFSET}
+        keyboardShouldPersistTaps="handled"
+        // FlashList picks the sticky heading only on a scroll, and turning the screen moves the rows without one.
+        onContentSizeChange={props.stickyHeaderIndices && (() => opening.tellOffset())}
+        {...props}
+        {...opening.props}
+        {...firstRows}
+      />
+    </Frozen>
   );
 }

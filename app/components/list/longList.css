@@ -1,6 +1,8 @@
 .list {
   flex: 1;
   overflow: hidden auto;
+  /* Focus stays clear of a stuck heading. */
+  scroll-padding-top: 2.5rem;
   /* The list keeps its place by itself. */
   overflow-anchor: none;
   /* A change of rows then needs no layout outside it. */

@@ -1,7 +1,13 @@
-import { defaultRangeExtractor, useVirtualizer, type Range, type Virtualizer } from '@tanstack/react-virtual';
+import {
+  defaultRangeExtractor,
+  useVirtualizer,
+  type Range,
+  type VirtualItem,
+  type Virtualizer,
+} from '@tanstack/react-virtual';
 import { useCallback, type RefObject } from 'react';
 import type { LongListProps } from './props';
-import { useOpening } from './useOpening';
+import { useFirstFrame } from './useFirstFrame';
 
 /** Most subjects, such as each key of a search, are never scrolled. */
 const ROWS_BEYOND_VIEW = { atFirst: 1, onceScrolled: 4 };
@@ -9,15 +15,32 @@ const USUAL_HEIGHT = 72;
 /** The virtualizer's first item is the list's header, so each row's number there is one more than its index. */
 const HEADER = 0;
 
-/** The library's own test goes by places that are out of date once a first row has been measured. */
-const isAboveView: Virtualizer<HTMLElement, Element>['shouldAdjustScrollPositionOnItemSizeChange'] = (
-  { index },
-  _growth,
-  { scrollOffset, getVirtualItemForOffset },
-) => index < ((scrollOffset && getVirtualItemForOffset(scrollOffset)?.index) ?? HEADER);
+/**
+ * Whether a row lies above what the reader was looking at. The library's own test goes by places that are out of date
+ * once a first row has been measured.
+ */
+function isAboveReader(
+  { index }: VirtualItem,
+  _growth: number,
+  list: Virtualizer<HTMLElement, Element>,
+): boolean {
+  if (!list.scrollOffset) return false;
+  const held =
+    list.scrollDirection === 'backward'
+      ? list.range?.endIndex
+      : list.getVirtualItemForOffset(list.scrollOffset)?.index;
+  return index < (held ?? HEADER);
+}
 
-/** The rows for a browser to draw, each with the space to leave for those that it does not. */
-export function useRowsInView<Item>(scroller: RefObject<HTMLElement | null>, props: LongListProps<Item>) {
+/** The Tab key needs the next control to be there, and the next row may be a heading. */
+const around = (number: number) => ({ startIndex: number, endIndex: number, overscan: 2 });
+
+/** The rows to draw, each with the space to leave for the others. `focused` numbers the one that has the keyboard. */
+export function useRowsInView<Item>(
+  scroller: RefObject<HTMLElement | null>,
+  props: LongListProps<Item>,
+  focused: number | undefined,
+) {
   const { data, keyExtractor, stickyHeaderIndices: headings = [] } = props;
   const itemAt = (index: number) => data[index] as Item;
   const heightAt = (index: number) => props.heightOf?.(itemAt(index)) ?? USUAL_HEIGHT;
@@ -25,14 +48,20 @@ export function useRowsInView<Item>(scroller: RefObject<HTMLElement | null>, pro
     (index: number) => (keyExtractor && index >= 0 ? keyExtractor(data[index] as Item) : index),
     [data, keyExtractor],
   );
-  const opening = useOpening(scroller, props, { keyAt, heightAt });
+  const opening = useFirstFrame(scroller, props, { keyAt, heightAt });
   const headingOver = (number: number) => headings.filter((index) => index < number).at(-1) ?? -1;
 
   function numbersToDraw(range: Range): number[] {
     const isScrolled = Math.abs(range.startIndex - opening.row) > 1;
     const overscan = isScrolled ? ROWS_BEYOND_VIEW.onceScrolled : ROWS_BEYOND_VIEW.atFirst;
     const near = defaultRangeExtractor({ ...range, overscan });
-    return [...new Set([HEADER, headingOver(range.startIndex) + 1, ...near])].sort((a, b) => a - b);
+    const nearFocus =
+      focused === undefined
+        ? []
+        : defaultRangeExtractor({ ...range, ...around(Math.min(focused, data.length)) });
+    return [...new Set([HEADER, headingOver(range.startIndex) + 1, ...near, ...nearFocus])].sort(
+      (a, b) => a - b,
+    );
   }
 
   const virtualizer = useVirtualizer({
@@ -48,7 +77,7 @@ export function useRowsInView<Item>(scroller: RefObject<HTMLElement | null>, pro
     anchorTo: props.holdsPlace ? 'end' : 'start',
     scrollEndThreshold: -1,
   });
-  virtualizer.shouldAdjustScrollPositionOnItemSizeChange = isAboveView;
+  virtualizer.shouldAdjustScrollPositionOnItemSizeChange = isAboveReader;
 
   const row = (index: number) => ({ index, item: itemAt(index), key: opening.reactKeyOf(keyAt(index)) });
   const placed = virtualizer.getVirtualItems();
@@ -64,5 +93,9 @@ export function useRowsInView<Item>(scroller: RefObject<HTMLElement | null>, pro
     })),
     spaceBelow: virtualizer.getTotalSize() - (placed.at(-1)?.end ?? 0),
     measure: virtualizer.measureElement,
+    jumps: {
+      Home: () => virtualizer.scrollToIndex(HEADER, { align: 'start' }),
+      End: () => virtualizer.scrollToEnd(),
+    },
   };
 }

@@ -12,7 +12,7 @@ import { useMyAgenda, useProgramme } from '~/store/api/agenda';
 import { useAnswerMeeting } from '~/store/api/network/meetings';
 import { useNow } from '~/store/useNow';
 import { Loaded } from '../Loaded';
-import { ClashCard } from './mine/ClashCard';
+import { CLASH_CARD_HEIGHT, ClashCard } from './mine/ClashCard';
 import { DeviceTimeNote } from './parts/DeviceTimeNote';
 
 function CancelMeetingSheet({ meeting, onClose }: { meeting: MeetingEntry; onClose(): void }) {
@@ -44,6 +44,7 @@ function Clashes({ programme }: { programme: Programme }) {
       <CardList
         data={clashes}
         keyExtractor={({ first, second }) => first.id + second.id}
+        heightOf={() => CLASH_CARD_HEIGHT}
         renderItem={({ item }) => (
           <ClashCard
             clash={item}

@@ -14,6 +14,9 @@ import { useOpenEntry } from '../parts/entryLinks';
 import { useStarring } from '../parts/useStarring';
 import { useWords } from '../parts/useWords';
 
+/** With titles of one line. */
+export const CLASH_CARD_HEIGHT = 420;
+
 interface Context {
   programme: Programme;
   entries: AgendaEntry[];

@@ -31,6 +31,7 @@ export function MatchesPage() {
         <GroupedList
           groups={[{ items: matches }]}
           gap="md"
+          cardHeight={180}
           keyOf={({ otherId }) => otherId}
           ListHeaderComponent={discoverable || matches.length === 0 ? null : reminder}
           ListEmptyComponent={<NoMatches />}

@@ -26,7 +26,7 @@ function planOpening<Item>(props: LongListProps<Item>, { keyAt, heightAt }: Rows
 }
 
 /** A new subject's first frame has only the rows in view, however long the list is. */
-export function useOpening<Item>(
+export function useFirstFrame<Item>(
   scroller: RefObject<HTMLElement | null>,
   props: LongListProps<Item>,
   rows: Rows,
