@@ -1,3 +1,4 @@
+import memoizeOne from 'memoize-one';
 import { use, useCallback, useEffect, useMemo, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
@@ -16,14 +17,19 @@ function useOpened(document: SavedDocument<unknown>): Account {
   return account;
 }
 
-/** Redraws only when what `select` returns changes, compared one level deep. Rows of a list use this. */
+/** Redraws only when what `select` returns changes, compared one level deep. A change to other data costs no selecting. */
+export function useSelected<Data, Selected>(read: () => Data, select: (data: Data) => Selected): Selected {
+  const stableSelect = memoizeOne(useShallow(select));
+  return useSyncExternalStore(useAccount().subscribe, () => stableSelect(read()));
+}
+
+/** A part of a document. Rows of a list use this. */
 export function useSelection<Data, Selected>(
   document: SavedDocument<Data>,
   select: (data: Data | undefined) => Selected,
 ): Selected {
-  const { read, subscribe } = useOpened(document);
-  const stableSelect = useShallow(select);
-  return useSyncExternalStore(subscribe, () => stableSelect(read(document)));
+  const { read } = useOpened(document);
+  return useSelected(() => read(document), select);
 }
 
 /** The saved copy with the outbox laid over it, or undefined while there is none. */

@@ -4,12 +4,11 @@ import type { AgendaItem, KeptClashes, Session } from '@brassard/domain/agenda/s
 import { createSearch } from '@brassard/domain/search/createSearch';
 import { toIso } from '@brassard/domain/time/clock';
 import memoizeOne from 'memoize-one';
-import { useMemo, useSyncExternalStore } from 'react';
-import { useShallow } from 'zustand/react/shallow';
+import { useMemo } from 'react';
 import type { Account, Area } from '../account';
 import { useAccount } from '../context';
 import { recordsDocument } from '../documents';
-import { useDocument } from '../hooks';
+import { useDocument, useSelected } from '../hooks';
 import { readCongress, useCongress } from './congress';
 import { readAcceptedMeetings, type AcceptedMeeting } from './network/meetings';
 import { saveSessionNote, sessionNotesDocument } from './sessionNotes';
@@ -55,11 +54,9 @@ export function useProgramme() {
   );
 }
 
-/** Redraws only when what `select` returns changes, compared one level deep. */
 export function useAgendaSelection<Selected>(select: (agenda: MyAgenda) => Selected): Selected {
   const account = useAccount();
-  const stableSelect = useShallow(select);
-  return useSyncExternalStore(account.subscribe, () => stableSelect(readMyAgenda(account)));
+  return useSelected(() => readMyAgenda(account), select);
 }
 
 /** Empty until the programme has been read. */
