@@ -1,6 +1,6 @@
 import { unstable_createElement as createDomElement } from 'react-native-web';
 import type { TappableProps } from './Tappable';
-import './button.css';
+import './box.css';
 
 /** The browser's own button, which answers the keyboard and dims with no render. */
 export const Tappable = ({

@@ -1,5 +1,20 @@
+button {
+  all: unset;
+  outline: revert;
+  cursor: pointer;
+  touch-action: manipulation;
+}
+button:active {
+  opacity: 0.65;
+}
+button:disabled {
+  opacity: 0.45;
+  cursor: default;
+}
+
 /* Laid out as a view is. Any style of a component outranks these. */
-:where(.box) {
+:where(.box),
+button {
   position: relative;
   z-index: 0;
   display: flex;

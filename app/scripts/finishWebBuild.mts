@@ -1,4 +1,4 @@
-// Adds to Expo's web export what it needs on bad Wi-Fi: styles in the page, a service worker, and files compressed ahead of time.
+// Readies Expo's web export for bad Wi-Fi: styles in the page, a service worker, and files compressed ahead of time.
 import { readFileSync } from 'node:fs';
 import { readdir, readFile, writeFile } from 'node:fs/promises';
 import { promisify } from 'node:util';

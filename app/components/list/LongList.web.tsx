@@ -41,12 +41,7 @@ export function LongList<Item>(props: LongListProps<Item>) {
   function jumpToEnd(event: KeyboardEvent) {
     const jump = (event.key === 'Home' || event.key === 'End') && jumps?.[event.key];
     // A row's sheet is elsewhere in the page, but its keys come here too.
-    if (
-      !jump ||
-      !event.currentTarget.matches(':focus-within') ||
-      document.activeElement?.matches('input, textarea')
-    )
-      return;
+    if (!jump || !document.activeElement?.matches('.list, .list :not(input, textarea)')) return;
     event.preventDefault();
     jump();
   }
