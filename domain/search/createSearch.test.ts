@@ -80,6 +80,8 @@ test('a slice reads a small part of a large list, titles first, and can already 
   expect(read.titles).toBeGreaterThan(100);
   expect(read.titles).toBeLessThan(500);
   expect(read.descriptions).toBe(0);
+  while (!search.isIndexed(1)) search.indexSlice();
+  expect(read.titles).toBe(10_000);
   expect(search.isIndexed()).toBe(false);
   expect(search.find('abstract')).toHaveLength(10_000);
 });

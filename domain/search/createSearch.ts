@@ -13,7 +13,8 @@ export interface Search<Item> {
   /** The same, among the texts indexed so far or in a first slice. Among equal matches, the items before `first` go last. */
   findSoFar(query: string, first?: number): readonly Item[];
   indexSlice(): void;
-  isIndexed(): boolean;
+  /** Whether every field is, or that many of the first. */
+  isIndexed(fieldCount?: number): boolean;
 }
 
 /**
@@ -27,7 +28,7 @@ export function createSearch<Item>(items: readonly Item[], fields: ((item: Item)
   const fieldOf = (text: number) => Math.floor(text / items.length);
   const itemOf = (text: number) => text % items.length;
   let nextText = 0;
-  const isIndexed = () => nextText >= items.length * fields.length;
+  const isIndexed = (fieldCount = fields.length) => nextText >= items.length * fieldCount;
 
   function indexSlice(): void {
     for (let spent = 0; spent < CHARACTERS_IN_A_SLICE && !isIndexed(); nextText++) {

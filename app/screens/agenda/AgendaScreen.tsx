@@ -6,8 +6,9 @@ import { Frozen } from '~/components/Frozen';
 import { Offstage } from '~/components/Offstage';
 import { Screen } from '~/components/Screen';
 import { Column } from '~/components/Stack';
+import { useIndexAhead } from '~/hooks/useSearch';
 import { useRowTranslator } from '~/locales/useLanguage';
-import { useProgramme } from '~/store/api/agenda';
+import { searchOfSessions, useProgramme } from '~/store/api/agenda';
 import { useNow } from '~/store/useNow';
 import { Loaded } from '../Loaded';
 import { AgendaControls } from './browse/AgendaControls';
@@ -23,6 +24,7 @@ function PublishedAgenda({ programme }: { programme: Programme }) {
   const now = useNow();
   const { day, setDay, isMine, setMine, filters, setFilters, query, setQuery, asList, setAsList } =
     useAgendaView(programme, now);
+  useIndexAhead(searchOfSessions(programme.sessions));
   const isSearching = query !== undefined;
   const shown = { programme, day, now };
   const clearFilters = useMemo(
