@@ -8,7 +8,7 @@ export interface LongListProps<Item> {
   renderItem(row: { item: Item; index: number; target?: string }): ReactElement | null;
   keyExtractor?(item: Item): string;
   getItemType?(item: Item): string;
-  /** A guess at a row's height. One that is too high costs a second draw. */
+  /** A guess at a row's height. A browser counts the first rows to draw by it. */
   heightOf?(item: Item): number;
   /** Names what is listed, such as the search. When it changes, the list opens afresh. */
   subject?: unknown;

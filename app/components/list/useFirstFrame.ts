@@ -3,26 +3,30 @@ import type { LongListProps } from './props';
 
 /** Of the window, until the list has been measured. The rest is a header and the tab bar. */
 const LIKELY_SHARE = 0.75;
+/** A row too few costs a second draw, and three times as much as a row too many. */
+const TO_SPARE = 1.1;
 
 interface Rows {
   keyAt(index: number): Key;
   heightAt(index: number): number;
 }
 
-/** The rows that fill the view from `openAt` on. Each takes the elements of the last subject's row in its place. */
-function planOpening<Item>(props: LongListProps<Item>, { keyAt, heightAt }: Rows, height: number) {
+/** The rows whose guessed heights fill the room. Each takes the elements of the last subject's row in its place. */
+function planRows<Item>(props: LongListProps<Item>, { keyAt, heightAt }: Rows, room: number) {
   const { data, subject, openAt = 0, getItemType } = props;
   const indexes: number[] = [];
   const types: unknown[] = [];
   const places = new Map<Key, string>();
-  for (let index = openAt, filled = 0; index < data.length && filled < height; index++) {
+  let guessed = 0;
+  for (let index = openAt; index < data.length && guessed < room; index++) {
     const type = getItemType?.(data[index] as Item);
     places.set(keyAt(index), `place ${type} ${types.filter((other) => other === type).length}`);
     types.push(type);
     indexes.push(index);
-    filled += heightAt(index);
+    guessed += heightAt(index);
   }
-  return { subject, row: openAt, height, indexes, reactKeyOf: (key: Key) => places.get(key) ?? `row ${key}` };
+  const reactKeyOf = (key: Key) => places.get(key) ?? `row ${key}`;
+  return { subject, row: openAt, indexes, guessed, reactKeyOf };
 }
 
 /** A new subject's first frame has only the rows in view, however long the list is. */
@@ -31,20 +35,29 @@ export function useFirstFrame<Item>(
   props: LongListProps<Item>,
   rows: Rows,
 ) {
-  const [shown, setShown] = useState<ReturnType<typeof planOpening>>();
+  const [shown, setShown] = useState<ReturnType<typeof planRows>>();
+  const [room, setRoom] = useState(() => innerHeight * LIKELY_SHARE);
   const isOver = shown !== undefined && shown.subject === props.subject;
-  const plan = isOver ? shown : planOpening(props, rows, shown?.height ?? innerHeight * LIKELY_SHARE);
+  const plan = isOver ? shown : planRows(props, rows, room);
 
   const show = useEffectEvent((list: HTMLElement) => {
     const first = plan.row > 0 ? list.querySelector<HTMLElement>(`[data-index='${plan.row + 1}']`) : null;
     // A heading that is stuck gives the place where it sticks.
     list.scrollTop = 0;
-    if (first) list.scrollTop = first.offsetTop;
+    const top = first?.offsetTop ?? 0;
+    if (top > 0) list.scrollTop = top;
     if (isOver) return;
 
-    const end = () => setShown({ ...plan, height: list.clientHeight });
-    if (list.scrollHeight <= list.scrollTop + list.clientHeight) return end();
+    const view = list.clientHeight;
+    const filled = (list.firstElementChild?.clientHeight ?? 0) - top;
+    if (plan.row + plan.indexes.length >= props.data.length) return setShown(plan);
+    if (filled < view) return setRoom(plan.guessed + view - filled);
 
+    function end() {
+      setShown(plan);
+      // The next subject's rows are likely to differ from their guesses as these did.
+      if (filled > 0) setRoom((plan.guessed / filled) * view * TO_SPARE);
+    }
     let timer: ReturnType<typeof setTimeout>;
     const frame = requestAnimationFrame(() => (timer = setTimeout(end)));
     return () => {
@@ -54,7 +67,7 @@ export function useFirstFrame<Item>(
   });
   useLayoutEffect(() => {
     if (scroller.current) return show(scroller.current);
-  }, [isOver, props.subject, scroller]);
+  }, [isOver, props.subject, plan.indexes.length, scroller]);
 
   return { ...plan, isOver };
 }

@@ -70,7 +70,7 @@ export function useRowsInView<Item>(
     getScrollElement: () => scroller.current,
     getItemKey: useCallback((number: number) => keyAt(number - 1), [keyAt]),
     estimateSize: (number) => (number === HEADER ? 0 : heightAt(number - 1)),
-    initialRect: { width: 0, height: opening.height },
+    initialRect: { width: 0, height: opening.guessed },
     initialOffset: ({ measurementsCache }) => (opening.row && measurementsCache[opening.row + 1]?.start) ?? 0,
     rangeExtractor: numbersToDraw,
     // This is what makes it follow the first row in view by its key. It is never taken to be at its end.

@@ -1,9 +1,15 @@
 import { letterOf } from '@brassard/domain/exhibitors/alphabet';
 import type { Directory } from '@brassard/domain/exhibitors/directory';
-import { applyFilters, facetsInUse, facetsOf, NO_FILTERS } from '@brassard/domain/exhibitors/filters';
+import {
+  applyFilters,
+  facetsInUse,
+  facetsOf,
+  NO_FILTERS,
+  type Filters,
+} from '@brassard/domain/exhibitors/filters';
 import type { Exhibitor } from '@brassard/domain/exhibitors/schemas';
 import { summaryOf } from '@brassard/domain/exhibitors/summary';
-import { memo, useMemo, useState } from 'react';
+import { memo, useCallback, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { CardList } from '~/components/CardList';
 import { EmptyState } from '~/components/EmptyState';
@@ -36,7 +42,10 @@ export const ExhibitorList = memo(function ExhibitorList({ directory, hallId }: 
   });
   const { query, filters } = view;
   const setQuery = (text: string) => setView({ query: text, filters, openAt: 0 });
-  const setFilters = (chosen: typeof filters) => setView({ query, filters: chosen, openAt: 0 });
+  const setFilters = useCallback(
+    (chosen: Filters) => setView((last) => ({ ...last, filters: chosen, openAt: 0 })),
+    [],
+  );
   const { results, isComplete } = useSearch(directory.search, query);
   const shown = useMemo(() => applyFilters(results, filters), [results, filters]);
   const facets = useMemo(() => facetsOf(directory.all), [directory]);
