@@ -91,3 +91,19 @@ test('once an hour a reconnection checks everything', async () => {
   expect(await reconnect({ mark: 'b', documents: [] })).toHaveLength(DOCUMENTS);
   expect(await reconnect({ mark: 'c', documents: [] })).toEqual([]);
 });
+
+test('a write whose answer comes after the news of it is checked with the server, and no other is', async () => {
+  await reconnect({ mark: 'a' });
+  async function hearNews() {
+    socket.onMessage(JSON.stringify({ type: 'changed', documents: ['inbox'], spreadMs: 0 }));
+    await vi.advanceTimersByTimeAsync(SECOND);
+  }
+  async function askedAfter(first, second) {
+    asked = [];
+    await first().then(second);
+    await vi.advanceTimersByTimeAsync(20 * SECOND);
+    return asked;
+  }
+  expect(await askedAfter(touchInbox, hearNews)).toEqual(['/inbox']);
+  expect(await askedAfter(hearNews, touchInbox)).toEqual(['/inbox', '/inbox']);
+});

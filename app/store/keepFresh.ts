@@ -39,6 +39,8 @@ export function keepFresh({ connection, link, cache, documents, onFresh }: Parts
 
   const isFetched = (document: SavedDocument<unknown>) => cache.stateOf(document)?.status === 'success';
   const isBehind = (document: SavedDocument<unknown>) => unfetched.has(document.name) || !isFetched(document);
+  /** A copy without an ETag was last changed by this phone, and the server has not confirmed it since. */
+  const isUnconfirmed = (document: SavedDocument<unknown>) => !cache.stateOf(document)?.data?.etag;
 
   async function refresh(stale: SavedDocument<unknown>[]): Promise<void> {
     await Promise.all(
@@ -64,9 +66,8 @@ export function keepFresh({ connection, link, cache, documents, onFresh }: Parts
   function resume({ documents: changed }: ReadyFrame): Promise<void> {
     if (!changed || isFullCheckDue) return refreshAll();
     refreshLiveLists();
-    // A copy without an ETag was last changed by this phone, and the server has not confirmed it since.
     const mayDiffer = (document: SavedDocument<unknown>) =>
-      changed.includes(document.name) || isBehind(document) || !cache.stateOf(document)?.data?.etag;
+      changed.includes(document.name) || isBehind(document) || isUnconfirmed(document);
     return refresh(known().filter(mayDiffer));
   }
 
@@ -84,6 +85,10 @@ export function keepFresh({ connection, link, cache, documents, onFresh }: Parts
         soon(document.name, Math.random() * spreadMs, () => refresh([document]));
       }
     }),
+    // A write's answer can come long after the news of it, and of later changes, and is then laid over the newer copy.
+    cache.onUpdate((document) =>
+      soon(`confirm ${document.name}`, SOCKET_GRACE, () => isUnconfirmed(document) && refresh([document])),
+    ),
     connection.onReconnect(() => {
       if (link.isReady()) refreshLiveLists();
       soon('*', SOCKET_GRACE, catchUp);

@@ -30,6 +30,7 @@ export function createSavedCache(client: Client, files: FileStorage) {
   const refreshing = new Map<string, { again: boolean; done: Promise<void> }>();
   /** Copies that there was no room for. They serve from memory, and each refresh tries to save them again. */
   const unsaved = new Set<string>();
+  const updateListeners = new Set<(document: SavedDocument<unknown>) => void>();
   const keyOf = ({ name }: { name: string }) => ['saved', name];
   // Rows read this on every change, so it goes straight to the query by its hash.
   const hashOf = remembered((name: string) => hashKey(keyOf({ name })));
@@ -109,7 +110,13 @@ export function createSavedCache(client: Client, files: FileStorage) {
       data: change(saved.data),
       etag: document.incremental ? saved.etag : undefined,
     });
+    updateListeners.forEach((listener) => listener(document));
     await save(document);
+  }
+
+  function onUpdate(listener: (document: SavedDocument<unknown>) => void): () => void {
+    updateListeners.add(listener);
+    return () => updateListeners.delete(listener);
   }
 
   return {
@@ -118,6 +125,7 @@ export function createSavedCache(client: Client, files: FileStorage) {
     open,
     refresh,
     update,
+    onUpdate,
     makeRoom,
     isOpen: (name: string) => opened.has(name),
     openDocuments: () => [...opened.values()].map(({ document }) => document),
