@@ -1,7 +1,7 @@
 import type { Track } from '@brassard/domain/congress/schemas';
 import { toIso } from '@brassard/domain/time/clock';
 import { DAY } from '@brassard/domain/time/durations';
-import { openAccount } from '../../server/account/queries';
+import { v5 as uuidOfName } from 'uuid';
 import { admitFirstStaff } from '../../server/auth/firstStaff';
 import { issueToken } from '../../server/auth/tokens';
 import type { Db } from '../../server/database/connect';
@@ -19,13 +19,16 @@ export interface Target {
 
 const personWith = finder(people, ({ email }) => email);
 
+/** Ids decide the order of matches with one score, which is thus the same at every start. */
+const accountId = (email: string) => uuidOfName(`mailto:${email}`, uuidOfName.URL);
+
 export async function signInFirstStaff({ url, db, now }: Target, email: string): Promise<Client> {
   await admitFirstStaff(db, email);
-  const [registrant] = await db('registrants')
-    .where({ email })
-    .update({ name: personWith(email).name }, ['id']);
+  const { name } = personWith(email);
+  const [registrant] = await db('registrants').where({ email }).update({ name }, ['id']);
   if (!registrant) throw new Error('The sample congress needs a database without staff of its own.');
-  const { id } = await openAccount(db, registrant.id, 'en', now);
+  const id = accountId(email);
+  await db('delegates').insert({ id, registrantId: registrant.id, name });
   return createClient(url, await issueToken(db, id, now));
 }
 
@@ -41,6 +44,7 @@ export async function addPastSignIns({ db, now }: Target, tracks: Track[]): Prom
       const { id, name, organisation, country } = registrantWith(email);
       const daysAgo = DAYS_SINCE_SIGN_IN[Math.floor(chance(email) * DAYS_SINCE_SIGN_IN.length)] ?? 0;
       return {
+        id: accountId(email),
         registrantId: id,
         name,
         organisation,

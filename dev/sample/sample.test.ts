@@ -73,6 +73,14 @@ test('the sample loads whole, and makes way for the next one', async () => {
   expect(findClashes(agenda)).toMatchObject([
     { second: { title: 'Tourniquet conversion lab' }, minutes: 30 },
   ]);
+  const tied = (await read(delegate, '/matches')).filter(({ score }) => score === 85);
+  expect(tied.map(({ person }) => person.name)).toEqual([
+    'Antoine Chevalier',
+    'Rafael Moura',
+    'Paweł Dudek',
+    'Hana Takeda',
+    'Ifeoma Eze',
+  ]);
   expect((await read(delegate, '/cme')).totalHours).toBe(4.5);
   expect((await read(delegate, '/threads')).filter(({ unreadCount }) => unreadCount)).toHaveLength(2);
   expect((await read(delegate, '/inbox')).filter(({ seenAt }) => !seenAt)).toMatchObject([

@@ -14,7 +14,7 @@ test('axe finds nothing wrong with the main screens, in either theme', async ({ 
     [`sessions/${await idOf(congress, 'sessions', { title: 'Tourniquet conversion lab' })}`]: 'Private note',
     exhibitors: 'Aldermoor',
     [`exhibitors/${await idOf(congress, 'exhibitors', { name: 'Halden Haemostatics' })}`]: 'Show booth',
-    network: 'Rafael Moura',
+    network: 'Both want to partner',
     'network?section=meetings': 'Level 2 lounge',
     badge: 'Add to Wallet',
     cme: 'By day',
