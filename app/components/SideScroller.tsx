@@ -1,5 +1,5 @@
-import type { PropsWithChildren } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { createContext, use, useCallback, useRef, type PropsWithChildren } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View, type LayoutRectangle } from 'react-native';
 import { space } from '~/theme';
 
 interface SideScrollerProps extends PropsWithChildren {
@@ -8,18 +8,42 @@ interface SideScrollerProps extends PropsWithChildren {
   bleed?: boolean;
 }
 
+const Reveal = createContext<((item: LayoutRectangle) => void) | null>(null);
+
 /** A sideways row of chips or cards. */
-export const SideScroller = ({ gap = 'sm', bleed, children }: SideScrollerProps) => (
-  <ScrollView
-    horizontal
-    showsHorizontalScrollIndicator={false}
-    keyboardShouldPersistTaps="handled"
-    style={[styles.scroller, bleed && styles.bleed]}
-    contentContainerStyle={[styles.content, { gap: space[gap] }]}
-  >
-    {children}
-  </ScrollView>
-);
+export function SideScroller({ gap = 'sm', bleed, children }: SideScrollerProps) {
+  const window = useWindowDimensions();
+  const scroller = useRef<ScrollView>(null);
+  const offset = useRef(0);
+  const reveal = useCallback(
+    ({ x, width }: LayoutRectangle) => {
+      const needed = x + width + space.xxl - window.width;
+      if (needed > offset.current) scroller.current?.scrollTo({ x: needed, animated: false });
+    },
+    [window.width],
+  );
+
+  return (
+    <ScrollView
+      ref={scroller}
+      horizontal
+      onScroll={({ nativeEvent }) => (offset.current = nativeEvent.contentOffset.x)}
+      scrollEventThrottle={16}
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={[styles.scroller, bleed && styles.bleed]}
+      contentContainerStyle={[styles.content, { gap: space[gap] }]}
+    >
+      <Reveal value={reveal}>{children}</Reveal>
+    </ScrollView>
+  );
+}
+
+/** For a chip, which grows when it is chosen. Its row then moves just enough to show it whole, and that more follows. */
+export function KeptInView({ when, children }: PropsWithChildren<{ when: boolean }>) {
+  const reveal = use(Reveal);
+  return <View onLayout={({ nativeEvent }) => when && reveal?.(nativeEvent.layout)}>{children}</View>;
+}
 
 const styles = StyleSheet.create({
   scroller: { flexGrow: 0, flexShrink: 0 },

@@ -83,8 +83,11 @@ test('a large programme is browsed, filtered and searched without losing one’s
     const cme = page.getByRole('checkbox', { name: 'CME' });
     const days = page.getByRole('main').getByRole('tab');
     const firstLive = (title) => talks.filter({ hasText: 'Live' }).filter({ hasText: title });
-    await cme.click();
+    // Unlike a finger, a locator's click would first scroll the chip into view.
+    const { x, y } = await cme.boundingBox();
+    await page.mouse.click(x + 10, y + 20);
     await expect(firstLive(/Talk 11[246]1/)).toBeInViewport({ ratio: 1 });
+    await expect(cme).toBeInViewport({ ratio: 1 });
     await cme.click();
     await expect(firstLive(/Talk 11[246]0/)).toBeInViewport({ ratio: 1 });
     await days.nth(3).click();

@@ -2,7 +2,7 @@ import { hasFilters, NO_FILTERS } from '@brassard/domain/agenda/filters';
 import { dotted } from '@brassard/domain/text/dotted';
 import { memo } from 'react';
 import { Chip } from '~/components/Chip';
-import { SideScroller } from '~/components/SideScroller';
+import { KeptInView, SideScroller } from '~/components/SideScroller';
 import { useRowTranslator } from '~/locales/useLanguage';
 import type { Facet } from './FacetSheet';
 import type { AgendaView } from './useAgendaView';
@@ -55,11 +55,13 @@ export const FilterChips = memo(function FilterChips({
       {!isSearching && <MineChip isMine={false} setMine={setMine} />}
       <FacetChip facet="track" chosen={filters.trackIds.length} onOpen={onOpen} />
       <FacetChip facet="stage" chosen={filters.stageIds.length} onOpen={onOpen} />
-      <Chip
-        label={t('agenda.filters.cme')}
-        selected={filters.cmeOnly}
-        onPress={() => setFilters({ ...filters, cmeOnly: !filters.cmeOnly })}
-      />
+      <KeptInView when={filters.cmeOnly}>
+        <Chip
+          label={t('agenda.filters.cme')}
+          selected={filters.cmeOnly}
+          onPress={() => setFilters({ ...filters, cmeOnly: !filters.cmeOnly })}
+        />
+      </KeptInView>
       {hasFilters(filters) && (
         <Chip kind="button" icon="close" label={t('common.clear')} onPress={() => setFilters(NO_FILTERS)} />
       )}

@@ -10,7 +10,7 @@ import type { Exhibitor } from '@brassard/domain/exhibitors/schemas';
 import { memo, useState } from 'react';
 import { Chip } from '~/components/Chip';
 import { OptionSheet } from '~/components/OptionSheet';
-import { SideScroller } from '~/components/SideScroller';
+import { KeptInView, SideScroller } from '~/components/SideScroller';
 import { useFormat } from '~/locales/useFormat';
 import { useRowTranslator } from '~/locales/useLanguage';
 import { useCongress } from '~/store/api/congress';
@@ -49,14 +49,15 @@ const Chips = memo(function Chips({ facets, filters, foundNothing, onChange, onO
   return (
     <SideScroller>
       {facets.map((facet) => (
-        <Chip
-          key={facet}
-          kind="menu"
-          label={chipLabel(facet)}
-          selected={filters[facet].length > 0}
-          disabled={foundNothing && filters[facet].length === 0}
-          onPress={() => onOpen(facet)}
-        />
+        <KeptInView key={facet} when={filters[facet].length > 0}>
+          <Chip
+            kind="menu"
+            label={chipLabel(facet)}
+            selected={filters[facet].length > 0}
+            disabled={foundNothing && filters[facet].length === 0}
+            onPress={() => onOpen(facet)}
+          />
+        </KeptInView>
       ))}
       {facetsInUse(filters).length > 0 && (
         <Chip kind="button" icon="close" label={t('common.clear')} onPress={() => onChange(NO_FILTERS)} />
