@@ -51,8 +51,8 @@ export function endedLast<Item extends Span>(items: Item[], now: number): Item[]
 export const sessionsIn = (hall: Place, { sessions }: Programme, links: PlaceLinks): Session[] =>
   sessions.filter(({ stageId }) => isWithin(links.stage(stageId), hall, links));
 
-export const placeOfEntry = ({ stageId, hallId }: AgendaEntry, links: PlaceLinks): Place | null =>
-  links.stage(stageId) ?? links.hall(hallId);
+export const placeOfEntry = (entry: AgendaEntry, links: PlaceLinks): Place | null =>
+  entry.kind === 'meeting' ? links.meeting(entry) : links.stage(entry.stageId);
 
 /** The app never asks for a location, so it takes the delegate to be at the last of these to have begun. */
 export const lastPlaceOf = (entries: AgendaEntry[], links: PlaceLinks, now: number): Place | null =>

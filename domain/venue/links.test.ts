@@ -69,6 +69,24 @@ test.each([
   expect(links.booth({ code, hallId })?.id).toBe(id);
 });
 
+test.each([
+  ['Booth A01, Hall 11', 'Hall 11', 'Hall 11/A01'],
+  ['Stand a-1, Hall 1.1', null, 'Hall 1.1/A01'],
+  ['booth C12', null, 'Hall 11/C12'],
+  ['C12', null, 'Hall 11/C12'],
+  ['Booth Z9, Hall 11', 'Hall 11', 'Hall 11'],
+  ['Booth C12, Hall 1.1', null, 'Hall 1.1'],
+  ['Booth C12, the other fair', null, undefined],
+  ['Booth A01', null, undefined],
+  ['Hall 11', 'Hall 11', 'Hall 11'],
+  ['cafe', null, 'Café'],
+  ['By the flags', null, undefined],
+  ['', null, undefined],
+])('a meeting at "%s" in %s is at %s', (place, hallId, id) => {
+  const links = link({ halls: [named('Hall 1.1'), named('Hall 11')] });
+  expect(links.meeting({ place, hallId })?.id).toBe(id);
+});
+
 test('what is not drawn is listed, a shared booth once', () => {
   const firm = (name, code) => ({ name, booths: [{ code, hallId: 'Hall 11' }] });
   const congress = {

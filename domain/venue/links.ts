@@ -1,5 +1,6 @@
 import type { Hall, Stage } from '../congress/schemas';
 import type { Booth } from '../exhibitors/schemas';
+import type { Meeting } from '../network/schemas';
 import { remembered } from '../remembered';
 import { indexByName, nameKey } from './names';
 import type { Place, VenuePlan } from './plan';
@@ -12,6 +13,8 @@ interface Linkable {
   boothLinks: BoothLink[];
 }
 
+export type MeetingPlace = Pick<Meeting, 'hallId' | 'place'>;
+
 /** Where the congress's halls, stages and booths are drawn. Null means that one is not on the floor plan. */
 export interface PlaceLinks {
   place(placeId: string | null): Place | null;
@@ -20,7 +23,12 @@ export interface PlaceLinks {
   hall(hallId: string | null): Place | null;
   stage(stageId: string | null): Place | null;
   booth(booth: Booth): Place | null;
+  /** The booth that its text names, or else its hall, or else the shape of that name. */
+  meeting(meeting: MeetingPlace): Place | null;
 }
+
+/** As a meeting's form words a booth in either language: "Booth C12, Hall 2". */
+const BOOTH_AND_HALL = /^(?:booth|stand) ([^,]+)(?:,(.*))?$/i;
 
 export const boothKey = ({ hallId, code }: Booth): string => `${hallId}/${nameKey(code)}`;
 
@@ -52,11 +60,21 @@ export function linkPlaces(plan: VenuePlan, { halls, stages, boothLinks }: Linka
     );
   });
 
+  const hallRecordNamed = indexByName(halls);
+
+  function meeting({ hallId: chosen, place: text }: MeetingPlace): Place | null {
+    const [, code, hallName] = BOOTH_AND_HALL.exec(text) ?? [];
+    const hallId = chosen ?? (hallName ? hallRecordNamed(hallName)?.id : undefined);
+    if (hallId) return (code ? boothsIn(hallId)(code) : null) ?? hall(hallId);
+    return hallNamed(text) ?? serviceNamed(text) ?? (hallName ? null : boothsIn(null)(code ?? text));
+  }
+
   return {
     place,
     ownShape,
     hall,
     stage: (stageId) => stagePlaces.get(stageId ?? '') ?? null,
     booth: ({ hallId, code }) => boothsIn(hallId)(code),
+    meeting,
   };
 }

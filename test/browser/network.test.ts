@@ -204,6 +204,12 @@ test('a visitor asks the booth team for a meeting, and can chat once the rep acc
     await button(reps, 'Back').click();
   });
 
+  await test.step('the meeting leads to its booth on the map', async () => {
+    await button(visitors, 'Show on map').click();
+    await expect(visitors.getByRole('heading', { name: 'Hall 2 · Booth C12' })).toBeVisible();
+    await button(visitors, 'Back').click();
+  });
+
   await segment(visitors, 'Chats').click();
   await button(visitors, /^Hana Takeda/).click();
   await expect(button(visitors, /Accepted Booth C12/)).toBeVisible();

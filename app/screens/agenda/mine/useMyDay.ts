@@ -22,16 +22,14 @@ export type DayItem = AgendaEntry | (Gap & { kind: 'gap'; id: string });
 export function useTightWalks(entries: readonly AgendaEntry[]) {
   const links = useVenue().data?.links;
   const router = useRouter();
-  return useMemo(() => {
-    // A meeting's place is free text, which may still be the name of something on the plan.
-    const placeOf = (entry: AgendaEntry) =>
-      links &&
-      (placeOfEntry(entry, links) ?? links.ownShape({ ...entry, name: entry.place, floorPlanNodeId: null }));
-    return tightWalks(entries, (earlier, later) => {
-      const [from, to] = [placeOf(earlier), placeOf(later)];
-      return from && to && router ? router.walkMinutes(from, to) : null;
-    });
-  }, [entries, links, router]);
+  return useMemo(
+    () =>
+      tightWalks(entries, (...pair) => {
+        const [from, to] = pair.map((entry) => links && placeOfEntry(entry, links));
+        return from && to && router ? router.walkMinutes(from, to) : null;
+      }),
+    [entries, links, router],
+  );
 }
 
 /** One day's entries with the free time between them, in order. */

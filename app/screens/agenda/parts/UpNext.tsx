@@ -18,6 +18,8 @@ import { useAgendaSelection, useProgramme } from '~/store/api/agenda';
 import { useNow } from '~/store/useNow';
 import { space, useTextScale } from '~/theme';
 import { ErrorCallout } from '../../errors';
+import type { MapLink } from '../../map/params';
+import { useMeetingLink } from '../../map/state/useMeetingLink';
 import { DeviceTimeNote } from './DeviceTimeNote';
 import { useOpenEntry } from './entryLinks';
 import { useMarks } from './marks';
@@ -35,10 +37,14 @@ function eyebrowOf({ start, end }: AgendaEntry, now: number, { t, time, day, dur
   return dotted(t('agenda.upNext.next'), soon[time.programmeDay(start)] ?? day(start, 'long'));
 }
 
-function FirstEntry({ entry, now }: { entry: AgendaEntry; now: number }) {
+interface FirstProps {
+  entry: AgendaEntry;
+  now: number;
+}
+
+function FirstEntry({ entry, now, target }: FirstProps & { target: MapLink | undefined }) {
   const words = useWords();
   const go = useGo();
-  const target = entry.stageId ? { session: entry.id } : entry.hallId ? { hall: entry.hallId } : undefined;
   return (
     <Hero
       eyebrow={eyebrowOf(entry, now, words)}
@@ -56,6 +62,9 @@ function FirstEntry({ entry, now }: { entry: AgendaEntry; now: number }) {
     />
   );
 }
+
+/** Apart from a session, which needs no floor plan to be read at a start. */
+const FirstMeeting = (props: FirstProps) => <FirstEntry {...props} target={useMeetingLink(props.entry)} />;
 
 function LaterEntry({ entry }: { entry: AgendaEntry }) {
   const words = useWords();
@@ -118,7 +127,11 @@ function NextEntries({ programme }: { programme: Programme }) {
   if (!first) return <NothingNext programme={programme} now={now} />;
   return (
     <Column gap="md">
-      <FirstEntry entry={first} now={now} />
+      {first.kind === 'meeting' ? (
+        <FirstMeeting entry={first} now={now} />
+      ) : (
+        <FirstEntry entry={first} now={now} target={first.stageId ? { session: first.id } : undefined} />
+      )}
       {later.length > 0 && (
         <ListGroup>
           {later.map((entry) => (

@@ -10,6 +10,7 @@ import { DeviceTimeNote } from '~/screens/agenda/parts/DeviceTimeNote';
 import { useNow } from '~/store/useNow';
 import { whereIs } from '../parts/entries';
 import { TimedRow } from '../parts/TimedRow';
+import { meetingLink } from '../state/useMeetingLink';
 import type { SheetProps } from './sheetProps';
 
 /** Today's starred sessions and meetings, with what is still to come first. */
@@ -20,7 +21,7 @@ export function DaySheet({ guide: { today, links, congress }, steering }: SheetP
   const now = useNow();
 
   function row(entry: AgendaEntry) {
-    const link = entry.kind === 'session' ? { session: entry.id } : entry.hallId && { hall: entry.hallId };
+    const link = entry.kind === 'session' ? { session: entry.id } : meetingLink(entry, links);
     return (
       <TimedRow
         span={entry}

@@ -1,19 +1,21 @@
+import type { MeetingPlace } from '@brassard/domain/venue/links';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '~/components/form/ActionButton';
 import { useGo } from '~/navigation/hooks';
+import { useMeetingLink } from '../../map/state/useMeetingLink';
 
-/** Shows nothing when the place is free text. */
-export function MapButton({ hallId }: { hallId: string | null }) {
+export function MapButton({ meeting }: { meeting: MeetingPlace }) {
   const { t } = useTranslation();
   const go = useGo();
-  if (!hallId) return null;
+  const link = useMeetingLink(meeting);
+  if (!link) return null;
   return (
     <ActionButton
       label={t('network.meetings.showOnMap')}
       icon="map-marker-outline"
       look="outlined"
       compact
-      onPress={() => go('Map', { hall: hallId })}
+      onPress={() => go('Map', link)}
     />
   );
 }

@@ -41,7 +41,7 @@ export const MeetingCard = memo(function MeetingCard(props: {
         )}
       </Tappable>
       {group === 'toAnswer' && <AnswerButtons meeting={meeting} compact />}
-      {group === 'accepted' && <MapButton hallId={meeting.hallId} />}
+      {group === 'accepted' && <MapButton meeting={meeting} />}
     </Card>
   );
 });

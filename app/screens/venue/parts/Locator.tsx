@@ -1,11 +1,8 @@
 import type { Session } from '@brassard/domain/agenda/schemas';
 import type { Booth, Exhibitor } from '@brassard/domain/exhibitors/schemas';
-import type { Meeting } from '@brassard/domain/network/schemas';
 import { dotted } from '@brassard/domain/text/dotted';
-import type { PlaceLinks } from '@brassard/domain/venue/links';
-import { indexByName } from '@brassard/domain/venue/names';
+import type { MeetingPlace, PlaceLinks } from '@brassard/domain/venue/links';
 import type { Place } from '@brassard/domain/venue/plan';
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Card } from '~/components/Card';
@@ -17,6 +14,7 @@ import { Txt } from '~/components/Txt';
 import { PlaceSketch, SKETCH_HEIGHT } from '~/components/venue/PlaceSketch';
 import { useGo } from '~/navigation/hooks';
 import { useMapAhead } from '~/screens/map/state/useMapAhead';
+import { useMeetingLink } from '~/screens/map/state/useMeetingLink';
 import { useCongress } from '~/store/api/congress';
 import { useVenue } from '~/store/api/venue';
 import { space } from '~/theme';
@@ -38,7 +36,10 @@ function Locator({ title, hallId, find, saved = [], action }: LocatorProps) {
   const exact = venue && find(venue.links);
   const target = exact ?? venue?.links.hall(hallId);
   const around = hall && hall.name !== title ? hall : exact && venue.links.place(exact.parentId);
-  const whereabouts = dotted(around?.name, target && levelName(t, target.level));
+  const whereabouts = dotted(
+    around && !title.endsWith(around.name) && around.name,
+    target && levelName(t, target.level),
+  );
   const caveat = venue && (exact ? venue.provisional && t('venue.locator.provisional') : t('map.notOnPlan'));
 
   return (
@@ -86,22 +87,16 @@ export function SessionLocator({ session }: { session: Pick<Session, 'id' | 'sta
 }
 
 /** Shows nothing for a place in free text that is not a name on the plan. */
-export function MeetingLocator({
-  meeting: { hallId, place },
-}: {
-  meeting: Pick<Meeting, 'hallId' | 'place'>;
-}) {
+export function MeetingLocator({ meeting }: { meeting: MeetingPlace }) {
   const { t } = useTranslation();
   const go = useGo();
-  const places = useVenue().data?.plan.places;
-  const named = useMemo(() => (places ? indexByName(places)(place) : null), [places, place]);
-  const link = hallId ? { hall: hallId } : named && { place: named.id };
+  const link = useMeetingLink(meeting);
   if (!link) return null;
   return (
     <Locator
-      title={place}
-      hallId={hallId}
-      find={(links) => (hallId ? links.hall(hallId) : named)}
+      title={meeting.place}
+      hallId={meeting.hallId}
+      find={(links) => links.meeting(meeting)}
       action={{ label: t('venue.locator.showOnMap'), onPress: () => go('Map', link) }}
     />
   );
