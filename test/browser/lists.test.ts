@@ -1,4 +1,5 @@
 import { MINUTE } from '@brassard/domain/time/durations';
+import { befriend } from '../support/acquaintances';
 import { button, toggleMyAgenda } from '../support/agendaPage';
 import { expect, test } from '../support/browserTest';
 
@@ -139,4 +140,64 @@ test('a staff list names the venue’s time, and fetches its next pages as it is
     await page.mouse.wheel(0, 20_000);
     await expect(button(page, 'Zed 349')).toBeInViewport({ timeout: 200 });
   }).toPass({ intervals: [0] });
+});
+
+test('a chat reads in order, and follows new lines only while the reader is at its end', async ({
+  congress,
+  open,
+}) => {
+  const [ada, ben] = await Promise.all(
+    ['Ada', 'Ben'].map((name) => congress.make.delegate({ name, discoverable: true })),
+  );
+  const { threadId, say } = await befriend(congress.db, ada, ben);
+  let count = 100;
+  const sayNext = () => say(ben, `Line ${++count} ${'of a long story '.repeat(count % 9)}`);
+  while (count < 145) await sayNext();
+  const page = await open(ada, `chats/${threadId}`);
+  const list = page.locator('.list').filter({ visible: true });
+  const expectNewestAtBottom = () =>
+    expect(async () => {
+      const { text, bottom, room } = (await rowsInView(page)).at(-1);
+      expect(text).toContain(`Line ${count}`);
+      expect(bottom).toBe(room);
+    }).toPass({ timeout: 15_000 });
+
+  await expectNewestAtBottom();
+  await sayNext().then(sayNext);
+  await expectNewestAtBottom();
+
+  await test.step('with less room, as under a keyboard, and with more', async () => {
+    for (const height of [500, 844]) {
+      await page.setViewportSize({ width: 390, height });
+      await expectNewestAtBottom();
+    }
+  });
+
+  await test.step('after lines came while another page covered it', async () => {
+    await button(page, /^Ben/).click();
+    await expect(list).toBeHidden();
+    await sayNext().then(sayNext).then(sayNext);
+    await expect(page.getByText(`Line ${count}`).first()).toBeAttached();
+    await button(page, 'Back').click();
+    await expectNewestAtBottom();
+  });
+
+  await test.step('scrolling back', async () => {
+    for (let steps = 0; steps < 8; steps++) {
+      const [followed] = await rowsInView(page);
+      await list.evaluate((element) => element.scrollBy(0, -300));
+      expect((await rowsInView(page)).find(({ text }) => text === followed.text).top).toBe(
+        followed.top + 300,
+      );
+      const numbers = (await list.innerText()).match(/Line \d+/g);
+      expect(numbers).toEqual(numbers.toSorted());
+    }
+    const [before, height] = [
+      await rowsInView(page),
+      await list.evaluate(({ scrollHeight }) => scrollHeight),
+    ];
+    await sayNext();
+    await expect(list).not.toHaveJSProperty('scrollHeight', height);
+    expect(await rowsInView(page)).toEqual(before);
+  });
 });

@@ -8,6 +8,10 @@
   /* A change of rows then needs no layout outside it. */
   contain: strict;
 }
+.list-from-bottom {
+  display: flex;
+  flex-direction: column;
+}
 .list-row {
   position: relative;
   display: flex;

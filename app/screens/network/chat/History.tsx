@@ -1,10 +1,10 @@
 import { chatLines } from '@brassard/domain/network/chatLines';
 import { hasEarlier, unreadIn, type Chat, type ShownMessage } from '@brassard/domain/network/chats';
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { EmptyState } from '~/components/EmptyState';
+import { ChatList } from '~/components/list/ChatList';
 import { Column } from '~/components/Stack';
 import { useCongress } from '~/store/api/congress';
 import { useEarlierMessages, useRefusedMessages } from '~/store/api/network/chats';
@@ -15,11 +15,6 @@ import { HistoryLine } from './HistoryLine';
 import { MessageMenu } from './MessageMenu';
 import { useScrollPlace } from './useScrollPlace';
 
-const FOLLOW_NEWEST = {
-  startRenderingFromBottom: true,
-  autoscrollToBottomThreshold: 0.25,
-  animateAutoScrollToBottom: false,
-};
 const START = { kind: 'start', key: 'start' } as const;
 
 export function History({ chat }: { chat: Chat }) {
@@ -53,20 +48,17 @@ export function History({ chat }: { chat: Chat }) {
   }
   return (
     <>
-      <FlashList
+      <ChatList
         ref={list}
-        data={lines}
-        keyExtractor={({ key }) => key}
-        getItemType={({ kind }) => kind}
-        renderItem={({ item: line }) =>
+        lines={lines}
+        renderLine={(line) =>
           line.kind === 'start' ? (
             <ChatStart earlier={hasEarlier(chat) ? earlier : undefined} />
           ) : (
             <HistoryLine line={line} onOptions={setChosen} />
           )
         }
-        maintainVisibleContentPosition={FOLLOW_NEWEST}
-        contentContainerStyle={styles.lines}
+        contentStyle={styles.lines}
       />
       {chosen && <MessageMenu message={chosen} onClose={() => setChosen(undefined)} />}
     </>

@@ -1,10 +1,10 @@
 import { latestOf, type Chat } from '@brassard/domain/network/chats';
-import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef } from 'react';
+import type { ChatListHandle, ListedLine } from '~/components/list/ChatList';
 
 /** Sending returns to the end, and loading earlier messages keeps in view the one that was first. */
-export function useScrollPlace<Line extends { key: string }>(chat: Chat, lines: Line[]) {
-  const list = useRef<FlashListRef<Line>>(null);
+export function useScrollPlace(chat: Chat, lines: ListedLine[]) {
+  const list = useRef<ChatListHandle>(null);
   const shown = useRef(chat);
 
   useEffect(() => {
@@ -14,10 +14,10 @@ export function useScrollPlace<Line extends { key: string }>(chat: Chat, lines: 
     const latest = latestOf(chat);
 
     if (latest && 'localState' in latest && latest.id !== latestOf(before)?.id) {
-      list.current?.scrollToEnd({ animated: false });
+      list.current?.showNewest();
     } else if (wasFirst && wasFirst.id !== chat.messages[0]?.id) {
       const index = lines.findIndex(({ key }) => key === wasFirst.id);
-      if (index >= 0) void list.current?.scrollToIndex({ index, viewPosition: 0.2, animated: false });
+      if (index >= 0) list.current?.showNearTop(index);
     }
   }, [chat, lines]);
 

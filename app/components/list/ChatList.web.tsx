@@ -1,0 +1,66 @@
+import { useVirtualizer } from '@tanstack/react-virtual';
+import { useCallback, useImperativeHandle, useLayoutEffect, useRef } from 'react';
+import { View } from 'react-native';
+import type { ChatListProps, ListedLine } from './ChatList';
+import './longList.css';
+
+const USUAL_HEIGHT = 64;
+const NEAR_END = 150;
+const NEAR_TOP = 80;
+
+/** When a keyboard or a longer draft takes room, the lines rise with it. */
+function keepBottomInView(scroller: HTMLElement): () => void {
+  let height = scroller.clientHeight;
+  const observer = new ResizeObserver(() => {
+    if (scroller.clientHeight < height) scroller.scrollTop += height - scroller.clientHeight;
+    height = scroller.clientHeight;
+  });
+  observer.observe(scroller);
+  return () => observer.disconnect();
+}
+
+/** Its rows stand in their order, for screen readers and the Tab key. FlashList's are shuffled as it recycles them. */
+export function ChatList<Line extends ListedLine>({
+  ref,
+  lines,
+  renderLine,
+  contentStyle,
+}: ChatListProps<Line>) {
+  const scroller = useRef<HTMLDivElement>(null);
+  const list = useVirtualizer({
+    count: lines.length,
+    getScrollElement: () => scroller.current,
+    getItemKey: useCallback((index: number) => lines[index]?.key ?? index, [lines]),
+    estimateSize: () => USUAL_HEIGHT,
+    initialOffset: () => lines.length * USUAL_HEIGHT,
+    overscan: 4,
+    anchorTo: 'end',
+    followOnAppend: true,
+    scrollEndThreshold: NEAR_END,
+    scrollPaddingStart: NEAR_TOP,
+  });
+
+  useImperativeHandle(ref, () => ({
+    showNewest: () => list.scrollToEnd(),
+    showNearTop: (index) => list.scrollToIndex(index, { align: 'start' }),
+  }));
+  useLayoutEffect(() => {
+    list.scrollToEnd();
+    if (scroller.current) return keepBottomInView(scroller.current);
+  }, [list]);
+
+  const rows = list.getVirtualItems();
+  return (
+    <div ref={scroller} className="list list-from-bottom">
+      <View
+        style={[contentStyle, { height: list.getTotalSize(), marginTop: 'auto', paddingTop: rows[0]?.start }]}
+      >
+        {rows.map(({ key, index }) => (
+          <div key={key} ref={list.measureElement} data-index={index} className="list-row">
+            {renderLine(lines[index] as Line)}
+          </div>
+        ))}
+      </View>
+    </div>
+  );
+}
