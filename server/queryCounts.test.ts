@@ -11,6 +11,9 @@ const { as, make, db, clock } = congress;
 const { staff, workshop, scan } = await startDoors(congress);
 const { connect, invite } = networkActions(congress);
 afterAll(congress.stop);
+// Statistics that arrive in the middle of the run would change the plans.
+for (const table of await db('pg_tables').where({ schemaname: 'public' }).pluck('tablename'))
+  await db.raw('alter table ?? set (autovacuum_enabled = off)', [table]);
 
 // Jobs use the same pool, so only the queries that descend from the work are counted.
 const counting = new AsyncLocalStorage<string[]>();

@@ -131,8 +131,8 @@ test('a withdrawal signs the person out and takes their rights, which do not com
 });
 
 test('search ignores accents, case and word order, and reads emails and badge numbers', async () => {
-  await make.registrant({ name: 'Łukasz Wróbel', email: 'lw@example.org', badgeNumber: '00471' });
-  for (const words of ['wrobel LUKASZ', 'lw@example', '00471']) {
+  await make.registrant({ name: 'Łukasz Wróbel', email: 'lw@example.org', badgeNumber: 'Z00471' });
+  for (const words of ['wrobel LUKASZ', 'lw@example', 'Z00471']) {
     expect(await namesFor(`q=${encodeURIComponent(words)}`)).toEqual(['Łukasz Wróbel']);
   }
   expect(await namesFor('q=%25')).toEqual([]);

@@ -1,24 +1,16 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { createServer, type AddressInfo } from 'node:net';
 import { setTimeout as pause } from 'node:timers/promises';
 import { addDays } from '@brassard/domain/time/days';
 import { venueTime } from '@brassard/domain/time/venueTime';
 import { connect } from '../../server/database/connect';
 import { createTestDatabase } from './database';
 import { createFactories } from './factories';
+import { freePort } from './freePort';
 import { TEST_SETTINGS } from './settings';
 import { startSmtpInbox } from './smtpInbox';
 
 const ENTRY = `${import.meta.dirname}/../../server/dist/main.js`;
-
-async function freePort(): Promise<string> {
-  const listener = createServer().listen(0, '127.0.0.1');
-  await once(listener, 'listening');
-  const { port } = listener.address() as AddressInfo;
-  await once(listener.close(), 'close');
-  return String(port);
-}
 
 /** One process of what `npm start` runs. What it prints goes to `output` if given, else to the console. */
 export async function startServerProcess(settings: Record<string, string>, output?: string[]) {

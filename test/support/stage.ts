@@ -6,6 +6,7 @@ import { walletEnvironment } from '../../dev/walletKeys';
 import type { Scene } from '../scenes/scene';
 import { PHONE } from './chromium';
 import { mapOn } from './map';
+import { setPageClock } from './pageClock';
 import { startReleaseServer } from './releaseServer';
 import { openAs, signInByMail } from './signIn';
 
@@ -82,12 +83,8 @@ export async function buildStage(options?: BrowserContextOptions) {
 
   async function open(page: Page, { as = 'delegate', at = '2 09:41', path, ...scene }: Scene) {
     page.setDefaultTimeout(15_000);
-    // Playwright's own clock would also replace animation frames, by which `settled` knows of a paint.
-    await page.addInitScript(`{
-      const { now } = Date;
-      Date.now = () => now() + ${Date.parse(calendar.at(at)) - Date.now()};
-      if (location.pathname === '/health') localStorage.clear();
-    }`);
+    await setPageClock(page, Date.parse(calendar.at(at)));
+    await page.addInitScript(`if (location.pathname === '/health') localStorage.clear()`);
     const devTools = await page.context().newCDPSession(page);
     await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: BARS });
     await scene.prepare?.(page, congress);

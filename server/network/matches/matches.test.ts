@@ -20,11 +20,12 @@ const [blood, burns, drones, ethics] = tracks.map(({ id }) => id);
 const visible = (fields) => make.delegate({ discoverable: true, interests: [blood], ...fields });
 const matchedIds = async (viewer) => (await read(viewer, '/matches')).map(({ otherId }) => otherId);
 
-/** People whose profiles are older than any shortlist. */
+/** People whose profiles are older than any shortlist. Random ids would now and then draw the same lot. */
 async function crowd(length) {
   const interestsOf = (index) => [blood, burns, drones].slice(0, 1 + (index % 3));
+  const idOf = (index) => `00000000-0000-4000-8000-${String(index).padStart(12, '0')}`;
   const people = await Promise.all(
-    Array.from({ length }, (_, index) => visible({ interests: interestsOf(index) })),
+    Array.from({ length }, (_, index) => visible({ id: idOf(index), interests: interestsOf(index) })),
   );
   await db('delegates').update({ profileSavedAt: '2020-01-01' });
   return people;
