@@ -166,9 +166,13 @@ test('a chat reads in order, and follows new lines only while the reader is at i
   await sayNext().then(sayNext);
   await expectNewestAtBottom();
 
-  await test.step('with less room, as under a keyboard, and with more', async () => {
-    for (const height of [500, 844]) {
-      await page.setViewportSize({ width: 390, height });
+  await test.step('with less room, as under a keyboard, and on turning the phone', async () => {
+    for (const [width, height] of [
+      [320, 500],
+      [844, 390],
+      [390, 844],
+    ]) {
+      await page.setViewportSize({ width, height });
       await expectNewestAtBottom();
     }
   });

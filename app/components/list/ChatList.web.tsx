@@ -1,6 +1,6 @@
 import { useVirtualizer } from '@tanstack/react-virtual';
 import { useCallback, useImperativeHandle, useLayoutEffect, useRef } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { ChatListProps, ListedLine } from './ChatList';
 import './longList.css';
 
@@ -8,11 +8,11 @@ const USUAL_HEIGHT = 64;
 const NEAR_END = 150;
 const NEAR_TOP = 80;
 
-/** When a keyboard or a longer draft takes room, the lines rise with it. */
-function keepBottomInView(scroller: HTMLElement): () => void {
+/** A keyboard or a longer draft takes room from the list. */
+function whenShrunk(scroller: HTMLElement, listener: (loss: number) => void): () => void {
   let height = scroller.clientHeight;
   const observer = new ResizeObserver(() => {
-    if (scroller.clientHeight < height) scroller.scrollTop += height - scroller.clientHeight;
+    if (scroller.clientHeight < height) listener(height - scroller.clientHeight);
     height = scroller.clientHeight;
   });
   observer.observe(scroller);
@@ -46,14 +46,15 @@ export function ChatList<Line extends ListedLine>({
   }));
   useLayoutEffect(() => {
     list.scrollToEnd();
-    if (scroller.current) return keepBottomInView(scroller.current);
+    if (scroller.current)
+      return whenShrunk(scroller.current, (loss) => list.isAtEnd(NEAR_END + loss) && list.scrollToEnd());
   }, [list]);
 
   const rows = list.getVirtualItems();
   return (
     <div ref={scroller} className="list list-from-bottom">
       <View
-        style={[contentStyle, { height: list.getTotalSize(), marginTop: 'auto', paddingTop: rows[0]?.start }]}
+        style={[contentStyle, styles.content, { height: list.getTotalSize(), paddingTop: rows[0]?.start }]}
       >
         {rows.map(({ key, index }) => (
           <div key={key} ref={list.measureElement} data-index={index} className="list-row">
@@ -64,3 +65,6 @@ export function ChatList<Line extends ListedLine>({
     </div>
   );
 }
+
+// Rows that have grown do not move the end until they are measured.
+const styles = StyleSheet.create({ content: { marginTop: 'auto', overflow: 'hidden' } });
