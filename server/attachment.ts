@@ -1,4 +1,5 @@
 import { APPLE_PASS_TYPE } from '@brassard/domain/badge/schemas';
+import { SIZE_HEADER } from '@brassard/domain/sync/documents';
 import type { FastifyReply } from 'fastify';
 
 const TYPES = {
@@ -19,4 +20,5 @@ export const sendAttachment = (
   reply
     .type(TYPES[format])
     .header('content-disposition', `attachment; filename="${name}.${format}"`)
+    .header(SIZE_HEADER, Buffer.byteLength(body))
     .send(body);

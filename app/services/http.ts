@@ -1,5 +1,6 @@
+import { SIZE_HEADER } from '@brassard/domain/sync/documents';
 import { SECOND } from '@brassard/domain/time/durations';
-import { AxiosHeaders, create } from 'axios';
+import { AxiosHeaders, create, type AxiosResponse } from 'axios';
 import memoizeOne from 'memoize-one';
 import type { Http, HttpReply } from './services';
 
@@ -38,6 +39,7 @@ export function createHttp(baseURL: string): Http {
         onDownloadProgress: keepWaiting,
         onUploadProgress: isFile ? keepWaiting : undefined,
       });
+      if (isCutShort(reply)) throw new Error('The reply was cut short.');
       return {
         status: reply.status,
         headers: AxiosHeaders.from(reply.headers as AxiosHeaders).toJSON(true) as HttpReply['headers'],
@@ -47,6 +49,13 @@ export function createHttp(baseURL: string): Http {
       clearTimeout(timer);
     }
   };
+}
+
+/** Firefox reports success for a reply that breaks off, and Axios hands on as text any JSON that does not parse. */
+function isCutShort({ status, headers, data }: AxiosResponse<unknown>): boolean {
+  if (data instanceof ArrayBuffer) return data.byteLength < Number(headers[SIZE_HEADER]);
+  const hasJson = status !== 204 && status !== 304 && String(headers['content-type']).includes('json');
+  return hasJson && typeof data === 'string';
 }
 
 const bytesOrError = (status: number, bytes: ArrayBuffer): unknown =>

@@ -66,7 +66,7 @@ describe("axios over React Native's own XMLHttpRequest", () => {
   test('bytes go out with the type that Android insists on, and come back as bytes', async () => {
     const body = Uint8Array.of(9, 1, 2, 9).subarray(1, 3);
     const { sent, reply } = await start({ method: 'POST', path: '/logo', body, wantsBytes: true });
-    answer(200, {}, btoa('\x00\xff'));
+    answer(200, { 'X-Brassard-Size': '2' }, btoa('\x00\xff'));
     expect(sent.headers['content-type']).toBe('application/octet-stream');
     expect([...new Uint8Array(sent.body)]).toEqual([1, 2]);
     expect([...(await reply).body]).toEqual([0, 255]);
@@ -77,6 +77,19 @@ describe("axios over React Native's own XMLHttpRequest", () => {
     answer(409, {}, Buffer.from('{"message":"Aucun crédit"}').toString('base64'));
     expect((await reply).body).toEqual({ message: 'Aucun crédit' });
   });
+
+  test.each([
+    [{}, { 'Content-Type': 'application/json' }, '[{"id":'],
+    [{}, { 'Content-Type': 'application/json' }, ''],
+    [{ wantsBytes: true }, { 'X-Brassard-Size': '5' }, btoa('a,b')],
+  ])(
+    'a reply that breaks off is a failure, whatever its status: %j %j %j',
+    async (options, headers, body) => {
+      const { reply } = await start({ method: 'GET', path: '/sessions', ...options });
+      answer(200, headers, body);
+      await expect(reply).rejects.toThrow('cut short');
+    },
+  );
 
   test('a slow reply is awaited while it moves, and given up when it stops', async () => {
     jest.useFakeTimers();

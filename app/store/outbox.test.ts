@@ -138,16 +138,21 @@ test("a captive portal's page counts as offline, and neither empties a document 
   expect(waiting()).toHaveLength(1);
 });
 
-test('damaged storage costs only the damaged parts', async () => {
-  setOnline(false);
-  await write('a', 'kept');
-  device.records.set('outbox/ada/torn', '{"id":').set('outbox/ada/empty', 'null');
-  device.files.set('board.json', '{"format":1,"da');
-  setOnline(true);
-  await restart();
-  await wait(2);
-  expect(account.read(board)).toEqual({ saved: 'earlier', a: 'kept' });
-});
+test.each(['{"format":1,"da', '{"format":1,"data":"{half a reply"}'])(
+  'damaged storage costs only the damaged parts: %s',
+  async (copy) => {
+    setOnline(false);
+    await write('a', 'kept');
+    device.records.set('outbox/ada/torn', '{"id":').set('outbox/ada/empty', 'null');
+    device.files.set('board.json', copy);
+    await restart();
+    expect(account.read(board)).toBeUndefined();
+    setOnline(true);
+    await restart();
+    await wait(2);
+    expect(account.read(board)).toEqual({ saved: 'earlier', a: 'kept' });
+  },
+);
 
 test('on a full phone the saved documents give way to a write, and one that still cannot be saved does not show', async () => {
   setOnline(false);

@@ -41,7 +41,8 @@ export function createSavedCache(client: Client, files: FileStorage) {
     const { format, data, etag } = JSON.parse(
       (await files.readText(`${document.name}.json`)) ?? '{}',
     ) as Snapshot<unknown> & { format: number };
-    if (format === FORMAT && data !== undefined) queryClient.setQueryData(keyOf(document), { data, etag });
+    if (format === FORMAT && typeof data === 'object')
+      queryClient.setQueryData(keyOf(document), { data, etag });
   }
 
   /** Reads the saved copy, once. A damaged one counts as none. */

@@ -31,5 +31,8 @@ export const CLOSE_SIGNED_OUT = 4401;
 /** On every reply of ours, so that the app can tell one from a captive portal's or a proxy's. */
 export const SERVER_HEADER = 'x-brassard';
 
+/** A download's size in bytes, which compression on the way leaves true. */
+export const SIZE_HEADER = 'x-brassard-size';
+
 /** `<write id> <try>` on each request of the outbox. The first try is 0, and later ones have higher numbers. */
 export const WRITE_HEADER = 'x-brassard-write';

@@ -141,6 +141,7 @@ test('the exports open as UTF-8 in Excel, show late scans, and hold no formula',
 
   const { rawPayload, headers } = await staff.get('/staff/cme.csv');
   expect([...rawPayload.subarray(0, 3)]).toEqual([0xef, 0xbb, 0xbf]);
+  expect(headers['x-brassard-size']).toBe(String(rawPayload.length));
   expect(headers['content-type']).toBe('text/csv; charset=utf-8');
   const hers = ({ email }) => email === ada.email;
   expect((await rowsOf('/staff/cme.csv')).find(hers)).toMatchObject({

@@ -1,4 +1,4 @@
-import { SERVER_HEADER } from '@brassard/domain/sync/documents';
+import { SERVER_HEADER, SIZE_HEADER } from '@brassard/domain/sync/documents';
 import compress from '@fastify/compress';
 import cors from '@fastify/cors';
 import etag from '@fastify/etag';
@@ -10,7 +10,7 @@ export const http = fastifyPlugin(async (server) => {
   // Any origin may call: the bearer token is the only credential, and no browser sends it unasked.
   await server.register(cors, {
     methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
-    exposedHeaders: ['etag', 'content-disposition', SERVER_HEADER],
+    exposedHeaders: ['etag', 'content-disposition', SERVER_HEADER, SIZE_HEADER],
     maxAge: 7200,
   });
   // Fastify's plugin for helmet would build all of this anew for each request.
