@@ -1,7 +1,19 @@
-import { clear, createStore, del, get, keys, set } from 'idb-keyval';
+import { clear, createStore, del, get, keys, set, type UseStore } from 'idb-keyval';
 import type { FileStorage } from './services';
 
-const database = createStore('brassard', 'files');
+const store = createStore('brassard', 'files');
+
+/**
+ * Commits at once. WebKit freezes a page that is left, for the Back button, and a transaction that still waited for
+ * that page would keep every later one from starting.
+ */
+const database: UseStore = (mode, work) =>
+  store(mode, (files) => {
+    const result = work(files);
+    files.transaction.commit();
+    return result;
+  });
+
 const objectUrls = new Map<string, string>();
 
 function releaseUrl(name: string): void {

@@ -125,6 +125,26 @@ test('the app starts when its storage is damaged or refused', async ({ congress,
   await expect.poll(() => congress.db('agendaItems')).toHaveLength(1);
 });
 
+// In WebKit, one that still waits for a page that was left keeps the app from starting again.
+test('every transaction on the saved data is committed at once', async ({ congress, open }) => {
+  await congress.make.session({ title: 'Burn care' });
+  const page = await open(await congress.make.delegate(), 'agenda');
+  await page.addInitScript(() => {
+    window.calls = [];
+    for (const [{ prototype }, name] of [
+      [IDBDatabase, 'transaction'],
+      [IDBTransaction, 'commit'],
+    ]) {
+      prototype[name] = new Proxy(prototype[name], {
+        apply: (...call) => window.calls.push(name) && Reflect.apply(...call),
+      });
+    }
+  });
+  await page.reload();
+  await expect(page.getByRole('checkbox', { name: 'Burn care' })).toBeVisible();
+  expect(await page.evaluate(() => window.calls.join(' '))).toMatch(/^(transaction commit ?)+$/);
+});
+
 test('a screen that fails says so, leaves the tabs working, and opens on Retry', async ({
   congress,
   open,
