@@ -1,8 +1,8 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { initialWindowMetrics } from 'react-native-safe-area-context';
 import { radius, size, space, textSize, themedStyles } from '~/theme';
+import { useWindowInsets } from './CoveredEdge';
 import { IconButton } from './IconButton';
 import { KeyboardRoom } from './KeyboardRoom';
 import { Appear } from './motion/Appear';
@@ -29,6 +29,7 @@ export const SheetHandle = () => <View style={useStyles().handle} />;
 export function Sheet({ title, onClose, footer, scroll = true, children }: SheetProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { top: marginTop, bottom: paddingBottom } = useWindowInsets();
   const isDialog = useWindowDimensions().width >= DIALOG_FROM;
   // A browser would give the keyboard's focus to a Pressable, where nobody could see it.
   const tapOutside = Platform.select<object>({
@@ -58,11 +59,14 @@ export function Sheet({ title, onClose, footer, scroll = true, children }: Sheet
       <KeyboardRoom>
         <View {...tapOutside} style={StyleSheet.absoluteFill} />
         <View style={styles.spacer} />
-        <Appear how="rise" style={[styles.place, isDialog && styles.dialogPlace, !scroll && styles.tall]}>
+        <Appear
+          how="rise"
+          style={[styles.place, { marginTop }, isDialog && styles.dialogPlace, !scroll && styles.tall]}
+        >
           <DragPanel
             grip={grip}
             onSwipe={(direction) => direction === 'down' && onClose()}
-            style={[styles.panel, isDialog && styles.dialog]}
+            style={[styles.panel, { paddingBottom }, isDialog && styles.dialog]}
           >
             {scroll ? (
               <PageScroller contentContainerStyle={styles.content}>{children}</PageScroller>
@@ -90,14 +94,11 @@ const useStyles = themedStyles((colours) => ({
     maxHeight: '88%',
     flexShrink: 1,
     alignSelf: 'center',
-    marginTop: initialWindowMetrics?.insets.top,
   },
   tall: { height: '80%' },
   panel: {
     flexGrow: 1,
     flexShrink: 1,
-    // A modal covers the tab bar too, so it keeps clear of the home bar itself.
-    paddingBottom: initialWindowMetrics?.insets.bottom,
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
     backgroundColor: colours.card,

@@ -1,11 +1,12 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
-import { initialWindowMetrics, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams, type ToastProps } from 'react-native-toast-message';
 import { create } from 'zustand';
 import { useSettled } from '~/hooks/useSettled';
 import { floating, radius, SchemeContext, size, space, themedStyles, type Tone } from '~/theme';
 import { TONE_ICONS } from './Callout';
+import { useWindowInsets } from './CoveredEdge';
 import { ActionButton, type Action } from './form/ActionButton';
 import { Icon } from './Icon';
 import { Ornament, TextColumn } from './largeText';
@@ -127,7 +128,7 @@ export function SheetToastHost() {
       if (showing && showing !== earlier) present(showing);
     };
   }, []);
-  const topOffset = (initialWindowMetrics?.insets.top ?? 0) + space.md;
+  const topOffset = useWindowInsets().top + space.md;
   return <Host position="top" topOffset={topOffset} />;
 }
 

@@ -1,9 +1,12 @@
 import { useSyncExternalStore } from 'react';
+import { schemes } from '~/theme';
 import type { AppAppearance } from './appearance';
 
 export function tellSystem({ scheme, language }: AppAppearance): void {
   document.documentElement.lang = language;
   document.documentElement.style.colorScheme = scheme;
+  // Safari tints its own bars with this.
+  document.body.style.backgroundColor = schemes[scheme].page;
 }
 
 function onLanguageChange(listener: () => void): () => void {
