@@ -1,10 +1,11 @@
+import { lostText } from '../pictures/lostText';
 import { idOf } from '../scenes/steps';
 import { button, starOf, toast } from '../support/agendaPage';
 import { axeFaults } from '../support/axe';
 import { expect, shown, test } from '../support/browserTest';
 import { buildStage, settled } from '../support/stage';
 
-test('axe finds nothing wrong with the main screens, in either theme', async ({ browser }) => {
+test('the main screens lose no text, and axe finds nothing wrong in either theme', async ({ browser }) => {
   test.slow();
   const { congress, play, stop } = await buildStage();
   const screens = {
@@ -33,8 +34,21 @@ test('axe finds nothing wrong with the main screens, in either theme', async ({ 
       await page.emulateMedia({ colorScheme: themes.reverse()[0] });
       await settled(page);
       expect.soft(await axeFaults(page, 'colours'), `${path} in ${themes[0]}`).toEqual([]);
+      expect.soft(await lostText(page), path).toEqual([]);
     }
   }).finally(stop);
+});
+
+test('a sheet keeps clear of the home bar', async ({ congress: { make }, open }) => {
+  await make.session({ trackId: (await make.track('Evacuation')).id });
+  const page = await open(await make.delegate(), 'agenda');
+  const devTools = await page.context().newCDPSession(page);
+  await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: { bottom: 34 } });
+  await page.reload();
+  await button(page, /^Track/).click();
+  const roomBelow = () =>
+    button(page, 'Done').evaluate((done) => innerHeight - done.getBoundingClientRect().bottom);
+  await expect.poll(roomBelow).toBeGreaterThan(34);
 });
 
 test('a delegate needs only the keyboard, and hears of a clash', async ({ congress, open }) => {

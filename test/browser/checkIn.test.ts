@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import { text } from 'node:stream/consumers';
 import { HOUR, MINUTE } from '@brassard/domain/time/durations';
 import { walletEnvironment } from '../../dev/walletKeys';
+import { lostText } from '../pictures/lostText';
 import { expect, openTab, shown, test } from '../support/browserTest';
 import { chromiumOptions } from '../support/chromium';
 import { decodeQrCodes, writeFilm } from '../support/qr';
@@ -136,6 +137,8 @@ test('staff replace a leaked code, scan a badge, and reject and restore its atte
   const phone = await open(await congress.make.delegate({ name: 'Ada Sample' }), 'badge');
 
   await test.step('with the camera refused, the old code is typed in vain', async () => {
+    await expect(shown(door, leaked)).toBeInViewport();
+    expect(await lostText(door)).toEqual([]);
     await press(door, 'New code');
     await press(door, 'Replace code');
     await expect(shown(door, leaked)).toHaveCount(0);

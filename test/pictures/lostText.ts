@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 /** Runs in the page. */
 function findLostText(): string[] {
   const SLACK = 2;
+  const CLEAR = 'rgba(0, 0, 0, 0)';
   /** A longer run of letters may break wherever it must. */
   const WORD = /(?<=^|\s)\p{L}{2,16}(?=$|[\s,.:]( |$)|\s)/gu;
 
@@ -20,13 +21,33 @@ function findLostText(): string[] {
       const style = getComputedStyle(parent);
       const overflow = style[`overflow${axis}`];
       if (overflow === 'auto' || overflow === 'scroll') return false;
-      const isBox = overflow === 'hidden' || style.backgroundColor !== 'rgba(0, 0, 0, 0)';
+      const isBox = overflow === 'hidden' || style.backgroundColor !== CLEAR;
       const box = parent.getBoundingClientRect();
       if (isBox && (text[from] < box[from] - SLACK || text[until] > box[until] + SLACK)) return true;
       // Something that slides, such as the timetable's ruler, is meant to pass out of view.
       if (axis === 'Y' && parent.style.transform) return false;
     }
     return false;
+  }
+
+  /** Text in a browser is not positioned, so a box before it can cover it. On a phone the text would lie on top. */
+  function isCovered(text: DOMRect, element: HTMLElement): boolean {
+    const isPainted = (box: Element) =>
+      box.matches('svg *, img') || getComputedStyle(box).backgroundColor !== CLEAR;
+    const countCovers = () =>
+      [0.25, 0.75].flatMap((share) => {
+        const layers = document.elementsFromPoint(
+          text.left + text.width * share,
+          text.top + text.height * share,
+        );
+        return layers.slice(0, Math.max(0, layers.indexOf(element))).filter(isPainted);
+      }).length;
+    const covers = countCovers();
+    if (covers === 0 || getComputedStyle(element).position !== 'static') return false;
+    element.style.position = 'relative';
+    const coversOnAPhone = countCovers();
+    element.style.position = '';
+    return coversOnAPhone < covers;
   }
 
   function faultOf(node: Node, element: HTMLElement): string | undefined {
@@ -40,6 +61,7 @@ function findLostText(): string[] {
     }
     const text = element.getBoundingClientRect();
     if (escapes(text, element, 'X') || escapes(text, element, 'Y')) return 'runs out of its box';
+    if (isCovered(text, element)) return 'lies under a box';
     const isBroken = [...(node.textContent ?? '').matchAll(WORD)].some(
       ({ index, 0: word }) => rectsOf(node, index, index + word.length).length > 1,
     );
@@ -58,7 +80,7 @@ function findLostText(): string[] {
   return [...faults];
 }
 
-/** Text that is cut off, runs out of its box or the screen, or has too little room for its words. */
+/** Text that is cut off or covered, runs out of its box or the screen, or has too little room for its words. */
 export const lostText = (page: Page): Promise<string[]> =>
   // tsx wraps each named function in `__name`, which the page lacks.
   page.evaluate(`((__name) => (${findLostText.toString()})())((named) => named)`);

@@ -43,6 +43,8 @@ function Door({ workshop }: { workshop: Workshop }) {
     lineHeight: side / 7,
     letterSpacing: side / 45,
     marginTop: -side / 14,
+    // It lies on the QR code's white margin.
+    zIndex: 1,
   };
 
   return (
