@@ -204,4 +204,29 @@ test('a chat reads in order, and follows new lines only while the reader is at i
     await expect(list).not.toHaveJSProperty('scrollHeight', height);
     expect(await rowsInView(page)).toEqual(before);
   });
+
+  await test.step('the keyboard reaches both ends', async () => {
+    await button(page, 'More options').focus();
+    await page.keyboard.press('Tab');
+    await page.keyboard.press('Home');
+    await expect(button(page, /^Line 101/)).toBeInViewport();
+    await page.keyboard.press('End');
+    await expectNewestAtBottom();
+  });
+
+  await test.step('lines that arrive above an unsent one are followed too', async () => {
+    await page.routeWebSocket('**/chat', (socket) => {
+      const server = socket.connectToServer();
+      socket.onMessage((frame) => frame.includes('message.send') || server.send(frame));
+    });
+    await page.reload();
+    await page.getByRole('textbox', { name: 'Message' }).fill('Held up');
+    await button(page, 'Send').click();
+    await expect(button(page, 'You: Held up')).toBeInViewport();
+    for (let replies = 0; replies < 4; replies++) {
+      await sayNext();
+      await expect(button(page, `Line ${count}`)).toBeInViewport({ ratio: 1 });
+      await expect(button(page, 'You: Held up')).toBeInViewport({ ratio: 1 });
+    }
+  });
 });

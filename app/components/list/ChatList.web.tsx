@@ -1,7 +1,8 @@
 import { useVirtualizer } from '@tanstack/react-virtual';
-import { useCallback, useImperativeHandle, useLayoutEffect, useRef } from 'react';
+import { useCallback, useImperativeHandle, useLayoutEffect, useMemo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ChatListProps, ListedLine } from './ChatList';
+import { jumpToEnd, useFocusedRow } from './listKeyboard';
 import './longList.css';
 
 const USUAL_HEIGHT = 64;
@@ -27,15 +28,16 @@ export function ChatList<Line extends ListedLine>({
   contentStyle,
 }: ChatListProps<Line>) {
   const scroller = useRef<HTMLDivElement>(null);
-  const list = useVirtualizer({
+  const { onFocus, rowsToDraw } = useFocusedRow();
+  const list = useVirtualizer<HTMLElement, Element>({
     count: lines.length,
     getScrollElement: () => scroller.current,
     getItemKey: useCallback((index: number) => lines[index]?.key ?? index, [lines]),
     estimateSize: () => USUAL_HEIGHT,
     initialOffset: () => lines.length * USUAL_HEIGHT,
     overscan: 4,
+    rangeExtractor: rowsToDraw,
     anchorTo: 'end',
-    followOnAppend: true,
     scrollEndThreshold: NEAR_END,
     scrollPaddingStart: NEAR_TOP,
   });
@@ -49,15 +51,29 @@ export function ChatList<Line extends ListedLine>({
     if (scroller.current)
       return whenShrunk(scroller.current, (loss) => list.isAtEnd(NEAR_END + loss) && list.scrollToEnd());
   }, [list]);
+  // The library's own following misses a line that arrives above an unsent one.
+  const arrival = useMemo(() => ({ count: lines.length, wasAtEnd: list.isAtEnd() }), [list, lines.length]);
+  useLayoutEffect(() => {
+    if (arrival.wasAtEnd) list.scrollToEnd();
+  }, [list, arrival]);
 
   const rows = list.getVirtualItems();
   return (
-    <div ref={scroller} className="list list-from-bottom">
-      <View
-        style={[contentStyle, styles.content, { height: list.getTotalSize(), paddingTop: rows[0]?.start }]}
-      >
-        {rows.map(({ key, index }) => (
-          <div key={key} ref={list.measureElement} data-index={index} className="list-row">
+    <div
+      ref={scroller}
+      onFocus={onFocus}
+      onKeyDown={(event) => jumpToEnd(list, event)}
+      className="list list-from-bottom"
+    >
+      <View style={[contentStyle, styles.content, { height: list.getTotalSize() }]}>
+        {rows.map(({ key, index, start }, place) => (
+          <div
+            key={key}
+            ref={list.measureElement}
+            data-index={index}
+            className="list-row"
+            style={{ marginTop: start - (rows[place - 1]?.end ?? 0) }}
+          >
             {renderLine(lines[index] as Line)}
           </div>
         ))}

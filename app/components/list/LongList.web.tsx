@@ -1,12 +1,4 @@
-import {
-  memo,
-  useEffect,
-  useEffectEvent,
-  useRef,
-  useState,
-  type FocusEvent,
-  type KeyboardEvent,
-} from 'react';
+import { memo, useEffect, useEffectEvent, useRef } from 'react';
 import { View } from 'react-native';
 import './longList.css';
 import type { LongListProps } from './props';
@@ -23,8 +15,7 @@ const Row = memo(drawRow) as typeof drawRow;
 export function LongList<Item>(props: LongListProps<Item>) {
   const { data, renderItem, ListHeaderComponent: header, ListFooterComponent: footer } = props;
   const scroller = useRef<HTMLDivElement>(null);
-  const [focused, setFocused] = useState<number>();
-  const { rows, spaceBelow, measure, jumps } = useRowsInView(scroller, props, focused);
+  const { rows, spaceBelow, measure, keyboard } = useRowsInView(scroller, props);
 
   const isNearEnd = (rows.at(-1)?.index ?? -Infinity) >= data.length - ROWS_AHEAD;
   const onEndReached = useEffectEvent(() => props.onEndReached?.());
@@ -32,28 +23,8 @@ export function LongList<Item>(props: LongListProps<Item>) {
     if (isNearEnd) onEndReached();
   }, [isNearEnd, data.length]);
 
-  function followKeyboard({ target }: FocusEvent) {
-    const row = target.matches(':focus-visible') ? target.closest<HTMLElement>('.list-row') : null;
-    setFocused(row ? Number(row.dataset.index) : undefined);
-  }
-
-  /** The browser's own glide to an end would stop at the first row that has to be measured. */
-  function jumpToEnd(event: KeyboardEvent) {
-    const jump = (event.key === 'Home' || event.key === 'End') && jumps?.[event.key];
-    // A row's sheet is elsewhere in the page, but its keys come here too.
-    if (!jump || !document.activeElement?.matches('.list, .list :not(input, textarea)')) return;
-    event.preventDefault();
-    jump();
-  }
-
   return (
-    <div
-      ref={scroller}
-      tabIndex={props.tabIndex}
-      onFocus={followKeyboard}
-      onKeyDown={jumpToEnd}
-      className="list"
-    >
+    <div ref={scroller} tabIndex={props.tabIndex} {...keyboard} className="list">
       <View style={props.contentContainerStyle}>
         <div ref={measure} data-index={0} className="list-row">
           {header && <View style={props.ListHeaderComponentStyle}>{header}</View>}

@@ -1,11 +1,6 @@
-import {
-  defaultRangeExtractor,
-  useVirtualizer,
-  type Range,
-  type VirtualItem,
-  type Virtualizer,
-} from '@tanstack/react-virtual';
-import { useCallback, type RefObject } from 'react';
+import { useVirtualizer, type Range, type VirtualItem, type Virtualizer } from '@tanstack/react-virtual';
+import { useCallback, type KeyboardEvent, type RefObject } from 'react';
+import { jumpToEnd, useFocusedRow } from './listKeyboard';
 import type { LongListProps } from './props';
 import { useFirstFrame } from './useFirstFrame';
 
@@ -32,16 +27,10 @@ function isAboveReader(
   return index < (held ?? HEADER);
 }
 
-/** The Tab key needs the next control to be there, and the next row may be a heading. */
-const around = (number: number) => ({ startIndex: number, endIndex: number, overscan: 2 });
-
-/** The rows to draw, each with the space to leave for the others. `focused` numbers the one that has the keyboard. */
-export function useRowsInView<Item>(
-  scroller: RefObject<HTMLElement | null>,
-  props: LongListProps<Item>,
-  focused: number | undefined,
-) {
+/** The rows to draw, each with the space to leave for the others. */
+export function useRowsInView<Item>(scroller: RefObject<HTMLElement | null>, props: LongListProps<Item>) {
   const { data, keyExtractor, stickyHeaderIndices: headings = [] } = props;
+  const { onFocus, rowsToDraw } = useFocusedRow();
   const itemAt = (index: number) => data[index] as Item;
   const heightAt = (index: number) => props.heightOf?.(itemAt(index)) ?? USUAL_HEIGHT;
   const keyAt = useCallback(
@@ -54,14 +43,7 @@ export function useRowsInView<Item>(
   function numbersToDraw(range: Range): number[] {
     const isScrolled = Math.abs(range.startIndex - opening.row) > 1;
     const overscan = isScrolled ? ROWS_BEYOND_VIEW.onceScrolled : ROWS_BEYOND_VIEW.atFirst;
-    const near = defaultRangeExtractor({ ...range, overscan });
-    const nearFocus =
-      focused === undefined
-        ? []
-        : defaultRangeExtractor({ ...range, ...around(Math.min(focused, data.length)) });
-    return [...new Set([HEADER, headingOver(range.startIndex) + 1, ...near, ...nearFocus])].sort(
-      (a, b) => a - b,
-    );
+    return rowsToDraw({ ...range, overscan }, [HEADER, headingOver(range.startIndex) + 1]);
   }
 
   const virtualizer = useVirtualizer({
@@ -82,7 +64,10 @@ export function useRowsInView<Item>(
   const row = (index: number) => ({ index, item: itemAt(index), key: opening.reactKeyOf(keyAt(index)) });
   const placed = virtualizer.getVirtualItems();
   if (!opening.isOver)
-    return { rows: opening.indexes.map((index) => ({ ...row(index), spaceAbove: 0, isSticky: false })) };
+    return {
+      rows: opening.indexes.map((index) => ({ ...row(index), spaceAbove: 0, isSticky: false })),
+      keyboard: { onFocus },
+    };
 
   const stuck = headingOver(virtualizer.range?.startIndex ?? HEADER);
   return {
@@ -93,9 +78,6 @@ export function useRowsInView<Item>(
     })),
     spaceBelow: virtualizer.getTotalSize() - (placed.at(-1)?.end ?? 0),
     measure: virtualizer.measureElement,
-    jumps: {
-      Home: () => virtualizer.scrollToIndex(HEADER, { align: 'start' }),
-      End: () => virtualizer.scrollToEnd(),
-    },
+    keyboard: { onFocus, onKeyDown: (event: KeyboardEvent) => jumpToEnd(virtualizer, event) },
   };
 }
