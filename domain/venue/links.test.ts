@@ -77,6 +77,8 @@ test.each([
   ['Booth Z9, Hall 11', 'Hall 11', 'Hall 11'],
   ['Booth C12, Hall 1.1', null, 'Hall 1.1'],
   ['Booth C12, the other fair', null, undefined],
+  ['Booth C12, C13, Hall 11', 'Hall 11', 'Hall 11'],
+  ['Booth S1,5', null, undefined],
   ['Booth A01', null, undefined],
   ['Hall 11', 'Hall 11', 'Hall 11'],
   ['cafe', null, 'Café'],

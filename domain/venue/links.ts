@@ -28,7 +28,7 @@ export interface PlaceLinks {
 }
 
 /** As a meeting's form words a booth in either language: "Booth C12, Hall 2". */
-const BOOTH_AND_HALL = /^(?:booth|stand) ([^,]+)(?:,(.*))?$/i;
+const AT_A_BOOTH = /^(?:booth|stand) (.+)$/i;
 
 export const boothKey = ({ hallId, code }: Booth): string => `${hallId}/${nameKey(code)}`;
 
@@ -61,12 +61,17 @@ export function linkPlaces(plan: VenuePlan, { halls, stages, boothLinks }: Linka
   });
 
   const hallRecordNamed = indexByName(halls);
+  // A large plan takes a while to index, and most days have no meeting in free text.
+  let placeNamed: ReturnType<typeof indexByName<Place>> | undefined;
 
   function meeting({ hallId: chosen, place: text }: MeetingPlace): Place | null {
-    const [, code, hallName] = BOOTH_AND_HALL.exec(text) ?? [];
-    const hallId = chosen ?? (hallName ? hallRecordNamed(hallName)?.id : undefined);
-    if (hallId) return (code ? boothsIn(hallId)(code) : null) ?? hall(hallId);
-    return hallNamed(text) ?? serviceNamed(text) ?? (hallName ? null : boothsIn(null)(code ?? text));
+    const parts = AT_A_BOOTH.exec(text)?.[1]?.split(',');
+    if (!parts) return chosen ? hall(chosen) : (placeNamed ??= indexByName(plan.places))(text);
+    // Both a code and a hall's name may hold commas.
+    const hallFrom = (index: number) => hallRecordNamed(parts.slice(index).join());
+    const split = parts.findIndex((_, index) => index > 0 && hallFrom(index));
+    const hallId = chosen ?? (split > 0 ? hallFrom(split)?.id : null) ?? null;
+    return boothsIn(hallId)(parts.slice(0, split > 0 ? split : undefined).join()) ?? hall(hallId);
   }
 
   return {
