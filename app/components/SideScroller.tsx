@@ -1,5 +1,12 @@
 import { createContext, use, useCallback, useRef, type PropsWithChildren } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View, type LayoutRectangle } from 'react-native';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type LayoutChangeEvent,
+  type LayoutRectangle,
+} from 'react-native';
 import { space } from '~/theme';
 
 interface SideScrollerProps extends PropsWithChildren {
@@ -17,7 +24,7 @@ export function SideScroller({ gap = 'sm', bleed, children }: SideScrollerProps)
   const offset = useRef(0);
   const reveal = useCallback(
     ({ x, width }: LayoutRectangle) => {
-      const needed = x + width + space.xxl - window.width;
+      const needed = Math.min(x + width + space.xxl - window.width, x - space.lg);
       if (needed > offset.current) scroller.current?.scrollTo({ x: needed, animated: false });
     },
     [window.width],
@@ -42,7 +49,13 @@ export function SideScroller({ gap = 'sm', bleed, children }: SideScrollerProps)
 /** For a chip, which grows when it is chosen. Its row then moves just enough to show it whole, and that more follows. */
 export function KeptInView({ when, children }: PropsWithChildren<{ when: boolean }>) {
   const reveal = use(Reveal);
-  return <View onLayout={({ nativeEvent }) => when && reveal?.(nativeEvent.layout)}>{children}</View>;
+  const lastWidth = useRef(0);
+  function onLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    // A phone also tells of a chip that another one has only pushed along.
+    if (when && Math.abs(layout.width - lastWidth.current) > 1) reveal?.(layout);
+    lastWidth.current = layout.width;
+  }
+  return <View onLayout={onLayout}>{children}</View>;
 }
 
 const styles = StyleSheet.create({
