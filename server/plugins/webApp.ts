@@ -1,4 +1,3 @@
-import { extname } from 'node:path';
 import staticFiles from '@fastify/static';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import * as z from 'zod';
@@ -15,6 +14,8 @@ const CONTENT_POLICY = [
 
 /** These files have their content's hash in their name. */
 const NEVER_CHANGES = /^(_expo\/static|assets)\//;
+/** The other files lie at the top. Further in, a full stop is part of a link, as in a speaker's name. */
+const TOP_FILE = /^[^/]*\./;
 
 /** Serves the web build under `/app/`. Any path that names no file is one of the app's own links. */
 export const webApp: FastifyPluginAsyncZod = async (server) => {
@@ -42,7 +43,7 @@ export const webApp: FastifyPluginAsyncZod = async (server) => {
           'cache-control',
           NEVER_CHANGES.test(path) ? 'public, max-age=31536000, immutable' : 'no-cache',
         )
-        .sendFile(extname(path) ? path : 'index.html');
+        .sendFile(NEVER_CHANGES.test(path) || TOP_FILE.test(path) ? path : 'index.html');
     },
   );
 };

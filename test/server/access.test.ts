@@ -101,6 +101,10 @@ test('the web build’s folder gives nothing from outside it, and a missing file
   }
 });
 
+test('a link with a full stop in it opens the app', async () => {
+  expect((await as().get('/app/speakers/Dr.%20Jane%20A.%20Doe')).body).toContain('<title>Brassard</title>');
+});
+
 test('another’s record, or someone who is not discoverable, answers as if it did not exist', async () => {
   const approaches = routeRules(furnished).filter(({ route }) =>
     /^POST \/(connections|meetings)$/.test(route),
