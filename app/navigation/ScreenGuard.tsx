@@ -7,19 +7,22 @@ import { EmptyState } from '~/components/EmptyState';
 import { Offstage, type OffstageProps } from '~/components/Offstage';
 import { Screen } from '~/components/Screen';
 import { Column } from '~/components/Stack';
+import { reloadIfOutdated } from '~/services/newRelease';
 import { useMe } from '~/store/api/account';
-import { useServices } from '~/store/context';
+import { useAppStore, useServices } from '~/store/context';
 import { LaterScreen } from './LaterScreen';
 
-function CrashMessage({ resetErrorBoundary }: FallbackProps) {
+function CrashMessage({ error, resetErrorBoundary }: FallbackProps) {
   const { t } = useTranslation();
+  const { connection } = useAppStore();
+  const retry = () => (connection.isOnline() && reloadIfOutdated(error)) || resetErrorBoundary();
   return (
     <EmptyState
       icon="alert-circle-outline"
       tone="red"
       title={t('common.crash.title')}
       message={t('common.crash.message')}
-      action={{ label: t('common.retry'), onPress: resetErrorBoundary }}
+      action={{ label: t('common.retry'), onPress: retry }}
     />
   );
 }

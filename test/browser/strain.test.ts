@@ -165,3 +165,17 @@ test('a screen that fails says so, leaves the tabs working, and opens on Retry',
   await page.getByRole('button', { name: 'Retry' }).click();
   await expect(page.getByRole('heading', { name: 'Staff console' })).toBeVisible();
 });
+
+test('a page whose later code a release has removed loads afresh on Retry', async ({ congress, open }) => {
+  const page = await open(await congress.make.delegate({ isStaff: true }), 'more');
+  const entry = page.getByRole('button', { name: 'Staff console' });
+  await entry.waitFor();
+  let isOldPage = true;
+  page.on('request', (request) => (isOldPage &&= !request.isNavigationRequest()));
+  await page.route('**/*.js', (route) => (isOldPage ? route.fulfill({ status: 404 }) : route.continue()));
+  await page.evaluate(() => window.addEventListener('error', (event) => event.preventDefault()));
+
+  await entry.click();
+  await page.getByRole('button', { name: 'Retry' }).click();
+  await expect(page.getByRole('heading', { name: 'Staff console' })).toBeVisible();
+});
