@@ -1,5 +1,6 @@
-import { configure, fireEventAsync, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { configure, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
+import { tap } from '../test/phone/tap';
 import {
   answerCameraRequest,
   dragSheet,
@@ -17,8 +18,7 @@ const { lecture, clashingLecture, workshop, firm } = sample;
 
 const see = async (text) => expect((await screen.findAllByText(text))[0]).toBeOnTheScreen();
 const find = (role, name, state?) => screen.findByRole(role, { name, ...state });
-const press = async (name, role = 'button') =>
-  userEvent.press((await screen.findAllByRole(role, { name })).at(-1));
+const press = async (name, role = 'button') => tap((await screen.findAllByRole(role, { name })).at(-1));
 const type = async (label, text) => fireEventAsync.changeText(await screen.findByLabelText(label), text);
 const serverHas = (person, path, expected) =>
   waitFor(async () => expect(await person.read(path)).toMatchObject(expected));

@@ -1,8 +1,10 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { use, useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { radius, size, space, textSize, themedStyles } from '~/theme';
 import { useWindowInsets } from './CoveredEdge';
+import { oncePerClick, oncePerTap } from './doubleTap';
 import { IconButton } from './IconButton';
 import { KeyboardRoom } from './KeyboardRoom';
 import { Appear } from './motion/Appear';
@@ -31,10 +33,13 @@ export function Sheet({ title, onClose, footer, scroll = true, children }: Sheet
   const styles = useStyles();
   const { top: marginTop, bottom: paddingBottom } = useWindowInsets();
   const isDialog = useWindowDimensions().width >= DIALOG_FROM;
+  // A browser's Back can cover the page without removing it.
+  const navigation = use(NavigationContext);
+  useEffect(() => navigation?.addListener('blur', () => onClose()), [navigation, onClose]);
   // A browser would give the keyboard's focus to a Pressable, where nobody could see it.
   const tapOutside = Platform.select<object>({
-    web: { onClick: onClose },
-    default: { onStartShouldSetResponder: () => true, onResponderRelease: onClose },
+    web: oncePerClick(onClose),
+    default: { onStartShouldSetResponder: () => true, onResponderRelease: oncePerTap(onClose) },
   });
   const grip = (
     <>

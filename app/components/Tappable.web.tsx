@@ -1,4 +1,5 @@
 import { unstable_createElement as createDomElement } from 'react-native-web';
+import { oncePerClick } from './doubleTap';
 import type { TappableProps } from './Tappable';
 import './box.css';
 
@@ -7,6 +8,7 @@ export const Tappable = ({
   role = 'button',
   disabled,
   onPress,
+  repeats,
   onLongPress: _onPhones,
   accessibilityHint: _hint,
   ...props
@@ -17,5 +19,5 @@ export const Tappable = ({
     'aria-disabled': disabled,
     // Safari's Tab key passes over a button that has none.
     tabIndex: 0,
-    onClick: () => void onPress?.(),
+    ...(onPress && (repeats ? { onClick: () => void onPress() } : oncePerClick(onPress))),
   });

@@ -2,7 +2,7 @@ import { lostText } from '../pictures/lostText';
 import { idOf } from '../scenes/steps';
 import { button, starOf, toast } from '../support/agendaPage';
 import { axeFaults } from '../support/axe';
-import { expect, shown, test } from '../support/browserTest';
+import { expect, openTab, shown, test } from '../support/browserTest';
 import { buildStage, settled } from '../support/stage';
 
 test('the main screens lose no text, and axe finds nothing wrong in either theme', async ({ browser }) => {
@@ -39,16 +39,22 @@ test('the main screens lose no text, and axe finds nothing wrong in either theme
   }).finally(stop);
 });
 
-test('a sheet keeps clear of the home bar', async ({ congress: { make }, open }) => {
+test('a sheet keeps clear of the home bar, and leaves with its page', async ({
+  congress: { make },
+  open,
+}) => {
   await make.session({ trackId: (await make.track('Evacuation')).id });
-  const page = await open(await make.delegate(), 'agenda');
+  const page = await open(await make.delegate(), 'settings');
   const devTools = await page.context().newCDPSession(page);
   await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: { bottom: 34 } });
   await page.reload();
+  await openTab(page, 'Agenda');
   await button(page, /^Track/).click();
   const roomBelow = () =>
     button(page, 'Done').evaluate((done) => innerHeight - done.getBoundingClientRect().bottom);
   await expect.poll(roomBelow).toBeGreaterThan(34);
+  await page.goBack();
+  await expect(page.getByRole('dialog')).toBeHidden();
 });
 
 test('a delegate needs only the keyboard, and hears of a clash', async ({ congress, open }) => {

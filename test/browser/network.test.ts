@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+import { requestConnection } from '../../server/network/connections/changes';
 import { befriend, bookMeeting } from '../support/acquaintances';
 import { expect, openTab, shown, test } from '../support/browserTest';
 
@@ -94,6 +96,47 @@ test('Acceptance 6: Chat after connecting', async ({ congress, open }) => {
     await confirm(olgas, /Close with no action/);
     await expect(shown(olgas, 'Closed by Olga')).toBeVisible();
   });
+});
+
+test('a double tap or click accepts one person, and not the one who takes their place', async ({
+  congress,
+  open,
+}) => {
+  const [ada, ...strangers] = await cast(congress, 'Ada', 'Ben', 'Cy', 'Di', 'Ed', 'Flo');
+  for (const { id } of strangers)
+    await requestConnection(congress.db, id, { id: randomUUID(), toId: ada.id }, Date.now());
+  const page = await open(ada, 'network?section=connections');
+  const waiting = (count) => shown(page, `Requests to you · ${count}`).first();
+  await waiting(5).waitFor();
+  await button(page, 'Accept').first().click({ trial: true });
+  const box = await button(page, 'Accept').first().boundingBox();
+  const at = { x: box.x + 50, y: box.y + 20 };
+
+  // Each input gives its own time, so that a slow machine still makes a double tap.
+  const devTools = await page.context().newCDPSession(page);
+  async function tap(timestamp) {
+    await devTools.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [at], timestamp });
+    await devTools.send('Input.dispatchTouchEvent', {
+      type: 'touchEnd',
+      touchPoints: [],
+      timestamp: timestamp + 0.05,
+    });
+  }
+  async function click(timestamp, clickCount) {
+    for (const type of ['mousePressed', 'mouseReleased'])
+      await devTools.send('Input.dispatchMouseEvent', { type, ...at, button: 'left', clickCount, timestamp });
+  }
+
+  const start = Date.now() / 1000;
+  for (const [turn, press] of [tap, click].entries()) {
+    await press(start + turn, 1);
+    await waiting(4 - turn).waitFor();
+    await press(start + turn + 0.15, 2);
+  }
+  await button(page, 'Accept').first().press('Enter');
+  await waiting(2).waitFor();
+  await page.reload();
+  await expect(waiting(2)).toBeVisible();
 });
 
 test('Acceptance 7: Offline message', async ({ congress, open }) => {

@@ -34,6 +34,7 @@ export function MonthGrid({ opensOn, chosen, onChoose }: MonthGridProps) {
       <Row style={styles.months}>
         <IconButton
           icon="chevron-left"
+          repeats
           label={t('staff.calendar.earlier')}
           onPress={() => setMonth(month.minus({ months: 1 }))}
         />
@@ -42,6 +43,7 @@ export function MonthGrid({ opensOn, chosen, onChoose }: MonthGridProps) {
         </Txt>
         <IconButton
           icon="chevron-right"
+          repeats
           label={t('staff.calendar.later')}
           onPress={() => setMonth(month.plus({ months: 1 }))}
         />

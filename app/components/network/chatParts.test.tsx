@@ -1,5 +1,6 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import '~/locales/i18n';
+import { tap } from '../../../test/phone/tap';
 import { Bubble } from './Bubble';
 import { Composer } from './Composer';
 
@@ -7,12 +8,12 @@ jest.mock('../Icon', () => ({
   Icon: ({ name }) => jest.requireActual('react').createElement('Icon', { testID: name }),
 }));
 
-test('on a phone Enter makes a new line, and only the button sends', () => {
+test('on a phone Enter makes a new line, and only the button sends', async () => {
   const onSend = jest.fn();
   render(<Composer text={' Hello\n'} onChange={() => {}} onSend={onSend} />);
   fireEvent(screen.getByLabelText('Message'), 'keyPress', { nativeEvent: { key: 'Enter' } });
   expect(onSend).not.toHaveBeenCalled();
-  fireEvent.press(screen.getByRole('button', { name: 'Send' }));
+  await tap(screen.getByRole('button', { name: 'Send' }));
   expect(onSend.mock.calls).toEqual([['Hello']]);
 });
 

@@ -86,6 +86,7 @@ export function RouteSheet(props: RouteSheetProps) {
             {isLow && previous && (
               <IconButton
                 icon="chevron-left"
+                repeats
                 colour="navy"
                 label={t('map.step.previous')}
                 onPress={() => goTo(previous)}
@@ -94,6 +95,7 @@ export function RouteSheet(props: RouteSheetProps) {
             {isLow && next && (
               <IconButton
                 icon="arrow-right-circle"
+                repeats
                 colour="navy"
                 label={t('map.step.next')}
                 onPress={() => goTo(next)}
