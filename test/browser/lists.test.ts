@@ -1,7 +1,7 @@
 import { MINUTE } from '@brassard/domain/time/durations';
 import { befriend } from '../support/acquaintances';
-import { button, toggleMyAgenda } from '../support/agendaPage';
-import { expect, test } from '../support/browserTest';
+import { button, toast, toggleMyAgenda } from '../support/agendaPage';
+import { expect, openTab, test } from '../support/browserTest';
 
 const many = (count, make) => Promise.all(Array.from({ length: count }, (_, index) => make(index)));
 
@@ -142,6 +142,28 @@ test('a staff list names the venue’s time, and fetches its next pages as it is
   }).toPass({ intervals: [0] });
 });
 
+test('today keeps its place over a short absence, and is back at now after a long one', async ({
+  congress,
+  open,
+}) => {
+  await makeTalks(congress);
+  const page = await open(await congress.make.delegate(), 'agenda');
+  await page.clock.install({ time: congress.at('09:40') });
+  await page.reload();
+  const timeAtTop = async () => (await rowsInView(page))[0].text;
+  await expect.poll(timeAtTop).toBe('09:00');
+
+  for (const [minutesAway, time] of [
+    [25, '09:00'],
+    [120, '12:00'],
+  ]) {
+    await openTab(page, 'More');
+    await page.clock.fastForward(minutesAway * MINUTE);
+    await openTab(page, 'Agenda');
+    expect(await timeAtTop()).toBe(time);
+  }
+});
+
 test('a chat reads in order, and follows new lines only while the reader is at its end', async ({
   congress,
   open,
@@ -203,6 +225,8 @@ test('a chat reads in order, and follows new lines only while the reader is at i
     await sayNext();
     await expect(list).not.toHaveJSProperty('scrollHeight', height);
     expect(await rowsInView(page)).toEqual(before);
+    await button(toast(page), 'View').click();
+    await expectNewestAtBottom();
   });
 
   await test.step('the keyboard reaches both ends', async () => {

@@ -3,6 +3,8 @@ import { useImperativeHandle, useRef, type ReactElement, type Ref } from 'react'
 import type { StyleProp, ViewStyle } from 'react-native';
 
 export interface ChatListHandle {
+  /** Whether the reader was at the end when the latest lines came. */
+  hasFollowed(): boolean;
   showNewest(): void;
   showNearTop(index: number): void;
 }
@@ -33,7 +35,9 @@ export function ChatList<Line extends ListedLine>({
   contentStyle,
 }: ChatListProps<Line>) {
   const list = useRef<FlashListRef<Line>>(null);
+  const isAtEnd = useRef(true);
   useImperativeHandle(ref, () => ({
+    hasFollowed: () => isAtEnd.current,
     showNewest: () => list.current?.scrollToEnd({ animated: false }),
     showNearTop: (index) => void list.current?.scrollToIndex({ index, viewPosition: 0.2, animated: false }),
   }));
@@ -45,6 +49,10 @@ export function ChatList<Line extends ListedLine>({
       keyExtractor={({ key }) => key}
       getItemType={({ kind }) => kind}
       renderItem={({ item }) => renderLine(item)}
+      onScroll={({ nativeEvent: { contentSize, contentOffset, layoutMeasurement: view } }) => {
+        const below = contentSize.height - contentOffset.y - view.height;
+        isAtEnd.current = below <= view.height * FOLLOW_NEWEST.autoscrollToBottomThreshold;
+      }}
       maintainVisibleContentPosition={FOLLOW_NEWEST}
       contentContainerStyle={contentStyle}
     />

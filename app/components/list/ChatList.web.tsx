@@ -41,8 +41,11 @@ export function ChatList<Line extends ListedLine>({
     scrollEndThreshold: NEAR_END,
     scrollPaddingStart: NEAR_TOP,
   });
+  // The library's own following misses a line that arrives above an unsent one.
+  const arrival = useMemo(() => ({ count: lines.length, wasAtEnd: list.isAtEnd() }), [list, lines.length]);
 
   useImperativeHandle(ref, () => ({
+    hasFollowed: () => arrival.wasAtEnd,
     showNewest: () => list.scrollToEnd(),
     showNearTop: (index) => list.scrollToIndex(index, { align: 'start' }),
   }));
@@ -51,8 +54,6 @@ export function ChatList<Line extends ListedLine>({
     if (scroller.current)
       return whenShrunk(scroller.current, (loss) => list.isAtEnd(NEAR_END + loss) && list.scrollToEnd());
   }, [list]);
-  // The library's own following misses a line that arrives above an unsent one.
-  const arrival = useMemo(() => ({ count: lines.length, wasAtEnd: list.isAtEnd() }), [list, lines.length]);
   useLayoutEffect(() => {
     if (arrival.wasAtEnd) list.scrollToEnd();
   }, [list, arrival]);

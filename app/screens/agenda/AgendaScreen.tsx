@@ -13,6 +13,7 @@ import { useNow } from '~/store/useNow';
 import { Loaded } from '../Loaded';
 import { AgendaControls } from './browse/AgendaControls';
 import { AgendaHeader } from './browse/AgendaHeader';
+import { BackAtNow } from './browse/BackAtNow';
 import { DayPages } from './browse/DayPages';
 import { ProgrammeDay } from './browse/ProgrammeDay';
 import { SearchResults } from './browse/SearchResults';
@@ -45,19 +46,21 @@ function PublishedAgenda({ programme }: { programme: Programme }) {
       <Column grow>
         <Offstage when={isSearching}>
           <Frozen when={isSearching}>
-            {isMine ? (
-              <MyDay
-                {...shown}
-                asList={asList}
-                action={{ label: t('agenda.browse'), onPress: () => setMine(false) }}
-              />
-            ) : asList ? (
-              <DayPages days={programme.days} day={day}>
-                {programmeOf}
-              </DayPages>
-            ) : (
-              programmeOf(day)
-            )}
+            <BackAtNow now={now} isToday={day === programme.time.programmeDay(now)}>
+              {isMine ? (
+                <MyDay
+                  {...shown}
+                  asList={asList}
+                  action={{ label: t('agenda.browse'), onPress: () => setMine(false) }}
+                />
+              ) : asList ? (
+                <DayPages days={programme.days} day={day}>
+                  {programmeOf}
+                </DayPages>
+              ) : (
+                programmeOf(day)
+              )}
+            </BackAtNow>
           </Frozen>
         </Offstage>
         {isSearching && <SearchResults {...{ programme, now, query, filters, clearFilters }} />}

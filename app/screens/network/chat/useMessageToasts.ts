@@ -1,15 +1,22 @@
-import { unreadIn } from '@brassard/domain/network/chats';
+import { unreadIn, type Chat } from '@brassard/domain/network/chats';
 import { NavigationContainerRefContext } from '@react-navigation/native';
 import { use } from 'react';
-import { useTranslation } from 'react-i18next';
 import { nameOf } from '~/components/network/personWords';
 import { showToast } from '~/components/toast';
 import { useOnChange } from '~/hooks/useOnChange';
+import { i18n } from '~/locales/i18n';
 import { useListedChats } from '~/store/api/network/chats';
 
-/** Tells of a message that arrives out of sight. Its text stays out, since someone may be looking at the badge. */
+/** Its text stays out, since someone may be looking at the badge. */
+export const tellOfMessage = ({ person }: Chat, view: () => void): void =>
+  showToast({
+    tone: 'plum',
+    title: i18n.t('network.chat.arrived', { name: nameOf(person) }),
+    action: { label: i18n.t('inbox.view'), onPress: view },
+  });
+
+/** Tells of a message that arrives while its chat is out of sight. */
 export function useMessageToasts(open: (path: string) => void): void {
-  const { t } = useTranslation();
   const container = use(NavigationContainerRefContext);
   const chats = useListedChats().data;
 
@@ -21,10 +28,6 @@ export function useMessageToasts(open: (path: string) => void): void {
       (one) => one.id !== inView.id && (unreadIn(one).at(-1)?.position ?? 0) > (known.get(one.id) ?? 0),
     );
     if (!chat || inView.section === 'chats') return;
-    showToast({
-      tone: 'plum',
-      title: t('network.chat.arrived', { name: nameOf(chat.person) }),
-      action: { label: t('inbox.view'), onPress: () => open(`chats/${chat.id}`) },
-    });
+    tellOfMessage(chat, () => open(`chats/${chat.id}`));
   });
 }
